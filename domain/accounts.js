@@ -1,0 +1,30 @@
+import * as z from 'zod';
+import { defineErrors } from './errors.js';
+import { email, requiredText } from './fields.js';
+
+const CODE_MESSAGE = 'Enter the 6-digit code from the e-mail.';
+
+const code = z
+  .string(CODE_MESSAGE)
+  .overwrite((value) => value.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, CODE_MESSAGE);
+
+export const requestCodeSchema = z.object({ email });
+export const verifyCodeSchema = z.object({ email, code });
+
+/** Either `email` and `code`, or a magic link's `token`. */
+export const verifySchema = z
+  .object({ email: email.optional(), code: code.optional(), token: requiredText('Token', 200).optional() })
+  .refine((body) => body.token || body.email, { path: ['email'], error: 'E-mail is required.' })
+  .refine((body) => body.token || body.code, { path: ['code'], error: CODE_MESSAGE });
+
+export const refreshSchema = z.object({ refreshToken: requiredText('Refresh token', 200).optional() });
+
+export const accountErrors = defineErrors({
+  wrongCode: [401, 'That code is wrong or has expired. Check it, or ask for a new one.'],
+  codesLocked: [401, 'Too many wrong codes were entered for this address today. Use the link in the e-mail instead.'],
+  linkExpired: [401, 'This sign-in link has expired or was already used. Ask for a new one.'],
+  sessionEnded: [401, 'Your session has ended. Sign in again.'],
+  addressExpired: [403, 'This address has expired or is not valid. Open it again from the app.'],
+  tooManyCodes: [429, 'Too many codes were requested. Use the last one you received, or try again in 15 minutes.'],
+});

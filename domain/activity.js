@@ -1,0 +1,80 @@
+import { CASE_FIELD_LABELS, CASE_STATUS_LABELS } from './cases.js';
+import { formatPlainDate } from './dates.js';
+import { TASK_FIELD_LABELS, TASK_STATUS_LABELS } from './tasks.js';
+
+const FIELD_LABELS = { ...CASE_FIELD_LABELS, ...TASK_FIELD_LABELS, caption: 'Caption', name: 'Name', answer: 'Answer' };
+const STATUS_LABELS = { ...CASE_STATUS_LABELS, ...TASK_STATUS_LABELS };
+
+const quoted = ({ subject }) => `“${subject}”`;
+const items = ({ count }) => (count === 1 ? '1 item' : `${count} items`);
+
+// What follows the actor's name. A payload holds `subject`, the name of the thing, and `changes`, as `{ field: { from, to } }`.
+const PHRASES = {
+  case_created: () => 'created the case',
+  case_updated: () => 'edited the case',
+  owner_changed: ({ changes }, nameOf) => `handed the case to ${nameOf(changes.ownerMemberId.to)}`,
+  status_changed: ({ changes: { status } }) => {
+    if (status.from === 'archived') return 'restored the case';
+    return { archived: 'archived the case', closed: 'closed the case' }[status.to] ?? 'changed the status';
+  },
+  task_created: (payload) => `added the task ${quoted(payload)}`,
+  task_updated: (payload) => `edited the task ${quoted(payload)}`,
+  task_assigned: (payload, nameOf) => {
+    const { to } = payload.changes.assigneeMemberId;
+    return to ? `assigned ${quoted(payload)} to ${nameOf(to)}` : `unassigned ${quoted(payload)}`;
+  },
+  task_status_changed: (payload) => {
+    const verb = { done: 'completed', cancelled: 'cancelled', in_progress: 'started', todo: 'reopened' }[payload.changes.status.to];
+    return `${verb} ${quoted(payload)}`;
+  },
+  task_deleted: (payload) => `deleted the task ${quoted(payload)}`,
+  media_added: (payload) => `added ${quoted(payload)}`,
+  media_updated: (payload) => `edited ${quoted(payload)}`,
+  media_moved: (payload) => (payload.subject ? `moved ${items(payload)} to ${quoted(payload)}` : `took ${items(payload)} out of their folder`),
+  media_deleted: (payload) => `deleted ${quoted(payload)}`,
+  folder_created: (payload) => `added the folder ${quoted(payload)}`,
+  folder_renamed: () => 'renamed a folder',
+  folder_deleted: (payload) => `deleted the folder ${quoted(payload)}`,
+  note_added: (payload) => (payload.subject ? `added a note to ${quoted(payload)}` : 'added a note'),
+  note_edited: () => 'edited a note',
+  note_pinned: () => 'pinned a note',
+  note_unpinned: () => 'unpinned a note',
+  note_shared: () => 'put a note on shared pages',
+  note_unshared: () => 'took a note off shared pages',
+  note_deleted: () => 'deleted a note',
+  checklist_added: (payload) => `added the checklist ${quoted(payload)}`,
+  checklist_answered: (payload) => `answered ${quoted(payload)}`,
+  checklist_shared: () => 'put the checklist on shared pages',
+  checklist_unshared: () => 'took the checklist off shared pages',
+  link_created: () => 'created a share link',
+  link_revoked: () => 'revoked a share link',
+};
+
+/** One field's value as people read it. `nameOf` turns a member's id into their name. */
+export function describeValue(field, value, nameOf) {
+  if (field.endsWith('MemberId')) return value ? nameOf(value) : 'Nobody';
+  if (value == null || value === '') return 'None';
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (field === 'status') return STATUS_LABELS[value];
+  return field === 'dueDate' ? formatPlainDate(value) : String(value);
+}
+
+/** `{ actor, phrase, changes: [{ label, from, to }] }`, where actor and phrase make a sentence. */
+export function describeActivity({ type, actorMemberId, payload }, nameOf) {
+  return {
+    actor: nameOf(actorMemberId),
+    // An app can be older than its server, and then meets types that it does not know.
+    phrase: PHRASES[type]?.(payload, nameOf) ?? 'changed the case',
+    changes: Object.entries(payload.changes ?? {}).map(([field, { from, to }]) => ({
+      label: FIELD_LABELS[field] ?? field,
+      from: describeValue(field, from, nameOf),
+      to: describeValue(field, to, nameOf),
+    })),
+  };
+}
+
+/** The fields of `values` that differ from `record`, as `{ field: { from, to } }`. */
+export function diff(record, values) {
+  const changed = Object.entries(values).filter(([field, value]) => value !== undefined && value !== record[field]);
+  return Object.fromEntries(changed.map(([field, to]) => [field, { from: record[field], to }]));
+}

@@ -1,0 +1,80 @@
+import * as z from 'zod';
+import { defineErrors } from './errors.js';
+import { clientId, flag, longText, nullableText, oneOf, pageFields, queryFlag, requiredText, text, uuid, version } from './fields.js';
+
+export const CASE_STATUS_LABELS = { open: 'Open', in_progress: 'In progress', on_hold: 'On hold', closed: 'Closed', archived: 'Archived' };
+export const CASE_STATUSES = Object.keys(CASE_STATUS_LABELS);
+/** What the list shows without a status filter, and what a new case may start as. */
+export const UNARCHIVED_STATUSES = CASE_STATUSES.filter((status) => status !== 'archived');
+/** Work that is not finished. */
+export const OPEN_CASE_STATUSES = ['open', 'in_progress', 'on_hold'];
+
+export const CASE_SORT_LABELS = { updated: 'Last updated', due: 'Next due', created: 'Newest' };
+/** Stands in for the date of undated work, so that it sorts last. */
+export const NO_DUE_DATE = '9999-12-31';
+
+export const CASE_FIELD_LABELS = {
+  title: 'Title',
+  description: 'Description',
+  locationText: 'Location',
+  externalRef: 'Customer or site reference',
+  ownerMemberId: 'Owner',
+  status: 'Status',
+  urgent: 'Urgent',
+};
+const labels = CASE_FIELD_LABELS;
+
+const title = requiredText(labels.title, 120);
+const editableFields = z
+  .object({
+    title,
+    description: longText(labels.description, 5000),
+    locationText: nullableText(labels.locationText, 200),
+    externalRef: nullableText(labels.externalRef, 200),
+    ownerMemberId: uuid(labels.ownerMemberId),
+    status: oneOf(labels.status, CASE_STATUSES),
+    urgent: flag(labels.urgent),
+  })
+  .partial();
+
+export const createCaseSchema = editableFields.extend({
+  id: clientId,
+  title,
+  status: oneOf(labels.status, UNARCHIVED_STATUSES).optional(),
+  templateId: uuid('Template').nullish(),
+});
+export const updateCaseSchema = editableFields.extend({ version });
+
+export const caseFilterSchema = z.object({
+  status: oneOf(labels.status, CASE_STATUSES).optional(),
+  mine: queryFlag('Mine').optional(),
+  q: text('Search', 200).optional(),
+  sort: oneOf('Sort', Object.keys(CASE_SORT_LABELS)).default('updated'),
+});
+export const caseListQuerySchema = caseFilterSchema.extend(pageFields);
+
+export const formatRefCode = (refNumber) => `C-${String(refNumber).padStart(4, '0')}`;
+
+/** The number in `42`, `c-42`, `#42` or `C-0042`; null for any other text. */
+export function parseRefCode(typed) {
+  const match = /^(?:c\s*[-‐-―]?|#)?\s*(\d{1,9})$/i.exec(typed.normalize('NFKC').trim());
+  return match && Number(match[1]);
+}
+
+export const isArchived = (caseRecord) => caseRecord.status === 'archived';
+
+export const isMine = (member, caseRecord) => caseRecord.ownerMemberId === member.id || caseRecord.openAssigneeMemberIds.includes(member.id);
+
+const ascending = (a, b) => (a < b ? -1 : Number(a > b));
+
+/** The server's three orders, for sorting saved cases on a device. */
+export const CASE_COMPARATORS = {
+  updated: (a, b) => ascending(b.updatedAt, a.updatedAt) || b.refNumber - a.refNumber,
+  due: (a, b) => ascending(a.nextDueDate ?? NO_DUE_DATE, b.nextDueDate ?? NO_DUE_DATE) || a.refNumber - b.refNumber,
+  created: (a, b) => b.refNumber - a.refNumber,
+};
+
+export const caseErrors = defineErrors({
+  caseArchived: [422, 'This case is archived, so it is read-only until an admin or the owner restores it.'],
+  caseNotArchived: [422, 'This case is not archived.'],
+});

@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import { defineErrors } from './errors.js';
+import { clientId, flag, longText, oneOf, pageFields, plainDate, queryFlag, requiredText, uuid, version } from './fields.js';
+
+export const TASK_STATUS_LABELS = { todo: 'To do', in_progress: 'In progress', done: 'Done', cancelled: 'Cancelled' };
+export const TASK_STATUSES = Object.keys(TASK_STATUS_LABELS);
+export const OPEN_TASK_STATUSES = ['todo', 'in_progress'];
+export const MAX_TASKS_PER_CASE = 5000;
+export const MAX_TASKS_PER_BULK_CHANGE = 200;
+
+export const TASK_FIELD_LABELS = {
+  title: 'Title',
+  notes: 'Notes',
+  assigneeMemberId: 'Assignee',
+  dueDate: 'Due date',
+  status: 'Status',
+  urgent: 'Urgent',
+};
+const labels = TASK_FIELD_LABELS;
+
+export const taskTitle = requiredText(labels.title, 120);
+export const taskNotes = longText(labels.notes, 2000);
+
+const editableFields = z
+  .object({
+    title: taskTitle,
+    notes: taskNotes,
+    assigneeMemberId: uuid(labels.assigneeMemberId).nullable(),
+    dueDate: plainDate(labels.dueDate).nullable(),
+    status: oneOf(labels.status, TASK_STATUSES),
+    urgent: flag(labels.urgent),
+  })
+  .partial();
+
+export const createTaskSchema = editableFields.extend({ id: clientId, title: taskTitle, checklistItemId: uuid('Checklist item').nullish() });
+export const updateTaskSchema = editableFields.extend({ version });
+export const moveTaskSchema = z.object({ afterTaskId: uuid('The task to follow').nullable() });
+
+export const bulkTaskChangeSchema = z.object({
+  tasks: z
+    .array(z.object({ id: uuid('Task'), version }), 'Choose at least one task.')
+    .min(1, 'Choose at least one task.')
+    .max(MAX_TASKS_PER_BULK_CHANGE, `At most ${MAX_TASKS_PER_BULK_CHANGE} tasks can be changed at once.`),
+  changes: editableFields.pick({ assigneeMemberId: true, dueDate: true, status: true }),
+});
+
+export const taskFilterSchema = z.object({
+  assignee: z.union([z.enum(['me', 'none', 'any']), uuid('Assignee')], 'Assignee must be me, none, any or a member id.').default('any'),
+  urgent: queryFlag('Urgent').optional(),
+  dueBefore: plainDate('Due before').optional(),
+});
+export const taskListQuerySchema = taskFilterSchema.extend(pageFields);
+export const workloadQuerySchema = z.object({ today: plainDate('Today') });
+
+export const isOpenTask = (task) => OPEN_TASK_STATUSES.includes(task.status);
+
+/** Done stamps the time, once; any other status clears it. */
+export const completionTime = (task, now) => (task.status === 'done' ? (task.completedAt ?? now) : null);
+
+export const taskErrors = defineErrors({
+  tooManyTasks: [422, `A case can hold at most ${MAX_TASKS_PER_CASE} tasks.`],
+});
