@@ -1,0 +1,35 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
+const nativeFakes = path.join(__dirname, 'test/support/natives');
+
+// Packages that ship ES modules, Flow or JSX only.
+const untranspiled = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@bam.tech',
+  '@noble',
+  '@notifee',
+  '@shopify/flash-list',
+  'exifr',
+  'p-limit',
+  'standard-navigation',
+  'uuid',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  testEnvironment: '<rootDir>/test/support/environment.mjs',
+  testTimeout: 60_000,
+  // The config is named so that it also applies to the domain and the packages above this folder.
+  transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.js') }] },
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+    ...readdirSync(nativeFakes).map((file) => path.join(nativeFakes, file)),
+  ],
+};

@@ -1,0 +1,15 @@
+// Runs every *.test.js under a folder: `node scripts/nodeTest.js FOLDER [options of node --test]`.
+// Node 20 takes no glob, and given a folder named "test" it would run the support files too.
+import { spawnSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+
+const [folder, ...options] = process.argv.slice(2);
+const files = readdirSync(folder, { recursive: true })
+  .filter((file) => file.endsWith('.test.js'))
+  .map((file) => join(folder, file));
+if (files.length === 0) throw new Error(`There are no tests in ${folder}.`);
+
+const args = ['--test', '--test-reporter=spec', `--test-concurrency=${availableParallelism()}`, ...options, ...files];
+process.exitCode = spawnSync(process.execPath, args, { stdio: 'inherit' }).status ?? 1;
