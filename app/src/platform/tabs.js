@@ -1,0 +1,5 @@
+// A phone runs one copy of the app, so there is never another tab to keep in step.
+export const tabId = 'app';
+export const otherOpenTabs = async () => [];
+export const announceAccountChange = () => {};
+export const onAccountChangeElsewhere = () => () => {};

@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { http } from '../services/http';
+
+export const membersQuery = {
+  queryKey: ['members'],
+  queryFn: ({ signal }) => http.get('/members', undefined, { signal }),
+  meta: { watches: ['member'] },
+};
+
+/** Former members are included, with `active: false`, so that their names stay on what they did. */
+export const useMembers = () => useQuery(membersQuery);
+
+export function useMemberName() {
+  const { data: members } = useMembers();
+  return useCallback((memberId) => members?.find(({ id }) => id === memberId)?.displayName ?? '', [members]);
+}

@@ -1,0 +1,41 @@
+import { v4 as uuid } from 'uuid';
+import { otherOpenTabs, tabId } from '../platform/tabs';
+import { createStore } from './createStore';
+import { deviceStore } from './deviceStore';
+
+const shelfOf = (memberId) => deviceStore(memberId, 'drafts');
+
+export const countDrafts = async (memberId) => (await shelfOf(memberId).keys()).length;
+
+/**
+ * A membership's drafts, newest first: `{ id, key, label, route, values, savedAt }`.
+ * Each browser tab writes only rows of its own, and sees those of other tabs once these have closed.
+ */
+export async function openDrafts(memberId) {
+  const shelf = shelfOf(memberId);
+  const [entries, otherTabs] = await Promise.all([shelf.entries(), otherOpenTabs()]);
+  const available = entries.map(([, draft]) => draft).filter((draft) => !otherTabs.includes(draft.tabId));
+  const drafts = createStore(available.sort((a, b) => b.savedAt - a.savedAt));
+  const ownIds = new Set();
+
+  const find = (key) => drafts.get().find((draft) => draft.key === key);
+  const without = (draft) => drafts.get().filter((other) => other.id !== draft?.id);
+
+  async function save(key, content) {
+    const previous = find(key);
+    const id = ownIds.has(previous?.id) ? previous.id : uuid();
+    const draft = { ...content, id, key, tabId, savedAt: Date.now() };
+    ownIds.add(id);
+    drafts.set([draft, ...without(previous)]);
+    await shelf.set(id, draft);
+    if (previous && previous.id !== id) await shelf.remove(previous.id);
+  }
+
+  async function discard(draft) {
+    if (!draft) return;
+    drafts.set(without(draft));
+    await shelf.remove(draft.id);
+  }
+
+  return { list: drafts.get, subscribe: drafts.subscribe, find, save, discard };
+}

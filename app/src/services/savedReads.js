@@ -1,0 +1,119 @@
+import { hydrate } from '@tanstack/react-query';
+import { v5 as nameToId } from 'uuid';
+import { deviceStore } from './deviceStore';
+
+// In characters of JSON. Android cannot read a row of 2 MB, and sealing makes a row larger.
+export const SAVED_LIMITS = { total: 8_000_000, row: 450_000, rows: 2000, pages: 4 };
+const SAVE_DELAY_MS = 200;
+const RESTORE_BATCH = 40;
+
+const shelfOf = (memberId) => deviceStore(memberId, 'reads');
+
+// A query's key can hold what someone searched for, and row keys are not sealed.
+const rowKeyOf = ({ queryHash, meta }) => `${meta?.caseId ? 'case' : 'list'}/${nameToId(queryHash, nameToId.URL)}`;
+
+export const wipeSavedReads = (memberId) => shelfOf(memberId).clear();
+
+function toRow({ queryKey, queryHash, queryType, meta, state }, maxPages) {
+  const { pages, pageParams } = state.data ?? {};
+  const data = pageParams ? { pages: pages.slice(0, maxPages), pageParams: pageParams.slice(0, maxPages) } : state.data;
+  return { queryKey, queryHash, queryType, meta, data, updatedAt: state.dataUpdatedAt };
+}
+
+function toDehydratedQuery({ data, updatedAt, queryKey, queryHash, queryType, meta }) {
+  const state = { data, dataUpdatedAt: updatedAt, dataUpdateCount: 1, error: null, errorUpdatedAt: 0, errorUpdateCount: 0, fetchFailureCount: 0 };
+  return { queryKey, queryHash, queryType, meta, state: { ...state, status: 'success', isInvalidated: true } };
+}
+
+/**
+ * Mirrors a membership's reads on the device, one row per query, so that a change rewrites only what changed.
+ * Past the limits the oldest reads go first, and those of the cases given to `keepCases` go last.
+ */
+export function openSavedReads(memberId, queryClient, limits = SAVED_LIMITS) {
+  const shelf = shelfOf(memberId);
+  const cache = queryClient.getQueryCache();
+  const saved = new Map();
+  const changed = new Set();
+  let keptCaseIds = new Set();
+  let timer = null;
+  let open = true;
+
+  const remember = (row, size) => saved.set(row.queryHash, { queryHash: row.queryHash, meta: row.meta, updatedAt: row.updatedAt, size });
+
+  // A full disk costs only offline reading, and the next fetch tries again.
+  const tolerate = (write) => write.catch(() => {});
+
+  function forget(query) {
+    changed.delete(query);
+    const entry = saved.get(query.queryHash);
+    if (saved.delete(query.queryHash)) tolerate(shelf.remove(rowKeyOf(entry)));
+  }
+
+  function evict() {
+    let total = [...saved.values()].reduce((sum, { size }) => sum + size, 0);
+    const fits = () => total <= limits.total && saved.size <= limits.rows;
+    if (fits()) return;
+    const rank = ({ queryHash, meta }) => (cache.get(queryHash)?.getObserversCount() ? 2 : Number(keptCaseIds.has(meta?.caseId)));
+    for (const entry of [...saved.values()].sort((a, b) => rank(a) - rank(b) || a.updatedAt - b.updatedAt)) {
+      if (fits()) return;
+      total -= entry.size;
+      forget(entry);
+      const query = cache.get(entry.queryHash);
+      if (query?.getObserversCount() === 0) cache.remove(query);
+    }
+  }
+
+  function saveChanged() {
+    timer = null;
+    for (const query of changed) {
+      const row = toRow(query, limits.pages);
+      const size = JSON.stringify(row).length;
+      if (size > limits.row) forget(query);
+      else {
+        remember(row, size);
+        tolerate(shelf.set(rowKeyOf(row), row));
+      }
+    }
+    changed.clear();
+    evict();
+  }
+
+  const stopListening = cache.subscribe(({ type, query, action }) => {
+    if (query.meta?.saved === false) return;
+    if (type === 'removed' || action?.error?.status === 404) forget(query);
+    else if (action?.type === 'success') {
+      changed.add(query);
+      timer ??= setTimeout(saveChanged, SAVE_DELAY_MS);
+    }
+  });
+
+  async function restore(keys) {
+    const rows = (await shelf.entries(keys)).map(([, row]) => row).filter((row) => !saved.has(row.queryHash));
+    if (!open) return;
+    rows.forEach((row) => remember(row, JSON.stringify(row).length));
+    hydrate(queryClient, { queries: rows.map(toDehydratedQuery) });
+  }
+
+  // Lists come first, so that the home screen need not wait for the details of every saved case.
+  const keys = shelf.keys();
+  const listsRestored = tolerate(keys.then((all) => restore(all.filter((key) => key.startsWith('list/')))));
+  const allRestored = tolerate(
+    listsRestored.then(async () => {
+      const caseKeys = (await keys).filter((key) => key.startsWith('case/'));
+      while (open && caseKeys.length) await restore(caseKeys.splice(0, RESTORE_BATCH));
+    })
+  );
+
+  return {
+    listsRestored,
+    allRestored,
+    keepCases(caseIds) {
+      keptCaseIds = new Set(caseIds);
+    },
+    close() {
+      open = false;
+      clearTimeout(timer);
+      stopListening();
+    },
+  };
+}

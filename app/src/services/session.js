@@ -1,0 +1,113 @@
+import { keepsTokenInCookie } from '../platform/server';
+import { announceAccountChange, onAccountChangeElsewhere } from '../platform/tabs';
+import { connection } from './connection';
+import { deviceSettings } from './deviceStore';
+import { handleRefusals, http } from './http';
+import { wipeSavedReads } from './savedReads';
+import { loadServerUrl, saveServerUrl } from './serverAddress';
+import { NOBODY, sessionStore } from './sessionStore';
+import { singleFlight } from './singleFlight';
+import { forgetTokens, loadTokens, mayHoldSession, obtainTokens, revokeTokens } from './tokens';
+import { send } from './transport';
+
+const ignore = () => {};
+
+export const session = { get: sessionStore.get, subscribe: sessionStore.subscribe };
+
+/** Shows an account, or nobody, and wipes the saved reads of each membership that is no longer theirs. */
+async function show(account, { memberId = sessionStore.get().member?.id, notice = null } = {}) {
+  const { user, memberships, invites } = account ?? NOBODY;
+  const ended = sessionStore.get().memberships.filter(({ id }) => !memberships.some((kept) => kept.id === id));
+  const member = memberships.find(({ id }) => id === memberId) ?? memberships[0] ?? null;
+  sessionStore.set({ status: account ? 'signedIn' : 'signedOut', user, memberships, invites, member, notice });
+  await Promise.all(ended.map(({ id }) => wipeSavedReads(id)));
+}
+
+async function showAndSave(account, options) {
+  const changesPerson = account?.user.id !== sessionStore.get().user?.id;
+  const wiping = show(account, options);
+  const { user, memberships, invites, member } = sessionStore.get();
+  await Promise.all([wiping, user ? deviceSettings.set('account', { user, memberships, invites, memberId: member?.id }) : deviceSettings.remove('account')]);
+  if (changesPerson) announceAccountChange();
+}
+
+const fetchAccount = () => http.get('/me', undefined, { memberId: null });
+
+/** Reads the person's memberships and invites again. Pass a membership's id to make it the active one. */
+export async function reloadSession(memberId) {
+  const account = await fetchAccount();
+  const { status, member, notice } = sessionStore.get();
+  if (status !== 'signedIn') return;
+  const removed = member && !account.memberships.some(({ id }) => id === member.id);
+  await showAndSave(account, { memberId, notice: removed ? `You are no longer a member of ${member.organisation.name}.` : notice });
+}
+
+export const switchMembership = (memberId) => showAndSave(sessionStore.get(), { memberId });
+
+export const dismissNotice = () => sessionStore.set({ ...sessionStore.get(), notice: null });
+
+export const requestCode = (email) => send('POST', '/auth/request-code', { body: { email } });
+
+// Signing out works offline: the device forgets the person at once, and tells the server when it next can.
+const finishSignOut = singleFlight(async () => {
+  if (!(await deviceSettings.get('signOutPending'))) return;
+  if (mayHoldSession()) await revokeTokens();
+  await deviceSettings.remove('signOutPending');
+});
+
+/** `proof` is `{ email, code }` or `{ token }`. */
+export async function signIn(proof) {
+  await finishSignOut();
+  await obtainTokens(proof);
+  await showAndSave(await fetchAccount());
+}
+
+/** Drafts and queued uploads stay, under memberships that only the same account can open. */
+export async function signOut() {
+  await deviceSettings.set('signOutPending', true);
+  await showAndSave(null);
+  await finishSignOut().catch(ignore);
+}
+
+export async function changeServer(url) {
+  // One server's tokens must never travel to another.
+  await finishSignOut().catch(ignore);
+  await forgetTokens();
+  await saveServerUrl(url);
+  await connection.check();
+}
+
+async function onSessionRefused() {
+  await forgetTokens();
+  if (sessionStore.get().user) await showAndSave(null, { notice: 'Your session has ended. Sign in again: your drafts and waiting uploads are kept.' });
+}
+
+const reloadQuietly = singleFlight(() => reloadSession().catch(ignore));
+
+const catchUp = () => (sessionStore.get().user ? reloadQuietly() : finishSignOut().catch(ignore));
+
+async function restore() {
+  const [saved, signingOut] = await Promise.all([deviceSettings.get('account'), deviceSettings.get('signOutPending'), loadServerUrl(), loadTokens()]);
+  if (saved && !signingOut && mayHoldSession()) return show(saved, { memberId: saved.memberId });
+  await Promise.all((saved?.memberships ?? []).map(({ id }) => wipeSavedReads(id)));
+  // A browser can lose its storage and keep its cookie.
+  const account = !signingOut && keepsTokenInCookie ? await fetchAccount().catch(ignore) : null;
+  return showAndSave(account);
+}
+
+// Tabs share one cookie, so they must agree on who is signed in. Each keeps its own organisation.
+async function followOtherTab() {
+  const saved = await deviceSettings.get('account');
+  if (saved?.user.id === sessionStore.get().user?.id) return;
+  await Promise.all([forgetTokens(), show(saved, { memberId: saved?.memberId })]);
+}
+
+/** Restores the saved session without waiting for the network, and keeps it current. Resolves a function that stops it. */
+export async function startSession() {
+  handleRefusals({ onSessionRefused, onMembershipEnded: reloadQuietly });
+  sessionStore.set({ ...NOBODY, status: 'starting' });
+  await restore();
+  const stops = [connection.watch(), connection.subscribe((online) => online && catchUp()), onAccountChangeElsewhere(followOtherTab)];
+  catchUp();
+  return () => stops.forEach((stop) => stop());
+}
