@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import Icon from '../icons/Icon';
+import { radii } from '../utils/theme';
+import Text from './Text';
+
+/** A status in words, never in colour alone. `tone` is primary, info, warning, danger or muted. */
+export default function Badge({ label, icon, tone = 'muted' }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[pill, { backgroundColor: colors[`${tone}Soft`] }]}>
+      {icon && <Icon path={icon} size={14} tone={tone} />}
+      <Text variant="caption" bold tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const pill = { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 4, paddingHorizontal: 9, borderRadius: radii.pill };

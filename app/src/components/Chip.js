@@ -1,0 +1,48 @@
+import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import Icon from '../icons/Icon';
+import { radii, sizes } from '../utils/theme';
+import { Inline } from './Layout';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A filter or a shortcut. `role` is checkbox or radio where it shows a choice. It looks smaller than it is to the thumb. */
+export default function Chip({ label, count, icon, selected, role = 'button', ...props }) {
+  const tone = selected ? 'onPrimary' : 'text';
+  const name = count === undefined ? label : `${label}, ${count}`;
+  return (
+    <Touchable role={role} label={name} aria-checked={role === 'button' ? undefined : !!selected} style={{ borderRadius: radii.pill }} {...props}>
+      <Pill gap={6} $selected={selected} $disabled={props.disabled}>
+        {icon && <Icon path={icon} size={18} tone={tone} />}
+        <Text bold tone={tone}>
+          {label}
+        </Text>
+        {count !== undefined && <Text tone={selected ? tone : 'muted'}>{count}</Text>}
+      </Pill>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways, out to the edges of its Column. */
+export function ChipStrip({ children }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0, marginHorizontal: -sizes.gutter }}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: sizes.gutter }}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const Pill = styled(Inline)`
+  justify-content: center;
+  min-height: 38px;
+  padding: 4px 14px;
+  border-radius: ${radii.pill}px;
+  border: 1px solid ${({ theme, $selected }) => theme.colors[$selected ? 'primary' : 'line']};
+  background-color: ${({ theme, $selected }) => ($selected ? theme.colors.primary : 'transparent')};
+  opacity: ${({ $disabled }) => ($disabled ? 0.6 : 1)};
+`;

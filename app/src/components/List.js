@@ -1,0 +1,46 @@
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { sizes } from '../utils/theme';
+import { useBottomInset } from '../utils/useBottomInset';
+import { Column } from './Layout';
+import Spinner from './Spinner';
+
+const CLEAR_OF_FLOATING_BUTTON = 96;
+const byId = (item) => item.id;
+// FlashList would otherwise scroll to keep the old first row in place, hiding a new one above it.
+const stayAtOffset = { disabled: true };
+
+/** A long list at a readable width. `onRefresh` returns a promise; the rest goes to FlashList. */
+export default function List({ renderItem, header, empty, footer, loadingMore, onRefresh, ...props }) {
+  const [refreshing, setRefreshing] = useState(false);
+  const paddingBottom = useBottomInset() + CLEAR_OF_FLOATING_BUTTON;
+  const renderRow = useCallback((info) => <Column style={rowStyle}>{renderItem(info)}</Column>, [renderItem]);
+  const refresh = () => {
+    setRefreshing(true);
+    onRefresh().finally(() => setRefreshing(false));
+  };
+  return (
+    <FlashList
+      keyExtractor={byId}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={stayAtOffset}
+      onEndReachedThreshold={1.5}
+      renderItem={renderRow}
+      refreshing={refreshing}
+      onRefresh={onRefresh && refresh}
+      ListHeaderComponent={header ? <Column style={headerStyle}>{header}</Column> : <View style={{ height: sizes.gutter }} />}
+      ListEmptyComponent={empty ? <Column>{empty}</Column> : null}
+      ListFooterComponent={
+        <Column style={{ paddingBottom, gap: sizes.gap }}>
+          {loadingMore && <Spinner label="Loading more" />}
+          {footer}
+        </Column>
+      }
+      {...props}
+    />
+  );
+}
+
+const rowStyle = { paddingBottom: sizes.gap };
+const headerStyle = { paddingTop: sizes.gutter, paddingBottom: sizes.gap, gap: sizes.gap };

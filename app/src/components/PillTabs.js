@@ -1,0 +1,45 @@
+import styled from 'styled-components/native';
+import { color, radii } from '../utils/theme';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** Tabs for a Screen's header: `options` are `{ value, label, count? }`. */
+export default function PillTabs({ options, value, onChange, archived }) {
+  return (
+    <Track role="tablist" $archived={archived}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Tab key={option.value} role="tab" label={option.label} aria-selected={selected} onPress={() => onChange(option.value)}>
+            <Thumb $selected={selected}>
+              <Text bold tone={selected ? 'onThumb' : 'onBand'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                {option.label}
+                {!!option.count && <Text tone={selected ? 'onThumb' : 'onBandMuted'} maxFontSizeMultiplier={1.4}>{`  ${option.count}`}</Text>}
+              </Text>
+            </Thumb>
+          </Tab>
+        );
+      })}
+    </Track>
+  );
+}
+
+const Track = styled.View`
+  flex-direction: row;
+  border-radius: ${radii.pill}px;
+  background-color: ${({ theme, $archived }) => theme.colors[$archived ? 'archivedBandDeep' : 'bandDeep']};
+`;
+
+const Tab = styled(Touchable)`
+  flex: 1;
+  padding: 4px;
+  border-radius: ${radii.pill}px;
+`;
+
+const Thumb = styled.View`
+  align-items: center;
+  justify-content: center;
+  min-height: 40px;
+  border-radius: ${radii.pill}px;
+  background-color: ${(props) => (props.$selected ? color('thumb')(props) : 'transparent')};
+`;

@@ -1,0 +1,34 @@
+import { createContext, useCallback, useContext, useState } from 'react';
+import { Snackbar } from 'react-native-paper';
+import { radii, sizes } from '../utils/theme';
+import Text from './Text';
+
+const ToastContext = createContext(null);
+const ABOVE_TAB_BAR = 64;
+
+/** `toast('Task done', { label: 'Undo', onPress })`. A new toast replaces the one on screen. */
+export const useToast = () => useContext(ToastContext);
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+  const show = useCallback((message, action) => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message, action, visible: true })), []);
+  const hide = () => setToast((latest) => (latest.key === toast.key ? { ...latest, visible: false } : latest));
+  return (
+    <ToastContext.Provider value={show}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.key}
+          role="status"
+          visible={toast.visible}
+          onDismiss={hide}
+          duration={toast.action ? 7000 : 4000}
+          action={toast.action && { ...toast.action, contentStyle: { minHeight: sizes.touch }, labelStyle: { fontSize: 15, fontWeight: '700' } }}
+          wrapperStyle={{ bottom: ABOVE_TAB_BAR, maxWidth: sizes.dialog, alignSelf: 'center' }}
+          style={{ borderRadius: radii.input }}>
+          <Text tone="onInverse">{toast.message}</Text>
+        </Snackbar>
+      )}
+    </ToastContext.Provider>
+  );
+}
