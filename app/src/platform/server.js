@@ -1,5 +1,3 @@
-import settings from '../../settings.json';
-
-export const defaultServerUrl = settings.serverUrl;
+export const defaultServerUrl = process.env.TEAMCASE_SERVER_URL || 'http://localhost:3000';
 export const canChangeServer = true;
 export const keepsTokenInCookie = false;

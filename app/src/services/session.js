@@ -82,9 +82,9 @@ async function onSessionRefused() {
   if (sessionStore.get().user) await showAndSave(null, { notice: 'Your session has ended. Sign in again: your drafts and waiting uploads are kept.' });
 }
 
-const reloadQuietly = singleFlight(() => reloadSession().catch(ignore));
+export const reloadSessionQuietly = singleFlight(() => reloadSession().catch(ignore));
 
-const catchUp = () => (sessionStore.get().user ? reloadQuietly() : finishSignOut().catch(ignore));
+const catchUp = () => (sessionStore.get().user ? reloadSessionQuietly() : finishSignOut().catch(ignore));
 
 async function restore() {
   const [saved, signingOut] = await Promise.all([deviceSettings.get('account'), deviceSettings.get('signOutPending'), loadServerUrl(), loadTokens()]);
@@ -104,7 +104,7 @@ async function followOtherTab() {
 
 /** Restores the saved session without waiting for the network, and keeps it current. Resolves a function that stops it. */
 export async function startSession() {
-  handleRefusals({ onSessionRefused, onMembershipEnded: reloadQuietly });
+  handleRefusals({ onSessionRefused, onMembershipEnded: reloadSessionQuietly });
   sessionStore.set({ ...NOBODY, status: 'starting' });
   await restore();
   const stops = [connection.watch(), connection.subscribe((online) => online && catchUp()), onAccountChangeElsewhere(followOtherTab)];

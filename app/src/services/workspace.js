@@ -1,0 +1,69 @@
+import { createStore } from './createStore';
+import { openDrafts } from './drafts';
+import { startLive } from './live';
+import { createQueryClient } from './queryClient';
+import { createRefetcher } from './refetcher';
+import { openSavedReads } from './savedReads';
+import { reloadSessionQuietly, session } from './session';
+
+/** All that the app holds for the active membership, once it can be shown: `{ memberId, queryClient, drafts }`, or null. */
+export const workspaceStore = createStore(null);
+
+function followChanges(member, queryClient) {
+  const refetcher = createRefetcher(queryClient);
+  const concernsMe = ({ type, id }) => type === 'organisation' || (type === 'member' && id === member.id);
+  const stopLive = startLive(member.id, {
+    onChanges(changes) {
+      refetcher.applyChanges(changes);
+      if (changes.some(concernsMe)) reloadSessionQuietly();
+    },
+    onResync() {
+      refetcher.refetchAll();
+      reloadSessionQuietly();
+    },
+    onMembershipEnded: reloadSessionQuietly,
+  });
+  return () => {
+    stopLive();
+    refetcher.stop();
+  };
+}
+
+function openWorkspace(member, services) {
+  const queryClient = createQueryClient();
+  const savedReads = openSavedReads(member.id, queryClient);
+  const stops = [savedReads.close];
+  let open = true;
+
+  Promise.all([openDrafts(member.id), savedReads.listsRestored]).then(([drafts]) => {
+    if (!open) return;
+    stops.push(followChanges(member, queryClient), ...services.map((start) => start({ member, queryClient, savedReads })));
+    workspaceStore.set({ memberId: member.id, queryClient, drafts });
+  });
+
+  return () => {
+    open = false;
+    workspaceStore.set(null);
+    stops.forEach((stop) => stop());
+    queryClient.clear();
+  };
+}
+
+/**
+ * Opens a workspace for each membership that becomes active, and closes the last one in the same instant, so that
+ * nothing fetched for one is kept under another. Each of `services` starts with it and returns its own stop function.
+ */
+export function followMemberships(services) {
+  let memberId;
+  let close;
+  const stopFollowing = session.subscribe(({ member }) => {
+    if (member?.id === memberId) return;
+    memberId = member?.id;
+    close?.();
+    close = member && openWorkspace(member, services);
+  });
+  return () => {
+    stopFollowing();
+    close?.();
+  };
+}
