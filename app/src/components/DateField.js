@@ -7,7 +7,7 @@ import Field, { fieldFrame } from './Field';
 import IconButton from './IconButton';
 import { Inline } from './Layout';
 
-/** The value is a plain YYYY-MM-DD or null. `shortcuts` are `{ value, label }`. */
+/** The value is a plain YYYY-MM-DD or null. `shortcuts` are `{ date, label }`. */
 export default function DateField({ value, onChange, disabled, shortcuts, ...field }) {
   const theme = useTheme();
   const textStyle = { ...typography.large, color: theme.colors[value ? 'text' : 'muted'] };
@@ -20,7 +20,7 @@ export default function DateField({ value, onChange, disabled, shortcuts, ...fie
       {shortcuts && !disabled && (
         <Inline wrap style={{ rowGap: 0 }}>
           {shortcuts.map((shortcut) => (
-            <Chip key={shortcut.label} label={shortcut.label} selected={shortcut.value === value} onPress={() => onChange(shortcut.value)} />
+            <Chip key={shortcut.label} label={shortcut.label} selected={shortcut.date === value} onPress={() => onChange(shortcut.date)} />
           ))}
         </Inline>
       )}

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { mdiCheck } from '@mdi/js';
 import styled from 'styled-components/native';
+import { fold } from '@teamcase/domain/search';
 import Icon from '../icons/Icon';
 import { radii } from '../utils/theme';
 import { Stack } from './Layout';
@@ -11,7 +12,6 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const SEARCHABLE_FROM = 12;
-const plain = (text) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
 /**
  * Actions, or one choice when the items carry `selected`: `{ label, onPress, icon?, left?, description?, danger?, disabled? }`.
@@ -39,7 +39,7 @@ export default function Menu({ items, onClose, ...sheet }) {
 function Items({ title, items, onChoose }) {
   const [search, setSearch] = useState('');
   const isChoice = items.some((item) => item.selected !== undefined);
-  const shown = items.filter((item) => plain(item.label).includes(plain(search)));
+  const shown = items.filter((item) => fold(item.label).includes(fold(search)));
   return (
     <>
       {items.length >= SEARCHABLE_FROM && <SearchField label="Search" onSearch={setSearch} />}
