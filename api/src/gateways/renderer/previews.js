@@ -1,0 +1,82 @@
+import { MEDIA_LIMITS } from '@teamcase/domain/media';
+import exifr from 'exifr';
+import sharp from 'sharp';
+
+const THUMBNAIL = { shortEdge: 400, longEdge: 900 };
+const DRAWING_EDGE = 1800;
+
+sharp.cache(false);
+
+// Some cameras write files that draw warnings and are fine, so only errors stop a decoder.
+const open = (bytes, options) => sharp(bytes, { limitInputPixels: MEDIA_LIMITS.pixels, failOn: 'error', autoOrient: true, ...options });
+const openPixels = ({ data, width, height }) => open(data, { raw: { width, height, channels: 4 } });
+
+async function openHeic(bytes) {
+  const { default: decode } = await import('heic-decode');
+  const images = await decode.all({ buffer: bytes });
+  try {
+    if (images[0].width * images[0].height > MEDIA_LIMITS.pixels) throw new Error('Too many pixels.');
+    return openPixels(await images[0].decode());
+  } finally {
+    images.dispose();
+  }
+}
+
+async function openBmp(bytes) {
+  const { decode } = await import('bmp-ts');
+  const pixels = decode(bytes, { toRGBA: true, maxResolutionInMP: MEDIA_LIMITS.pixels / 1e6 });
+  // The decoder reports most bitmaps as wholly transparent.
+  for (let alpha = 3; alpha < pixels.data.length; alpha += 4) pixels.data[alpha] = 255;
+  return openPixels(pixels);
+}
+
+async function openSvg(bytes) {
+  const { data, info } = await open(bytes).resize(DRAWING_EDGE, DRAWING_EDGE, { fit: 'inside' }).raw().toBuffer({ resolveWithObject: true });
+  return openPixels({ data, ...info });
+}
+
+let pdfium;
+async function openPdf(bytes) {
+  pdfium ??= await (await import('@hyzyla/pdfium')).PDFiumLibrary.init();
+  const document = await pdfium.loadDocument(bytes);
+  try {
+    const page = document.getPage(0);
+    const { originalWidth, originalHeight } = page.getOriginalSize();
+    return openPixels(await page.render({ scale: DRAWING_EDGE / Math.max(originalWidth, originalHeight), render: 'bitmap' }));
+  } finally {
+    document.destroy();
+  }
+}
+
+const OPENERS = { 'image/heic': openHeic, 'image/heif': openHeic, 'image/bmp': openBmp, 'image/svg+xml': openSvg, 'application/pdf': openPdf };
+
+/** An upright preview and thumbnail as JPEG. They are made from bare pixels, so no metadata can carry over. */
+export async function renderPreviews(mimeType, bytes) {
+  const image = await (OPENERS[mimeType] ?? open)(bytes);
+  const { width, height } = (await image.metadata()).autoOrient;
+  const { data, info } = await image
+    .resize(MEDIA_LIMITS.longestEdge, MEDIA_LIMITS.longestEdge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+
+  const pixels = () => sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  const longEdge = Math.min(THUMBNAIL.longEdge, Math.round((THUMBNAIL.shortEdge * Math.max(width, height)) / Math.min(width, height)));
+  const [preview, thumbnail, taken] = await Promise.all([
+    pixels().jpeg({ quality: 82 }).toBuffer(),
+    pixels().resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality: 75 }).toBuffer(),
+    readCameraClock(bytes).catch(() => null),
+  ]);
+  return { preview, thumbnail, width, height, taken };
+}
+
+/** `{ time: '2026-07-20T09:30:00', offset: '+02:00' | undefined }` as the camera wrote it, or null. */
+async function readCameraClock(bytes) {
+  // sharp finds the EXIF block in more formats than exifr does. A TIFF file is such a block itself.
+  const { exif = bytes } = await open(bytes).metadata();
+  const block = exif.toString('latin1', 0, 4) === 'Exif' ? exif.subarray(6) : exif;
+  const tags = await exifr.parse(block, { pick: ['DateTimeOriginal', 'OffsetTimeOriginal'], reviveValues: false });
+  const [, year, month, day, time] = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(tags.DateTimeOriginal);
+  return { time: `${year}-${month}-${day}T${time}`, offset: /^[+-]\d\d:\d\d$/.exec(tags.OffsetTimeOriginal)?.[0] };
+}
