@@ -1,10 +1,11 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useContext } from 'react';
 import { session } from '../services/session';
+import { useStore } from './useStore';
 
 /** `{ member, drafts }` of the membership that the screens below belong to. */
 export const WorkspaceContext = createContext(null);
 
-export const useSession = () => useSyncExternalStore(session.subscribe, session.get);
+export const useSession = () => useStore(session);
 
 /** My Member, with its `organisation`. It is never null on a signed-in screen, even while that screen is closing. */
 export const useMember = () => useContext(WorkspaceContext).member;

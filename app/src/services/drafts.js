@@ -3,16 +3,12 @@ import { otherOpenTabs, tabId } from '../platform/tabs';
 import { createStore } from './createStore';
 import { deviceStore } from './deviceStore';
 
-const shelfOf = (memberId) => deviceStore(memberId, 'drafts');
-
-export const countDrafts = async (memberId) => (await shelfOf(memberId).keys()).length;
-
 /**
  * A membership's drafts, newest first: `{ id, key, label, route, values, savedAt }`.
  * Each browser tab writes only rows of its own, and sees those of other tabs once these have closed.
  */
 export async function openDrafts(memberId) {
-  const shelf = shelfOf(memberId);
+  const shelf = deviceStore(memberId, 'drafts');
   const [entries, otherTabs] = await Promise.all([shelf.entries(), otherOpenTabs()]);
   const available = entries.map(([, draft]) => draft).filter((draft) => !otherTabs.includes(draft.tabId));
   const drafts = createStore(available.sort((a, b) => b.savedAt - a.savedAt));

@@ -1,0 +1,46 @@
+import { memo, useMemo } from 'react';
+import { Platform } from 'react-native';
+import { DefaultTheme, NavigationContainer, useNavigationState } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useTheme } from 'styled-components/native';
+import AppFrame from './AppFrame';
+import HomeTabs from './HomeTabs';
+import { linking, screens } from './routes';
+import ScreenHost from './ScreenHost';
+
+const Stack = createStackNavigator();
+
+const documentTitle = { formatter: (options) => (options?.title ? `${options.title} · Team Case` : 'Team Case') };
+const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
+// Each record gets a screen of its own, so that what was typed for one never shows up under another.
+const getId = ({ params }) => params && [params.caseId, params.taskId].join('/');
+
+const renderFrame = (props) => <AppFrame {...props} />;
+const renderScreen = (props) => <StackScreen {...props} />;
+
+// Clicking down the list on a desk stacks up cases for the Back button. Only the last of them needs to be drawn and kept current.
+function StackScreen({ route, children }) {
+  const buried = useNavigationState(({ routes }) => {
+    const position = routes.findIndex(({ key }) => key === route.key);
+    return route.name === 'CaseDetail' && position >= 0 && position < routes.findLastIndex(({ name }) => name === 'CaseDetail');
+  });
+  return <ScreenHost>{!buried && children}</ScreenHost>;
+}
+
+function AppNavigator() {
+  const { dark, colors } = useTheme();
+  const theme = useMemo(() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.surface } }), [dark, colors]);
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
+      {/* Detached in a browser, a list measures itself as empty and then mounts hundreds of rows. */}
+      <Stack.Navigator detachInactiveScreens={Platform.OS !== 'web'} screenOptions={screenOptions} layout={renderFrame} screenLayout={renderScreen}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        {screens.map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} getId={getId} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export default memo(AppNavigator);

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import styled from 'styled-components/native';
+import { useSession, WorkspaceContext } from '../queries/session';
+import { useStore } from '../queries/useStore';
+import ConfirmLinkScreen from '../scenes/Auth/ConfirmLinkScreen';
+import FirstOrganisation from '../scenes/Auth/FirstOrganisation';
+import SignInScreen from '../scenes/Auth/SignInScreen';
+import { signInLink } from '../services/links';
+import { workspaceStore } from '../services/workspace';
+import { color } from '../utils/theme';
+import AppNavigator from './AppNavigator';
+
+export default function Root() {
+  const { status, user, member } = useSession();
+  const workspace = useStore(workspaceStore);
+  const linkToken = useStore(signInLink);
+
+  if (status === 'starting') return <Splash />;
+  if (linkToken !== null) return <ConfirmLinkScreen key={linkToken} token={linkToken} />;
+  if (!user) return <SignInScreen />;
+  if (!member) return <FirstOrganisation />;
+  if (workspace?.memberId !== member.id) return <Splash />;
+  return <Workspace key={member.id} member={member} {...workspace} />;
+}
+
+function Workspace({ member, queryClient, drafts }) {
+  const context = useMemo(() => ({ member, drafts }), [member, drafts]);
+  return (
+    <WorkspaceContext.Provider value={context}>
+      <QueryClientProvider client={queryClient}>
+        <AppNavigator />
+      </QueryClientProvider>
+    </WorkspaceContext.Provider>
+  );
+}
+
+const Splash = styled.View`
+  flex: 1;
+  background-color: ${color('band')};
+`;

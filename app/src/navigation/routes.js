@@ -1,0 +1,33 @@
+import { mdiAccountGroup, mdiBriefcase, mdiCheckboxMarkedCircle, mdiCog } from '@mdi/js';
+import { linkingBase } from '../platform/addresses';
+import authScreens from '../scenes/Auth/screens';
+import caseScreens from '../scenes/Cases/screens';
+import checklistScreens from '../scenes/Checklists/screens';
+import mediaScreens from '../scenes/Media/screens';
+import settingsScreens from '../scenes/Settings/screens';
+import SettingsScreen from '../scenes/Settings/SettingsScreen';
+import sharingScreens from '../scenes/Sharing/screens';
+import MyTasksScreen from '../scenes/Tasks/MyTasksScreen';
+import taskScreens from '../scenes/Tasks/screens';
+import teamScreens from '../scenes/Team/screens';
+import TeamScreen from '../scenes/Team/TeamScreen';
+import { appLinks } from '../services/links';
+import CasesTab from './CasesTab';
+
+export const tabs = [
+  { name: 'Cases', title: 'Cases', icon: mdiBriefcase, component: CasesTab, path: 'cases' },
+  { name: 'MyTasks', title: 'My Tasks', icon: mdiCheckboxMarkedCircle, component: MyTasksScreen, path: 'tasks' },
+  { name: 'Team', title: 'Team', icon: mdiAccountGroup, component: TeamScreen, path: 'team' },
+  { name: 'Settings', title: 'Settings', icon: mdiCog, component: SettingsScreen, path: 'settings' },
+];
+
+export const screens = [authScreens, caseScreens, taskScreens, mediaScreens, checklistScreens, sharingScreens, teamScreens, settingsScreens].flat();
+
+const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+export const linking = {
+  ...appLinks,
+  prefixes: linkingBase.prefixes,
+  // Home lies under every linked screen, so that Back leads into the app.
+  config: { path: linkingBase.path, initialRouteName: 'Home', screens: { Home: { screens: pathsOf(tabs) }, ...pathsOf(screens) } },
+};
