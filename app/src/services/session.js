@@ -1,13 +1,15 @@
 import { keepsTokenInCookie } from '../platform/server';
 import { announceAccountChange, onAccountChangeElsewhere } from '../platform/tabs';
+import { forgetAwaitedCode, noteAwaitedCode } from './awaitedCode';
 import { connection } from './connection';
 import { deviceSettings } from './deviceStore';
+import { isServerAt } from './exchange';
 import { handleRefusals, http } from './http';
 import { wipeSavedReads } from './savedReads';
 import { loadServerUrl, saveServerUrl } from './serverAddress';
 import { NOBODY, sessionStore } from './sessionStore';
 import { singleFlight } from './singleFlight';
-import { forgetTokens, loadTokens, mayHoldSession, obtainTokens, revokeTokens } from './tokens';
+import { forgetTokens, keepTokens, loadTokens, mayHoldSession, proveIdentity, revokeTokens } from './tokens';
 import { send } from './transport';
 
 const ignore = () => {};
@@ -46,7 +48,10 @@ export const switchMembership = (memberId) => showAndSave(sessionStore.get(), { 
 
 export const dismissNotice = () => sessionStore.set({ ...sessionStore.get(), notice: null });
 
-export const requestCode = (email) => send('POST', '/auth/request-code', { body: { email } });
+export async function requestCode(email) {
+  await send('POST', '/auth/request-code', { body: { email } });
+  await noteAwaitedCode(email);
+}
 
 // Signing out works offline: the device forgets the person at once, and tells the server when it next can.
 const finishSignOut = singleFlight(async () => {
@@ -58,8 +63,10 @@ const finishSignOut = singleFlight(async () => {
 /** `proof` is `{ email, code }` or `{ token }`. */
 export async function signIn(proof) {
   await finishSignOut();
-  await obtainTokens(proof);
-  await showAndSave(await fetchAccount());
+  const tokens = await proveIdentity(proof);
+  const { data: account } = await send('GET', '/me', { headers: { Authorization: `Bearer ${tokens.accessToken}` } });
+  // Tokens and person change in one step, so that nothing of the last person's goes out under the new name.
+  await Promise.all([keepTokens(tokens), showAndSave(account), forgetAwaitedCode()]);
 }
 
 /** Drafts and queued uploads stay, under memberships that only the same account can open. */
@@ -70,6 +77,7 @@ export async function signOut() {
 }
 
 export async function changeServer(url) {
+  if (!(await isServerAt(url))) throw new Error(`No Team Case server answers at ${url}. Check the address and your connection.`);
   // One server's tokens must never travel to another.
   await finishSignOut().catch(ignore);
   await forgetTokens();

@@ -8,7 +8,7 @@ const cookieHeader = keepsTokenInCookie ? { 'X-Token-Storage': 'cookie' } : {};
 // Replaced, never changed, so that a reply can tell whether the sign-in that asked for it is still the current one.
 let tokens = {};
 
-async function keep({ accessToken, refreshToken }) {
+export async function keepTokens({ accessToken, refreshToken }) {
   tokens = { accessToken, refreshToken };
   await secureStore.set('tokens', JSON.stringify({ format: 1, ...tokens }));
 }
@@ -27,17 +27,14 @@ export const currentAccessToken = () => tokens.accessToken;
 
 export const mayHoldSession = () => keepsTokenInCookie || Boolean(tokens.refreshToken);
 
-export async function obtainTokens(proof) {
-  const { data } = await send('POST', '/auth/verify', { body: proof, headers: cookieHeader });
-  await keep(data);
-}
+export const proveIdentity = async (proof) => (await send('POST', '/auth/verify', { body: proof, headers: cookieHeader })).data;
 
 export const renewTokens = singleFlight(async () => {
   const renewing = tokens;
   const [outcome] = await Promise.allSettled([send('POST', '/auth/refresh', { body: { refreshToken: renewing.refreshToken }, headers: cookieHeader })]);
   if (tokens !== renewing) throw noAnswer('cancelled');
   if (outcome.status === 'rejected') throw outcome.reason;
-  await keep(outcome.value.data);
+  await keepTokens(outcome.value.data);
 });
 
 /** Ends the session on the server. Rejects when the server could not be told. */
