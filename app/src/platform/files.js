@@ -1,0 +1,68 @@
+import { Buffer } from 'buffer';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import { v4 as uuid } from 'uuid';
+
+// A "source" is whatever stands for a file's bytes: a path here, a Blob in the browser. Only platform modules look inside one.
+const { fs } = BlobUtil;
+const ignore = () => {};
+
+// Worked out each time, because iOS moves the app's folders when it is updated.
+const root = () => `${fs.dirs.DocumentDir}/files-v1`;
+const pathOf = (folder, name) => `${root()}/${folder}/${name}`;
+
+const unlink = async (path) => (await fs.exists(path)) && fs.unlink(path);
+
+async function makeFolder(folder) {
+  const path = `${root()}/${folder}`;
+  if (await fs.exists(path)) return;
+  // Two files may arrive at once, and the second mkdir is refused.
+  await fs.mkdir(path).catch(async (error) => (await fs.exists(path)) || Promise.reject(error));
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(root());
+}
+
+export const temporaryPath = () => `${fs.dirs.CacheDir}/${uuid()}`;
+
+export const sourceOfUri = (uri) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
+export const uriOf = (path) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+
+export const releaseUri = ignore;
+
+export const sizeOf = async (path) => (await fs.stat(path)).size;
+
+/** Frees a picker's or the resizer's copy. Anything outside the cache may be the person's own file, and stays. */
+export async function discard(path) {
+  if (path.startsWith(fs.dirs.CacheDir)) await unlink(path).catch(ignore);
+}
+
+export async function readStart(path, length) {
+  const start = temporaryPath();
+  try {
+    await fs.slice(path, start, 0, Math.min(length, await sizeOf(path)));
+    return Buffer.from(await fs.readFile(start, 'base64'), 'base64');
+  } finally {
+    await discard(start);
+  }
+}
+
+/** The app's own storage, which the system never purges. */
+export const fileStore = {
+  async keep(folder, name, source) {
+    await makeFolder(folder);
+    // A copy that is cut short must never be found under the real name.
+    const partial = pathOf(folder, `${uuid()}.part`);
+    await fs.cp(source, partial);
+    await unlink(pathOf(folder, name));
+    await fs.mv(partial, pathOf(folder, name));
+    return pathOf(folder, name);
+  },
+  find: async (folder, name) => ((await fs.exists(pathOf(folder, name))) ? pathOf(folder, name) : null),
+  remove: (folder, name) => unlink(pathOf(folder, name)),
+  async list(folder) {
+    if (!(await fs.exists(`${root()}/${folder}`))) return [];
+    return (await fs.lstat(`${root()}/${folder}`)).map(({ filename, lastModified }) => ({ name: filename, savedAt: Number(lastModified) }));
+  },
+  clear: (folder) => unlink(`${root()}/${folder}`),
+  askToPersist: ignore,
+};

@@ -1,0 +1,66 @@
+import { useCallback, useEffect, useReducer, useRef, useState } from 'react';
+import { addressOf, newAddress } from '../services/media/addresses';
+import { thumbnailsOf } from '../services/media/thumbnails';
+import { useOnline } from './connection';
+import { useMember } from './session';
+
+const RETRY_MS = 5000;
+// An address that fails this soon after it was issued has not expired: the file itself cannot be shown.
+const TOO_YOUNG_TO_EXPIRE_MS = 10_000;
+
+/** The local address of an item's thumbnail, or undefined while there is none. It stays the same when signed addresses change. */
+export function useThumbnail({ id, caseId, hasThumbnail, thumbnailUrl }) {
+  const thumbnails = thumbnailsOf(useMember().id);
+  const online = useOnline();
+  const [, redraw] = useReducer((count) => count + 1, 0);
+  const uri = thumbnails.peek(id);
+
+  useEffect(() => {
+    if (uri) return undefined;
+    let wanted = true;
+    let timer;
+    const load = () =>
+      thumbnails
+        .load({ id, caseId, thumbnailUrl, hasThumbnail: hasThumbnail && online }, () => wanted)
+        .then(() => wanted && thumbnails.peek(id) && redraw())
+        .catch((error) => wanted && error.unreachable && (timer = setTimeout(load, RETRY_MS)));
+    load();
+    return () => {
+      wanted = false;
+      clearTimeout(timer);
+    };
+  }, [thumbnails, uri, id, caseId, hasThumbnail, thumbnailUrl, online]);
+
+  return uri;
+}
+
+/** A signed address of an item's 'preview' or 'original'. Call `renew` when it is refused; `failed` says that a new one did not help. */
+export function useSignedAddress({ id, caseId }, variant, enabled = true) {
+  const online = useOnline();
+  const [url, setUrl] = useState(null);
+  const [refused, setRefused] = useState(undefined);
+  const [failed, setFailed] = useState(false);
+  const renewedAt = useRef(0);
+
+  useEffect(() => {
+    if (!enabled || !online) return undefined;
+    let wanted = true;
+    const asking = variant === 'original' ? newAddress(id, variant) : addressOf({ id, caseId }, variant, refused);
+    setFailed(false);
+    asking.then(
+      (address) => wanted && (address === refused ? setFailed(true) : setUrl(address)),
+      () => wanted && setFailed(true)
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [id, caseId, variant, enabled, online, refused]);
+
+  const renew = useCallback(() => {
+    if (Date.now() - renewedAt.current < TOO_YOUNG_TO_EXPIRE_MS) return setFailed(true);
+    renewedAt.current = Date.now();
+    return setRefused(url);
+  }, [url]);
+
+  return { url, renew, failed };
+}

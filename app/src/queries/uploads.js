@@ -1,0 +1,18 @@
+import { useSyncExternalStore } from 'react';
+import { uploadQueueOf } from '../services/uploads/uploads';
+import { useMember } from './session';
+
+const useStore = (store) => useSyncExternalStore(store.subscribe, store.get);
+
+export const useUploadQueue = () => uploadQueueOf(useMember().id);
+
+/** My unsent files, oldest first. */
+export const useUploads = () => useStore(useUploadQueue().uploads);
+
+export const usePreparingCount = () => useStore(useUploadQueue().preparing);
+
+/** The whole percent sent, or null while the file is not on its way. */
+export function useUploadPercent(id) {
+  const { progress } = useUploadQueue();
+  return useSyncExternalStore(progress.subscribe, () => (id in progress.get() ? Math.floor(progress.get()[id] * 100) : null));
+}

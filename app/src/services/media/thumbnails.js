@@ -1,0 +1,114 @@
+import pLimit from 'p-limit';
+import { discard, fileStore, releaseUri, uriOf } from '../../platform/files';
+import { forgetOpenedFiles } from '../../platform/opener';
+import { addressOf, forgetAddresses } from './addresses';
+import { download } from './downloads';
+
+export const THUMBNAIL_LIMITS = { onDevice: 5000, inMemory: 1200, savesBetweenTrims: 100 };
+
+const ignore = () => {};
+// Leaves a browser some of its six connections for everything else.
+const inDownloadTurn = pLimit(4);
+const shelves = new Map();
+
+async function fetchThumbnail(item) {
+  const url = item.thumbnailUrl ?? (await addressOf(item, 'thumbnail'));
+  try {
+    return await download(url);
+  } catch (error) {
+    if (error.unreachable) throw error;
+    return download(await addressOf(item, 'thumbnail', url));
+  }
+}
+
+function openShelf(memberId) {
+  const folder = `thumbnails/${memberId}`;
+  // iOS loads an image file only when its name has an ending.
+  const nameOf = (id) => `${id}.jpg`;
+  const uris = new Map();
+  const loads = new Map();
+  let saves = 0;
+  let wiped = false;
+
+  function dropUri(id) {
+    if (uris.has(id)) releaseUri(uris.get(id));
+    uris.delete(id);
+  }
+
+  function show(id, source) {
+    if (!uris.has(id)) uris.set(id, uriOf(source));
+    if (uris.size > THUMBNAIL_LIMITS.inMemory) dropUri(uris.keys().next().value);
+  }
+
+  async function remove(id) {
+    dropUri(id);
+    await fileStore.remove(folder, nameOf(id));
+  }
+
+  async function trim() {
+    const newestFirst = (await fileStore.list(folder)).sort((a, b) => b.savedAt - a.savedAt);
+    for (const { name } of newestFirst.slice(THUMBNAIL_LIMITS.onDevice)) await remove(name.replace(/\.jpg$/, ''));
+  }
+
+  async function keep(id, source) {
+    // On a full disk the picture still shows, but not offline.
+    const kept = await fileStore.keep(folder, nameOf(id), source).catch(() => null);
+    if (kept) await discard(source);
+    if (wiped) await remove(id);
+    else if (saves++ % THUMBNAIL_LIMITS.savesBetweenTrims === 0) trim().catch(ignore);
+    return kept ?? source;
+  }
+
+  async function findOrFetch(item, isWanted) {
+    const saved = await fileStore.find(folder, nameOf(item.id));
+    if (saved || !item.hasThumbnail) return saved;
+    // What has scrolled out of sight while it waited is skipped.
+    const fetched = await inDownloadTurn(() => (isWanted() && !wiped ? fetchThumbnail(item) : null));
+    return fetched && keep(item.id, fetched);
+  }
+
+  function obtain(item, isWanted) {
+    const key = `${item.id}/${item.hasThumbnail}`;
+    if (!loads.has(key)) {
+      const askers = [];
+      loads.set(key, { askers, done: findOrFetch(item, () => askers.some((wants) => wants())).finally(() => loads.delete(key)) });
+    }
+    loads.get(key).askers.push(isWanted);
+    return loads.get(key).done;
+  }
+
+  return {
+    /** The picture's local address, if it has been loaded. */
+    peek: (id) => uris.get(id),
+    async load(item, isWanted) {
+      const source = await obtain(item, isWanted);
+      if (source && !wiped) show(item.id, source);
+    },
+    saveAhead: (item) => obtain(item, () => true),
+    /** For a picture made on this device, which then never needs downloading. */
+    keep,
+    async copy(id, newId) {
+      const saved = await fileStore.find(folder, nameOf(id));
+      if (saved) await keep(newId, saved);
+    },
+    remove,
+    async wipe() {
+      wiped = true;
+      [...uris.keys()].forEach(dropUri);
+      await fileStore.clear(folder);
+    },
+  };
+}
+
+/** A membership's thumbnails, kept on the device by media id. Past the limit the oldest go first. */
+export function thumbnailsOf(memberId) {
+  if (!shelves.has(memberId)) shelves.set(memberId, openShelf(memberId));
+  return shelves.get(memberId);
+}
+
+export async function wipeThumbnails(memberId) {
+  const shelf = thumbnailsOf(memberId);
+  shelves.delete(memberId);
+  forgetAddresses();
+  await Promise.all([shelf.wipe(), forgetOpenedFiles()]);
+}
