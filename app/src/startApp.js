@@ -1,12 +1,15 @@
+import { watchForNewVersion } from './platform/appVersion';
+import { newVersionReady } from './services/appVersion';
 import { startLinks } from './services/links';
 import { startSession } from './services/session';
 import { followMemberships } from './services/workspace';
 
-/** Each starts with `{ member, queryClient, savedReads }` when a membership becomes active, and returns its stop function. */
+/** Each starts with `{ member, queryClient, savedReads, onLiveChanges }` when a membership becomes active, and returns its stop function. */
 const membershipServices = [];
 
 /** Starts all that runs outside React, and resolves a function that stops it. */
 export async function startApp() {
+  watchForNewVersion(() => newVersionReady.set(true));
   const stops = [followMemberships(membershipServices), await startLinks(), await startSession()];
   return () => stops.forEach((stop) => stop());
 }

@@ -8,9 +8,22 @@ body,
 body {
   overflow: hidden;
   overscroll-behavior: none;
+  background: var(--band);
 }
 
 #root {
   display: flex;
   flex-direction: column;
+}
+
+/* A dark ring with a light one inside shows on every ground, and drawn inwards no scrolling parent clips it. */
+:focus-visible {
+  outline: 2px solid var(--text) !important;
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px var(--surface);
+}
+
+:is(input, textarea):focus-visible {
+  outline-color: var(--primary) !important;
+  box-shadow: none;
 }

@@ -1,13 +1,15 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { getFocusedRouteNameFromRoute, NavigationContext, StackActions } from '@react-navigation/native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import CaseListScreen from '../scenes/Cases/CaseListScreen';
+import DraftsSheet from '../scenes/Drafts/DraftsSheet';
 import { color } from '../utils/theme';
 import SideRail from './SideRail';
-import StatusBanner, { useStatusMessage } from './StatusBanner';
+import StatusBanner from './StatusBanner';
 import { useDesk } from './useDesk';
+import { useStatusMessage } from './useStatusMessage';
 
 function showsCaseList({ name, params }, tab) {
   if (name === 'Home') return tab === 'Cases';
@@ -23,7 +25,8 @@ export default function AppFrame({ state, descriptors, children }) {
   const { navigation } = descriptors[home.key];
   const tab = getFocusedRouteNameFromRoute(home) ?? 'Cases';
   const withList = showsCaseList(top, tab);
-  const message = useStatusMessage(navigation, top);
+  const [showingDrafts, setShowingDrafts] = useState(false);
+  const message = useStatusMessage(top, () => setShowingDrafts(true));
 
   const underBanner = Boolean(message);
   const innerInsets = useMemo(() => ({ ...insets, ...(underBanner && { top: 0 }), ...(desk && { left: 0 }) }), [insets, underBanner, desk]);
@@ -33,7 +36,9 @@ export default function AppFrame({ state, descriptors, children }) {
       <StatusBanner message={message} />
       <SafeAreaInsetsContext.Provider value={innerInsets}>
         <Panes style={desk && { marginLeft: insets.left }}>
-          {desk && <SideRail selected={withList ? 'Cases' : tab} onSelect={(screen) => navigation.dispatch(StackActions.popTo('Home', { screen }))} />}
+          {desk && (
+            <SideRail selected={withList ? 'Cases' : tab} onSelect={(screen) => navigation.dispatch(StackActions.popTo('Home', { screen }))} />
+          )}
           {desk && (
             <ListPane role="region" aria-label="Case list" style={!withList && putAside}>
               <NavigationContext.Provider value={navigation}>
@@ -46,6 +51,7 @@ export default function AppFrame({ state, descriptors, children }) {
           </View>
         </Panes>
       </SafeAreaInsetsContext.Provider>
+      {showingDrafts && <DraftsSheet navigation={navigation} onClose={() => setShowingDrafts(false)} />}
     </Page>
   );
 }

@@ -17,5 +17,11 @@ export function useDraft(key, { label, route }) {
 
 export function useDrafts() {
   const { drafts } = useContext(WorkspaceContext);
-  return { drafts: useSyncExternalStore(drafts.subscribe, drafts.list), discardDraft: drafts.discard };
+  return { drafts: useSyncExternalStore(drafts.subscribe, drafts.list), discardDraft: drafts.discard, bringDraftForward: drafts.bringForward };
+}
+
+/** A number, so that typing in a form redraws nothing that only counts drafts. */
+export function useDraftCount(matches) {
+  const { drafts } = useContext(WorkspaceContext);
+  return useSyncExternalStore(drafts.subscribe, () => drafts.list().filter(matches).length);
 }

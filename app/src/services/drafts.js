@@ -33,5 +33,8 @@ export async function openDrafts(memberId) {
     await shelf.remove(draft.id);
   }
 
-  return { list: drafts.get, subscribe: drafts.subscribe, find, save, discard };
+  // Two tabs can each leave a draft of the same form, which opens with the first in the list.
+  const bringForward = (draft) => drafts.set([draft, ...without(draft)]);
+
+  return { list: drafts.get, subscribe: drafts.subscribe, find, save, discard, bringForward };
 }

@@ -29,7 +29,10 @@ async function showAndSave(account, options) {
   const changesPerson = account?.user.id !== sessionStore.get().user?.id;
   const wiping = show(account, options);
   const { user, memberships, invites, member } = sessionStore.get();
-  await Promise.all([wiping, user ? deviceSettings.set('account', { user, memberships, invites, memberId: member?.id }) : deviceSettings.remove('account')]);
+  await Promise.all([
+    wiping,
+    user ? deviceSettings.set('account', { user, memberships, invites, memberId: member?.id }) : deviceSettings.remove('account'),
+  ]);
   if (changesPerson) announceAccountChange();
 }
 
@@ -87,7 +90,8 @@ export async function changeServer(url) {
 
 async function onSessionRefused() {
   await forgetTokens();
-  if (sessionStore.get().user) await showAndSave(null, { notice: 'Your session has ended. Sign in again: your drafts and waiting uploads are kept.' });
+  if (sessionStore.get().user)
+    await showAndSave(null, { notice: 'Your session has ended. Sign in again: your drafts and waiting uploads are kept.' });
 }
 
 export const reloadSessionQuietly = singleFlight(() => reloadSession().catch(ignore));

@@ -31,7 +31,9 @@ export const proveIdentity = async (proof) => (await send('POST', '/auth/verify'
 
 export const renewTokens = singleFlight(async () => {
   const renewing = tokens;
-  const [outcome] = await Promise.allSettled([send('POST', '/auth/refresh', { body: { refreshToken: renewing.refreshToken }, headers: cookieHeader })]);
+  const [outcome] = await Promise.allSettled([
+    send('POST', '/auth/refresh', { body: { refreshToken: renewing.refreshToken }, headers: cookieHeader }),
+  ]);
   if (tokens !== renewing) throw noAnswer('cancelled');
   if (outcome.status === 'rejected') throw outcome.reason;
   await keepTokens(outcome.value.data);

@@ -1,3 +1,4 @@
+import { checkForNewVersion } from '../platform/appVersion';
 import { createStore } from './createStore';
 import { openDrafts } from './drafts';
 import { startLive } from './live';
@@ -9,17 +10,21 @@ import { reloadSessionQuietly, session } from './session';
 /** All that the app holds for the active membership, once it can be shown: `{ memberId, queryClient, drafts }`, or null. */
 export const workspaceStore = createStore(null);
 
-function followChanges(member, queryClient) {
+function followChanges(member, queryClient, latestChanges) {
   const refetcher = createRefetcher(queryClient);
   const concernsMe = ({ type, id }) => type === 'organisation' || (type === 'member' && id === member.id);
   const stopLive = startLive(member.id, {
     onChanges(changes) {
       refetcher.applyChanges(changes);
+      latestChanges.set(changes);
       if (changes.some(concernsMe)) reloadSessionQuietly();
     },
     onResync() {
       refetcher.refetchAll();
+      latestChanges.set([{ type: 'resync' }]);
       reloadSessionQuietly();
+      // Updating the server drops every socket.
+      checkForNewVersion();
     },
     onMembershipEnded: reloadSessionQuietly,
   });
@@ -37,7 +42,9 @@ function openWorkspace(member, services) {
 
   Promise.all([openDrafts(member.id), savedReads.listsRestored]).then(([drafts]) => {
     if (!open) return;
-    stops.push(followChanges(member, queryClient), ...services.map((start) => start({ member, queryClient, savedReads })));
+    const latestChanges = createStore([]);
+    const context = { member, queryClient, savedReads, onLiveChanges: latestChanges.subscribe };
+    stops.push(followChanges(member, queryClient, latestChanges), ...services.map((start) => start(context)));
     workspaceStore.set({ memberId: member.id, queryClient, drafts });
   });
 
