@@ -2,7 +2,7 @@ import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { http } from '../services/http';
-import { fetchMediaPage, withoutAddresses } from '../services/media/addresses';
+import { fetchMediaPage, withoutAddresses } from '../services/media/signedAddresses';
 import { openOriginal } from '../services/media/downloads';
 import { changeMediaList, mediaListKey } from '../services/media/mediaList';
 import { thumbnailsOf } from '../services/media/thumbnails';

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useReducer, useRef, useState } from 'react';
-import { addressOf, newAddress } from '../services/media/addresses';
+import { addressOf, newAddress } from '../services/media/signedAddresses';
 import { thumbnailsOf } from '../services/media/thumbnails';
 import { useOnline } from './connection';
 import { useMember } from './session';

@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { uploadQueueOf } from '../services/uploads/uploads';
 import { useMember } from './session';
-
-const useStore = (store) => useSyncExternalStore(store.subscribe, store.get);
+import { useStore } from './useStore';
 
 export const useUploadQueue = () => uploadQueueOf(useMember().id);
 

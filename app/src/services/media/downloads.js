@@ -2,7 +2,7 @@ import { discard } from '../../platform/files';
 import { openFile } from '../../platform/opener';
 import { fetchBytes } from '../../platform/transfers';
 import { RequestError } from '../transport';
-import { newAddress } from './addresses';
+import { newAddress } from './signedAddresses';
 import { whileMoving } from './stallGuard';
 
 /** The bytes at a signed address, as a source that the caller discards. */

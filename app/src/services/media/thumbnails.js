@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { discard, fileStore, releaseUri, uriOf } from '../../platform/files';
 import { forgetOpenedFiles } from '../../platform/opener';
-import { addressOf, forgetAddresses } from './addresses';
+import { addressOf, forgetAddresses } from './signedAddresses';
 import { download } from './downloads';
 
 export const THUMBNAIL_LIMITS = { onDevice: 5000, inMemory: 1200, savesBetweenTrims: 100 };

@@ -1,5 +1,4 @@
-import { deviceStore } from '../deviceStore';
-import { withoutAddresses } from '../media/addresses';
+import { withoutAddresses } from '../media/signedAddresses';
 import { addToMediaList } from '../media/mediaList';
 import { sessionStore } from '../sessionStore';
 import { startSending } from './sender';
@@ -12,8 +11,6 @@ export function uploadQueueOf(memberId) {
   if (!queues.has(memberId)) queues.set(memberId, openUploadQueue(memberId));
   return queues.get(memberId);
 }
-
-export const countUnsentUploads = async (memberId) => (await deviceStore(memberId, 'uploads').keys()).length;
 
 /** Sends the signed-in person's files, also those of their other organisations. Returns a function that stops. */
 export function startUploads({ member, queryClient }) {

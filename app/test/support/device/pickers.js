@@ -23,12 +23,16 @@ const imagePicker = { launchCamera: answerWithAssets, launchImageLibrary: answer
 const documentPicker = {
   async pick({ allowMultiSelection }) {
     if (!person.files.length) throw Object.assign(new Error('user canceled the document picker'), { code: 'OPERATION_CANCELED' });
-    return person.files.slice(0, allowMultiSelection ? undefined : 1).map(({ name, type = null }, index) => ({ uri: `content://${index}`, name, type }));
+    return person.files
+      .slice(0, allowMultiSelection ? undefined : 1)
+      .map(({ name, type = null }, index) => ({ uri: `content://${index}`, name, type }));
   },
   keepLocalCopy: async ({ files }) =>
     files.map(({ uri, fileName }) => {
       const { bytes } = person.files[uri.replace('content://', '')];
-      return bytes ? { status: 'success', sourceUri: uri, localUri: temporaryUri(fileName, bytes) } : { status: 'error', sourceUri: uri, copyError: 'No data' };
+      return bytes
+        ? { status: 'success', sourceUri: uri, localUri: temporaryUri(fileName, bytes) }
+        : { status: 'error', sourceUri: uri, copyError: 'No data' };
     }),
 };
 
