@@ -1,4 +1,4 @@
-// Draws the phone apps' icons from app/assets/mark.svg. Run `npm run icons` after changing it, and commit the result.
+// Draws the apps' icons from app/assets/mark.svg. Run `npm run icons` after changing it, and commit the result.
 import { mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import sharp from 'sharp';
@@ -18,6 +18,8 @@ async function draw(file, size, share, background) {
 }
 
 await draw('app/ios/TeamCase/Images.xcassets/AppIcon.appiconset/icon.png', 1024, 0.66, green);
+
+for (const size of [192, 512]) await draw(`app/web/public/icon-${size}.png`, size, 0.6, green);
 
 for (const [density, scale] of Object.entries(androidDensities)) {
   await draw(`${androidResources}/mipmap-${density}/ic_launcher.png`, 48 * scale, 0.66, green);

@@ -1,0 +1,23 @@
+// A backup copies files after it has read the rows that point to them, so no file may be removed while one runs.
+import { query } from './scope.js';
+
+const LOCK = `hashtextextended('backup', 0)`;
+
+/** Whoever removes files asks this after the rows' deletion has committed, and comes back later if it is true. */
+export async function isBackupRunning() {
+  const [{ running }] = await query(
+    `SELECT EXISTS (
+       SELECT FROM pg_locks WHERE locktype = 'advisory' AND granted AND (classid::bigint << 32 | objid::bigint) = ${LOCK}
+         AND database = (SELECT oid FROM pg_database WHERE datname = current_database())
+     ) AS running`
+  );
+  return running;
+}
+
+/** Runs `work` under the lock. If the connection was lost meanwhile, so was the lock, and this rejects. */
+export async function whileBackingUp(connection, work) {
+  await connection.query(`SELECT pg_advisory_lock_shared(${LOCK})`);
+  const result = await work();
+  await connection.query(`SELECT pg_advisory_unlock_shared(${LOCK})`);
+  return result;
+}
