@@ -2,10 +2,11 @@ import { watchForNewVersion } from './platform/appVersion';
 import { newVersionReady } from './services/appVersion';
 import { startLinks } from './services/links';
 import { startSession } from './services/session';
+import { startUploads } from './services/uploads/uploads';
 import { followMemberships } from './services/workspace';
 
 /** Each starts with `{ member, queryClient, savedReads, onLiveChanges }` when a membership becomes active, and returns its stop function. */
-const membershipServices = [];
+const membershipServices = [startUploads];
 
 /** Starts all that runs outside React, and resolves a function that stops it. */
 export async function startApp() {

@@ -3,7 +3,7 @@ import { v5 as nameToId } from 'uuid';
 import { deviceStore } from './deviceStore';
 
 // In characters of JSON. Android cannot read a row of 2 MB, and sealing makes a row larger.
-export const SAVED_LIMITS = { total: 8_000_000, row: 450_000, rows: 2000, pages: 4 };
+export const SAVED_LIMITS = { total: 8_000_000, row: 450_000, rows: 2000, listPages: 4 };
 const SAVE_DELAY_MS = 200;
 const RESTORE_BATCH = 40;
 
@@ -14,10 +14,17 @@ const rowKeyOf = ({ queryHash, meta }) => `${meta?.caseId ? 'case' : 'list'}/${n
 
 export const wipeSavedReads = (memberId) => shelfOf(memberId).clear();
 
-function toRow({ queryKey, queryHash, queryType, meta, state }, maxPages) {
-  const { pages, pageParams } = state.data ?? {};
-  const data = pageParams ? { pages: pages.slice(0, maxPages), pageParams: pageParams.slice(0, maxPages) } : state.data;
-  return { queryKey, queryHash, queryType, meta, data, updatedAt: state.dataUpdatedAt };
+const sizeOf = (value) => JSON.stringify(value).length;
+
+/** A long list keeps as many of its first pages as fit. */
+function toRow({ queryKey, queryHash, queryType, meta, state: { data, dataUpdatedAt } }, limits) {
+  const row = { queryKey, queryHash, queryType, meta, data, updatedAt: dataUpdatedAt };
+  if (!data?.pageParams) return row;
+  let room = limits.row - sizeOf({ ...row, data: { pages: [], pageParams: data.pageParams } });
+  const pages = data.pages
+    .slice(0, meta?.caseId ? Infinity : limits.listPages)
+    .filter((page, index) => (room -= sizeOf(page) + 1) >= 0 || index === 0);
+  return { ...row, data: { pages, pageParams: data.pageParams.slice(0, pages.length) } };
 }
 
 function toDehydratedQuery({ data, updatedAt, queryKey, queryHash, queryType, meta }) {
@@ -66,8 +73,8 @@ export function openSavedReads(memberId, queryClient, limits = SAVED_LIMITS) {
   function saveChanged() {
     timer = null;
     for (const query of changed) {
-      const row = toRow(query, limits.pages);
-      const size = JSON.stringify(row).length;
+      const row = toRow(query, limits);
+      const size = sizeOf(row);
       if (size > limits.row) forget(query);
       else {
         remember(row, size);
@@ -90,7 +97,7 @@ export function openSavedReads(memberId, queryClient, limits = SAVED_LIMITS) {
   async function restore(keys) {
     const rows = (await shelf.entries(keys)).map(([, row]) => row).filter((row) => !saved.has(row.queryHash));
     if (!open) return;
-    rows.forEach((row) => remember(row, JSON.stringify(row).length));
+    rows.forEach((row) => remember(row, sizeOf(row)));
     hydrate(queryClient, { queries: rows.map(toDehydratedQuery) });
   }
 

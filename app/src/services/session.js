@@ -5,6 +5,7 @@ import { connection } from './connection';
 import { deviceSettings } from './deviceStore';
 import { isServerAt } from './exchange';
 import { handleRefusals, http } from './http';
+import { wipeThumbnails } from './media/thumbnails';
 import { wipeSavedReads } from './savedReads';
 import { loadServerUrl, saveServerUrl } from './serverAddress';
 import { NOBODY, sessionStore } from './sessionStore';
@@ -16,13 +17,15 @@ const ignore = () => {};
 
 export const session = { get: sessionStore.get, subscribe: sessionStore.subscribe };
 
+const wipeReads = (memberId) => Promise.all([wipeSavedReads(memberId), wipeThumbnails(memberId)]);
+
 /** Shows an account, or nobody, and wipes the saved reads of each membership that is no longer theirs. */
 async function show(account, { memberId = sessionStore.get().member?.id, notice = null } = {}) {
   const { user, memberships, invites } = account ?? NOBODY;
   const ended = sessionStore.get().memberships.filter(({ id }) => !memberships.some((kept) => kept.id === id));
   const member = memberships.find(({ id }) => id === memberId) ?? memberships[0] ?? null;
   sessionStore.set({ status: account ? 'signedIn' : 'signedOut', user, memberships, invites, member, notice });
-  await Promise.all(ended.map(({ id }) => wipeSavedReads(id)));
+  await Promise.all(ended.map(({ id }) => wipeReads(id)));
 }
 
 async function showAndSave(account, options) {
@@ -101,7 +104,7 @@ const catchUp = () => (sessionStore.get().user ? reloadSessionQuietly() : finish
 async function restore() {
   const [saved, signingOut] = await Promise.all([deviceSettings.get('account'), deviceSettings.get('signOutPending'), loadServerUrl(), loadTokens()]);
   if (saved && !signingOut && mayHoldSession()) return show(saved, { memberId: saved.memberId });
-  await Promise.all((saved?.memberships ?? []).map(({ id }) => wipeSavedReads(id)));
+  await Promise.all((saved?.memberships ?? []).map(({ id }) => wipeReads(id)));
   // A browser can lose its storage and keep its cookie.
   const account = !signingOut && keepsTokenInCookie ? await fetchAccount().catch(ignore) : null;
   return showAndSave(account);

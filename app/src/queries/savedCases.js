@@ -1,0 +1,78 @@
+import { useEffect, useMemo, useReducer } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { CASE_COMPARATORS, CASE_STATUSES, isArchived, isMine, parseRefCode } from '@teamcase/domain/cases';
+import { caseSearchTexts, indexTerms, matchCase, taskSearchTexts } from '@teamcase/domain/search';
+import { useMember } from './session';
+
+// By the first type of change that a case's query watches.
+const SEARCH_TEXTS = {
+  task: taskSearchTexts,
+  note: (note) => [note.body],
+  media: (item) => [item.caption, item.fileName],
+};
+
+const recordsOf = (data) => (data?.pages ? data.pages.flatMap((page) => page.data) : [data ?? []].flat());
+
+/** The newest copy on the device of each case, from whichever list or screen fetched it: `{ record, fetchedAt }` by id. */
+export function savedCaseCopies(queryClient) {
+  const copies = new Map();
+  const queries = queryClient.getQueryCache().findAll({ predicate: ({ meta }) => meta?.watches?.includes('case') });
+  for (const { state } of queries.sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt)) {
+    for (const record of recordsOf(state.data).filter(({ refNumber }) => refNumber))
+      copies.set(record.id, { record, fetchedAt: state.dataUpdatedAt });
+  }
+  for (const { meta, state } of queries) if (state.error?.status === 404) copies.delete(meta.caseId);
+  return copies;
+}
+
+// Fetched data is replaced and never changed, so its terms are worked out once.
+const knownTerms = new WeakMap();
+function termsOf(data, textsOf) {
+  if (!knownTerms.has(data)) knownTerms.set(data, indexTerms(recordsOf(data).flatMap(textsOf)));
+  return knownTerms.get(data);
+}
+
+function search(queryClient, cases, q) {
+  const terms = new Map(cases.map((record) => [record.id, { case: termsOf(record, caseSearchTexts) }]));
+  for (const { meta, state } of queryClient.getQueryCache().getAll()) {
+    const source = meta?.watches?.[0];
+    const ofCase = terms.get(meta?.caseId);
+    if (!ofCase || !SEARCH_TEXTS[source] || !state.data) continue;
+    const found = termsOf(state.data, SEARCH_TEXTS[source]);
+    ofCase[source] = ofCase[source] ? new Set([...ofCase[source], ...found]) : found;
+  }
+  return cases.map((record) => ({ ...record, matchedIn: matchCase(q, record, terms.get(record.id)) })).filter(({ matchedIn }) => matchedIn);
+}
+
+const withoutMatch = (record) => (record.matchedIn ? { ...record, matchedIn: undefined } : record);
+
+/** The server's filters, search and order, over the cases saved on the device. */
+export function filterSavedCases(queryClient, member, { status, mine, q, sort = 'updated' }) {
+  const saved = [...savedCaseCopies(queryClient).values()].map(({ record }) => record);
+  const scoped = mine ? saved.filter((record) => isMine(member, record)) : saved;
+  const found = q?.trim() ? search(queryClient, scoped, q) : scoped.map(withoutMatch);
+  const refNumber = q && parseRefCode(q);
+  return {
+    cases: found
+      .filter((record) => (status ? record.status === status : !isArchived(record)))
+      .sort((a, b) => (b.refNumber === refNumber) - (a.refNumber === refNumber) || CASE_COMPARATORS[sort](a, b)),
+    counts: Object.fromEntries(CASE_STATUSES.map((name) => [name, found.filter((record) => record.status === name).length])),
+  };
+}
+
+/** `{ cases, counts }` for the list while offline; null while not `enabled`. */
+export function useSavedCases({ status, mine, q, sort }, enabled = true) {
+  const queryClient = useQueryClient();
+  const member = useMember();
+  const [restorations, noteRestoration] = useReducer((count) => count + 1, 0);
+
+  // After a cold start, the details of saved cases arrive a moment after the lists.
+  useEffect(() => {
+    if (enabled) return queryClient.getQueryCache().subscribe(({ type, query }) => type === 'added' && query.state.data && noteRestoration());
+  }, [queryClient, enabled]);
+
+  return useMemo(
+    () => (enabled ? { ...filterSavedCases(queryClient, member, { status, mine, q, sort }), restorations } : null),
+    [queryClient, member, status, mine, q, sort, enabled, restorations]
+  );
+}
