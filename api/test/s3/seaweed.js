@@ -4,7 +4,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
+import { CreateBucketCommand, DeleteObjectCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
 import getPort from 'get-port';
 
 const KEYS = { accessKeyId: 'test-key', secretAccessKey: 'test-secret' };
@@ -45,10 +45,14 @@ async function createBucketOnceUp({ bucket, endpoint, region }) {
   for (let attemptsLeft = 300; ; attemptsLeft--) {
     try {
       await client.send(new CreateBucketCommand({ Bucket: bucket }));
-      return client.destroy();
+      break;
     } catch (error) {
       if (!attemptsLeft) throw error;
       await sleep(200);
     }
   }
+  // For its first quarter of a minute SeaweedFS holds back the writes after its first.
+  for (let round = 0; round < 3; round++) await client.send(new PutObjectCommand({ Bucket: bucket, Key: 'ready', Body: Buffer.alloc(1_100_000) }));
+  await client.send(new DeleteObjectCommand({ Bucket: bucket, Key: 'ready' }));
+  client.destroy();
 }

@@ -3,7 +3,6 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import net from 'node:net';
 import { after, test } from 'node:test';
-import pLimit from 'p-limit';
 import { openStorage } from '../../src/gateways/storage/index.js';
 import { listed, testStorageContract } from '../media/storageContract.js';
 import { startSeaweed } from './seaweed.js';
@@ -16,7 +15,7 @@ after(() => storage.close().then(stop));
 testStorageContract('S3', storage);
 
 test('S3: a listing goes on past the 1,000 keys of one reply', async () => {
-  await pLimit(8).map(Array(1010).keys(), (number) => storage.put(`many/${number}`, Buffer.from('1')));
+  for (let number = 0; number < 1010; number++) await storage.put(`many/${number}`, Buffer.from('1'));
   assert.equal((await listed(storage, 'many')).length, 1010);
 });
 

@@ -40,7 +40,8 @@ export function openS3Storage({ bucket: Bucket, endpoint, region, accessKeyId, s
   async function remove(key) {
     const keys = [key];
     for await (const object of list(key)) keys.push(object.key);
-    await pLimit(8).map(keys, (Key) => client.send(new DeleteObjectCommand({ Bucket, Key })));
+    const aFewAtATime = pLimit(8);
+    await Promise.all(keys.map((Key) => aFewAtATime(() => client.send(new DeleteObjectCommand({ Bucket, Key })))));
   }
 
   return {
