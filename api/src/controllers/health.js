@@ -1,0 +1,4 @@
+import { route } from '../http/route.js';
+import { checkHealth } from '../services/health.js';
+
+export default [route('GET /healthz', { summary: 'Answers 200 when the database does', access: 'public' }, checkHealth)];

@@ -1,0 +1,12 @@
+import { createOrganisationSchema } from '@teamcase/domain/members';
+import { route } from '../http/route.js';
+import { createOrganisation, describeAccount } from '../services/organisations.js';
+
+export default [
+  route('GET /me', { summary: 'My account, memberships and invites', access: 'user' }, ({ caller }) => describeAccount(caller.userId)),
+  route(
+    'POST /organisations',
+    { summary: 'Create an organisation, as its owner', access: 'user', body: createOrganisationSchema, status: 201 },
+    ({ caller, body }) => createOrganisation(caller.userId, body)
+  ),
+];

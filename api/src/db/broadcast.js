@@ -1,0 +1,45 @@
+// Carries small messages to every server process, through LISTEN and NOTIFY. The embedded database has one process, and needs neither.
+import { EventEmitter } from 'node:events';
+import pg from 'pg';
+import { logFault } from '../log.js';
+import { clientOptions, isEmbedded, withConnection } from './connection.js';
+
+const CHANNEL = 'teamcase';
+const RECONNECT_MS = 1000;
+
+/** Emits `message`, and `gap` when messages may have been missed. */
+export const broadcasts = new EventEmitter();
+
+/** The message's JSON must stay under PostgreSQL's limit of 8,000 bytes. */
+export function broadcast(message) {
+  if (isEmbedded()) return broadcasts.emit('message', message);
+  const notify = (connection) => connection.query('SELECT pg_notify($1, $2)', [CHANNEL, JSON.stringify(message)]);
+  withConnection(notify).catch((error) => logFault('a broadcast', error));
+}
+
+/** Resolves to a function that stops listening. */
+export async function listenForBroadcasts() {
+  if (isEmbedded()) return () => {};
+  let client;
+  let retry;
+  let stopped = false;
+
+  async function connect() {
+    client = new pg.Client(clientOptions());
+    client.on('notification', ({ payload }) => broadcasts.emit('message', JSON.parse(payload)));
+    client.on('error', (error) => logFault('listening for changes', error));
+    client.once('end', () => {
+      if (!stopped) retry = setTimeout(() => connect().catch(() => client.end()), RECONNECT_MS);
+    });
+    await client.connect();
+    await client.query(`LISTEN ${CHANNEL}`);
+    broadcasts.emit('gap');
+  }
+
+  await connect();
+  return () => {
+    stopped = true;
+    clearTimeout(retry);
+    return client.end();
+  };
+}

@@ -1,0 +1,104 @@
+// The one way into the data. A scope is a transaction plus whose data it may see, and everything called inside it finds it by itself.
+// Never stream a file or send mail inside one: the embedded database has a single connection, and everyone else would wait.
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { accountErrors } from '@teamcase/domain/accounts';
+import { errors } from '@teamcase/domain/errors';
+import { memberErrors } from '@teamcase/domain/members';
+import { masterKeyring, organisationKeyring } from '../crypto/masterKey.js';
+import { requestRole } from './connection.js';
+import { runTransaction } from './transaction.js';
+
+const storage = new AsyncLocalStorage();
+
+/** `{ transaction, role, orgId, keyring }`, and in a member's request also `member` and `sessionId`. */
+export function currentScope() {
+  const scope = storage.getStore();
+  if (!scope) throw new Error('The database is only reachable inside a scope');
+  return scope;
+}
+
+const applyScope = ({ transaction, role, orgId }) =>
+  transaction.write(`SELECT set_config('role', $1, true), set_config('teamcase.org_id', $2, true)`, [role, orgId ?? '']);
+
+// A scope opened inside another shares its transaction, so that the two commit together and never wait for each other's connection.
+async function enter(describe, work) {
+  const outer = storage.getStore();
+  const start = async (transaction) => storage.run(await describe(transaction), work);
+  if (!outer || outer.transaction.finished) return runTransaction(start);
+  try {
+    return await start(outer.transaction);
+  } finally {
+    applyScope(outer);
+  }
+}
+
+const withoutOrganisation = (role) => (transaction) => {
+  const scope = { transaction, role, keyring: masterKeyring };
+  applyScope(scope);
+  return scope;
+};
+
+/** Sees users, sessions and sign-in codes, and no organisation's data. */
+export const inAccounts = (work) => enter(withoutOrganisation(requestRole), work);
+
+/** Bypasses row-level security. It is for finding which organisation to enter, and for upkeep. It cannot open organisations' values. */
+export const asSystem = (work) => enter(withoutOrganisation('none'), work);
+
+/** Sees one organisation, for work that no signed-in member asked for: jobs, shared pages, joining. */
+export const inOrganisation = (orgId, work) =>
+  enter(async (transaction) => {
+    const scope = { transaction, role: requestRole, orgId };
+    applyScope(scope);
+    const { rows } = await transaction.query('SELECT "wrappedKey" FROM organisations WHERE id = $1', [orgId]);
+    if (rows.length === 0) throw errors.notFound();
+    return { ...scope, keyring: organisationKeyring(orgId, rows[0].wrappedKey) };
+  }, work);
+
+// Checks the session, finds the membership, and drops to the request role (as SET LOCAL ROLE does) in that organisation.
+const ENTER_MEMBERSHIP = `
+  SELECT m.id, m."orgId", m."userId", m.role, o."wrappedKey",
+         set_config('role', $3, true) AS "databaseRole", set_config('teamcase.org_id', m."orgId"::text, true)
+  FROM sessions s
+  LEFT JOIN members m ON m."userId" = s."userId" AND m.active AND m.id = coalesce($2, m.id)
+  LEFT JOIN organisations o ON o.id = m."orgId"
+  WHERE s.id = $1`;
+
+/** Sees the organisation of the caller's membership. `work` gets the member as `{ id, orgId, userId, role }`. */
+export const inMembership = ({ sessionId, memberId }, work) =>
+  enter(
+    async (transaction) => {
+      const { rows } = await transaction.query(ENTER_MEMBERSHIP, [sessionId, memberId, requestRole]);
+      if (rows.length === 0) throw accountErrors.sessionEnded();
+      if (rows.length > 1) throw memberErrors.membershipAmbiguous();
+      const [{ id, orgId, userId, role, wrappedKey }] = rows;
+      if (!id) throw memberErrors.membershipEnded();
+      const member = { id, orgId, userId, role };
+      return { transaction, role: requestRole, orgId, keyring: organisationKeyring(orgId, wrappedKey), member, sessionId };
+    },
+    () => work(currentScope().member)
+  );
+
+/** The rows of a prepared statement. `text` must come from a fixed set: values go in `values`. */
+export const query = async (text, values) => (await currentScope().transaction.query(text, values)).rows;
+
+/** Like `query`, but does not wait: the statement travels with the next one, or with the commit, which fails if it does. */
+export const write = (text, values) => currentScope().transaction.write(text, values);
+
+/** The time of the current transaction, from JavaScript's clock. */
+export const now = () => currentScope().transaction.now;
+
+/** Makes other transactions that ask for the same name wait until this one ends, across server processes. */
+export const takeTurn = (name) => write('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
+
+/** Runs `step` once the transaction has committed, and never if it fails. */
+export const afterCommit = (step) => currentScope().transaction.afterCommit.push(step);
+
+/** Runs the writes of `step` last in the transaction, once for each `key`, as the present scope. */
+export function beforeCommit(key, step) {
+  const scope = currentScope();
+  scope.transaction.beforeCommit.set(key, () => {
+    // A member's scope lasts until the commit. Any other may have been left by then.
+    if (!scope.member) applyScope(scope);
+    storage.run(scope, step);
+  });
+}

@@ -1,0 +1,60 @@
+import { errors } from '@teamcase/domain/errors';
+import { parse, uuid } from '@teamcase/domain/fields';
+import express from 'express';
+import * as z from 'zod';
+import { identifyCaller } from '../middleware/identifyCaller.js';
+import { createRateLimits } from '../middleware/rateLimits.js';
+import { asMember, asUser } from '../services/sessions.js';
+
+export const parameterNames = (path) => [...path.matchAll(/:(\w+)/g)].map(([, name]) => name);
+
+const paramsSchema = (path) =>
+  z.object(Object.fromEntries(parameterNames(path).map((name) => [name, /^id$|Id$/.test(name) ? uuid('The id in the address') : z.string()])));
+
+// Clients often send `?status=&q=`, meaning no filter.
+const withoutBlanks = (query) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+function readBody(schema, { body = {}, headers }) {
+  const hasBody = Number(headers['content-length']) > 0 || headers['transfer-encoding'];
+  if (hasBody && !headers['content-type']?.toLowerCase().includes('application/json')) {
+    throw errors.malformedRequest({ reason: 'send the body as JSON, with Content-Type: application/json.' });
+  }
+  if (Array.isArray(body)) throw errors.malformedRequest({ reason: 'the body must be a JSON object.' });
+  return parse(schema, body);
+}
+
+async function runHandler({ access, streams, handle }, request) {
+  const { caller } = request;
+  if (access === 'public') return handle(request);
+  if (access === 'user') return asUser(caller, () => handle(request));
+  if (!streams) return asMember(caller, (member) => handle({ ...request, member }));
+  const member = await asMember(caller, (found) => found);
+  return handle({ ...request, member, asMember: (work) => asMember({ ...caller, memberId: member.id }, work) });
+}
+
+function respond(definition) {
+  const params = paramsSchema(definition.path);
+  return async (req, res) => {
+    const result = await runHandler(definition, {
+      req,
+      res,
+      caller: req.caller,
+      params: parse(params, req.params),
+      query: definition.query && parse(definition.query, withoutBlanks(req.query)),
+      body: definition.body && readBody(definition.body, req),
+    });
+    if (!res.headersSent) res.status(definition.status).json(definition.paged ? { ok: true, ...result } : { ok: true, data: result ?? null });
+  };
+}
+
+export function createRouter(definitions) {
+  const router = express.Router();
+  const rateLimits = createRateLimits();
+  // Fewer parameters first, so that /cases/counts is not taken for /cases/:id.
+  for (const definition of definitions.toSorted((a, b) => parameterNames(a.path).length - parameterNames(b.path).length)) {
+    const { method, path, access, body, bodyLimit } = definition;
+    const readJson = body ? [express.json({ limit: bodyLimit })] : [];
+    router[method.toLowerCase()](path, identifyCaller[access], rateLimits[access], ...readJson, respond(definition));
+  }
+  return router;
+}

@@ -1,0 +1,14 @@
+import { DataTypes } from 'sequelize';
+import { asSystem, query } from '../db/scope.js';
+import { defineTable } from '../db/table.js';
+
+const { BOOLEAN, DATE, TEXT, UUID } = DataTypes;
+
+export const Member = defineTable('members', {
+  columns: { userId: UUID, role: TEXT, active: BOOLEAN, joinedAt: DATE },
+  sealed: ['email', 'displayName'],
+});
+
+/** `{ id, orgId }` of a user's active memberships, in every organisation. */
+export const locateMemberships = (userId) =>
+  asSystem(() => query('SELECT id, "orgId" FROM members WHERE "userId" = $1 AND active ORDER BY "joinedAt"', [userId]));

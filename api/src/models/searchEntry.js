@@ -1,0 +1,36 @@
+import { indexTerms, queryTerms } from '@teamcase/domain/search';
+import { currentScope, query, write } from '../db/scope.js';
+
+const asArray = (terms) => `{${[...terms].map(currentScope().keyring.hashTerm).join(',')}}`;
+
+/** Makes a case findable by the `texts` of one thing in it. `source` is a key of the domain's MATCH_LABELS. */
+export const indexForSearch = (caseId, source, sourceId, texts) =>
+  write(
+    `INSERT INTO search_entries ("orgId", "caseId", source, "sourceId", terms) VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT ("caseId", "orgId", source, "sourceId") DO UPDATE SET terms = excluded.terms`,
+    [currentScope().orgId, caseId, source, sourceId, asArray(indexTerms(texts))]
+  );
+
+export const removeFromSearch = (caseId, source, sourceId) =>
+  write('DELETE FROM search_entries WHERE "orgId" = $1 AND "caseId" = $2 AND source = $3 AND "sourceId" = $4', [
+    currentScope().orgId,
+    caseId,
+    source,
+    sourceId,
+  ]);
+
+export const hashedQueryTerms = (typed) => queryTerms(typed).map(currentScope().keyring.hashTerm);
+
+/** The cases of at most `most` entries (null for all) that hold every one of these terms. A case can come more than once. */
+export const casesWithTerms = async (terms, most) =>
+  (await query(`SELECT string_agg(id::text, ',') AS ids FROM cases_with_terms($1, $2) id`, [terms, most]))[0].ids?.split(',') ?? [];
+
+/** For each of these cases, the sources that hold any of the terms. */
+export async function matchedSources(caseIds, terms) {
+  const rows = await query(
+    `SELECT "caseId", string_agg(DISTINCT source, ',') AS sources FROM search_entries
+     WHERE "orgId" = $1 AND "caseId" = ANY($2) AND terms && $3::bigint[] GROUP BY "caseId"`,
+    [currentScope().orgId, caseIds, terms]
+  );
+  return new Map(rows.map(({ caseId, sources }) => [caseId, sources.split(',')]));
+}

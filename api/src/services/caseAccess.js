@@ -1,0 +1,40 @@
+// What every service that works inside a case needs. All writes to a case or its contents lock the case first, so they happen one at a
+// time, and a permission or version that was checked still holds at the commit.
+import { formatRefCode } from '@teamcase/domain/cases';
+import { errors } from '@teamcase/domain/errors';
+import { currentScope } from '../db/scope.js';
+import { Case } from '../models/case.js';
+import { signAddress } from './signedAddresses.js';
+
+const LOCK = 'NO KEY UPDATE';
+
+export const lockCase = (caseId) => Case.get(caseId, { lock: LOCK });
+
+/** Locks the case that a record belongs to, and reads the record as it then stands: `[caseRecord, record]`. */
+export async function lockCaseOf(table, id) {
+  const [[caseRecord], record] = await Promise.all([
+    Case.select(`id = (SELECT "caseId" FROM ${table.name} WHERE "orgId" = $1 AND id = $2) FOR ${LOCK}`, [id]),
+    table.get(id),
+  ]);
+  if (!caseRecord) throw errors.notFound();
+  return [caseRecord, record];
+}
+
+/** The record that an earlier try of this create made, if the client sent an `id`. Call it once the case is locked. */
+export async function findRepeat(table, id, caseId) {
+  const earlier = id && (await table.find(id));
+  if (earlier && earlier.caseId !== caseId) throw errors.idInUse();
+  return earlier;
+}
+
+/** Refuses an edit that was made from an older version. `present` shapes the record for the reply. */
+export function requireVersion(record, version, present = (value) => value) {
+  if (record.version !== version) throw errors.versionConflict({ current: present(record) });
+}
+
+export function presentCase({ coverMediaId, ...caseRecord }) {
+  caseRecord.refCode = formatRefCode(caseRecord.refNumber);
+  caseRecord.cover =
+    coverMediaId && currentScope().member ? { mediaId: coverMediaId, thumbnailUrl: signAddress(`/files/${coverMediaId}/thumbnail`).url } : null;
+  return caseRecord;
+}

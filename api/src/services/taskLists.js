@@ -1,0 +1,31 @@
+import { formatRefCode, NO_DUE_DATE } from '@teamcase/domain/cases';
+import { Case } from '../models/case.js';
+import { Member } from '../models/member.js';
+import { countPendingTasks, pendingTasks, Task, tasksOfCase } from '../models/task.js';
+import { cursorParts, readCursor, toPage } from './paging.js';
+
+export const getTask = (taskId) => Task.get(taskId);
+
+export const listCaseTasks = async (caseId) => (await Promise.all([Case.get(caseId), tasksOfCase(caseId)]))[1];
+
+export const teamWorkload = ({ today }) => countPendingTasks(today);
+
+async function resolveAssignee(member, assignee) {
+  const named = { me: member.id, none: null, any: undefined };
+  return assignee in named ? named[assignee] : (await Member.get(assignee)).id;
+}
+
+/** Open tasks across cases, soonest first, each with what a list needs to know of its case. */
+export async function listOpenTasks(member, { assignee, urgent, dueBefore, cursor, limit }) {
+  const after = readCursor(cursor, [cursorParts.date, cursorParts.time, cursorParts.id]);
+  const tasks = await pendingTasks({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, dueBefore, after, limit: limit + 1 });
+  const page = toPage(tasks, limit, (task) => [task.dueDate ?? NO_DUE_DATE, task.createdAt, task.id]);
+
+  const cases = await Case.select('id = ANY($2)', [page.data.map((task) => task.caseId)]);
+  const summaries = new Map(
+    cases.map(({ id, refNumber, title, ownerMemberId, status }) => [id, { id, refCode: formatRefCode(refNumber), title, ownerMemberId, status }])
+  );
+  // A case can be deleted between the two reads.
+  page.data = page.data.filter((task) => summaries.has(task.caseId)).map((task) => ({ ...task, case: summaries.get(task.caseId) }));
+  return page;
+}
