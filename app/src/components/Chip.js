@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import Icon from '../icons/Icon';
 import { radii, sizes } from '../utils/theme';
@@ -23,8 +23,14 @@ export default function Chip({ label, count, icon, selected, role = 'button', ..
   );
 }
 
-/** One line of chips that scrolls sideways, out to the edges of its Column. */
+/** One line of chips that scrolls sideways, out to the edges of its Column. A mouse cannot, so on a wide screen they wrap. */
 export function ChipStrip({ children }) {
+  if (useWindowDimensions().width >= sizes.dialogFrom)
+    return (
+      <Inline wrap style={{ rowGap: 0 }}>
+        {children}
+      </Inline>
+    );
   return (
     <ScrollView
       horizontal

@@ -4,9 +4,9 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** Tabs for a Screen's header: `options` are `{ value, label, count? }`. */
-export default function PillTabs({ options, value, onChange, archived }) {
+export default function PillTabs({ label, options, value, onChange, archived }) {
   return (
-    <Track role="tablist" $archived={archived}>
+    <Track role="tablist" aria-label={label} $archived={archived}>
       {options.map((option) => {
         const selected = option.value === value;
         return (

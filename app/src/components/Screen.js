@@ -3,7 +3,7 @@ import { mdiArrowLeft } from '@mdi/js';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { color, radii } from '../utils/theme';
-import { useBottomInset } from '../utils/useBottomInset';
+import Footer from './Footer';
 import IconButton from './IconButton';
 import { Column, Inline, Stack } from './Layout';
 import Text from './Text';
@@ -14,7 +14,6 @@ import Text from './Text';
  */
 export default function Screen({ title, subtitle, overline, onBack, actions, header, footer, archived, children }) {
   const { top, left, right } = useSafeAreaInsets();
-  const bottom = useBottomInset();
   const sides = { paddingLeft: left, paddingRight: right };
   const heading = (
     <Text role="heading" aria-level={1} variant="title" tone="onBand" numberOfLines={2} maxFontSizeMultiplier={1.4}>
@@ -51,11 +50,7 @@ export default function Screen({ title, subtitle, overline, onBack, actions, hea
       </Stack>
       <Body style={sides}>
         {children}
-        {footer && (
-          <Footer style={{ paddingBottom: bottom + 10 }}>
-            <Column style={{ gap: 8 }}>{footer}</Column>
-          </Footer>
-        )}
+        {footer && <Footer>{footer}</Footer>}
       </Body>
     </Band>
   );
@@ -81,10 +76,4 @@ const Body = styled.View`
   border-top-left-radius: ${radii.sheet}px;
   border-top-right-radius: ${radii.sheet}px;
   background-color: ${color('surface')};
-`;
-
-const Footer = styled.View`
-  padding-top: 10px;
-  border-top-width: 1px;
-  border-top-color: ${color('line')};
 `;

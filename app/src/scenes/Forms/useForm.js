@@ -71,6 +71,7 @@ export function useForm({ schema, defaults, record, draft: draftOptions, save, o
     const { data, error: invalid } = schema.safeParse(typed);
     if (invalid) return refuse(fieldErrors(invalid));
     const changes = pick(data, differing(typed, from.values));
+    if (record && Object.keys(changes).length === 0) return finish(record, pick(record, names));
     setState({ tried: true, saving: true });
     try {
       finish(await save({ id: from.id, values: data, changes, version: from.version }), typed);
@@ -113,6 +114,8 @@ export function useForm({ schema, defaults, record, draft: draftOptions, save, o
     }),
     submit: () => online && !state.saving && send(values, base),
     discard: () => restart(startFrom(record)),
+    /** For a record that was just deleted: drops the changes and leaves through `onSaved`. */
+    abandon: () => restart(base, { saved: {} }),
     conflict: state.newer && { fields: differing(values, state.newer).map(conflictIn), reapply, dismiss: () => setState({ tried: true }) },
   };
 }

@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { http } from '../services/http';
+import { joinPages, pagedQuery, updatePages } from './paging';
+import { createRecord, showResult } from './records';
+
+const LISTS = ['cases', 'list'];
+const ACTIVITY_PAGE = 15;
+
+// Each pause in typing is a query of its own, and not worth keeping.
+const listLifetime = (q) => (q ? { meta: { watches: ['case'], saved: false }, gcTime: 60_000 } : { meta: { watches: ['case'] } });
+
+export const caseListQuery = ({ status, mine, q, sort }) => {
+  const filters = { status, mine: mine || undefined, q: q || undefined, sort };
+  return { queryKey: [...LISTS, filters], ...pagedQuery('/cases', filters), ...listLifetime(q) };
+};
+
+export const caseQuery = (caseId) => ({
+  queryKey: ['case', caseId],
+  queryFn: ({ signal }) => http.get(`/cases/${caseId}`, undefined, { signal }),
+  meta: { watches: ['case'], caseId },
+});
+
+export const caseActivityQuery = (caseId) => ({
+  queryKey: ['activity', caseId],
+  ...pagedQuery(`/cases/${caseId}/activity`, { limit: ACTIVITY_PAGE }),
+  meta: { watches: ['activity'], caseId },
+});
+
+export const useCaseList = (filters) => useInfiniteQuery({ ...caseListQuery(filters), select: joinPages, placeholderData: keepPreviousData });
+
+export function useCaseCounts({ mine, q }) {
+  const filters = { mine: mine || undefined, q: q || undefined };
+  return useQuery({
+    queryKey: ['cases', 'counts', filters],
+    queryFn: ({ signal }) => http.get('/cases/counts', filters, { signal }),
+    placeholderData: keepPreviousData,
+    ...listLifetime(q),
+  });
+}
+
+function newestInLists(queryClient, caseId) {
+  const listed = queryClient.getQueriesData({ queryKey: LISTS }).flatMap(([, list]) => list?.pages.flatMap((page) => page.data) ?? []);
+  return listed.filter(({ id }) => id === caseId).sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))[0];
+}
+
+/** Starts from what a list already knows, so that a case opens at once. */
+export function useCase(caseId) {
+  const queryClient = useQueryClient();
+  const query = useQuery({ ...caseQuery(caseId), enabled: !!caseId });
+  const listed = useMemo(() => newestInLists(queryClient, caseId), [queryClient, caseId]);
+  const listedIsNewer = listed && (!query.data || listed.updatedAt > query.data.updatedAt);
+  return { ...query, data: listedIsNewer ? listed : query.data };
+}
+
+export const useCaseActivity = (caseId) => useInfiniteQuery({ ...caseActivityQuery(caseId), select: joinPages });
+
+/** Marks as stale all that sums up a case. Live updates do the same, but a network may block them. */
+export function refreshCase(queryClient, caseId) {
+  for (const queryKey of [['cases'], ['case', caseId], ['activity', caseId], ['tasks']]) queryClient.invalidateQueries({ queryKey });
+}
+
+export function useCaseActions() {
+  const queryClient = useQueryClient();
+  return useMemo(() => {
+    const updateLists = (update) => queryClient.setQueriesData({ queryKey: LISTS }, updatePages(update));
+    const show = (record) => {
+      queryClient.setQueryData(caseQuery(record.id).queryKey, record);
+      updateLists((cases) => cases.map((listed) => (listed.id === record.id ? { ...listed, ...record } : listed)));
+      refreshCase(queryClient, record.id);
+    };
+    return {
+      create: (id, { templateId, ...values }) => showResult(createRecord('/cases', `/cases/${id}`, { id, values, extra: { templateId } }), show),
+      update: ({ id, version }, changes) => showResult(http.patch(`/cases/${id}`, { ...changes, version }), show),
+      restore: ({ id }) => showResult(http.post(`/cases/${id}/restore`), show),
+      async remove({ id }) {
+        await http.delete(`/cases/${id}`);
+        updateLists((cases) => cases.filter((listed) => listed.id !== id));
+        queryClient.removeQueries({ predicate: ({ meta }) => meta?.caseId === id });
+        refreshCase(queryClient, id);
+      },
+    };
+  }, [queryClient]);
+}

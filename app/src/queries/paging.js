@@ -1,0 +1,14 @@
+import { http } from '../services/http';
+
+/** The options that every paged list of the API shares. */
+export const pagedQuery = (path, query) => ({
+  queryFn: ({ pageParam, signal }) => http.page(path, { ...query, cursor: pageParam }, { signal }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+});
+
+/** A `select` that joins the pages. A record that changed between two pages can be in both, and is kept once. */
+export const joinPages = ({ pages }) => [...new Map(pages.flatMap((page) => page.data).map((record) => [record.id, record])).values()];
+
+/** An updater for `setQueriesData` that maps the records of each page. */
+export const updatePages = (update) => (list) => list && { ...list, pages: list.pages.map((page) => ({ ...page, data: update(page.data) })) };

@@ -1,0 +1,94 @@
+import { useEffect } from 'react';
+import { mdiChevronDown, mdiDotsVertical } from '@mdi/js';
+import { isArchived } from '@teamcase/domain/cases';
+import Badge from '../../components/Badge';
+import IconButton from '../../components/IconButton';
+import { Inline } from '../../components/Layout';
+import PillTabs from '../../components/PillTabs';
+import Screen from '../../components/Screen';
+import { ErrorState, QueryState } from '../../components/States';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import UrgentBadge from '../../components/UrgentBadge';
+import Icon from '../../icons/Icon';
+import { useCase } from '../../queries/cases';
+import { useMemberName } from '../../queries/members';
+import { formatNumber } from '../../utils/format';
+import { radii, sizes } from '../../utils/theme';
+import { useGoBack } from '../../utils/useGoBack';
+import MediaTab from '../Media/MediaTab';
+import UploadBadge from '../Media/UploadBadge';
+import TasksTab from '../Tasks/TasksTab';
+import { caseStatusLook } from './caseStatus';
+import InfoTab from './InfoTab';
+import { useCaseCommands } from './useCaseCommands';
+
+export default function CaseDetailScreen({ navigation, route }) {
+  const query = useCase(route.params.caseId);
+  const goBack = useGoBack();
+  const gone = query.error?.status === 404;
+  if (query.data && !gone) return <CaseDetail caseRecord={query.data} navigation={navigation} params={route.params} onBack={goBack} />;
+  return (
+    <Screen title="Case" onBack={goBack}>
+      {gone ? <ErrorState error={query.error} /> : <QueryState query={query} />}
+    </Screen>
+  );
+}
+
+function CaseDetail({ caseRecord, navigation, params, onBack }) {
+  const { refCode, title, openTaskCount } = caseRecord;
+  const { commands, dialogs, openMenu } = useCaseCommands(caseRecord, navigation);
+  useEffect(() => navigation.setOptions({ title: `${refCode} ${title}` }), [navigation, refCode, title]);
+
+  const archived = isArchived(caseRecord);
+  const tabs = [
+    { value: 'info', label: 'Info' },
+    { value: 'media', label: 'Media' },
+    { value: 'tasks', label: 'Tasks', count: openTaskCount && formatNumber(openTaskCount) },
+  ];
+  const tab = tabs.some(({ value }) => value === params.tab) ? params.tab : 'info';
+  const actions = (
+    <>
+      <UploadBadge />
+      <IconButton icon={mdiDotsVertical} label="More actions" tone="onBand" onPress={openMenu} />
+    </>
+  );
+  const header = (
+    <>
+      <StatusLine caseRecord={caseRecord} onChangeStatus={commands.status?.onPress} />
+      <PillTabs options={tabs} value={tab} archived={archived} onChange={(next) => navigation.setParams({ tab: next, focus: undefined })} />
+    </>
+  );
+  return (
+    <Screen overline={refCode} title={title} archived={archived} onBack={onBack} actions={actions} header={header}>
+      {tab === 'info' && <InfoTab caseRecord={caseRecord} commands={commands} />}
+      {tab === 'media' && <MediaTab caseRecord={caseRecord} />}
+      {tab === 'tasks' && <TasksTab caseRecord={caseRecord} focusedTaskId={params.focus} navigation={navigation} />}
+      {dialogs}
+    </Screen>
+  );
+}
+
+function StatusLine({ caseRecord, onChangeStatus }) {
+  const owner = useMemberName()(caseRecord.ownerMemberId);
+  const status = caseStatusLook(caseRecord.status);
+  return (
+    <Inline style={{ minHeight: sizes.touch }}>
+      {onChangeStatus ? (
+        <Touchable
+          label={`Status: ${status.label}`}
+          onPress={onChangeStatus}
+          style={{ flexDirection: 'row', alignItems: 'center', borderRadius: radii.input }}>
+          <Badge {...status} />
+          <Icon path={mdiChevronDown} size={20} tone="onBand" />
+        </Touchable>
+      ) : (
+        <Badge {...status} />
+      )}
+      {caseRecord.urgent && <UrgentBadge />}
+      <Text tone="onBandMuted" numberOfLines={1} style={{ flex: 1, textAlign: 'right' }}>
+        {`Owner: ${owner}`}
+      </Text>
+    </Inline>
+  );
+}

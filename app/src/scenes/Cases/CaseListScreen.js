@@ -1,0 +1,92 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { mdiBriefcasePlusOutline, mdiMagnify } from '@mdi/js';
+import FloatingButton from '../../components/FloatingButton';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import SearchField from '../../components/SearchField';
+import { EmptyState } from '../../components/States';
+import { useCaseCounts, useCaseList } from '../../queries/cases';
+import { useMemberName } from '../../queries/members';
+import { useMember } from '../../queries/session';
+import { useToday } from '../../utils/useToday';
+import UploadBadge from '../Media/UploadBadge';
+import ExportButton from '../Sharing/ExportButton';
+import CaseCard from './CaseCard';
+import CaseFilters from './CaseFilters';
+
+const LONGEST_SEARCH = 200;
+
+export default function CaseListScreen({ navigation, selectedCaseId }) {
+  const { organisation } = useMember();
+  const nameOf = useMemberName();
+  const today = useToday();
+  const list = useRef(null);
+  const [filters, setFilters] = useState({ status: undefined, mine: false, q: '', sort: 'updated' });
+  const query = useCaseList(filters);
+  const { data: totals } = useCaseCounts(filters);
+
+  const change = (changes) => setFilters((previous) => ({ ...previous, ...changes }));
+  const search = (q) => q !== filters.q && change({ q });
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
+
+  const open = useCallback((caseId) => navigation.navigate('CaseDetail', { caseId }), [navigation]);
+  const showDue = filters.sort === 'due';
+  const renderCase = useCallback(
+    ({ item }) => (
+      <CaseCard
+        caseRecord={item}
+        ownerName={nameOf(item.ownerMemberId)}
+        today={today}
+        showDue={showDue}
+        selected={item.id === selectedCaseId}
+        onOpen={open}
+      />
+    ),
+    [nameOf, today, showDue, selectedCaseId, open]
+  );
+
+  const actions = (
+    <>
+      <UploadBadge />
+      <ExportButton kind="cases" filters={filters} />
+    </>
+  );
+  return (
+    <Screen
+      title="Cases"
+      subtitle={organisation.name}
+      actions={actions}
+      header={<SearchField label="Search cases" maxLength={LONGEST_SEARCH} onSearch={search} />}>
+      <PagedList
+        ref={list}
+        query={query}
+        renderItem={renderCase}
+        header={<CaseFilters filters={filters} totals={totals} onChange={change} />}
+        empty={<NoCases filters={filters} archivedCount={totals?.counts.archived} onChange={change} />}
+      />
+      <FloatingButton label="New case" onPress={() => navigation.navigate('CaseEditor')} />
+    </Screen>
+  );
+}
+
+function NoCases({ filters: { status, mine, q }, archivedCount, onChange }) {
+  if (!status && !mine && !q && !archivedCount) {
+    return (
+      <EmptyState
+        icon={mdiBriefcasePlusOutline}
+        title="No cases yet — create your first case."
+        message="A case holds one job: its tasks, photos, files and notes."
+      />
+    );
+  }
+  const showAll = (status || mine) && { label: 'Clear filters', onPress: () => onChange({ status: undefined, mine: false }) };
+  const showArchived = !status && archivedCount > 0 && { label: 'Show archived cases', onPress: () => onChange({ status: 'archived' }) };
+  return (
+    <EmptyState
+      icon={mdiMagnify}
+      title={q ? `No cases match “${q}”` : 'No cases here'}
+      message={q ? 'Try fewer words, or a reference such as C-0042.' : 'Choose another filter to see more.'}
+      action={showArchived || showAll}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { mdiAccountOutline, mdiArchiveOutline, mdiCalendarOutline, mdiFormatTitle, mdiMapMarkerOutline, mdiPound, mdiUpdate } from '@mdi/js';
+import { CASE_FIELD_LABELS as labels, caseErrors, isArchived } from '@teamcase/domain/cases';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { Inline, Stack } from '../../components/Layout';
+import Notice from '../../components/Notice';
+import ScrollBody from '../../components/ScrollBody';
+import Text from '../../components/Text';
+import Icon from '../../icons/Icon';
+import { useMemberName } from '../../queries/members';
+import { formatDateTime } from '../../utils/format';
+import ChecklistSummary from '../Checklists/ChecklistSummary';
+import NotesSection from '../Notes/NotesSection';
+import ActivityLog from './ActivityLog';
+
+// About what two lines of a phone's header hold.
+const LONG_TITLE = 40;
+
+export default function InfoTab({ caseRecord, commands }) {
+  const nameOf = useMemberName();
+  const { title, description, locationText, externalRef, ownerMemberId, createdBy, createdAt, updatedAt } = caseRecord;
+  return (
+    <ScrollBody gap={28}>
+      <Stack gap={16}>
+        {isArchived(caseRecord) && (
+          <Notice tone="muted" icon={mdiArchiveOutline}>
+            {caseErrors.caseArchived().message}
+          </Notice>
+        )}
+        {!!description && (
+          <Text variant="large" selectable>
+            {description}
+          </Text>
+        )}
+        <Card style={{ gap: 12 }}>
+          <Detail icon={mdiFormatTitle} label={labels.title} value={title.length > LONG_TITLE && title} />
+          <Detail icon={mdiMapMarkerOutline} label={labels.locationText} value={locationText} />
+          <Detail icon={mdiPound} label={labels.externalRef} value={externalRef} />
+          <Detail icon={mdiAccountOutline} label={labels.ownerMemberId} value={nameOf(ownerMemberId)} />
+          <Detail icon={mdiCalendarOutline} label="Created" value={`${formatDateTime(createdAt)} by ${nameOf(createdBy)}`} />
+          <Detail icon={mdiUpdate} label="Updated" value={formatDateTime(updatedAt)} />
+        </Card>
+        <Commands commands={commands} />
+      </Stack>
+      <ChecklistSummary caseRecord={caseRecord} />
+      <NotesSection caseRecord={caseRecord} />
+      <ActivityLog caseId={caseRecord.id} />
+    </ScrollBody>
+  );
+}
+
+function Detail({ icon, label, value }) {
+  if (!value) return null;
+  return (
+    <Inline gap={12}>
+      <Icon path={icon} size={22} tone="primary" />
+      <Stack grow gap={0}>
+        <Text variant="caption" tone="muted">
+          {label}
+        </Text>
+        <Text selectable>{value}</Text>
+      </Stack>
+    </Inline>
+  );
+}
+
+function Commands({ commands: { edit, status, restore, archive, remove } }) {
+  const offered = [edit, status, restore, archive, remove].filter(Boolean);
+  if (offered.length === 0) return null;
+  return (
+    <Inline wrap style={{ rowGap: 4 }}>
+      {offered.map(({ danger, ...command }) => {
+        const quiet = command.label === archive?.label;
+        return (
+          <Button
+            key={command.label}
+            compact
+            kind={danger ? 'dangerText' : quiet ? 'text' : 'secondary'}
+            style={{ flexGrow: 1, minWidth: 150 }}
+            {...command}
+          />
+        );
+      })}
+    </Inline>
+  );
+}

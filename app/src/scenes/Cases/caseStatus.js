@@ -1,0 +1,17 @@
+import { mdiArchiveOutline, mdiCheck, mdiCircleHalfFull, mdiCircleOutline, mdiPause } from '@mdi/js';
+import { CASE_STATUS_LABELS, UNARCHIVED_STATUSES } from '@teamcase/domain/cases';
+
+const LOOKS = {
+  open: { tone: 'info', icon: mdiCircleOutline },
+  in_progress: { tone: 'primary', icon: mdiCircleHalfFull },
+  on_hold: { tone: 'warning', icon: mdiPause },
+  closed: { tone: 'muted', icon: mdiCheck },
+  archived: { tone: 'muted', icon: mdiArchiveOutline },
+};
+
+/** A status as a Badge's props. */
+export const caseStatusLook = (status) => ({ label: CASE_STATUS_LABELS[status], ...LOOKS[status] });
+
+export const caseStatusOptions = UNARCHIVED_STATUSES.map((value) => ({ value, label: CASE_STATUS_LABELS[value], icon: LOOKS[value].icon }));
+
+export const hasUnfinishedWork = (caseRecord) => caseRecord.openTaskCount > 0 || caseRecord.unansweredRequiredCount > 0;

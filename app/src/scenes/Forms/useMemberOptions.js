@@ -1,0 +1,18 @@
+import Avatar from '../../components/Avatar';
+import { useMembers } from '../../queries/members';
+import { useMember } from '../../queries/session';
+
+export const NOBODY = { value: null, label: 'Nobody', left: <Avatar size={32} /> };
+
+/** The people to choose from, me first. A former member is listed only while they are the one chosen. */
+export function useMemberOptions(chosenId) {
+  const me = useMember();
+  const { data: members = [me] } = useMembers();
+  const others = members.filter(({ id, active }) => id !== me.id && (active || id === chosenId));
+  return [me, ...others.sort((a, b) => a.displayName.localeCompare(b.displayName))].map((member) => ({
+    value: member.id,
+    label: member.displayName,
+    description: member === me ? 'Me' : member.active ? member.email : 'No longer in the team',
+    left: <Avatar name={member.displayName} size={32} />,
+  }));
+}

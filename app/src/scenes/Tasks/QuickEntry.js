@@ -1,0 +1,72 @@
+import { ScrollView } from 'react-native';
+import { mdiArrowUp, mdiClose, mdiPlus } from '@mdi/js';
+import styled from 'styled-components/native';
+import IconButton from '../../components/IconButton';
+import Input from '../../components/Input';
+import { Inline, Stack } from '../../components/Layout';
+import Notice from '../../components/Notice';
+import Text from '../../components/Text';
+import { useOnline } from '../../queries/connection';
+import { color, radii } from '../../utils/theme';
+import { useQuickEntry } from './useQuickEntry';
+
+/** Adds a task from its title alone. While nothing is typed, the round button opens the whole editor. */
+export default function QuickEntry({ caseRecord, onOpenEditor }) {
+  const online = useOnline();
+  const entry = useQuickEntry(caseRecord);
+  const typed = !!entry.text.trim();
+  const submit = () => online && typed && entry.submit();
+  return (
+    <>
+      {entry.stuck.length > 0 && (
+        <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: 160 }} contentContainerStyle={{ gap: 8 }}>
+          {entry.stuck.map((task) => (
+            <Inline key={task.id} gap={0}>
+              <Stack grow>
+                <Notice tone="danger" action={{ label: 'Retry', disabled: !online, onPress: () => entry.retry(task) }}>
+                  “{task.title}” was not added. {task.reason}
+                </Notice>
+              </Stack>
+              <IconButton icon={mdiClose} tone="muted" label={`Discard ${task.title}`} onPress={() => entry.forget(task)} />
+            </Inline>
+          ))}
+        </ScrollView>
+      )}
+      <Inline>
+        <Title
+          label="Add a task"
+          placeholder="Add a task"
+          value={entry.text}
+          aria-invalid={!!entry.error}
+          onChangeText={entry.type}
+          onSubmitEditing={submit}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          enterKeyHint="send"
+        />
+        {typed ? (
+          <Round icon={mdiArrowUp} label="Add task" tone="onAccent" disabled={!online} onPress={submit} />
+        ) : (
+          <Round icon={mdiPlus} label="New task" tone="onAccent" size={28} onPress={onOpenEditor} />
+        )}
+      </Inline>
+      {!!entry.error && (
+        <Text role="alert" tone="danger">
+          {entry.error}
+        </Text>
+      )}
+      {typed && !online && <Text tone="muted">Adding a task needs a connection. What you typed is kept.</Text>}
+    </>
+  );
+}
+
+const Title = styled(Input)`
+  flex: 1;
+  padding: 0 18px;
+  border: 1px solid ${color('outline')};
+  border-radius: ${radii.pill}px;
+`;
+
+const Round = styled(IconButton)`
+  background-color: ${color('accent')};
+`;

@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { mdiTrashCanOutline } from '@mdi/js';
+import { caseErrors, isArchived } from '@teamcase/domain/cases';
+import { dueShortcuts } from '@teamcase/domain/dates';
+import { can } from '@teamcase/domain/permissions';
+import { createTaskSchema, TASK_FIELD_LABELS as labels, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
+import Button from '../../components/Button';
+import ChoiceField from '../../components/ChoiceField';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import DateField from '../../components/DateField';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import SelectField from '../../components/SelectField';
+import { ErrorState, LoadingState, QueryState } from '../../components/States';
+import SwitchField from '../../components/SwitchField';
+import TextField from '../../components/TextField';
+import { useCase } from '../../queries/cases';
+import { useMember } from '../../queries/session';
+import { useTaskActions } from '../../queries/taskActions';
+import { useCaseTasks } from '../../queries/tasks';
+import { formatDateTime } from '../../utils/format';
+import { useGoBack } from '../../utils/useGoBack';
+import { useToday } from '../../utils/useToday';
+import FormScreen from '../Forms/FormScreen';
+import { useForm } from '../Forms/useForm';
+import { NOBODY, useMemberOptions } from '../Forms/useMemberOptions';
+import TaskMedia from '../Media/TaskMedia';
+import NotesSection from '../Notes/NotesSection';
+
+const schema = createTaskSchema.omit({ id: true, checklistItemId: true });
+const defaults = { title: '', notes: '', assigneeMemberId: null, dueDate: null, status: 'todo', urgent: false };
+const statusOptions = Object.entries(TASK_STATUS_LABELS).map(([value, label]) => ({ value, label }));
+
+export default function TaskEditorScreen({ navigation, route }) {
+  const { caseId, taskId } = route.params;
+  const caseQuery = useCase(caseId);
+  const tasksQuery = useCaseTasks(caseId);
+  const goBack = useGoBack();
+
+  // If someone deletes the task, the form stays, with what was typed in it.
+  const current = tasksQuery.data?.find(({ id }) => id === taskId);
+  const [task, setTask] = useState(current);
+  if (current && current !== task) setTask(current);
+
+  if (caseQuery.data && (task || !taskId)) {
+    const toCase = () => navigation.popTo('CaseDetail', { caseId, tab: 'tasks' }, { merge: true });
+    return <TaskForm caseRecord={caseQuery.data} task={task} deleted={!!task && !current} onBack={goBack} onDone={toCase} />;
+  }
+  return (
+    <Screen title="Task" onBack={goBack}>
+      <QueryState query={caseQuery.data ? tasksQuery : caseQuery}>
+        {tasksQuery.isFetching ? <LoadingState /> : <ErrorState error={{ status: 404 }} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function whyReadOnly(caseRecord, task, deleted) {
+  if (deleted) return 'This task has been deleted.';
+  if (isArchived(caseRecord)) return caseErrors.caseArchived().message;
+  if (task) return "Only its assignee, its creator, the case's owner and admins can edit this task.";
+  return "Only the case's owner, people with a task in it and admins can add tasks.";
+}
+
+function TaskForm({ caseRecord, task, deleted, onBack, onDone }) {
+  const member = useMember();
+  const today = useToday();
+  const tasks = useTaskActions();
+  const [deleting, setDeleting] = useState(false);
+  const { id: caseId, refCode } = caseRecord;
+  const form = useForm({
+    schema,
+    defaults,
+    record: task,
+    draft: {
+      key: `task/${task?.id ?? `new/${caseId}`}`,
+      label: task ? `Changes to “${task.title}”` : `New task in ${refCode}`,
+      route: { name: 'TaskEditor', params: { caseId, taskId: task?.id } },
+    },
+    save: ({ id, values, changes, version }) => (version === undefined ? tasks.create(caseId, id, values) : tasks.update({ id, version }, changes)),
+    onSaved: onDone,
+  });
+  const assignees = [NOBODY, ...useMemberOptions(form.values.assigneeMemberId)];
+
+  const readOnly = deleted || !can(member, task ? 'editTask' : 'editCase', caseRecord, task);
+  const field = (name) => ({ label: labels[name], disabled: readOnly, ...form.field(name) });
+
+  async function remove() {
+    await tasks.remove(task);
+    form.abandon();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      labels={labels}
+      title={task ? 'Task' : 'New task'}
+      subtitle={`${refCode} ${caseRecord.title}`}
+      archived={isArchived(caseRecord)}
+      onBack={onBack}
+      readOnly={readOnly}>
+      {readOnly && <Notice>{whyReadOnly(caseRecord, task, deleted)}</Notice>}
+      <TextField {...field('title')} limit={120} autoFocus={!task} placeholder="What needs doing?" enterKeyHint="done" />
+      <SelectField {...field('assigneeMemberId')} options={assignees} />
+      <DateField {...field('dueDate')} optional shortcuts={dueShortcuts(today)} />
+      <ChoiceField {...field('status')} options={statusOptions} hint={task?.completedAt && `Completed ${formatDateTime(task.completedAt)}`} />
+      <SwitchField {...field('urgent')} hint="Flags the task in every list." />
+      <TextField {...field('notes')} limit={2000} optional multiline />
+      {task && !deleted && (
+        <>
+          <TaskMedia caseRecord={caseRecord} taskId={task.id} />
+          <NotesSection caseRecord={caseRecord} taskId={task.id} />
+          {can(member, 'deleteTask', caseRecord, task) && (
+            <Button kind="dangerText" compact icon={mdiTrashCanOutline} label="Delete task" onPress={() => setDeleting(true)} />
+          )}
+        </>
+      )}
+      {deleting && (
+        <ConfirmDialog
+          danger
+          title="Delete this task?"
+          message={`“${task.title}” will be deleted for everyone.`}
+          confirmLabel="Delete task"
+          onConfirm={remove}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { mdiCancel, mdiCircleHalfFull, mdiClockAlertOutline } from '@mdi/js';
+import { formatPlainDate, isOverdue } from '@teamcase/domain/dates';
+import { isOpenTask, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import Checkbox from '../../components/Checkbox';
+import { Inline, Stack } from '../../components/Layout';
+import Spinner from '../../components/Spinner';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import UrgentBadge from '../../components/UrgentBadge';
+import { radii, sizes } from '../../utils/theme';
+import DateBlock from './DateBlock';
+
+const STATUS_BADGES = { in_progress: { tone: 'primary', icon: mdiCircleHalfFull }, cancelled: { tone: 'muted', icon: mdiCancel } };
+
+/**
+ * `detail` is the line under the title. The box on the right ticks the task with `onTick`, or selects it with `onSelect`.
+ * `marked` outlines the row, and `grouped` says that a heading above already tells whether it is overdue.
+ */
+function TaskRow({ task, detail, today, marked, grouped, onPress, onTick, onSelect }) {
+  const { title, status, dueDate, urgent, unsent } = task;
+  const open = isOpenTask(task);
+  const overdue = isOverdue(task, today);
+  const badges = [
+    overdue && !grouped && <Badge key="overdue" label="Overdue" icon={mdiClockAlertOutline} tone="danger" />,
+    urgent && open && <UrgentBadge key="urgent" />,
+    STATUS_BADGES[status] && <Badge key="status" label={TASK_STATUS_LABELS[status]} {...STATUS_BADGES[status]} />,
+  ].filter(Boolean);
+  const spoken = [title, detail, TASK_STATUS_LABELS[status], dueDate && `due ${formatPlainDate(dueDate)}`, overdue && 'overdue', urgent && 'urgent'];
+
+  return (
+    <Card selected={marked} style={frame}>
+      <Touchable
+        label={spoken.filter(Boolean).join(', ')}
+        aria-current={marked || undefined}
+        disabled={unsent}
+        onPress={() => onPress(task)}
+        style={body}>
+        <DateBlock date={dueDate} today={today} tone={overdue ? 'danger' : open ? 'primary' : 'muted'} />
+        <Stack grow gap={2}>
+          <Text variant="large" bold={open} tone={open ? 'text' : 'muted'} numberOfLines={3} style={!open && struck}>
+            {title}
+          </Text>
+          <Text tone="muted" numberOfLines={2}>
+            {detail}
+          </Text>
+          {badges.length > 0 && (
+            <Inline wrap gap={6} style={{ marginTop: 4 }}>
+              {badges}
+            </Inline>
+          )}
+        </Stack>
+      </Touchable>
+      <Stack style={box}>{unsent ? <Spinner label="Adding" /> : <Box task={task} marked={marked} onTick={onTick} onSelect={onSelect} />}</Stack>
+    </Card>
+  );
+}
+
+function Box({ task, marked, onTick, onSelect }) {
+  if (onSelect) return <Checkbox square label={`Select ${task.title}`} checked={!!marked} onChange={() => onSelect(task)} />;
+  const done = task.status === 'done';
+  if (task.status === 'cancelled' || (!onTick && !done)) return null;
+  return <Checkbox label={`Done: ${task.title}`} checked={done} disabled={!onTick} onChange={(checked) => onTick(task, checked)} />;
+}
+
+const frame = { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 };
+const body = {
+  flex: 1,
+  flexDirection: 'row',
+  alignItems: 'center',
+  alignSelf: 'stretch',
+  gap: 12,
+  padding: 10,
+  minHeight: 68,
+  borderRadius: radii.card - 2,
+};
+const box = { width: sizes.touch, marginRight: 6 };
+const struck = { textDecorationLine: 'line-through' };
+
+export default memo(TaskRow);

@@ -1,0 +1,140 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { mdiCheckAll, mdiEyeOffOutline, mdiEyeOutline, mdiFormatListChecks, mdiSwapVertical } from '@mdi/js';
+import { can } from '@teamcase/domain/permissions';
+import { isOpenTask } from '@teamcase/domain/tasks';
+import Footer from '../../components/Footer';
+import IconButton from '../../components/IconButton';
+import { Inline, Stack } from '../../components/Layout';
+import List from '../../components/List';
+import ProgressBar from '../../components/ProgressBar';
+import { EmptyState, QueryState } from '../../components/States';
+import Text from '../../components/Text';
+import { useToast } from '../../components/Toast';
+import { useOnline } from '../../queries/connection';
+import { useMemberName } from '../../queries/members';
+import { useMember } from '../../queries/session';
+import { useTaskActions } from '../../queries/taskActions';
+import { useCaseTasks } from '../../queries/tasks';
+import { formatNumber } from '../../utils/format';
+import { useToday } from '../../utils/useToday';
+import QuickEntry from './QuickEntry';
+import ReorderBar from './ReorderBar';
+import TaskRow from './TaskRow';
+import { useTick } from './useTick';
+
+export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
+  const caseId = caseRecord.id;
+  const member = useMember();
+  const nameOf = useMemberName();
+  const today = useToday();
+  const online = useOnline();
+  const toast = useToast();
+  const tick = useTick();
+  const { move } = useTaskActions();
+  const query = useCaseTasks(caseId);
+  const [openOnly, setOpenOnly] = useState(false);
+  const [reordering, setReordering] = useState(false);
+  const [markedId, setMarkedId] = useState(focusedTaskId);
+
+  const tasks = useMemo(() => (openOnly ? query.data?.filter(isOpenTask) : query.data) ?? [], [query.data, openOnly]);
+  const markedIndex = tasks.findIndex(({ id }) => id === markedId);
+  const addedIndex = tasks.findLastIndex(({ unsent }) => unsent);
+  const list = useRef(null);
+  useKeptInView(list, markedIndex);
+  useKeptInView(list, addedIndex);
+
+  const edit = useCallback((task) => navigation.navigate('TaskEditor', { caseId, taskId: task?.id }), [navigation, caseId]);
+  const pick = useCallback((task) => setMarkedId(task.id), []);
+  const renderTask = useCallback(
+    ({ item }) => (
+      <TaskRow
+        task={item}
+        detail={item.assigneeMemberId ? nameOf(item.assigneeMemberId) : 'Unassigned'}
+        today={today}
+        marked={item.id === markedId}
+        onPress={reordering ? pick : edit}
+        onTick={!reordering && can(member, 'editTask', caseRecord, item) ? tick : undefined}
+      />
+    ),
+    [nameOf, today, markedId, reordering, pick, edit, member, caseRecord, tick]
+  );
+
+  function moveMarked(to) {
+    const after = tasks[to > markedIndex ? to : to - 1];
+    move(tasks[markedIndex], after?.id ?? null).catch(({ message }) => toast(`The task was not moved. ${message}`));
+  }
+
+  function toggleReordering() {
+    if (!reordering && !online) return toast('Reordering needs a connection.');
+    setReordering(!reordering);
+    setMarkedId(null);
+  }
+
+  const editable = can(member, 'editCase', caseRecord);
+  const header = query.data?.length > 0 && (
+    <Progress tasks={query.data}>
+      <IconButton
+        role="switch"
+        aria-checked={openOnly}
+        label="Hide finished tasks"
+        icon={openOnly ? mdiEyeOffOutline : mdiEyeOutline}
+        tone="primary"
+        onPress={() => setOpenOnly(!openOnly)}
+      />
+      {editable && query.data.length > 1 && <IconButton label="Reorder tasks" icon={mdiSwapVertical} tone="primary" onPress={toggleReordering} />}
+    </Progress>
+  );
+  const empty = query.data?.length ? (
+    <EmptyState icon={mdiCheckAll} title="Every task is finished" />
+  ) : (
+    <EmptyState icon={mdiFormatListChecks} title="No tasks yet" message={editable ? 'Type a title below to add the first one.' : undefined} />
+  );
+  return (
+    <>
+      <List
+        ref={list}
+        data={tasks}
+        renderItem={renderTask}
+        header={header}
+        empty={<QueryState query={query}>{empty}</QueryState>}
+        onRefresh={online ? query.refetch : undefined}
+      />
+      {editable && (
+        <Footer>
+          {reordering ? (
+            <ReorderBar index={markedIndex} count={tasks.length} onMove={moveMarked} onDone={toggleReordering} />
+          ) : (
+            <QuickEntry caseRecord={caseRecord} onOpenEditor={() => edit()} />
+          )}
+        </Footer>
+      )}
+    </>
+  );
+}
+
+function useKeptInView(list, index) {
+  useEffect(() => {
+    if (index < 0) return;
+    // The list has laid its rows out by the next frame.
+    requestAnimationFrame(() => {
+      const { startIndex, endIndex } = list.current?.computeVisibleIndices() ?? {};
+      if (index <= startIndex || index >= endIndex) list.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    });
+  }, [list, index]);
+}
+
+function Progress({ tasks, children }) {
+  const done = tasks.filter(({ status }) => status === 'done').length;
+  const total = done + tasks.filter(isOpenTask).length;
+  return (
+    <Inline gap={0} style={{ marginTop: -4, marginRight: -6 }}>
+      <Stack grow gap={6} style={{ marginRight: 16 }}>
+        <Text bold>
+          {formatNumber(done)} of {formatNumber(total)} done
+        </Text>
+        <ProgressBar value={total && done / total} />
+      </Stack>
+      {children}
+    </Inline>
+  );
+}

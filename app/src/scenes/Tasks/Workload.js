@@ -1,0 +1,85 @@
+import { mdiAccountQuestionOutline, mdiClockAlertOutline, mdiFlag } from '@mdi/js';
+import Avatar from '../../components/Avatar';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import { Inline, Stack } from '../../components/Layout';
+import List from '../../components/List';
+import ProgressBar from '../../components/ProgressBar';
+import Section from '../../components/Section';
+import { QueryState } from '../../components/States';
+import Text from '../../components/Text';
+import Icon from '../../icons/Icon';
+import { useMembers } from '../../queries/members';
+import { useWorkload } from '../../queries/tasks';
+import { formatNumber } from '../../utils/format';
+import { useToday } from '../../utils/useToday';
+
+const IDLE = { open: 0, overdue: 0, urgent: 0 };
+
+/** Who holds how much, busiest first. People with nothing are listed too: they are who work can go to. */
+export default function Workload({ navigation }) {
+  const query = useWorkload(useToday());
+  const { data: members = [] } = useMembers();
+  if (!query.data) return <QueryState query={query} />;
+
+  const loads = new Map(query.data.map((load) => [load.assigneeMemberId, load]));
+  const people = members
+    .filter(({ id, active }) => active || loads.has(id))
+    .map(({ id, displayName }) => ({ id, name: displayName, ...(loads.get(id) ?? IDLE) }))
+    .sort((a, b) => b.open - a.open || a.name.localeCompare(b.name));
+  const total = (name) => query.data.reduce((sum, load) => sum + load[name], 0);
+  const show = (assignee, only) => navigation.navigate('TeamTasks', { assignee, only });
+
+  const header = (
+    <Stack gap={24}>
+      <Inline gap={10} style={{ alignItems: 'stretch' }}>
+        <Total label="Unassigned" icon={mdiAccountQuestionOutline} tone="info" count={loads.get(null)?.open ?? 0} onPress={() => show('none')} />
+        <Total label="Overdue" icon={mdiClockAlertOutline} tone="danger" count={total('overdue')} onPress={() => show('any', 'overdue')} />
+        <Total label="Urgent" icon={mdiFlag} tone="warning" count={total('urgent')} onPress={() => show('any', 'urgent')} />
+      </Inline>
+      <Section title="By person" action={{ label: 'All open tasks', onPress: () => show('any') }} />
+    </Stack>
+  );
+  return <List data={people} header={header} renderItem={({ item }) => <Person {...item} most={people[0].open} onPress={() => show(item.id)} />} />;
+}
+
+function Total({ label, icon, tone, count, onPress }) {
+  const shownTone = count > 0 ? tone : 'muted';
+  return (
+    <Card label={`${label}: ${formatNumber(count)}`} onPress={onPress} style={{ flex: 1, gap: 2, padding: 12 }}>
+      <Icon path={icon} size={22} tone={shownTone} />
+      <Text variant="title" tone={shownTone} numberOfLines={1} adjustsFontSizeToFit>
+        {formatNumber(count)}
+      </Text>
+      <Text numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+function Person({ name, open, overdue, urgent, most, onPress }) {
+  return (
+    <Card
+      label={`${name}: ${open} open, ${overdue} overdue, ${urgent} urgent`}
+      onPress={onPress}
+      style={{ flexDirection: 'row', alignItems: 'flex-start', gap: 12 }}>
+      <Avatar name={name} />
+      <Stack grow gap={8}>
+        <Inline>
+          <Text variant="large" bold numberOfLines={1} style={{ flex: 1 }}>
+            {name}
+          </Text>
+          <Text tone="muted">{open > 0 ? `${formatNumber(open)} open` : 'No open tasks'}</Text>
+        </Inline>
+        <ProgressBar value={most && open / most} />
+        {overdue + urgent > 0 && (
+          <Inline wrap gap={6}>
+            {overdue > 0 && <Badge label={`${formatNumber(overdue)} overdue`} icon={mdiClockAlertOutline} tone="danger" />}
+            {urgent > 0 && <Badge label={`${formatNumber(urgent)} urgent`} icon={mdiFlag} tone="warning" />}
+          </Inline>
+        )}
+      </Stack>
+    </Card>
+  );
+}
