@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { http } from '../services/http';
+import { useOnline } from './connection';
 import { joinPages, pagedQuery, updatePages } from './paging';
 import { createRecord, showResult } from './records';
+import { savedCaseCopies, useSavedCases } from './savedCases';
 
 const LISTS = ['cases', 'list'];
 const ACTIVITY_PAGE = 15;
@@ -27,28 +29,28 @@ export const caseActivityQuery = (caseId) => ({
   meta: { watches: ['activity'], caseId },
 });
 
-export const useCaseList = (filters) => useInfiniteQuery({ ...caseListQuery(filters), select: joinPages, placeholderData: keepPreviousData });
-
-export function useCaseCounts({ mine, q }) {
-  const filters = { mine: mine || undefined, q: q || undefined };
-  return useQuery({
-    queryKey: ['cases', 'counts', filters],
-    queryFn: ({ signal }) => http.get('/cases/counts', filters, { signal }),
+/** `{ query, totals, offline }`. Offline, the same filters run over the cases that are saved on the device. */
+export function useCaseList(filters) {
+  const offline = !useOnline();
+  const saved = useSavedCases(filters, offline);
+  const query = useInfiniteQuery({ ...caseListQuery(filters), select: joinPages, placeholderData: keepPreviousData });
+  const counted = { mine: filters.mine || undefined, q: filters.q || undefined };
+  const { data: totals } = useQuery({
+    queryKey: ['cases', 'counts', counted],
+    queryFn: ({ signal }) => http.get('/cases/counts', counted, { signal }),
     placeholderData: keepPreviousData,
-    ...listLifetime(q),
+    ...listLifetime(filters.q),
   });
-}
-
-function newestInLists(queryClient, caseId) {
-  const listed = queryClient.getQueriesData({ queryKey: LISTS }).flatMap(([, list]) => list?.pages.flatMap((page) => page.data) ?? []);
-  return listed.filter(({ id }) => id === caseId).sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))[0];
+  if (saved) return { offline, query: { data: saved.cases, isPaused: true, refetch: query.refetch }, totals: { counts: saved.counts, exact: true } };
+  // The last filter's cases bridge the wait for these, but must not pass for them when that fails.
+  return { offline, query: query.isPlaceholderData && query.failureCount > 0 ? { ...query, data: undefined } : query, totals };
 }
 
 /** Starts from what a list already knows, so that a case opens at once. */
 export function useCase(caseId) {
   const queryClient = useQueryClient();
   const query = useQuery({ ...caseQuery(caseId), enabled: !!caseId });
-  const listed = useMemo(() => newestInLists(queryClient, caseId), [queryClient, caseId]);
+  const listed = useMemo(() => savedCaseCopies(queryClient).get(caseId)?.record, [queryClient, caseId]);
   const listedIsNewer = listed && (!query.data || listed.updatedAt > query.data.updatedAt);
   return { ...query, data: listedIsNewer ? listed : query.data };
 }

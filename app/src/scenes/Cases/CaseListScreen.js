@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { mdiBriefcasePlusOutline, mdiMagnify } from '@mdi/js';
+import { mdiBriefcasePlusOutline, mdiCloudOffOutline, mdiMagnify } from '@mdi/js';
 import FloatingButton from '../../components/FloatingButton';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import { EmptyState } from '../../components/States';
-import { useCaseCounts, useCaseList } from '../../queries/cases';
+import { useCaseList } from '../../queries/cases';
 import { useMemberName } from '../../queries/members';
 import { useMember } from '../../queries/session';
 import { useToday } from '../../utils/useToday';
@@ -22,8 +22,7 @@ export default function CaseListScreen({ navigation, selectedCaseId }) {
   const today = useToday();
   const list = useRef(null);
   const [filters, setFilters] = useState({ status: undefined, mine: false, q: '', sort: 'updated' });
-  const query = useCaseList(filters);
-  const { data: totals } = useCaseCounts(filters);
+  const { query, totals, offline } = useCaseList(filters);
 
   const change = (changes) => setFilters((previous) => ({ ...previous, ...changes }));
   const search = (q) => q !== filters.q && change({ q });
@@ -62,12 +61,14 @@ export default function CaseListScreen({ navigation, selectedCaseId }) {
         query={query}
         renderItem={renderCase}
         header={<CaseFilters filters={filters} totals={totals} onChange={change} />}
-        empty={<NoCases filters={filters} archivedCount={totals?.counts.archived} onChange={change} />}
+        empty={offline ? noSavedCases : <NoCases filters={filters} archivedCount={totals?.counts.archived} onChange={change} />}
       />
       <FloatingButton label="New case" onPress={() => navigation.navigate('CaseEditor')} />
     </Screen>
   );
 }
+
+const noSavedCases = <EmptyState icon={mdiCloudOffOutline} title="No saved cases match" message="Others may appear when you have a connection." />;
 
 function NoCases({ filters: { status, mine, q }, archivedCount, onChange }) {
   if (!status && !mine && !q && !archivedCount) {
