@@ -52,7 +52,8 @@ function* conflicts(env, { dataDir, masterKeyFile }) {
   if (env.S3_ENDPOINT || s3Names.some((name) => env[name])) yield* missing(s3Names, 'to use an S3 store');
   if (env.MASTER_KEY && env.MASTER_KEY_FILE) yield 'Set MASTER_KEY or MASTER_KEY_FILE, not both.';
   if (env.IN_MEMORY && (env.DATABASE_URL || env.S3_BUCKET)) yield 'IN_MEMORY cannot be combined with DATABASE_URL or S3_BUCKET.';
-  if (!env.MASTER_KEY && isInside(dataDir, masterKeyFile)) yield 'MASTER_KEY_FILE must be outside DATA_DIR: a copy of the data must not hold its key.';
+  if (!env.MASTER_KEY && isInside(dataDir, masterKeyFile))
+    yield 'MASTER_KEY_FILE must be outside DATA_DIR: a copy of the data must not hold its key.';
 }
 
 /** Reads the settings from environment variables. An empty variable counts as unset. */

@@ -20,7 +20,9 @@ export async function startJobs() {
   const schedule = (await loadJobs(true)).map((job) => ({ ...job, lastStart: -Infinity, running: null }));
   const ticker = setInterval(() => {
     // The distance either way, so that a clock that is set back does not stall a job.
-    for (const job of schedule.filter(({ running, lastStart, everySeconds }) => !running && Math.abs(Date.now() - lastStart) >= everySeconds * 1000)) {
+    for (const job of schedule.filter(
+      ({ running, lastStart, everySeconds }) => !running && Math.abs(Date.now() - lastStart) >= everySeconds * 1000
+    )) {
       job.lastStart = Date.now();
       job.running = job
         .run()

@@ -7,5 +7,7 @@ export default [
   route('POST /invites/:id/accept', { summary: 'Accept an invite', access: 'user', body: acceptInviteSchema }, ({ caller, params, body }) =>
     acceptInvite(caller.userId, params.id, body)
   ),
-  route('POST /invites/:id/decline', { summary: 'Decline an invite', access: 'user' }, ({ caller, params }) => declineInvite(caller.userId, params.id)),
+  route('POST /invites/:id/decline', { summary: 'Decline an invite', access: 'user' }, ({ caller, params }) =>
+    declineInvite(caller.userId, params.id)
+  ),
 ];

@@ -1,4 +1,11 @@
-import { bulkTaskChangeSchema, createTaskSchema, moveTaskSchema, taskListQuerySchema, updateTaskSchema, workloadQuerySchema } from '@teamcase/domain/tasks';
+import {
+  bulkTaskChangeSchema,
+  createTaskSchema,
+  moveTaskSchema,
+  taskListQuerySchema,
+  updateTaskSchema,
+  workloadQuerySchema,
+} from '@teamcase/domain/tasks';
 import { route } from '../http/route.js';
 import { getTask, listCaseTasks, listOpenTasks, teamWorkload } from '../services/taskLists.js';
 import { createTask, deleteTask, moveTask, updateTask, updateTasks } from '../services/tasks.js';

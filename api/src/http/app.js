@@ -1,4 +1,5 @@
 import { errors } from '@teamcase/domain/errors';
+import cookieParser from 'cookie-parser';
 import express from 'express';
 import helmet from 'helmet';
 import morgan from 'morgan';
@@ -28,6 +29,7 @@ export function createApp(routes) {
     res.setHeader('Cache-Control', 'no-store');
     next();
   });
+  app.use('/auth', cookieParser());
   app.use(createRouter(routes));
   app.use((req, res, next) => next(errors.notFound()));
   app.use(replyWithError);

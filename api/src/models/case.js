@@ -47,7 +47,8 @@ export function touchCase(caseId, { tasksChanged = false } = {}) {
 }
 
 /** The number of cases in each status. */
-export const readTally = async () => (await query(`SELECT ${CASE_STATUSES.join(', ')} FROM case_tallies WHERE "orgId" = $1`, [currentScope().orgId]))[0];
+export const readTally = async () =>
+  (await query(`SELECT ${CASE_STATUSES.join(', ')} FROM case_tallies WHERE "orgId" = $1`, [currentScope().orgId]))[0];
 
 /** Other creators wait from here until the commit, so a reference is never skipped or given twice. */
 export async function lockNextRefNumber() {

@@ -14,7 +14,11 @@ const MOST_WORDS_TRIED = 6;
 const { time, date, count } = cursorParts;
 const CURSOR_PARTS = { updated: [time, count], due: [date, count], created: [count] };
 
-const toFilter = (member, { mine, q }, statuses) => ({ statuses, memberId: mine ? member.id : undefined, terms: q ? hashedQueryTerms(q) : undefined });
+const toFilter = (member, { mine, q }, statuses) => ({
+  statuses,
+  memberId: mine ? member.id : undefined,
+  terms: q ? hashedQueryTerms(q) : undefined,
+});
 
 /** Cases among which the matches must be, from the narrowest part of the filter. Unless `complete`, it is only a sample. */
 async function findCandidates(filter) {

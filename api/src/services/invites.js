@@ -23,7 +23,9 @@ export async function createInvite(member, { id = randomUUID(), email, role }) {
   if ((await listMembers()).some((other) => other.active && other.email === email)) throw memberErrors.alreadyMember();
   const expiresAt = new Date(now().getTime() + INVITE_LIFETIME_DAYS * 24 * 3600_000);
   announce({ type: 'invite', id });
-  return present(Invite.insert({ id, email, emailHash: hashEmail(email), role, invitedBy: member.id, status: 'pending', createdAt: now(), expiresAt }));
+  return present(
+    Invite.insert({ id, email, emailHash: hashEmail(email), role, invitedBy: member.id, status: 'pending', createdAt: now(), expiresAt })
+  );
 }
 
 export async function pendingInvitesTo(user) {

@@ -49,7 +49,16 @@ export async function requestCode(email, ipAddress) {
   await inAccounts(async () => {
     await refuseBeyond(REQUESTS_PER_IP, { ipHash });
     await refuseBeyond(REQUESTS_PER_ADDRESS, { emailHash });
-    SignInCode.insert({ id, email, emailHash, ipHash, codeHash: hashCode(id, code), tokenHash: hashToken(token), wrongAttempts: 0, createdAt: now() });
+    SignInCode.insert({
+      id,
+      email,
+      emailHash,
+      ipHash,
+      codeHash: hashCode(id, code),
+      tokenHash: hashToken(token),
+      wrongAttempts: 0,
+      createdAt: now(),
+    });
   });
   try {
     await sendMail({ to: email, ...signInMail(code, token) });
