@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 
-const TIME_LIMIT_MS = 60_000;
+const TIME_LIMIT_MS = 45_000;
 const IDLE_MS = 20_000;
 
 const SLOW_TYPES = ['image/heic', 'image/heif', 'image/bmp', 'image/svg+xml', 'image/tiff', 'application/pdf'];

@@ -1,0 +1,36 @@
+import { errors } from '@teamcase/domain/errors';
+import { mediaErrors } from '@teamcase/domain/media';
+import { currentScope } from '../../db/scope.js';
+import { MediaItem } from '../../models/mediaItem.js';
+import { signAddress } from '../signedAddresses.js';
+import { readVariant, sizeOf } from './files.js';
+
+export const signVariant = (item, variant) => signAddress(`/files/${item.id}/${variant}`);
+
+function requireVariant(item, variant) {
+  if (item.state !== 'ready') throw errors.notFound();
+  if (!Object.hasOwn(item.parts, variant)) throw mediaErrors.variantMissing();
+  return item;
+}
+
+export const signDownload = async (mediaId, variant) => signVariant(requireVariant(await MediaItem.get(mediaId), variant), variant);
+
+/**
+ * One variant of an item as `{ fileName, mimeType, size, inline, read(range?) }`. Call this inside a scope and `read` after it has ended:
+ * `read` yields the decrypted bytes. Only our own pictures are `inline`, so that nothing a person uploaded is ever shown on our origin.
+ */
+export function openVariant(item, variant) {
+  requireVariant(item, variant);
+  const { keyring } = currentScope();
+  const file = { size: sizeOf(item, variant), read: (range) => readVariant(keyring, item, variant, range) };
+  if (variant === 'original') return { ...file, fileName: item.fileName, mimeType: item.mimeType, inline: false };
+  return { ...file, fileName: `${item.fileName.replace(/\.\w{1,5}$/, '')}.jpg`, mimeType: 'image/jpeg', inline: true };
+}
+
+/** For people outside the team. An image's metadata can say where it was taken, so its preview stands in for the original. */
+export function openVariantForOutsiders(item, variant) {
+  if (variant === 'original' && item.kind === 'image') return { ...openVariant(item, 'preview'), inline: false };
+  return openVariant(item, variant);
+}
+
+export const openMedia = async (mediaId, variant) => openVariant(await MediaItem.get(mediaId), variant);

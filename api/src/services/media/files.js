@@ -1,0 +1,57 @@
+// The bytes behind a media item. Nothing here may run inside a transaction, so each function is handed the organisation's keyring.
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@teamcase/domain/errors';
+import { config } from '../../config.js';
+import { readSealedFile, sealPart } from '../../crypto/sealedFile.js';
+import { createRenderer } from '../../gateways/renderer/index.js';
+import { openStorage } from '../../gateways/storage/index.js';
+
+let storage;
+
+export const fileStore = () => (storage ??= openStorage(config));
+
+export const renderers = { quick: createRenderer(), slow: createRenderer() };
+
+export async function closeFiles() {
+  for (const renderer of Object.values(renderers)) renderer.stop();
+  await storage?.close();
+  storage = undefined;
+}
+
+/** Not made from the item's id: a client may use that again while a job is still removing the earlier item's files. */
+export const newStorageKey = (orgId) => `${orgId}/${randomUUID()}`;
+
+export const keyOfPart = (item, part) => `${item.storageKey}/${part.name}`;
+
+/** Only an original has several parts. */
+export const sizeOf = (item, variant) => (variant === 'original' ? item.sizeBytes : item.parts[variant][0].size);
+
+const identify = (item, variant, size) => ({ id: `${item.id} ${variant}`, size });
+
+export function readVariant(keyring, item, variant, range) {
+  const parts = item.parts[variant].map((part) => ({ key: keyOfPart(item, part), size: part.size }));
+  return readSealedFile(keyring, fileStore(), { ...identify(item, variant, sizeOf(item, variant)), parts }, range);
+}
+
+/** Stores the next part of an original, or a whole preview or thumbnail. Its name is new, so two writers never meet. */
+export async function storePart(keyring, item, variant, bytes) {
+  const [position, size] = variant === 'original' ? [item.receivedBytes, item.sizeBytes] : [0, bytes.length];
+  const part = { name: `${variant}-${randomUUID()}`, size: bytes.length };
+  await fileStore().put(keyOfPart(item, part), sealPart(keyring, identify(item, variant, size), position, bytes));
+  return part;
+}
+
+/**
+ * Runs `record`, which enters freshly stored parts in their item's row and resolves to the item as it then stands. The parts are
+ * removed if it turned them down. After any other failure they stay, because the commit may have gone through.
+ */
+export async function recordParts(item, parts, record) {
+  const removeParts = () => Promise.all(parts.map((part) => fileStore().remove(keyOfPart(item, part))));
+  const current = await record().catch(async (error) => {
+    if (error instanceof Refusal && error.status < 500) await removeParts();
+    throw error;
+  });
+  const recorded = Object.values(current.parts).flat();
+  if (!recorded.some(({ name }) => name === parts[0].name)) await removeParts();
+  return current;
+}

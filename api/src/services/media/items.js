@@ -1,0 +1,100 @@
+import { diff } from '@teamcase/domain/activity';
+import { errors, invalidField } from '@teamcase/domain/errors';
+import { canMoveMedia } from '@teamcase/domain/media';
+import { authorise } from '@teamcase/domain/permissions';
+import { Case } from '../../models/case.js';
+import { Folder } from '../../models/folder.js';
+import { MediaItem, readyMedia, readyMediaAmong, setFolder } from '../../models/mediaItem.js';
+import { indexForSearch } from '../../models/searchEntry.js';
+import { Task } from '../../models/task.js';
+import { recordActivity } from '../activity.js';
+import { lockCase, lockCaseOf } from '../caseAccess.js';
+import { announce } from '../changes.js';
+import { cursorParts, readCursor, toPage } from '../paging.js';
+import { signVariant } from './downloads.js';
+import { keyOfPart } from './files.js';
+
+export const isReady = (item) => item.state === 'ready';
+export const aboutItem = (item) => ({ mediaId: item.id, subject: item.fileName });
+export const announceMedia = ({ id, caseId }) => announce({ type: 'media', id, caseId });
+export const indexMedia = (item) => indexForSearch(item.caseId, 'media', item.id, [item.fileName, item.caption]);
+
+export function presentMedia(item) {
+  const { parts, captureTimeKnown, ...fields } = item;
+  const thumbnail = parts.thumbnail && signVariant(item, 'thumbnail');
+  fields.thumbnailKey = thumbnail ? keyOfPart(item, parts.thumbnail[0]) : null;
+  fields.thumbnailUrl = thumbnail?.url ?? null;
+  fields.previewUrl = parts.preview ? signVariant(item, 'preview').url : null;
+  fields.urlsExpireAt = thumbnail?.expiresAt ?? null;
+  return fields;
+}
+
+/** An unfinished upload exists only for its uploader. */
+export function visibleTo(member, item) {
+  if (!isReady(item) && item.uploadedBy !== member.id) throw errors.notFound();
+  return item;
+}
+
+/** For a job's `catch`: an item that was deleted meanwhile leaves nothing to do. */
+export function unlessDeleted(error) {
+  if (error.code !== 'not_found') throw error;
+}
+
+/** The folder or task with this id if it belongs to the case, or null. */
+export async function findInCase(table, id, caseId) {
+  const record = id && (await table.find(id));
+  return record?.caseId === caseId ? record : null;
+}
+
+async function requireInCase(table, field, id, caseId) {
+  const record = await findInCase(table, id, caseId);
+  if (id && !record) throw invalidField(field, `This case has no such ${field.replace('Id', '')}. It may have been deleted.`);
+  return record;
+}
+
+export const getMedia = async (member, mediaId) => presentMedia(visibleTo(member, await MediaItem.get(mediaId)));
+
+export async function listMedia(caseId, { cursor, limit, ...filter }) {
+  const after = readCursor(cursor, [cursorParts.time, cursorParts.id]);
+  const [, items] = await Promise.all([Case.get(caseId), readyMedia(caseId, { ...filter, after, limit: limit + 1 })]);
+  const { data, nextCursor } = toPage(items, limit, (item) => [item.capturedAt, item.id]);
+  return { data: data.map(presentMedia), nextCursor };
+}
+
+const recordMove = (member, caseId, folder, count) => recordActivity(member, caseId, 'media_moved', { subject: folder?.name, count });
+
+export async function updateMedia(member, mediaId, values) {
+  const [caseRecord, before] = await lockCaseOf(MediaItem, mediaId);
+  authorise(member, 'editMedia', caseRecord, visibleTo(member, before));
+  const { caseId } = before;
+  const [folder] = await Promise.all([
+    requireInCase(Folder, 'folderId', values.folderId, caseId),
+    requireInCase(Task, 'taskId', values.taskId, caseId),
+  ]);
+
+  const after = MediaItem.save({ ...before, ...values });
+  if (isReady(after)) {
+    const { caption, folderId, taskId } = diff(before, values);
+    if (caption) indexMedia(after);
+    if (caption || taskId) recordActivity(member, caseId, 'media_updated', { ...aboutItem(after), changes: caption && { caption } });
+    if (folderId) recordMove(member, caseId, folder, 1);
+    announceMedia(after);
+  }
+  return presentMedia(after);
+}
+
+/** Moves all of the items or none. One that has been deleted meanwhile is passed over. */
+export async function moveMedia(member, caseId, { mediaIds, folderId }) {
+  const [caseRecord, items] = await Promise.all([lockCase(caseId), readyMediaAmong(caseId, mediaIds)]);
+  if (items.length === 0) throw errors.notFound();
+  if (!items.every((item) => canMoveMedia(member, caseRecord, item))) authorise(member, 'editCase', caseRecord);
+  const folder = await requireInCase(Folder, 'folderId', folderId, caseId);
+
+  const movedIds = items.filter((item) => item.folderId !== folderId).map((item) => item.id);
+  if (movedIds.length > 0) {
+    setFolder(movedIds, folderId);
+    recordMove(member, caseId, folder, movedIds.length);
+    announceMedia({ id: caseId, caseId });
+  }
+  return { movedIds };
+}

@@ -1,0 +1,60 @@
+import { MEDIA_LIMITS } from '@teamcase/domain/media';
+import { authorise } from '@teamcase/domain/permissions';
+import dayjs from 'dayjs';
+import { isBackupRunning } from '../../db/backupLock.js';
+import { enqueue } from '../../db/jobQueue.js';
+import { asSystem, inOrganisation } from '../../db/scope.js';
+import { chooseCover, MediaItem, storageKeysOfCase, uploadsIdleSince } from '../../models/mediaItem.js';
+import { removeFromSearch } from '../../models/searchEntry.js';
+import { recordActivity } from '../activity.js';
+import { lockCaseOf } from '../caseAccess.js';
+import { fileStore } from './files.js';
+import { aboutItem, announceMedia, isReady, presentMedia, unlessDeleted, visibleTo } from './items.js';
+
+export const REMOVE_FILES_JOB = 'remove-files';
+const ITEMS_PER_JOB = 50;
+const BACKUP_WAIT_SECONDS = 60;
+
+/** Removes stored bytes once the present transaction has committed, however long the file store takes to allow it. */
+export async function discardFiles(storageKeys) {
+  for (let at = 0; at < storageKeys.length; at += ITEMS_PER_JOB)
+    await enqueue(REMOVE_FILES_JOB, { storageKeys: storageKeys.slice(at, at + ITEMS_PER_JOB) });
+}
+
+/** Call it on a locked case, before its row is removed. */
+export const discardCaseFiles = async (caseId) => discardFiles(await storageKeysOfCase(caseId));
+
+export async function removeFiles({ storageKeys }) {
+  if (await asSystem(isBackupRunning)) return asSystem(() => enqueue(REMOVE_FILES_JOB, { storageKeys }, { startAfter: BACKUP_WAIT_SECONDS }));
+  for (const key of storageKeys) await fileStore().remove(key);
+}
+
+function removeItem(item) {
+  MediaItem.remove(item.id);
+  return discardFiles([item.storageKey]);
+}
+
+/** Cancelling one's own unfinished upload always works, and leaves no trace. */
+export async function deleteMedia(member, mediaId) {
+  const [caseRecord, item] = await lockCaseOf(MediaItem, mediaId);
+  if (isReady(visibleTo(member, item))) authorise(member, 'editMedia', caseRecord, item);
+  await removeItem(item);
+  if (isReady(item)) {
+    if (caseRecord.coverMediaId === item.id) chooseCover(item.caseId);
+    removeFromSearch(item.caseId, 'media', item.id);
+    recordActivity(member, item.caseId, 'media_deleted', aboutItem(item));
+    announceMedia(item);
+  }
+  return presentMedia(item);
+}
+
+export async function purgeAbandonedUploads() {
+  const cutOff = dayjs().subtract(MEDIA_LIMITS.abandonedAfterDays, 'day').toDate();
+  for (const { id, orgId } of await asSystem(() => uploadsIdleSince(cutOff))) {
+    await inOrganisation(orgId, async () => {
+      const [, item] = await lockCaseOf(MediaItem, id);
+      // It may have been resumed since it was listed.
+      if (item.uploadedAt < cutOff) await removeItem(item);
+    }).catch(unlessDeleted);
+  }
+}

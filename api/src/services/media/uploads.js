@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import { errors } from '@teamcase/domain/errors';
+import { kindOf } from '@teamcase/domain/fileTypes';
+import { checkFile, MEDIA_LIMITS, mediaErrors } from '@teamcase/domain/media';
+import { authorise } from '@teamcase/domain/permissions';
+import { currentScope, now } from '../../db/scope.js';
+import { Folder } from '../../models/folder.js';
+import { MediaItem } from '../../models/mediaItem.js';
+import { Task } from '../../models/task.js';
+import { recordActivity } from '../activity.js';
+import { findRepeat, lockCase, lockCaseOf } from '../caseAccess.js';
+import { typeOfContent } from './contentType.js';
+import { newStorageKey, readVariant, recordParts, storePart } from './files.js';
+import { inParts } from './inParts.js';
+import { aboutItem, announceMedia, findInCase, indexMedia, isReady, presentMedia, visibleTo } from './items.js';
+import { expectPreviews, requestPreviews } from './previews.js';
+import { discardFiles } from './removal.js';
+
+const NEW_ITEM = { state: 'queued', caption: null, checklistItemId: null, width: null, height: null };
+
+const withoutContent = () => ({ receivedBytes: 0, storageKey: newStorageKey(currentScope().orgId), parts: { original: [] } });
+
+/** Announces a file. Repeating the call tells a client how many bytes have arrived. */
+export async function startUpload(member, caseId, { id = randomUUID(), capturedAt, folderId, taskId, ...fields }) {
+  const [caseRecord, earlier, folder, task] = await Promise.all([
+    lockCase(caseId),
+    findRepeat(MediaItem, id, caseId),
+    // Either may have been deleted while the file waited on a phone, and the file must still arrive.
+    findInCase(Folder, folderId, caseId),
+    findInCase(Task, taskId, caseId),
+  ]);
+  if (earlier && earlier.uploadedBy !== member.id) throw errors.idInUse();
+  if (!earlier || !isReady(earlier)) authorise(member, 'addToCase', caseRecord);
+  if (earlier) return presentMedia(earlier);
+
+  const place = { id, caseId, folderId: folder?.id ?? null, taskId: task?.id ?? null };
+  const origin = {
+    uploadedBy: member.id,
+    uploadedAt: now(),
+    capturedAt: capturedAt ? new Date(capturedAt) : now(),
+    captureTimeKnown: Boolean(capturedAt),
+  };
+  return presentMedia(MediaItem.insert({ ...NEW_ITEM, ...fields, ...checkFile(fields), ...place, ...origin, ...withoutContent() }));
+}
+
+/**
+ * Stores a request's body as all of a file, or as its `range` (`{ start, length, total }`). Bytes that the server has already are
+ * passed over, so any request may be repeated, also while an earlier one is still running in another process.
+ */
+export async function receiveContent(asMember, mediaId, { body, contentLength, range }) {
+  let [item, keyring] = await asMember(async (member) => [await lockUpload(member, mediaId), currentScope().keyring]);
+  const { start = 0, length = item.sizeBytes, total = item.sizeBytes } = range ?? {};
+  if (contentLength > MEDIA_LIMITS.fileBytes || total > MEDIA_LIMITS.fileBytes) throw mediaErrors.fileTooLarge();
+  if (total !== item.sizeBytes) throw mediaErrors.uploadSizeMismatch({ expected: item.sizeBytes });
+  if ((contentLength ?? length) !== length) throw mediaErrors.uploadSizeMismatch({ expected: length });
+  if (start > item.receivedBytes) throw mediaErrors.uploadGap(item);
+
+  if (!isReady(item)) {
+    expectPreviews(item);
+    let position = start;
+    for await (const bytes of inParts(body, length)) {
+      item = await storeBytes(asMember, keyring, item, position, bytes);
+      position += bytes.length;
+    }
+    if (position < start + length) throw mediaErrors.uploadSizeMismatch({ expected: length });
+  }
+  return asMember(() => presentMedia(item));
+}
+
+async function lockUpload(member, mediaId) {
+  const [caseRecord, item] = await lockCaseOf(MediaItem, mediaId);
+  if (visibleTo(member, item).uploadedBy !== member.id) throw errors.forbidden({ who: 'its uploader' });
+  if (!isReady(item)) authorise(member, 'addToCase', caseRecord);
+  return item;
+}
+
+async function storeBytes(asMember, keyring, item, position, bytes) {
+  if (position > item.receivedBytes) throw mediaErrors.uploadGap(item);
+  const known = bytes.subarray(0, item.receivedBytes - position);
+  // Otherwise a file that changed between two tries would be stored as a mixture of both.
+  if (known.length > 0 && !known.equals(await readOriginal(keyring, item, position, known.length))) throw mediaErrors.uploadChanged();
+  if (known.length === bytes.length) return item;
+  if (item.parts.original.length >= MEDIA_LIMITS.parts) throw mediaErrors.tooManyParts();
+
+  const part = await storePart(keyring, item, 'original', bytes.subarray(known.length));
+  const grown = { ...item, receivedBytes: item.receivedBytes + part.size, parts: { original: [...item.parts.original, part] } };
+  const isWhole = grown.receivedBytes === item.sizeBytes;
+  const mimeType = isWhole && (await typeOfContent(item.mimeType, (length) => readOriginal(keyring, grown, 0, length)));
+
+  let overtaken;
+  const current = await recordParts(item, [part], () =>
+    asMember(async (member) => {
+      const stored = await lockUpload(member, item.id);
+      overtaken = stored.storageKey !== item.storageKey || stored.receivedBytes !== item.receivedBytes;
+      if (overtaken) return stored;
+      const next = { ...stored, state: 'uploading', receivedBytes: grown.receivedBytes, parts: grown.parts, uploadedAt: now() };
+      if (!isWhole) return MediaItem.save(next);
+      return mimeType ? publish(member, { ...next, mimeType }) : reject(next);
+    })
+  );
+  if (current.state === 'failed' && isWhole) throw mediaErrors.fileContentNotAllowed();
+  return overtaken ? storeBytes(asMember, keyring, current, position, bytes) : current;
+}
+
+const readOriginal = (keyring, item, start, length) =>
+  buffer(readVariant(keyring, item, 'original', { start, end: Math.min(start + length, item.sizeBytes) - 1 }));
+
+async function publish(member, whole) {
+  const item = MediaItem.save({ ...whole, state: 'ready', kind: kindOf(whole.mimeType) });
+  indexMedia(item);
+  recordActivity(member, item.caseId, 'media_added', aboutItem(item));
+  announceMedia(item);
+  await requestPreviews(item);
+  return item;
+}
+
+async function reject(whole) {
+  await discardFiles([whole.storageKey]);
+  return MediaItem.save({ ...whole, ...withoutContent(), state: 'failed' });
+}
