@@ -1,15 +1,12 @@
 // Loaded with `node --import` into a server under test, so that no route of the product has to move the clock.
 import { isMainThread } from 'node:worker_threads';
+import { shiftClock } from './shiftClock.js';
 
-if (isMainThread && process.channel) {
-  const RealDate = Date;
+// The server's own threads and child processes may inherit the flag, and their channels are not ours.
+if (isMainThread && process.env.MOVABLE_CLOCK) {
+  delete process.env.MOVABLE_CLOCK;
   let offset = 0;
-  const now = () => RealDate.now() + offset;
-
-  globalThis.Date = new Proxy(RealDate, {
-    construct: (target, args, newTarget) => Reflect.construct(target, args.length ? args : [now()], newTarget),
-    get: (target, key) => (key === 'now' ? now : target[key]),
-  });
+  shiftClock(() => offset);
 
   process.on('message', (message) => {
     offset = message.clockOffset;
