@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { http } from '../services/http';
 import { useOnline } from './connection';
-import { joinPages, pagedQuery, updatePages } from './paging';
+import { joinPages, pagedQuery, updateLists } from './paging';
 import { createRecord, showResult } from './records';
 import { savedCaseCopies, useSavedCases } from './savedCases';
 
@@ -65,10 +65,9 @@ export function refreshCase(queryClient, caseId) {
 export function useCaseActions() {
   const queryClient = useQueryClient();
   return useMemo(() => {
-    const updateLists = (update) => queryClient.setQueriesData({ queryKey: LISTS }, updatePages(update));
     const show = (record) => {
       queryClient.setQueryData(caseQuery(record.id).queryKey, record);
-      updateLists((cases) => cases.map((listed) => (listed.id === record.id ? { ...listed, ...record } : listed)));
+      updateLists(queryClient, LISTS, (cases) => cases.map((listed) => (listed.id === record.id ? { ...listed, ...record } : listed)));
       refreshCase(queryClient, record.id);
     };
     return {
@@ -77,7 +76,7 @@ export function useCaseActions() {
       restore: ({ id }) => showResult(http.post(`/cases/${id}/restore`), show),
       async remove({ id }) {
         await http.delete(`/cases/${id}`);
-        updateLists((cases) => cases.filter((listed) => listed.id !== id));
+        updateLists(queryClient, LISTS, (cases) => cases.filter((listed) => listed.id !== id));
         queryClient.removeQueries({ predicate: ({ meta }) => meta?.caseId === id });
         refreshCase(queryClient, id);
       },

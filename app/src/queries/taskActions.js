@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { MutationObserver, useQueryClient } from '@tanstack/react-query';
 import { http } from '../services/http';
 import { refreshCase } from './cases';
-import { updatePages } from './paging';
+import { updateLists } from './paging';
 import { createRecord, showResult } from './records';
 import { caseTasksQuery, OPEN_TASK_LISTS, TASK_WRITES } from './tasks';
 
@@ -38,9 +38,8 @@ function taskActions(queryClient) {
   }
 
   function show(task) {
-    const mergeTask = updatePages((tasks) => merge(tasks, task));
     updateCaseTasks(task.caseId, (tasks) => (holds(tasks, task) ? merge(tasks, task) : [...tasks, task]));
-    queryClient.setQueriesData({ queryKey: OPEN_TASK_LISTS }, mergeTask);
+    updateLists(queryClient, OPEN_TASK_LISTS, (tasks) => merge(tasks, task));
     refreshCase(queryClient, task.caseId);
   }
 
