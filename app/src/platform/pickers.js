@@ -57,4 +57,3 @@ export const openAppSettings = () => Linking.openSettings();
 
 /** Files arrive by drop and paste in the browser only. */
 export const watchIncomingFiles = () => () => {};
-export const acceptsDroppedFiles = false;

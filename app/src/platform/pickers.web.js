@@ -22,8 +22,6 @@ export const pickFromLibrary = () => choose({ accept: 'image/*,video/*,.heic,.he
 export const pickFiles = () => choose({ multiple: '' });
 export const openAppSettings = () => {};
 
-export const acceptsDroppedFiles = matchMedia('(hover: hover)').matches;
-
 /** Hears files that are dropped on the window or pasted into it. Returns a function that stops. */
 export function watchIncomingFiles({ onFiles, onDragging }) {
   const controller = new AbortController();

@@ -1,14 +1,17 @@
 import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { http } from '../services/http';
 import { fetchMediaPage, withoutAddresses } from '../services/media/signedAddresses';
 import { openOriginal } from '../services/media/downloads';
 import { changeMediaList, mediaListKey } from '../services/media/mediaList';
 import { thumbnailsOf } from '../services/media/thumbnails';
+import { refreshCase } from './cases';
+import { joinPages } from './paging';
 import { useMember } from './session';
 
 const THUMBNAILS_SAVED_AHEAD = 100;
+const NO_ITEMS = [];
 
 export const caseMediaQuery = (caseId) => ({
   queryKey: mediaListKey(caseId),
@@ -23,15 +26,14 @@ export const caseMediaQuery = (caseId) => ({
  * filters, folders, strips and the viewer all work from one list, offline too.
  */
 export function useCaseMedia(caseId) {
-  const query = useInfiniteQuery(caseMediaQuery(caseId));
+  const query = useInfiniteQuery({ ...caseMediaQuery(caseId), select: joinPages });
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query;
 
   useEffect(() => {
     if (hasNextPage && fetchStatus === 'idle' && !isError) fetchNextPage({ cancelRefetch: false });
   }, [data, hasNextPage, fetchStatus, isError, fetchNextPage]);
 
-  const items = useMemo(() => [...new Map(data?.pages.flatMap((page) => page.data).map((item) => [item.id, item])).values()], [data]);
-  return { query, items };
+  return { query, items: data ?? NO_ITEMS };
 }
 
 export const caseFoldersQuery = (caseId) => ({
@@ -67,13 +69,17 @@ export const useUpdateMedia = (caseId) =>
     (item, saved) => (item.id === saved.id ? withoutAddresses(saved) : item)
   );
 
+/** Takes `{ id, onDeleted }`. `onDeleted` runs while the item is still in the list, so that a viewer can step off it first. */
 export function useDeleteMedia(caseId) {
+  const queryClient = useQueryClient();
   const thumbnails = thumbnailsOf(useMember().id);
-  async function deleteItem(id) {
+  async function deleteItem({ id, onDeleted }) {
     await http.delete(`/media/${id}`);
+    onDeleted();
     await thumbnails.remove(id);
+    refreshCase(queryClient, caseId);
   }
-  return useMediaChange(caseId, deleteItem, (item, _result, id) => (item.id === id ? [] : item));
+  return useMediaChange(caseId, deleteItem, (item, _result, { id }) => (item.id === id ? [] : item));
 }
 
 export function useMoveMedia(caseId) {

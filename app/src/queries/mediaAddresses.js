@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useReducer, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { addressOf, newAddress } from '../services/media/signedAddresses';
 import { thumbnailsOf } from '../services/media/thumbnails';
 import { useOnline } from './connection';
@@ -8,11 +8,11 @@ const RETRY_MS = 5000;
 // An address that fails this soon after it was issued has not expired: the file itself cannot be shown.
 const TOO_YOUNG_TO_EXPIRE_MS = 10_000;
 
-/** The local address of an item's thumbnail, or undefined while there is none. It stays the same when signed addresses change. */
+/** The local address of an item's thumbnail, which outlives its signed addresses. Undefined while it loads, null when there is none. */
 export function useThumbnail({ id, caseId, hasThumbnail, thumbnailUrl }) {
   const thumbnails = thumbnailsOf(useMember().id);
   const online = useOnline();
-  const [, redraw] = useReducer((count) => count + 1, 0);
+  const [lastTry, setLastTry] = useState(null);
   const uri = thumbnails.peek(id);
 
   useEffect(() => {
@@ -22,8 +22,8 @@ export function useThumbnail({ id, caseId, hasThumbnail, thumbnailUrl }) {
     const load = () =>
       thumbnails
         .load({ id, caseId, thumbnailUrl, hasThumbnail: hasThumbnail && online }, () => wanted)
-        .then(() => wanted && thumbnails.peek(id) && redraw())
-        .catch((error) => wanted && error.unreachable && (timer = setTimeout(load, RETRY_MS)));
+        .catch((error) => wanted && error.unreachable && (timer = setTimeout(load, RETRY_MS)))
+        .then(() => wanted && setLastTry({ id, found: Boolean(thumbnails.peek(id)) }));
     load();
     return () => {
       wanted = false;
@@ -31,11 +31,11 @@ export function useThumbnail({ id, caseId, hasThumbnail, thumbnailUrl }) {
     };
   }, [thumbnails, uri, id, caseId, hasThumbnail, thumbnailUrl, online]);
 
-  return uri;
+  return uri ?? (!hasThumbnail || (lastTry?.id === id && !lastTry.found) ? null : undefined);
 }
 
 /** A signed address of an item's 'preview' or 'original'. Call `renew` when it is refused; `failed` says that a new one did not help. */
-export function useSignedAddress({ id, caseId }, variant, enabled = true) {
+export function useSignedAddress({ id, caseId }, variant) {
   const online = useOnline();
   const [url, setUrl] = useState(null);
   const [refused, setRefused] = useState(undefined);
@@ -43,7 +43,7 @@ export function useSignedAddress({ id, caseId }, variant, enabled = true) {
   const renewedAt = useRef(0);
 
   useEffect(() => {
-    if (!enabled || !online) return undefined;
+    if (!online) return undefined;
     let wanted = true;
     const asking = variant === 'original' ? newAddress(id, variant) : addressOf({ id, caseId }, variant, refused);
     setFailed(false);
@@ -54,7 +54,7 @@ export function useSignedAddress({ id, caseId }, variant, enabled = true) {
     return () => {
       wanted = false;
     };
-  }, [id, caseId, variant, enabled, online, refused]);
+  }, [id, caseId, variant, online, refused]);
 
   const renew = useCallback(() => {
     if (Date.now() - renewedAt.current < TOO_YOUNG_TO_EXPIRE_MS) return setFailed(true);

@@ -1,3 +1,147 @@
-export default function MediaTab() {
-  return null;
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { mdiCameraPlusOutline, mdiImageMultipleOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { canMoveMedia } from '@teamcase/domain/media';
+import { can } from '@teamcase/domain/permissions';
+import FloatingButton from '../../components/FloatingButton';
+import { EmptyState, QueryState } from '../../components/States';
+import { hasPointer } from '../../platform/deskInput';
+import { useFolders } from '../../queries/media';
+import { useMember } from '../../queries/session';
+import { matches, sectionsByDay, sectionsByFolder } from './arrangeMedia';
+import DropZone from './DropZone';
+import FolderMenu from './FolderMenu';
+import FolderSheet from './FolderSheet';
+import MediaGrid from './MediaGrid';
+import MediaTile from './MediaTile';
+import MediaToolbar from './MediaToolbar';
+import PartialListNote from './PartialListNote';
+import SectionHeading from './SectionHeading';
+import SelectionBar from './SelectionBar';
+import UploadQueueSheet from './UploadQueueSheet';
+import { useAddMedia } from './useAddMedia';
+import { useCaseEntries } from './useCaseEntries';
+
+const NO_FOLDERS = [];
+
+function withMembers(set, keys, included) {
+  const next = new Set(set);
+  keys.forEach((key) => (included ? next.add(key) : next.delete(key)));
+  return next;
+}
+
+const toggled = (set, key) => withMembers(set, [key], !set.has(key));
+
+export default function MediaTab({ caseRecord }) {
+  const caseId = caseRecord.id;
+  const member = useMember();
+  const navigation = useNavigation();
+  const { query, items, unsent } = useCaseEntries(caseId);
+  const { data: folders = NO_FOLDERS } = useFolders(caseId);
+  const { chooseSource, addFiles, sheets } = useAddMedia(caseRecord);
+  const [view, setView] = useState({ by: 'day' });
+  const [collapsed, setCollapsed] = useState(new Set());
+  const [selection, setSelection] = useState(null);
+  const [overlay, setOverlay] = useState({});
+
+  const canAdd = can(member, 'addToCase', caseRecord);
+  const canFile = can(member, 'editCase', caseRecord);
+  const isMovable = (entry) => !entry.upload && (canFile || folders.length > 0) && canMoveMedia(member, caseRecord, entry);
+  const closeOverlay = () => setOverlay(({ folder }) => ({ folder }));
+
+  const sections = useMemo(() => {
+    const [shown, waiting] = [items, unsent].map((entries) => entries.filter((entry) => matches(entry, view)));
+    return view.by === 'folder' ? sectionsByFolder(shown, folders, waiting) : sectionsByDay(shown, waiting);
+  }, [items, unsent, folders, view]);
+
+  const open = useCallback(
+    (entry) => (entry.upload ? setOverlay({ name: 'queue' }) : navigation.navigate('MediaViewer', { caseId, mediaId: entry.id, ...view })),
+    [navigation, caseId, view]
+  );
+  const select = useCallback((entry) => setSelection((chosen) => toggled(chosen ?? new Set(), entry.id)), []);
+
+  // Tiles are keyed by column, so that the list can reuse a row as it scrolls.
+  const renderTile = (entry, size, column) => (
+    <MediaTile
+      key={column}
+      item={entry}
+      size={size}
+      selected={selection?.has(entry.id)}
+      disabled={Boolean(selection) && !isMovable(entry)}
+      onPress={selection ? select : open}
+      onLongPress={isMovable(entry) ? select : undefined}
+    />
+  );
+
+  function renderHeading(section) {
+    const { key, folder } = section;
+    const movableIds = selection ? section.entries.filter(isMovable).map(({ id }) => id) : [];
+    const allSelected = movableIds.every((id) => selection.has(id));
+    return (
+      <SectionHeading
+        section={section}
+        collapsed={collapsed.has(key)}
+        allSelected={allSelected}
+        onToggle={view.by === 'folder' && (() => setCollapsed(toggled(collapsed, key)))}
+        onSelectAll={movableIds.length > 0 && (() => setSelection(withMembers(selection, movableIds, !allSelected)))}
+        onAdd={folder && canAdd && !selection && (() => chooseSource({ folderId: folder.id }, `Add to ${folder.name}`))}
+        onMenu={folder && canFile && !selection && (() => setOverlay({ name: 'folder', folder }))}
+      />
+    );
+  }
+
+  const toolbar = (items.length > 0 || unsent.length > 0 || folders.length > 0 || view.by === 'folder') && (
+    <MediaToolbar
+      entries={[...items, ...unsent]}
+      view={view}
+      onChange={setView}
+      onNewFolder={canFile && !selection && (() => setOverlay({ name: 'newFolder' }))}
+      onSelect={!selection && items.some(isMovable) && (() => setSelection(new Set()))}
+    />
+  );
+
+  const empty = (
+    <QueryState query={query}>
+      <EmptyState
+        icon={mdiImageMultipleOutline}
+        title={view.kind ? 'Nothing of this kind' : 'No photos or files yet'}
+        message={
+          canAdd &&
+          (hasPointer ? 'Add them with the round button, or drop or paste them here.' : 'Add them with the round button, with or without signal.')
+        }
+        action={canFile && !toolbar && { label: 'New folder', onPress: () => setOverlay({ name: 'newFolder' }) }}
+      />
+    </QueryState>
+  );
+
+  return (
+    <View style={{ flex: 1 }}>
+      <MediaGrid
+        sections={sections}
+        collapsed={collapsed}
+        header={toolbar}
+        empty={empty}
+        footer={sections.length > 0 && <PartialListNote query={query} />}
+        renderHeading={renderHeading}
+        renderTile={renderTile}
+        onRefresh={query.refetch}
+      />
+      {selection && (
+        <SelectionBar
+          caseId={caseId}
+          mediaIds={items.filter(({ id }) => selection.has(id)).map(({ id }) => id)}
+          folders={folders}
+          canCreateFolder={canFile}
+          onDone={() => setSelection(null)}
+        />
+      )}
+      {canAdd && !selection && <FloatingButton icon={mdiCameraPlusOutline} label="Add photos or files" onPress={() => chooseSource()} />}
+      {canAdd && <DropZone label={`Drop to add to ${caseRecord.refCode}`} onFiles={addFiles} />}
+      {sheets}
+      <FolderMenu caseId={caseId} folder={overlay.folder} visible={overlay.name === 'folder'} onClose={closeOverlay} />
+      {overlay.name === 'newFolder' && <FolderSheet caseId={caseId} onSaved={() => setView({ ...view, by: 'folder' })} onClose={closeOverlay} />}
+      {overlay.name === 'queue' && <UploadQueueSheet onClose={closeOverlay} />}
+    </View>
+  );
 }

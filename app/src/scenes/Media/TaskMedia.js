@@ -1,3 +1,17 @@
-export default function TaskMedia() {
-  return null;
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import MediaStrip from './MediaStrip';
+
+export default function TaskMedia({ caseRecord, taskId }) {
+  return (
+    <Section title="Photos and files">
+      <MediaStrip
+        caseRecord={caseRecord}
+        link={{ taskId }}
+        label="Photos and files of this task"
+        addLabel="Add photo or file"
+        whenEmpty={<Text tone="muted">None for this task.</Text>}
+      />
+    </Section>
+  );
 }

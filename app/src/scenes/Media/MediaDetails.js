@@ -1,0 +1,72 @@
+import { canMoveMedia } from '@teamcase/domain/media';
+import { can } from '@teamcase/domain/permissions';
+import { Inline, Stack } from '../../components/Layout';
+import Notice from '../../components/Notice';
+import SelectField from '../../components/SelectField';
+import Text from '../../components/Text';
+import { useOnline } from '../../queries/connection';
+import { useFolders, useMoveMedia, useUpdateMedia } from '../../queries/media';
+import { useMemberName } from '../../queries/members';
+import { useMember } from '../../queries/session';
+import { useCaseTasks } from '../../queries/tasks';
+import { formatMoment, formatSize } from './describeMedia';
+
+/** What is known about an item, and where it belongs. A new folder or task is saved as soon as it is chosen. */
+export default function MediaDetails({ caseRecord, item }) {
+  const member = useMember();
+  const online = useOnline();
+  const nameOfMember = useMemberName();
+  const { data: folders = [] } = useFolders(item.caseId);
+  const { data: tasks = [] } = useCaseTasks(item.caseId);
+  const moveMedia = useMoveMedia(item.caseId);
+  const updateMedia = useUpdateMedia(item.caseId);
+  const error = moveMedia.error ?? updateMedia.error;
+
+  const links = [
+    {
+      label: 'Folder',
+      value: moveMedia.isPending ? moveMedia.variables.folderId : item.folderId,
+      options: [{ value: null, label: 'No folder' }, ...folders.map(({ id, name }) => ({ value: id, label: name }))],
+      onChange: canMoveMedia(member, caseRecord, item) && ((folderId) => moveMedia.mutate({ mediaIds: [item.id], folderId })),
+    },
+    {
+      label: 'Task',
+      value: updateMedia.isPending ? updateMedia.variables.taskId : item.taskId,
+      options: [{ value: null, label: 'No task' }, ...tasks.map(({ id, title }) => ({ value: id, label: title }))],
+      onChange: can(member, 'editMedia', caseRecord, item) && ((taskId) => updateMedia.mutate({ id: item.id, taskId })),
+    },
+  ];
+  const isEditable = ({ onChange, options }) => online && onChange && options.length > 1;
+  const chosenLabel = ({ value, options }) => value && options.find((option) => option.value === value)?.label;
+
+  const facts = [
+    ['Caption', item.caption],
+    ['Name', item.fileName],
+    ['Size', formatSize(item.sizeBytes) + (item.kind === 'image' && item.width ? ` · ${item.width} × ${item.height}` : '')],
+    ['Taken', item.kind !== 'document' && formatMoment(item.capturedAt)],
+    ['Uploaded', formatMoment(item.uploadedAt)],
+    ['By', nameOfMember(item.uploadedBy)],
+    ...links.filter((link) => !isEditable(link)).map((link) => [link.label, chosenLabel(link)]),
+  ].filter(([, value]) => value);
+
+  return (
+    <Stack gap={16}>
+      <Stack role="list" gap={8}>
+        {facts.map(([label, value]) => (
+          <Inline key={label} role="listitem" style={{ alignItems: 'flex-start' }}>
+            <Text tone="muted" style={{ minWidth: 76 }}>
+              {label}
+            </Text>
+            <Text selectable style={{ flex: 1 }}>
+              {value}
+            </Text>
+          </Inline>
+        ))}
+      </Stack>
+      {links.filter(isEditable).map((link) => (
+        <SelectField key={link.label} {...link} placeholder={link.options[0].label} />
+      ))}
+      {error && <Notice tone="danger">{error.message}</Notice>}
+    </Stack>
+  );
+}

@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { mdiCheckboxBlankCircleOutline, mdiCheckCircle } from '@mdi/js';
+import { useTheme } from 'styled-components/native';
+import Badge from '../../components/Badge';
+import ProgressBar from '../../components/ProgressBar';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import Icon from '../../icons/Icon';
+import { useUploadPercent } from '../../queries/uploads';
+import { radii } from '../../utils/theme';
+import { nameOf, statusOf } from './describeMedia';
+import Thumbnail from './Thumbnail';
+
+/** An item, or a queued file when it has an `upload`. While items are being chosen, `selected` is true or false. */
+function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
+  const { colors } = useTheme();
+  const percent = useUploadPercent(item.upload?.id);
+  const status = item.upload && statusOf(item.upload, percent);
+  const choosing = selected !== undefined;
+  // A photo speaks for itself, and its file name says nothing.
+  const labelled = Boolean(item.caption) || item.kind !== 'image' || (!item.hasThumbnail && !item.upload);
+
+  return (
+    <Touchable
+      role={choosing ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      label={status ? `${nameOf(item)}, ${status.label}` : nameOf(item)}
+      disabled={disabled}
+      onPress={() => onPress(item)}
+      onLongPress={onLongPress && (() => onLongPress(item))}
+      style={{ width: size, height: size, borderRadius: radii.input, opacity: disabled ? 0.4 : 1 }}>
+      <Thumbnail item={item} size={size} clearBottom={labelled ? 30 : 0} />
+      {labelled && (
+        <View style={[bottom, labelStyle, { backgroundColor: colors.mutedSoft }]}>
+          <Text variant="caption" numberOfLines={item.kind === 'image' && item.hasThumbnail ? 1 : 2} maxFontSizeMultiplier={1.3} center>
+            {nameOf(item)}
+          </Text>
+        </View>
+      )}
+      {status && (
+        <View style={topLeft}>
+          <Badge {...status} label={percent === null || item.upload.failure ? status.label : `${percent}%`} />
+        </View>
+      )}
+      {status && percent !== null && <ProgressBar value={percent / 100} style={[bottom, { borderRadius: 0 }]} />}
+      {choosing && !disabled && (
+        <View style={[ring, selected && { borderColor: colors.primary }]}>
+          <View style={[disc, { backgroundColor: selected ? colors.surface : colors.backdrop }]}>
+            <Icon path={selected ? mdiCheckCircle : mdiCheckboxBlankCircleOutline} tone={selected ? 'primary' : 'onViewer'} size={26} />
+          </View>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export default memo(MediaTile);
+
+const bottom = { position: 'absolute', left: 0, right: 0, bottom: 0 };
+const labelStyle = { paddingHorizontal: 6, paddingTop: 4, paddingBottom: 6 };
+const topLeft = { position: 'absolute', top: 6, left: 6 };
+const ring = { ...bottom, top: 0, alignItems: 'flex-end', padding: 3, borderWidth: 3, borderColor: 'transparent', borderRadius: radii.input };
+const disc = { borderRadius: radii.pill };

@@ -1,0 +1,157 @@
+import { useState } from 'react';
+import { ScrollView, StatusBar } from 'react-native';
+import { mdiArrowLeft, mdiDeleteOutline, mdiInformationOutline, mdiPencilOutline, mdiTrayArrowDown } from '@mdi/js';
+import { can } from '@teamcase/domain/permissions';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import IconButton from '../../components/IconButton';
+import { Inline, Stack } from '../../components/Layout';
+import Screen from '../../components/Screen';
+import Sheet from '../../components/Sheet';
+import { ErrorState, LoadingState } from '../../components/States';
+import Text from '../../components/Text';
+import { useToast } from '../../components/Toast';
+import { OPEN_LABEL } from '../../platform/opener';
+import { useCase } from '../../queries/cases';
+import { useDeleteMedia, useOpenOriginal } from '../../queries/media';
+import { useMemberName } from '../../queries/members';
+import { useMember } from '../../queries/session';
+import { formatNumber } from '../../utils/format';
+import { color } from '../../utils/theme';
+import { useGoBack } from '../../utils/useGoBack';
+import { useWidth } from '../../utils/useWidth';
+import CaptionSheet from './CaptionSheet';
+import { formatMoment, nameOf } from './describeMedia';
+import MediaDetails from './MediaDetails';
+import { useViewedItem } from './useViewedItem';
+import ViewerActions from './ViewerActions';
+import ViewerStage from './ViewerStage';
+
+const SIDE_PANEL_FROM = 860;
+
+export default function MediaViewerScreen({ route: { params }, navigation }) {
+  const caseRead = useCase(params.caseId);
+  const { query, ...viewed } = useViewedItem(params, navigation);
+  const goBack = useGoBack();
+  const found = viewed.index >= 0 && caseRead.data && query.error?.status !== 404;
+  if (found) return <Viewer {...viewed} caseRecord={caseRead.data} firstSheet={params.open} onBack={goBack} />;
+  // It is closing, after its last item was deleted.
+  if (!navigation.isFocused()) return <Ground />;
+
+  const awaited = caseRead.data ? query : caseRead;
+  const loading = !awaited.isPaused && !awaited.isError && (awaited.isFetching || awaited.hasNextPage);
+  const error = awaited.error ?? (awaited.isPaused ? null : { status: 404 });
+  return (
+    <Screen title="Photo or file" onBack={goBack}>
+      {loading ? <LoadingState /> : <ErrorState error={error} onRetry={awaited.refetch} />}
+    </Screen>
+  );
+}
+
+function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
+  const item = items[index];
+  const toast = useToast();
+  const insets = useSafeAreaInsets();
+  const nameOfMember = useMemberName();
+  const [width, onLayout] = useWidth();
+  const [sheet, setSheet] = useState(firstSheet);
+  const openOriginal = useOpenOriginal();
+  const deleteMedia = useDeleteMedia(caseRecord.id);
+  const canEdit = can(useMember(), 'editMedia', caseRecord, item);
+  const wide = width >= SIDE_PANEL_FROM;
+  const closeSheet = () => setSheet(null);
+
+  const open = () => openOriginal.mutate(item, { onError: (error) => toast(error.message) });
+  const leaveItem = () => (items.length > 1 ? show(items[index + 1] ?? items[index - 1]) : onBack());
+
+  async function deleteItem() {
+    await deleteMedia.mutateAsync({ id: item.id, onDeleted: leaveItem });
+    toast(`${item.fileName} deleted`);
+  }
+
+  const actions = [
+    { label: OPEN_LABEL, icon: mdiTrayArrowDown, busy: openOriginal.isPending, onPress: open },
+    canEdit && { label: 'Caption', icon: mdiPencilOutline, onPress: () => setSheet('caption') },
+    !wide && { label: 'Details', icon: mdiInformationOutline, onPress: () => setSheet('details') },
+    canEdit && { label: 'Delete', icon: mdiDeleteOutline, onPress: () => setSheet('delete') },
+  ].filter(Boolean);
+  const openButton = <Button label={OPEN_LABEL} aria-label={`${OPEN_LABEL} ${item.fileName}`} loading={openOriginal.isPending} onPress={open} />;
+  const details = <MediaDetails key={item.id} caseRecord={caseRecord} item={item} />;
+
+  return (
+    <Ground
+      onLayout={onLayout}
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}>
+      <StatusBar barStyle="light-content" />
+      <Stack grow gap={0}>
+        <Inline gap={4} style={{ padding: 6, paddingRight: 16 }}>
+          <IconButton icon={mdiArrowLeft} label="Back" tone="onViewer" onPress={onBack} />
+          <Stack grow gap={0}>
+            <Text role="heading" aria-level={1} variant="large" bold tone="onViewer" numberOfLines={1}>
+              {item.fileName}
+            </Text>
+            <Text variant="caption" tone="onBandMuted" numberOfLines={1}>
+              {formatMoment(item.capturedAt)} · {nameOfMember(item.uploadedBy)}
+            </Text>
+          </Stack>
+          <Text role="status" tone="onBandMuted" style={{ marginLeft: 8 }}>
+            {formatNumber(index + 1)} of {formatNumber(items.length)}
+          </Text>
+        </Inline>
+        <ViewerStage items={items} index={index} openButton={openButton} onStep={(step) => show(items[index + step])} onClose={onBack} />
+        <Caption>
+          <Text variant="large" tone="onViewer" center numberOfLines={2} maxFontSizeMultiplier={1}>
+            {item.caption}
+          </Text>
+        </Caption>
+        <ViewerActions actions={actions} />
+      </Stack>
+      {wide && (
+        <Panel role="complementary" aria-label="Details">
+          <ScrollView contentContainerStyle={{ padding: 20, gap: 16 }}>
+            <Text role="heading" aria-level={2} variant="heading">
+              Details
+            </Text>
+            {details}
+          </ScrollView>
+        </Panel>
+      )}
+      {sheet === 'details' && (
+        <Sheet title="Details" onClose={closeSheet}>
+          {details}
+        </Sheet>
+      )}
+      {sheet === 'caption' && canEdit && <CaptionSheet key={item.id} item={item} onClose={closeSheet} />}
+      {sheet === 'delete' && (
+        <ConfirmDialog
+          danger
+          title="Delete this file?"
+          message={`“${nameOf(item)}” will be deleted for everyone. This cannot be undone.`}
+          confirmLabel="Delete"
+          onConfirm={deleteItem}
+          onClose={closeSheet}
+        />
+      )}
+    </Ground>
+  );
+}
+
+const Ground = styled.View`
+  flex: 1;
+  flex-direction: row;
+  background-color: ${color('viewer')};
+`;
+
+// Its height is fixed, so that the picture does not jump between items with and without a caption.
+const Caption = styled.View`
+  justify-content: center;
+  height: 54px;
+  padding: 0 16px;
+`;
+
+const Panel = styled.View`
+  width: 340px;
+  background-color: ${color('surface')};
+`;

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { mdiClose, mdiFolderMoveOutline, mdiFolderOffOutline, mdiFolderOutline, mdiFolderPlusOutline } from '@mdi/js';
+import styled from 'styled-components/native';
+import IconButton from '../../components/IconButton';
+import { Inline } from '../../components/Layout';
+import Menu from '../../components/Menu';
+import SaveButton from '../../components/SaveButton';
+import Text from '../../components/Text';
+import { useToast } from '../../components/Toast';
+import { useOnline } from '../../queries/connection';
+import { useMoveMedia } from '../../queries/media';
+import { formatCount, formatNumber } from '../../utils/format';
+import { color } from '../../utils/theme';
+import { useBottomInset } from '../../utils/useBottomInset';
+import FolderSheet from './FolderSheet';
+
+/** What can be done with the chosen items. */
+export default function SelectionBar({ caseId, mediaIds, folders, canCreateFolder, onDone }) {
+  const online = useOnline();
+  const toast = useToast();
+  const moveMedia = useMoveMedia(caseId);
+  const [step, setStep] = useState(null);
+  const finish = () => setStep(null);
+
+  async function moveTo(folder) {
+    try {
+      await moveMedia.mutateAsync({ mediaIds, folderId: folder?.id ?? null });
+      const moved = formatCount(mediaIds.length, 'item');
+      toast(folder ? `${moved} moved to ${folder.name}` : `${moved} no longer in a folder`);
+      onDone();
+    } catch (error) {
+      toast(error.message);
+    }
+  }
+
+  const destinations = [
+    ...folders.map((folder) => ({ value: folder.id, label: folder.name, icon: mdiFolderOutline, onPress: () => moveTo(folder) })),
+    folders.length > 0 && { label: 'No folder', icon: mdiFolderOffOutline, onPress: () => moveTo(null) },
+    canCreateFolder && { label: 'New folder', icon: mdiFolderPlusOutline, onPress: () => setStep('create') },
+  ];
+
+  return (
+    <Bar style={{ paddingBottom: useBottomInset() + 10 }}>
+      <IconButton icon={mdiClose} label="Stop selecting" onPress={onDone} />
+      <Text role="status" variant="large" bold style={{ flexGrow: 1 }}>
+        {formatNumber(mediaIds.length)} selected
+      </Text>
+      <SaveButton
+        compact
+        label="Move"
+        icon={mdiFolderMoveOutline}
+        online={online}
+        disabled={mediaIds.length === 0}
+        loading={moveMedia.isPending}
+        style={{ flexShrink: 1 }}
+        onPress={() => setStep('choose')}
+      />
+      <Menu visible={step === 'choose'} title="Move to folder" items={destinations} onClose={finish} />
+      {step === 'create' && <FolderSheet caseId={caseId} onSaved={moveTo} onClose={finish} />}
+    </Bar>
+  );
+}
+
+const Bar = styled(Inline)`
+  padding: 10px 16px 0 6px;
+  border-top-width: 1px;
+  border-top-color: ${color('line')};
+`;

@@ -1,0 +1,32 @@
+import styled from 'styled-components/native';
+import { Inline } from '../../components/Layout';
+import Spinner from '../../components/Spinner';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import Icon from '../../icons/Icon';
+import { radii } from '../../utils/theme';
+
+/** A line of `{ label, icon, onPress, busy? }` on the viewer's dark ground. */
+export default function ViewerActions({ actions }) {
+  return (
+    <Inline gap={0} style={{ justifyContent: 'center' }}>
+      {actions.map(({ label, icon, busy, onPress }) => (
+        <Action key={label} label={label} disabled={busy} onPress={onPress}>
+          {busy ? <Spinner tone="onViewer" label="Working" /> : <Icon path={icon} tone="onViewer" />}
+          <Text variant="caption" tone="onViewer" maxFontSizeMultiplier={1.4}>
+            {label}
+          </Text>
+        </Action>
+      ))}
+    </Inline>
+  );
+}
+
+const Action = styled(Touchable)`
+  flex: 1;
+  align-items: center;
+  gap: 2px;
+  max-width: 120px;
+  min-height: 58px;
+  border-radius: ${radii.input}px;
+`;

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { Animated, Image, StyleSheet, View } from 'react-native';
+import styled from 'styled-components/native';
+import Spinner from '../../components/Spinner';
+import Text from '../../components/Text';
+import Icon from '../../icons/Icon';
+import VideoPlayer, { playsVideos } from '../../platform/VideoPlayer';
+import { useOnline } from '../../queries/connection';
+import { useSignedAddress, useThumbnail } from '../../queries/mediaAddresses';
+import { color, radii } from '../../utils/theme';
+import { formatSize, lookOf, nameOf } from './describeMedia';
+
+export default function ViewerPage(props) {
+  const { item, isCurrent } = props;
+  if (item.kind === 'video' && playsVideos && isCurrent) return <Video {...props} />;
+  return item.hasThumbnail ? <Picture {...props} /> : <FileCard {...props} />;
+}
+
+/** The thumbnail shows at once, offline too, and the sharp picture takes its place. */
+function Picture(props) {
+  const { item, zoomStyle, screenReaderProps } = props;
+  const online = useOnline();
+  const thumbnail = useThumbnail(item);
+  const { url, renew, failed } = useSignedAddress(item, 'preview');
+  const [sharp, setSharp] = useState(false);
+  const givenUp = !sharp && (failed || !online);
+  if (givenUp && !thumbnail) return <FileCard {...props} />;
+
+  return (
+    <>
+      {!sharp && !thumbnail && (
+        <Centre>
+          <Spinner size="large" tone="onViewer" />
+        </Centre>
+      )}
+      <Animated.View accessible role="img" aria-label={nameOf(item)} {...screenReaderProps} style={[StyleSheet.absoluteFill, zoomStyle]}>
+        {thumbnail && <Layer source={{ uri: thumbnail }} />}
+        {url && !givenUp && <Layer source={{ uri: url }} onLoad={() => setSharp(true)} onError={renew} />}
+      </Animated.View>
+      {(givenUp || item.kind === 'document') && (
+        <Remark>
+          <Text variant="caption" tone="onViewer" center>
+            {givenUp ? `Small copy. The full picture ${online ? 'could not be loaded' : 'needs a connection'}.` : 'First page'}
+          </Text>
+        </Remark>
+      )}
+    </>
+  );
+}
+
+// Android would otherwise decode no more pixels than the screen has, and zooming would show no more detail.
+const Layer = (props) => <Image {...props} resizeMode="contain" resizeMethod="none" fadeDuration={0} style={StyleSheet.absoluteFill} />;
+
+function Video(props) {
+  const online = useOnline();
+  const { url, renew, failed } = useSignedAddress(props.item, 'original');
+  const [unplayable, setUnplayable] = useState(false);
+  if (failed || unplayable) return <FileCard {...props} remark={online && 'This browser cannot play it.'} />;
+  if (!url) return <FileCard {...props} />;
+  return <VideoPlayer url={url} label={nameOf(props.item)} onError={renew} onUnplayable={() => setUnplayable(true)} />;
+}
+
+function FileCard({ item, isCurrent, remark, openButton, screenReaderProps }) {
+  return (
+    <Centre>
+      <Icon path={lookOf(item.mimeType).icon} size={88} tone="onViewer" />
+      <View accessible {...screenReaderProps} style={{ gap: 4, maxWidth: '100%' }}>
+        <Text variant="heading" tone="onViewer" center numberOfLines={4}>
+          {item.fileName}
+        </Text>
+        <Text tone="onBandMuted" center>
+          {[formatSize(item.sizeBytes), remark].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <View style={{ minHeight: 52, marginTop: 8 }}>{isCurrent && openButton}</View>
+    </Centre>
+  );
+}
+
+const Centre = styled.View`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 12px;
+  padding: 0 64px;
+`;
+
+const Remark = styled.View`
+  position: absolute;
+  bottom: 12px;
+  align-self: center;
+  padding: 6px 12px;
+  border-radius: ${radii.pill}px;
+  background-color: ${color('viewer')};
+`;
