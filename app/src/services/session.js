@@ -44,9 +44,9 @@ const fetchAccount = () => http.get('/me', undefined, { memberId: null });
 /** Reads the person's memberships and invites again. Pass a membership's id to make it the active one. */
 export async function reloadSession(memberId) {
   const account = await fetchAccount();
-  const { status, member, notice } = sessionStore.get();
+  const { status, user, member, notice } = sessionStore.get();
   if (status !== 'signedIn') return;
-  const removed = member && !account.memberships.some(({ id }) => id === member.id);
+  const removed = member && user.id === account.user.id && !account.memberships.some(({ id }) => id === member.id);
   await showAndSave(account, { memberId, notice: removed ? `You are no longer a member of ${member.organisation.name}.` : notice });
 }
 
@@ -66,11 +66,16 @@ const finishSignOut = singleFlight(async () => {
   await deviceSettings.remove('signOutPending');
 });
 
+// A code works once, so if the signal drops just after it was accepted, the next try goes on from there.
+let accepted = null;
+
 /** `proof` is `{ email, code }` or `{ token }`. */
 export async function signIn(proof) {
   await finishSignOut();
-  const tokens = await proveIdentity(proof);
+  if (accepted?.proof !== JSON.stringify(proof)) accepted = { proof: JSON.stringify(proof), tokens: await proveIdentity(proof) };
+  const { tokens } = accepted;
   const { data: account } = await send('GET', '/me', { headers: { Authorization: `Bearer ${tokens.accessToken}` } });
+  accepted = null;
   // Tokens and person change in one step, so that nothing of the last person's goes out under the new name.
   await Promise.all([keepTokens(tokens), showAndSave(account), forgetAwaitedCode()]);
 }
