@@ -7,11 +7,16 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** A filter or a shortcut. `role` is checkbox or radio where it shows a choice. It looks smaller than it is to the thumb. */
-export default function Chip({ label, count, icon, selected, role = 'button', ...props }) {
+export default function Chip({ label, count, icon, selected, role = 'button', style, ...props }) {
   const tone = selected ? 'onPrimary' : 'text';
   const name = count === undefined ? label : `${label}, ${count}`;
   return (
-    <Touchable role={role} label={name} aria-checked={role === 'button' ? undefined : !!selected} style={{ borderRadius: radii.pill }} {...props}>
+    <Touchable
+      role={role}
+      label={name}
+      aria-checked={role === 'button' ? undefined : !!selected}
+      style={[{ borderRadius: radii.pill }, style]}
+      {...props}>
       <Pill gap={6} $selected={selected} $disabled={props.disabled}>
         {icon && <Icon path={icon} size={18} tone={tone} />}
         <Text bold tone={tone}>

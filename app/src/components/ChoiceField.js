@@ -15,6 +15,7 @@ export default function ChoiceField({ options, value, onChange, disabled, ...fie
             icon={option.icon}
             selected={option.value === value}
             disabled={disabled}
+            style={options.length > 3 && inColumns}
             onPress={() => onChange(option.value)}
           />
         ))}
@@ -22,3 +23,6 @@ export default function ChoiceField({ options, value, onChange, disabled, ...fie
     </Field>
   );
 }
+
+// Two by two on a phone, where a line would leave one over.
+const inColumns = { flexGrow: 1, flexBasis: 150 };

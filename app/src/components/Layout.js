@@ -12,8 +12,8 @@ export function Inline({ gap = 8, wrap, grow, spread, style, ...props }) {
 }
 
 /** Side gutters, and a readable width on wide screens. */
-export function Column({ style, ...props }) {
-  return <View {...props} style={[columnStyle, style]} />;
+export function Column({ wide, style, ...props }) {
+  return <View {...props} style={[columnStyle, wide && { maxWidth: '100%' }, style]} />;
 }
 
 const growStyle = { flex: 1, minWidth: 0 };

@@ -11,11 +11,18 @@ const byId = (item) => item.id;
 // FlashList would otherwise scroll to keep the old first row in place, hiding a new one above it.
 const stayAtOffset = { disabled: true };
 
-/** A long list at a readable width. `onRefresh` returns a promise; the rest goes to FlashList. */
-export default function List({ renderItem, header, empty, footer, loadingMore, onRefresh, ...props }) {
+/** A long list at a readable width. `wide` lifts that, for a grid. `onRefresh` returns a promise; the rest goes to FlashList. */
+export default function List({ renderItem, header, empty, footer, loadingMore, onRefresh, wide, ...props }) {
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomInset() + CLEAR_OF_FLOATING_BUTTON;
-  const renderRow = useCallback((info) => <Column style={rowStyle}>{renderItem(info)}</Column>, [renderItem]);
+  const renderRow = useCallback(
+    (info) => (
+      <Column wide={wide} style={!wide && rowStyle}>
+        {renderItem(info)}
+      </Column>
+    ),
+    [renderItem, wide]
+  );
   const refresh = () => {
     setRefreshing(true);
     onRefresh().finally(() => setRefreshing(false));
@@ -29,7 +36,15 @@ export default function List({ renderItem, header, empty, footer, loadingMore, o
       renderItem={renderRow}
       refreshing={refreshing}
       onRefresh={onRefresh && refresh}
-      ListHeaderComponent={header ? <Column style={headerStyle}>{header}</Column> : <View style={{ height: sizes.gutter }} />}
+      ListHeaderComponent={
+        header ? (
+          <Column wide={wide} style={headerStyle}>
+            {header}
+          </Column>
+        ) : (
+          <View style={{ height: sizes.gutter }} />
+        )
+      }
       ListEmptyComponent={empty ? <Column>{empty}</Column> : null}
       ListFooterComponent={
         <Column style={{ paddingBottom, gap: sizes.gap }}>

@@ -50,7 +50,6 @@ function Items({ title, items, onChoose }) {
             key={item.value ?? item.label}
             role={isChoice ? 'radio' : 'button'}
             aria-checked={item.selected}
-            label={item.label}
             disabled={item.disabled}
             onPress={() => onChoose(item)}>
             {item.left ?? (item.icon && <Icon path={item.icon} tone={item.danger ? 'danger' : 'muted'} />)}

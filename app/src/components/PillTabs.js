@@ -14,7 +14,7 @@ export default function PillTabs({ label, options, value, onChange, archived }) 
             <Thumb $selected={selected}>
               <Text bold tone={selected ? 'onThumb' : 'onBand'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
                 {option.label}
-                {!!option.count && <Text tone={selected ? 'onThumb' : 'onBandMuted'} maxFontSizeMultiplier={1.4}>{`  ${option.count}`}</Text>}
+                {!!option.count && <Text tone={selected ? 'onThumb' : 'onBandMuted'} maxFontSizeMultiplier={1.4}>{` (${option.count})`}</Text>}
               </Text>
             </Thumb>
           </Tab>

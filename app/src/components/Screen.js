@@ -28,7 +28,7 @@ export default function Screen({ title, subtitle, overline, onBack, actions, hea
         <Column style={{ gap: overline ? 0 : 6 }}>
           <TopRow gap={0}>
             {onBack && <Back icon={mdiArrowLeft} label="Back" tone="onBand" onPress={onBack} />}
-            <Stack grow gap={0}>
+            <Stack grow gap={0} style={!!subtitle && { paddingVertical: 4 }}>
               {overline ? (
                 <Text variant="large" bold tone="onBandMuted" numberOfLines={1}>
                   {overline}

@@ -7,17 +7,25 @@ import Touchable from './Touchable';
 /** The whole line is the switch, which a platform switch alone is too small to be. */
 export default function SwitchField({ label, hint, error, value, onChange, disabled }) {
   return (
-    <Line role="switch" label={label} aria-checked={!!value} disabled={disabled} onPress={() => onChange(!value)}>
-      <Stack grow gap={0}>
-        <Text bold>{label}</Text>
-        {!!(error || hint) && <Text tone={error ? 'danger' : 'muted'}>{error || hint}</Text>}
-      </Stack>
-      <Track $on={value} $disabled={disabled}>
-        <Knob $on={value} />
-      </Track>
-    </Line>
+    <Stack gap={0}>
+      <Line role="switch" label={label} aria-checked={!!value} disabled={disabled} onPress={() => onChange(!value)}>
+        <Text bold style={{ flex: 1 }}>
+          {label}
+        </Text>
+        <Track $on={value} $disabled={disabled}>
+          <Knob $on={value} />
+        </Track>
+      </Line>
+      {!!(error || hint) && (
+        <Text tone={error ? 'danger' : 'muted'} style={underLabel}>
+          {error || hint}
+        </Text>
+      )}
+    </Stack>
   );
 }
+
+const underLabel = { marginTop: -12, marginRight: 68, pointerEvents: 'none' };
 
 const Line = styled(Touchable)`
   flex-direction: row;

@@ -23,4 +23,4 @@ export default function TextField({ label, optional, hint, error, value, onChang
   );
 }
 
-const tall = { minHeight: 120, maxHeight: 280, paddingTop: 13, paddingBottom: 13, textAlignVertical: 'top' };
+const tall = { minHeight: 120, maxHeight: 280, paddingTop: 13, paddingBottom: 13, textAlignVertical: 'top', fieldSizing: 'content' };

@@ -24,15 +24,17 @@ function CaseCard({ caseRecord, ownerName, today, showDue, selected, onOpen }) {
   const { id, refCode, title, locationText, status, urgent, cover, taskCount, openTaskCount, nextDueDate, updatedAt, matchedIn } = caseRecord;
   const overdue = !isArchived(caseRecord) && hasOverdueTask(caseRecord, today);
   return (
-    <Card selected={selected} aria-current={selected || undefined} onPress={() => onOpen(id)}>
-      <Inline gap={12} style={{ alignItems: 'flex-start' }}>
+    <Card selected={selected} aria-current={selected || undefined} onPress={() => onOpen(id)} style={{ gap: 6, paddingVertical: 10 }}>
+      <Inline wrap gap={6}>
+        <Text bold tone="primary" style={{ marginRight: 'auto' }}>
+          {refCode}
+        </Text>
+        {overdue && <Badge label="Overdue" icon={mdiClockAlertOutline} tone="danger" />}
+        {urgent && <UrgentBadge />}
+        <Badge {...caseStatusLook(status)} />
+      </Inline>
+      <Inline gap={12}>
         <Stack grow gap={2}>
-          <Text variant="caption" tone="muted">
-            <Text variant="caption" bold tone="primary">
-              {refCode}
-            </Text>
-            {`  ·  Updated ${formatAgo(updatedAt)}`}
-          </Text>
           <Text variant="large" bold numberOfLines={2}>
             {title}
           </Text>
@@ -41,14 +43,11 @@ function CaseCard({ caseRecord, ownerName, today, showDue, selected, onOpen }) {
               {locationText}
             </Text>
           )}
+          <Text variant="caption" tone="muted">
+            {showDue && !!nextDueDate && `Next due ${formatDate(nextDueDate)} · `}Updated {formatAgo(updatedAt)}
+          </Text>
         </Stack>
         {cover && <CaseCover cover={cover} size={60} />}
-      </Inline>
-      <Inline wrap gap={6}>
-        <Badge {...caseStatusLook(status)} />
-        {urgent && <UrgentBadge />}
-        {overdue && <Badge label="Overdue" icon={mdiClockAlertOutline} tone="danger" />}
-        {showDue && !!nextDueDate && <Badge label={`Due ${formatDate(nextDueDate)}`} />}
       </Inline>
       <Inline>
         <Avatar name={ownerName} size={24} />

@@ -76,7 +76,7 @@ function Commands({ commands: { edit, status, restore, archive, remove } }) {
             key={command.label}
             compact
             kind={danger ? 'dangerText' : quiet ? 'text' : 'secondary'}
-            style={{ flexGrow: 1, minWidth: 150 }}
+            style={{ flexGrow: 1, flexBasis: 150 }}
             {...command}
           />
         );

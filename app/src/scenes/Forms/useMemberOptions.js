@@ -9,10 +9,16 @@ export function useMemberOptions(chosenId) {
   const me = useMember();
   const { data: members = [me] } = useMembers();
   const others = members.filter(({ id, active }) => id !== me.id && (active || id === chosenId));
+  function describe({ id, displayName, email, active }) {
+    if (id === me.id) return 'Me';
+    if (!active) return 'No longer in the team';
+    return members.some((other) => other.id !== id && other.displayName === displayName) ? email : undefined;
+  }
+
   return [me, ...others.sort((a, b) => a.displayName.localeCompare(b.displayName))].map((member) => ({
     value: member.id,
     label: member.displayName,
-    description: member === me ? 'Me' : member.active ? member.email : 'No longer in the team',
+    description: describe(member),
     left: <Avatar name={member.displayName} size={32} />,
   }));
 }

@@ -34,12 +34,11 @@ export default function DueTaskList({ query, tasks = query.data, showAssignee, s
     ({ item }) => {
       if (item.group) return <Heading {...item} />;
       const assignee = showAssignee && (item.assigneeMemberId ? nameOf(item.assigneeMemberId) : 'Unassigned');
-      const detail = [assignee, `${item.case.refCode} ${item.case.title}`].filter(Boolean).join(' · ');
       return (
         <TaskRow
           grouped
           task={item}
-          detail={detail}
+          assignee={assignee}
           today={today}
           marked={selectedIds?.has(item.id)}
           onPress={open}

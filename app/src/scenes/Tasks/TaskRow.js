@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { mdiCancel, mdiCircleHalfFull, mdiClockAlertOutline } from '@mdi/js';
-import { formatPlainDate, isOverdue } from '@teamcase/domain/dates';
+import { isOverdue } from '@teamcase/domain/dates';
 import { isOpenTask, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
@@ -16,10 +16,10 @@ import DateBlock from './DateBlock';
 const STATUS_BADGES = { in_progress: { tone: 'primary', icon: mdiCircleHalfFull }, cancelled: { tone: 'muted', icon: mdiCancel } };
 
 /**
- * `detail` is the line under the title. The box on the right ticks the task with `onTick`, or selects it with `onSelect`.
+ * `assignee` is a name to show. The box on the right ticks the task with `onTick`, or selects it with `onSelect`.
  * `marked` outlines the row, and `grouped` says that a heading above already tells whether it is overdue.
  */
-function TaskRow({ task, detail, today, marked, grouped, onPress, onTick, onSelect }) {
+function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSelect }) {
   const { title, status, dueDate, urgent, unsent } = task;
   const open = isOpenTask(task);
   const overdue = isOverdue(task, today);
@@ -28,30 +28,34 @@ function TaskRow({ task, detail, today, marked, grouped, onPress, onTick, onSele
     urgent && open && <UrgentBadge key="urgent" />,
     STATUS_BADGES[status] && <Badge key="status" label={TASK_STATUS_LABELS[status]} {...STATUS_BADGES[status]} />,
   ].filter(Boolean);
-  const spoken = [title, detail, TASK_STATUS_LABELS[status], dueDate && `due ${formatPlainDate(dueDate)}`, overdue && 'overdue', urgent && 'urgent'];
 
   return (
     <Card selected={marked} style={frame}>
-      <Touchable
-        label={spoken.filter(Boolean).join(', ')}
-        aria-current={marked || undefined}
-        disabled={unsent}
-        onPress={() => onPress(task)}
-        style={body}>
-        <DateBlock date={dueDate} today={today} tone={overdue ? 'danger' : open ? 'primary' : 'muted'} />
+      <Touchable aria-current={marked || undefined} disabled={unsent} onPress={() => onPress(task)} style={body}>
         <Stack grow gap={2}>
           <Text variant="large" bold={open} tone={open ? 'text' : 'muted'} numberOfLines={3} style={!open && struck}>
             {title}
           </Text>
-          <Text tone="muted" numberOfLines={2}>
-            {detail}
-          </Text>
+          {!!assignee && (
+            <Text tone="muted" numberOfLines={1}>
+              {assignee}
+            </Text>
+          )}
+          {task.case && (
+            <Text tone="muted" numberOfLines={1}>
+              <Text bold tone="muted">
+                {task.case.refCode}
+              </Text>{' '}
+              {task.case.title}
+            </Text>
+          )}
           {badges.length > 0 && (
             <Inline wrap gap={6} style={{ marginTop: 4 }}>
               {badges}
             </Inline>
           )}
         </Stack>
+        <DateBlock date={dueDate} today={today} tone={overdue ? 'danger' : open ? 'primary' : 'muted'} />
       </Touchable>
       <Stack style={box}>{unsent ? <Spinner label="Adding" /> : <Box task={task} marked={marked} onTick={onTick} onSelect={onSelect} />}</Stack>
     </Card>
@@ -66,9 +70,10 @@ function Box({ task, marked, onTick, onSelect }) {
 }
 
 const frame = { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 };
+// Reversed, so that a screen reader says the title before the date.
 const body = {
   flex: 1,
-  flexDirection: 'row',
+  flexDirection: 'row-reverse',
   alignItems: 'center',
   alignSelf: 'stretch',
   gap: 12,

@@ -49,7 +49,7 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
     ({ item }) => (
       <TaskRow
         task={item}
-        detail={item.assigneeMemberId ? nameOf(item.assigneeMemberId) : 'Unassigned'}
+        assignee={item.assigneeMemberId ? nameOf(item.assigneeMemberId) : 'Unassigned'}
         today={today}
         marked={item.id === markedId}
         onPress={reordering ? pick : edit}

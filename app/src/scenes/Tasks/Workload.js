@@ -46,7 +46,7 @@ export default function Workload({ navigation }) {
 function Total({ label, icon, tone, count, onPress }) {
   const shownTone = count > 0 ? tone : 'muted';
   return (
-    <Card label={`${label}: ${formatNumber(count)}`} onPress={onPress} style={{ flex: 1, gap: 2, padding: 12 }}>
+    <Card onPress={onPress} style={{ flex: 1, gap: 2, padding: 12 }}>
       <Icon path={icon} size={22} tone={shownTone} />
       <Text variant="title" tone={shownTone} numberOfLines={1} adjustsFontSizeToFit>
         {formatNumber(count)}
@@ -60,10 +60,7 @@ function Total({ label, icon, tone, count, onPress }) {
 
 function Person({ name, open, overdue, urgent, most, onPress }) {
   return (
-    <Card
-      label={`${name}: ${open} open, ${overdue} overdue, ${urgent} urgent`}
-      onPress={onPress}
-      style={{ flexDirection: 'row', alignItems: 'flex-start', gap: 12 }}>
+    <Card onPress={onPress} style={{ flexDirection: 'row', alignItems: 'flex-start', gap: 12 }}>
       <Avatar name={name} />
       <Stack grow gap={8}>
         <Inline>
