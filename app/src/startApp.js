@@ -1,4 +1,5 @@
 import { watchForNewVersion } from './platform/appVersion';
+import { startSavingAhead } from './queries/saveAhead';
 import { newVersionReady } from './services/appVersion';
 import { startLinks } from './services/links';
 import { startSession } from './services/session';
@@ -6,7 +7,7 @@ import { startUploads } from './services/uploads/uploads';
 import { followMemberships } from './services/workspace';
 
 /** Each starts with `{ member, queryClient, savedReads, onLiveChanges }` when a membership becomes active, and returns its stop function. */
-const membershipServices = [startUploads];
+const membershipServices = [startUploads, startSavingAhead];
 
 /** Starts all that runs outside React, and resolves a function that stops it. */
 export async function startApp() {
