@@ -23,13 +23,21 @@ function describeTasks({ taskCount, openTaskCount }) {
 function CaseCard({ caseRecord, ownerName, today, showDue, selected, onOpen }) {
   const { id, refCode, title, locationText, status, urgent, cover, taskCount, openTaskCount, nextDueDate, updatedAt, matchedIn } = caseRecord;
   const overdue = !isArchived(caseRecord) && hasOverdueTask(caseRecord, today);
+  const dueOn = showDue && nextDueDate && formatDate(nextDueDate);
+  const due = overdue ? (
+    <Badge label={dueOn ? `Overdue: ${dueOn}` : 'Overdue'} icon={mdiClockAlertOutline} tone="danger" />
+  ) : (
+    dueOn && <Badge label={`Due ${dueOn}`} />
+  );
   return (
     <Card selected={selected} aria-current={selected || undefined} onPress={() => onOpen(id)} style={{ gap: 6, paddingVertical: 10 }}>
-      <Inline wrap gap={6}>
-        <Text bold tone="primary" style={{ marginRight: 'auto' }}>
+      <Inline gap={6}>
+        <Text bold tone="primary">
           {refCode}
         </Text>
-        {overdue && <Badge label="Overdue" icon={mdiClockAlertOutline} tone="danger" />}
+        <Text variant="caption" tone="muted" numberOfLines={1} style={{ flex: 1 }}>
+          {formatAgo(updatedAt)}
+        </Text>
         {urgent && <UrgentBadge />}
         <Badge {...caseStatusLook(status)} />
       </Inline>
@@ -38,14 +46,16 @@ function CaseCard({ caseRecord, ownerName, today, showDue, selected, onOpen }) {
           <Text variant="large" bold numberOfLines={2}>
             {title}
           </Text>
-          {!!locationText && (
-            <Text tone="muted" numberOfLines={1}>
-              {locationText}
-            </Text>
+          {!!(locationText || due) && (
+            <Inline spread>
+              {!!locationText && (
+                <Text tone="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
+                  {locationText}
+                </Text>
+              )}
+              {due}
+            </Inline>
           )}
-          <Text variant="caption" tone="muted">
-            {showDue && !!nextDueDate && `Next due ${formatDate(nextDueDate)} · `}Updated {formatAgo(updatedAt)}
-          </Text>
         </Stack>
         {cover && <CaseCover cover={cover} size={60} />}
       </Inline>

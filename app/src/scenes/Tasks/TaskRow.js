@@ -77,11 +77,13 @@ const body = {
   alignItems: 'center',
   alignSelf: 'stretch',
   gap: 12,
-  padding: 10,
+  paddingVertical: 10,
+  paddingLeft: 10,
+  paddingRight: sizes.touch + 10,
   minHeight: 68,
   borderRadius: radii.card - 2,
 };
-const box = { width: sizes.touch, marginRight: 6 };
+const box = { position: 'absolute', right: 6, width: sizes.touch };
 const struck = { textDecorationLine: 'line-through' };
 
 export default memo(TaskRow);
