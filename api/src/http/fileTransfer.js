@@ -25,7 +25,8 @@ export function dispositionOf(fileName, type = 'attachment') {
 // A malformed Range, or one of several pieces, gets the whole file, as HTTP allows.
 function askedRange(req, res, size) {
   const ranges = req.range(size, { combine: true });
-  if (ranges === -1) {
+  // Asking for more last bytes than there are means all of them, which the parser does not know.
+  if (ranges === -1 && !/^bytes=-[1-9]/.test(req.headers.range)) {
     res.setHeader('Content-Range', `bytes */${size}`);
     throw mediaErrors.rangeNotSatisfiable();
   }

@@ -22,10 +22,9 @@ const sendPart = (person, { id }, bytes, start, end = bytes.length) =>
 /** A PUT whose body the test writes bit by bit. */
 function openPut(person, { id }, headers) {
   const request = http.request(`${server.url}/media/${id}/content`, { method: 'PUT', headers: { ...person.headers(), ...headers } });
-  const reply = once(request, 'response').then(
-    ([response]) => json(response),
-    () => 'cut off'
-  );
+  const reply = once(request, 'response')
+    .then(([response]) => json(response))
+    .catch(() => 'cut off');
   return { request, reply, write: (bytes) => new Promise((resolve) => request.write(bytes, resolve)) };
 }
 
