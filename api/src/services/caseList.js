@@ -7,8 +7,8 @@ import { casesWithTerms, hashedQueryTerms, matchedSources } from '../models/sear
 import { presentCase } from './caseAccess.js';
 import { cursorParts, readCursor, toPage } from './paging.js';
 
-const FEW = 1000;
-const LONGEST_WALK = 6000;
+/** How many search entries still count as few, and how many cases a walk looks at before it gives up. */
+export const EFFORT = { few: 1000, longestWalk: 6000 };
 const MOST_WORDS_TRIED = 6;
 
 const { time, date, count } = cursorParts;
@@ -22,14 +22,14 @@ const toFilter = (member, { mine, q }, statuses) => ({
 
 /** Cases among which the matches must be, from the narrowest part of the filter. Unless `complete`, it is only a sample. */
 async function findCandidates(filter) {
-  const lookUps = (filter.terms ?? []).slice(0, MOST_WORDS_TRIED).map((term) => () => casesWithTerms([term], FEW));
-  if (filter.memberId) lookUps.push(() => casesOfMember(filter, FEW));
+  const lookUps = (filter.terms ?? []).slice(0, MOST_WORDS_TRIED).map((term) => () => casesWithTerms([term], EFFORT.few));
+  if (filter.memberId) lookUps.push(() => casesOfMember(filter, EFFORT.few));
   let ids = [];
   for (const lookUp of lookUps) {
     ids = await lookUp();
-    if (ids.length < FEW) break;
+    if (ids.length < EFFORT.few) break;
   }
-  return { ids: [...new Set(ids)], complete: ids.length < FEW };
+  return { ids: [...new Set(ids)], complete: ids.length < EFFORT.few };
 }
 
 async function casesWithEveryTerm(terms) {
@@ -43,7 +43,7 @@ async function findCases(filter, page) {
   const { ids, complete } = await findCandidates(filter);
   if (complete) return pickCases(ids, filter, page);
   if (!filter.terms) return walkCases(filter, page);
-  const found = await walkCases(filter, page, LONGEST_WALK);
+  const found = await walkCases(filter, page, EFFORT.longestWalk);
   // Each word is common, but they are rare together, or rare in this stretch of the list.
   return found.length === page.limit ? found : pickCases(await casesWithEveryTerm(filter.terms), filter, page);
 }

@@ -69,12 +69,14 @@ export async function requestCode(email, ipAddress) {
   }
 }
 
-async function signInWith(request) {
-  SignInCode.save({ ...request, usedAt: now() });
-  const { email, emailHash } = request;
+/** Starts a session for an address that has been proved, making its account the first time. */
+export async function signInAs(email) {
+  const emailHash = hashEmail(email);
   const user = (await User.findOne({ where: { emailHash } })) ?? User.insert({ id: randomUUID(), email, emailHash, createdAt: now() });
   return startSession(user.id);
 }
+
+const signInWith = (request) => signInAs(SignInCode.save({ ...request, usedAt: now() }).email);
 
 const verifyLink = (token) =>
   inAccounts(async () => {

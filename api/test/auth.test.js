@@ -1,0 +1,148 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createTeam, newEmail, requestCode, send, signIn } from './support/people.js';
+import { startTestServer } from './support/testServer.js';
+
+const server = await startTestServer({ RATE_LIMIT_PER_MINUTE: '50' });
+const MINUTE = 60_000;
+
+const post = (path, body, headers) => send(server, 'POST', path, body, headers);
+const verify = (body) => post('/auth/verify', body);
+const refresh = ({ refreshToken }) => post('/auth/refresh', { refreshToken });
+const refreshed = async (tokens) => (await refresh(tokens)).body.data;
+const statusWith = async ({ accessToken }) => (await send(server, 'GET', '/me', undefined, { Authorization: `Bearer ${accessToken}` })).status;
+const otherThan = (code) => (code === '000000' ? '111111' : '000000');
+
+test('a code works once, for one account however the address and code are typed', async () => {
+  const email = newEmail();
+  const { code } = await requestCode(server, ` ${email.toUpperCase()} `);
+  const replies = await Promise.all([verify({ email, code: `${code.slice(0, 3)} ${code.slice(3)}` }), verify({ email, code })]);
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 401]);
+
+  const [first, second] = [await signIn(server, email), await signIn(server, email.toUpperCase())];
+  assert.deepEqual(await second.get('/me'), { user: { id: (await first.get('/me')).user.id, email }, memberships: [], invites: [] });
+});
+
+test('the reply to a code request is the same with and without an account', async () => {
+  const { email } = await signIn(server);
+  const [known, unknown] = [await post('/auth/request-code', { email }), await post('/auth/request-code', { email: newEmail() })];
+  assert.deepEqual([known.status, known.body], [200, { ok: true, data: null }]);
+  assert.deepEqual(unknown.body, known.body);
+});
+
+test('a code and its link last ten minutes', async () => {
+  const email = newEmail();
+  const { code, token } = await requestCode(server, email);
+  server.moveClock(10 * MINUTE);
+  assert.equal((await verify({ email, code })).body.error.code, 'wrong_code');
+  assert.equal((await verify({ token })).body.error.code, 'link_expired');
+});
+
+test('a code allows five attempts, and after twenty wrong ones in a day only the link works', async () => {
+  const email = newEmail();
+  for (let round = 0; round < 4; round += 1) {
+    const { code } = await requestCode(server, email);
+    await Promise.all(Array.from({ length: 8 }, () => verify({ email, code: otherThan(code) })));
+    assert.equal((await verify({ email, code })).status, 401);
+  }
+  const { code, token } = await requestCode(server, email);
+  assert.equal((await verify({ email, code })).body.error.code, 'codes_locked');
+  assert.equal((await verify({ token })).status, 200);
+  server.moveClock(24 * 60 * MINUTE);
+  assert.equal((await verify({ email, code: (await requestCode(server, email)).code })).status, 200);
+});
+
+test('an address gets five codes in fifteen minutes, and a network two hundred', async () => {
+  const email = newEmail();
+  const replies = await Promise.all(Array.from({ length: 8 }, () => post('/auth/request-code', { email })));
+  assert.equal(replies.filter(({ status }) => status === 200).length, 5);
+  assert.equal(replies.find(({ status }) => status === 429).headers.get('Retry-After'), '900');
+
+  const fromOneNetwork = () => post('/auth/request-code', { email: newEmail() }, { 'X-Forwarded-For': '127.0.0.9' });
+  for (let count = 0; count < 200; count += 1) assert.equal((await fromOneNetwork()).status, 200);
+  assert.equal((await fromOneNetwork()).status, 429);
+  server.moveClock(15 * MINUTE);
+  assert.equal((await fromOneNetwork()).status, 200);
+});
+
+test('field scenario 11: a mail scanner that opens the link twice does not use it up', async () => {
+  const { link, token } = await requestCode(server, newEmail());
+  await send(server, 'GET', link);
+  await send(server, 'GET', link);
+  assert.equal((await verify({ token })).status, 200);
+  assert.equal((await verify({ token })).status, 401);
+});
+
+test('field scenario 12: parallel refreshes and a lost reply keep the session', async () => {
+  const person = await signIn(server);
+  server.moveClock(15 * MINUTE);
+  assert.equal(await statusWith(person), 401);
+
+  const parallel = await Promise.all(Array.from({ length: 5 }, () => refreshed(person)));
+  for (const tokens of parallel) assert.equal(await statusWith(tokens), 200);
+  server.moveClock(60 * MINUTE);
+  await refreshed(parallel[2]);
+  server.moveClock(60 * MINUTE);
+  assert.equal(await statusWith(await refreshed(parallel[2])), 200);
+});
+
+test('reusing a refresh token whose successor was used ends the session', async () => {
+  const first = await signIn(server);
+  const third = await refreshed(await refreshed(first));
+  server.moveClock(2 * MINUTE);
+  assert.equal((await refresh(first)).status, 401);
+  assert.equal(await statusWith(third), 401);
+  assert.equal((await refresh(third)).status, 401);
+});
+
+test('a session lasts sixty days from its last use', async () => {
+  let tokens = await signIn(server);
+  for (const days of [59, 59]) {
+    server.moveClock(days * 24 * 60 * MINUTE);
+    tokens = await refreshed(tokens);
+  }
+  assert.equal(await statusWith(tokens), 200);
+  server.moveClock(60 * 24 * 60 * MINUTE);
+  assert.equal((await refresh(tokens)).status, 401);
+});
+
+test('signing out, here or elsewhere, applies at once', async () => {
+  const { owner } = await createTeam(server);
+  const lostPhone = await signIn(server, owner.email);
+  await owner.post('/auth/sign-out-elsewhere');
+  await assert.rejects(lostPhone.get('/cases'), { status: 401 });
+  assert.deepEqual(await owner.get('/cases'), []);
+  await owner.post('/auth/sign-out');
+  await assert.rejects(owner.get('/cases'), { status: 401 });
+  assert.equal((await refresh(owner)).status, 401);
+});
+
+test("a browser's refresh token is only ever in an HttpOnly, SameSite=Strict cookie", async () => {
+  const asBrowser = { 'X-Token-Storage': 'cookie' };
+  const signedIn = await post('/auth/verify', { token: (await requestCode(server, newEmail())).token }, asBrowser);
+  const [cookie] = signedIn.headers.getSetCookie();
+  assert.match(cookie, /HttpOnly; SameSite=Strict/);
+  const Cookie = cookie.split(';')[0];
+
+  const again = await post('/auth/refresh', {}, { ...asBrowser, Cookie });
+  for (const { body } of [signedIn, again]) assert.deepEqual(Object.keys(body.data), ['accessToken']);
+  assert.equal((await post('/auth/refresh', {}, { Cookie })).status, 401);
+  assert.equal((await post('/auth/refresh', {}, asBrowser)).status, 401);
+});
+
+test('someone in two organisations must name a membership', async () => {
+  const { owner } = await createTeam(server);
+  const second = await owner.post('/organisations', { name: 'South Crew', displayName: 'Liv', timeZone: 'Europe/Paris' });
+  await owner.post('/cases', { title: 'In the north' });
+  await assert.rejects(owner.get('/cases', undefined, { 'X-Member-Id': '' }), { status: 400, code: 'membership_ambiguous' });
+  assert.deepEqual(await owner.get('/cases', undefined, { 'X-Member-Id': second.id }), []);
+});
+
+test('the rate limit is per person, and says when to come back', async () => {
+  const [eager, calm] = [await signIn(server), await signIn(server)];
+  const replies = await Promise.all(Array.from({ length: 51 }, () => eager.request('GET', '/me')));
+  const refused = replies.filter(({ status }) => status === 429);
+  assert.equal(refused.length, 1);
+  assert.ok(Number(refused[0].headers.get('Retry-After')) > 0);
+  assert.equal(await statusWith(calm), 200);
+});

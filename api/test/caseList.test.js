@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { CASE_COMPARATORS, isMine } from '@teamcase/domain/cases';
+import fc from 'fast-check';
+import { EFFORT } from '../src/services/caseList.js';
+import { createTeam, readAll } from './support/people.js';
+import { startTestServer } from './support/testServer.js';
+
+const server = await startTestServer();
+const titles = (records) => records.map(({ title }) => title);
+const ids = (records) => records.map(({ id }) => id);
+
+test('search finds word beginnings in any order, whatever the letter case, accents or script', async () => {
+  const { owner } = await createTeam(server);
+  const valve = await owner.post('/cases', { title: 'Válvula de presión', locationText: 'Große Straße 12', externalRef: 'WO-7781' });
+  await owner.post('/cases', { title: '東京駅のポンプ点検', description: 'ПРОТОКОЛ испытаний' });
+  await owner.post(`/cases/${valve.id}/tasks`, { title: 'Order gaskets', notes: 'From the Leeds depot' });
+  const search = (q) => owner.get(`/cases?q=${encodeURIComponent(q)}`);
+
+  // Field scenario 13 is the first.
+  for (const q of ['valvula', 'PRES válv', 'Va\u0301lvula', 'strasse', 'wo 7781', 'WO-77', 'leeds valv', ' presion, ']) {
+    assert.deepEqual(titles(await search(q)), ['Válvula de presión'], q);
+  }
+  for (const q of ['ポンプ', '駅', 'ﾎﾟﾝﾌﾟ 東京', 'протокол']) assert.deepEqual(titles(await search(q)), ['東京駅のポンプ点検'], q);
+  for (const q of ['alvula', 'valvula ポンプ', '京東', '%', "'; --"]) assert.deepEqual(await search(q), [], q);
+  assert.deepEqual((await search('leeds valv'))[0].matchedIn.sort(), ['case', 'task']);
+
+  await owner.patch(`/cases/${valve.id}`, { version: 1, title: 'Boiler' });
+  assert.deepEqual(await search('valvula'), []);
+});
+
+test('a typed reference finds that case first, and only once', async () => {
+  const { owner } = await createTeam(server);
+  for (const title of ['One', 'Two', 'Flat 2', 'Bay 2']) await owner.post('/cases', { title });
+  for (const q of ['2', 'c-2', 'C-0002', 'c2', '#2']) assert.equal((await owner.get(`/cases?q=${encodeURIComponent(q)}`))[0].title, 'Two', q);
+  assert.deepEqual(titles(await readAll(owner, '/cases?q=2&limit=1')), ['Two', 'Bay 2', 'Flat 2']);
+  assert.equal((await owner.get('/cases/counts?q=2')).counts.open, 3);
+  assert.deepEqual(await owner.get('/cases?q=c2&status=closed'), []);
+});
+
+test('changes between pages repeat no case and skip none that stayed unchanged', async () => {
+  const { owner } = await createTeam(server);
+  const made = [];
+  for (let index = 0; index < 6; index += 1) made.push(await owner.post('/cases', { title: `Case ${index}` }));
+  const first = (await owner.request('GET', '/cases?limit=2')).body;
+  await owner.post('/cases', { title: 'New' });
+  await owner.patch(`/cases/${made[4].id}`, { version: 1, urgent: true });
+  await owner.delete(`/cases/${made[5].id}`);
+  assert.deepEqual(titles(await owner.get(`/cases?cursor=${first.nextCursor}`)), ['Case 3', 'Case 2', 'Case 1', 'Case 0']);
+});
+
+test('every filter, sort and page size agrees with plain filtering, whichever way the server finds the cases', async () => {
+  const { owner, ben } = await createTeam(server, { ben: 'user' });
+  const words = ['pump', 'valve', 'roof', 'door'];
+  const statuses = ['open', 'in_progress', 'on_hold', 'closed', 'archived'];
+  const someWords = fc.subarray(words).map((chosen) => chosen.join(' '));
+  const person = fc.constantFrom(owner.id, ben.id);
+  const dueDate = fc.constantFrom(null, '2027-01-05', '2027-03-01');
+  const task = fc.record({ title: someWords, assigneeMemberId: person, dueDate, status: fc.constantFrom('todo', 'done') });
+  const sample = fc.record({ title: someWords, ownerMemberId: person, status: fc.constantFrom(...statuses), tasks: fc.array(task, { maxLength: 2 }) });
+
+  const everything = [];
+  for (const { title, ownerMemberId, status, tasks } of fc.sample(sample, { seed: 1, numRuns: 40 })) {
+    const { id } = await owner.post('/cases', { title: `Job ${title}`, ownerMemberId });
+    for (const fields of tasks) await owner.post(`/cases/${id}/tasks`, { ...fields, title: `Step ${fields.title}` });
+    everything.push({ ...(await owner.patch(`/cases/${id}`, { version: 1, status })), text: [title, ...titles(tasks)].join(' ') });
+  }
+
+  const request = fc.record({
+    q: someWords,
+    mine: fc.boolean(),
+    status: fc.constantFrom('', ...statuses),
+    sort: fc.constantFrom('updated', 'due', 'created'),
+    limit: fc.integer({ min: 1, max: 12 }),
+  });
+  // Small thresholds make this small organisation take the paths of a large one.
+  const effort = fc.constantFrom({ ...EFFORT }, { few: 5, longestWalk: 100 }, { few: 5, longestWalk: 4 });
+  const agrees = fc.asyncProperty(request, effort, async (filter, thresholds) => {
+    Object.assign(EFFORT, thresholds);
+    const matching = everything.filter((record) => (!filter.mine || isMine(ben, record)) && filter.q.split(' ').every((word) => record.text.includes(word)));
+    const expected = matching.filter(({ status }) => (filter.status ? status === filter.status : status !== 'archived'));
+    assert.deepEqual(ids(await readAll(ben, `/cases?${new URLSearchParams(filter)}`)), ids(expected.sort(CASE_COMPARATORS[filter.sort])));
+
+    const { counts, exact } = await ben.get(`/cases/counts?${new URLSearchParams(filter)}`);
+    for (const status of statuses) {
+      const actual = matching.filter((record) => record.status === status).length;
+      assert.ok(exact ? counts[status] === actual : counts[status] <= actual);
+    }
+  });
+  await fc.assert(agrees, { seed: 2, numRuns: 120 });
+});
