@@ -1,0 +1,19 @@
+import { deviceTokenSchema, notificationPrefsSchema } from '@teamcase/domain/notifications';
+import { route } from '../http/route.js';
+import { registerDevice, unregisterDevice } from '../services/devices.js';
+import { getPrefs, listNotifications, listUpcomingReminders, updatePrefs } from '../services/notifications.js';
+
+export default [
+  route('GET /notifications', { summary: 'My newest notifications since this session began' }, ({ member, caller }) =>
+    listNotifications(member, caller.sessionId)
+  ),
+  route('GET /notifications/upcoming', { summary: 'My next reminders, for a phone to schedule' }, ({ member }) => listUpcomingReminders(member)),
+  route('GET /notifications/prefs', { summary: 'My notification toggles' }, ({ member }) => getPrefs(member)),
+  route('PATCH /notifications/prefs', { summary: 'Switch my notification toggles', body: notificationPrefsSchema }, ({ member, body }) =>
+    updatePrefs(member, body)
+  ),
+  route('PUT /device-token', { summary: "Record this device's push token", body: deviceTokenSchema }, ({ member, caller, body }) =>
+    registerDevice(member, caller.sessionId, body)
+  ),
+  route('DELETE /device-token', { summary: "Forget this device's push token" }, ({ member, caller }) => unregisterDevice(member, caller.sessionId)),
+];

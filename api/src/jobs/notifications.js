@@ -1,0 +1,9 @@
+import { wakeDevices } from '../services/devices.js';
+import { forgetOldNotifications } from '../services/notifications.js';
+import { sendDueReminders } from '../services/reminders.js';
+
+export default [
+  { name: 'send-due-reminders', everySeconds: 30, run: sendDueReminders },
+  { name: 'wake-devices', everySeconds: 5, run: wakeDevices },
+  { name: 'forget-old-notifications', everySeconds: 3600, run: forgetOldNotifications },
+];
