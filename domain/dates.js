@@ -11,10 +11,16 @@ export const addDays = (plainDate, days) => dayjs(plainDate).add(days, 'day').fo
 /** "20 Jul 2027" */
 export const formatPlainDate = (plainDate) => dayjs(plainDate).format('D MMM YYYY');
 
+// Making a formatter takes far longer than using one.
+const formatters = new Map();
+
 /** The wall clock in a time zone, as `{ date: 'YYYY-MM-DD', time: 'HH:mm' }`. */
 export function wallClock(timeZone, moment = new Date()) {
-  const twoDigits = { month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
-  const parts = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', hourCycle: 'h23', ...twoDigits }).formatToParts(moment);
+  if (!formatters.has(timeZone)) {
+    const twoDigits = { month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
+    formatters.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', hourCycle: 'h23', ...twoDigits }));
+  }
+  const parts = formatters.get(timeZone).formatToParts(moment);
   const { year, month, day, hour, minute } = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }

@@ -4,6 +4,7 @@ import { closeJobQueue, openJobQueue } from './db/jobQueue.js';
 import { migrate } from './db/migrate.js';
 import { prepareRequestRole } from './db/requestRole.js';
 import { declareQueues } from './jobRunner.js';
+import { closeFiles } from './services/media/files.js';
 
 /** Makes the data ready for services, without serving or running jobs. Resolves to a function that closes it. */
 export async function openInstallation(settings) {
@@ -16,7 +17,7 @@ export async function openInstallation(settings) {
     await closeDatabase();
     throw error;
   }
-  const close = () => closeJobQueue().finally(closeDatabase);
+  const close = () => closeJobQueue().finally(closeFiles).finally(closeDatabase);
   try {
     await declareQueues();
     await prepareRequestRole();

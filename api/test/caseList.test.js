@@ -57,7 +57,12 @@ test('every filter, sort and page size agrees with plain filtering, whichever wa
   const person = fc.constantFrom(owner.id, ben.id);
   const dueDate = fc.constantFrom(null, '2027-01-05', '2027-03-01');
   const task = fc.record({ title: someWords, assigneeMemberId: person, dueDate, status: fc.constantFrom('todo', 'done') });
-  const sample = fc.record({ title: someWords, ownerMemberId: person, status: fc.constantFrom(...statuses), tasks: fc.array(task, { maxLength: 2 }) });
+  const sample = fc.record({
+    title: someWords,
+    ownerMemberId: person,
+    status: fc.constantFrom(...statuses),
+    tasks: fc.array(task, { maxLength: 2 }),
+  });
 
   const everything = [];
   for (const { title, ownerMemberId, status, tasks } of fc.sample(sample, { seed: 1, numRuns: 40 })) {
@@ -77,7 +82,9 @@ test('every filter, sort and page size agrees with plain filtering, whichever wa
   const effort = fc.constantFrom({ ...EFFORT }, { few: 5, longestWalk: 100 }, { few: 5, longestWalk: 4 });
   const agrees = fc.asyncProperty(request, effort, async (filter, thresholds) => {
     Object.assign(EFFORT, thresholds);
-    const matching = everything.filter((record) => (!filter.mine || isMine(ben, record)) && filter.q.split(' ').every((word) => record.text.includes(word)));
+    const matching = everything.filter(
+      (record) => (!filter.mine || isMine(ben, record)) && filter.q.split(' ').every((word) => record.text.includes(word))
+    );
     const expected = matching.filter(({ status }) => (filter.status ? status === filter.status : status !== 'archived'));
     assert.deepEqual(ids(await readAll(ben, `/cases?${new URLSearchParams(filter)}`)), ids(expected.sort(CASE_COMPARATORS[filter.sort])));
 

@@ -15,7 +15,16 @@ test('a new case is C-0001, open, and owned by its creator', async () => {
   const { refCode, title, status, ownerMemberId, locationText, description, version, openTaskCount } = created;
   assert.deepEqual(
     { refCode, title, status, ownerMemberId, locationText, description, version, openTaskCount },
-    { refCode: 'C-0001', title: 'Pump room leak', status: 'open', ownerMemberId: ben.id, locationText: null, description: '', version: 1, openTaskCount: 0 }
+    {
+      refCode: 'C-0001',
+      title: 'Pump room leak',
+      status: 'open',
+      ownerMemberId: ben.id,
+      locationText: null,
+      description: '',
+      version: 1,
+      openTaskCount: 0,
+    }
   );
   assert.deepEqual(await ben.get(`/cases/${created.id}`), created);
 });

@@ -1,4 +1,5 @@
 import { refreshSchema, requestCodeSchema, verifySchema } from '@teamcase/domain/accounts';
+import { parse as parseCookies } from 'cookie';
 import { config } from '../config.js';
 import { route } from '../http/route.js';
 import { clientNetwork } from '../middleware/rateLimits.js';
@@ -17,7 +18,7 @@ function handOver({ accessToken, refreshToken }, { req, res }) {
   return { accessToken };
 }
 
-const presentedToken = ({ req, body }) => (usesCookie(req) ? String(req.cookies[COOKIE]) : body.refreshToken);
+const presentedToken = ({ req, body }) => (usesCookie(req) ? parseCookies(req.headers.cookie ?? '')[COOKIE] : body.refreshToken);
 
 export default [
   route('POST /auth/request-code', { summary: 'Mail a sign-in code and link', access: 'public', body: requestCodeSchema }, ({ body, req }) =>

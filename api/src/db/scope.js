@@ -81,6 +81,10 @@ export const inMembership = ({ sessionId, memberId }, work) =>
 /** The rows of a prepared statement. `text` must come from a fixed set: values go in `values`. */
 export const query = async (text, values) => (await currentScope().transaction.query(text, values)).rows;
 
+/** The `id` column of a statement. Thousands of ids travel much faster as one value than as a row each. */
+export const queryIds = async (text, values) =>
+  (await query(`SELECT string_agg(id::text, ',') AS ids FROM (${text}) found`, values))[0].ids?.split(',') ?? [];
+
 /** Like `query`, but does not wait: the statement travels with the next one, or with the commit, which fails if it does. */
 export const write = (text, values) => currentScope().transaction.write(text, values);
 

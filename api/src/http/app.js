@@ -1,5 +1,4 @@
 import { errors } from '@teamcase/domain/errors';
-import cookieParser from 'cookie-parser';
 import express from 'express';
 import helmet from 'helmet';
 import morgan from 'morgan';
@@ -29,7 +28,6 @@ export function createApp(routes) {
     res.setHeader('Cache-Control', 'no-store');
     next();
   });
-  app.use('/auth', cookieParser());
   app.use(createRouter(routes));
   app.use((req, res, next) => next(errors.notFound()));
   app.use(replyWithError);

@@ -1,6 +1,6 @@
 // The case list's SQL. A filter is `{ statuses, memberId?, terms? }`, and a page is `{ sort, after?, limit }`.
 import { NO_DUE_DATE } from '@teamcase/domain/cases';
-import { currentScope, query } from '../db/scope.js';
+import { currentScope, query, queryIds } from '../db/scope.js';
 import { Case } from './case.js';
 
 export const CASE_ORDERS = {
@@ -73,15 +73,12 @@ export function countCases(ids, filter) {
 }
 
 /** At most `most` ids of cases that a member owns or has an open task in. A case can come more than once. */
-export async function casesOfMember({ memberId, statuses }, most) {
-  const [{ ids }] = await query(
-    `SELECT string_agg(id::text, ',') AS ids FROM (
-       SELECT "caseId" AS id FROM tasks WHERE "orgId" = $1 AND "assigneeMemberId" = $2 AND pending
-       UNION ALL SELECT id FROM cases WHERE "orgId" = $1 AND "ownerMemberId" = $2 AND status = ANY($3)
-       UNION ALL SELECT id FROM cases WHERE 'archived' = ANY($3) AND "orgId" = $1 AND status = 'archived' AND "openTaskCount" > 0
-                                        AND $2 = ANY("openAssigneeMemberIds")
-       LIMIT $4) mine`,
+export const casesOfMember = ({ memberId, statuses }, most) =>
+  queryIds(
+    `SELECT "caseId" AS id FROM tasks WHERE "orgId" = $1 AND "assigneeMemberId" = $2 AND pending
+     UNION ALL SELECT id FROM cases WHERE "orgId" = $1 AND "ownerMemberId" = $2 AND status = ANY($3)
+     UNION ALL SELECT id FROM cases WHERE 'archived' = ANY($3) AND "orgId" = $1 AND status = 'archived' AND "openTaskCount" > 0
+                                      AND $2 = ANY("openAssigneeMemberIds")
+     LIMIT $4`,
     [currentScope().orgId, memberId, statuses, most]
   );
-  return ids?.split(',') ?? [];
-}

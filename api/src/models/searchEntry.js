@@ -1,5 +1,5 @@
 import { indexTerms, queryTerms } from '@teamcase/domain/search';
-import { currentScope, query, write } from '../db/scope.js';
+import { currentScope, query, queryIds, write } from '../db/scope.js';
 
 const asArray = (terms) => `{${[...terms].map(currentScope().keyring.hashTerm).join(',')}}`;
 
@@ -22,8 +22,7 @@ export const removeFromSearch = (caseId, source, sourceId) =>
 export const hashedQueryTerms = (typed) => queryTerms(typed).map(currentScope().keyring.hashTerm);
 
 /** The cases of at most `most` entries (null for all) that hold every one of these terms. A case can come more than once. */
-export const casesWithTerms = async (terms, most) =>
-  (await query(`SELECT string_agg(id::text, ',') AS ids FROM cases_with_terms($1, $2) id`, [terms, most]))[0].ids?.split(',') ?? [];
+export const casesWithTerms = (terms, most) => queryIds('SELECT id FROM cases_with_terms($1, $2) id', [terms, most]);
 
 /** For each of these cases, the sources that hold any of the terms. */
 export async function matchedSources(caseIds, terms) {

@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { currentScope, query, write } from '../db/scope.js';
+import { currentScope, query, queryIds, write } from '../db/scope.js';
 import { defineTable } from '../db/table.js';
 
 const { BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
@@ -44,8 +44,8 @@ export const renumberTasks = (ids) =>
 export const setTasksPending = (caseId, pending) =>
   write(`UPDATE tasks SET pending = $3 WHERE ${OF_CASE} AND status IN ('todo', 'in_progress')`, [currentScope().orgId, caseId, pending]);
 
-/** Open tasks by due date. `assigneeMemberId` is an id, null for unassigned, or undefined for all; `after` is `[dueOrder, createdAt, id]`. */
-export function pendingTasks({ assigneeMemberId, urgent, dueBefore, after, limit }) {
+// `assigneeMemberId` is an id, null for unassigned, or undefined for all; `after` is `[dueOrder, createdAt, id]`.
+function pendingInOrder({ assigneeMemberId, urgent, dueBefore, after, limit }) {
   const values = [];
   const bind = (value) => `$${values.push(value) + 1}`;
   const conditions = [
@@ -58,7 +58,15 @@ export function pendingTasks({ assigneeMemberId, urgent, dueBefore, after, limit
   ];
   // The planner does not take IS NULL as fixing a column of the index, so the order has to name it.
   const order = `${assigneeMemberId === null ? '"assigneeMemberId", ' : ''}"dueOrder", "createdAt", id`;
-  return Task.select(`${conditions.filter(Boolean).join(' AND ')} ORDER BY ${order} LIMIT ${bind(limit)}`, values);
+  return [`${conditions.filter(Boolean).join(' AND ')} ORDER BY ${order} LIMIT ${bind(limit)}`, values];
+}
+
+/** Open tasks by due date. */
+export const pendingTasks = (filter) => Task.select(...pendingInOrder(filter));
+
+export function pendingTaskIds(filter) {
+  const [condition, values] = pendingInOrder(filter);
+  return queryIds(`SELECT id FROM tasks WHERE "orgId" = $1 AND ${condition}`, [currentScope().orgId, ...values]);
 }
 
 export const countPendingTasks = (today) =>

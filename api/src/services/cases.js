@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { diff } from '@teamcase/domain/activity';
-import { caseErrors, formatRefCode, isArchived } from '@teamcase/domain/cases';
+import { caseErrors, formatRefCode, isArchived, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
 import { authorise } from '@teamcase/domain/permissions';
 import { caseSearchTexts } from '@teamcase/domain/search';
 import { now } from '../db/scope.js';
@@ -10,7 +10,9 @@ import { setTasksPending } from '../models/task.js';
 import { recordActivity, recordChanges } from './activity.js';
 import { lockCase, presentCase, requireVersion } from './caseAccess.js';
 import { announce } from './changes.js';
-import { requireActiveMember } from './members.js';
+import { discardCaseFiles } from './media/removal.js';
+import { isActiveMember, requireActiveMember } from './members.js';
+import { notifyOfCaseStatus } from './notify.js';
 
 const NEW_CASE = {
   description: '',
@@ -58,7 +60,12 @@ export async function changeCase(member, before, values) {
   const after = { ...before, ...values, version: before.version + 1, updatedAt: new Date(Math.max(before.updatedAt, now())) };
 
   if (changes.status) {
+    // A closed case keeps the name of someone who has left. Once reopened, it needs an owner who is here.
+    if (OPEN_CASE_STATUSES.includes(after.status) && !(await isActiveMember(after.ownerMemberId))) {
+      return changeCase(member, before, { ...values, ownerMemberId: member.id });
+    }
     shiftTally(after, changes.status);
+    notifyOfCaseStatus(member, after);
     after.statusBeforeArchive = isArchived(after) ? before.status : null;
     if (isArchived(before) || isArchived(after)) {
       setTasksPending(after.id, !isArchived(after));
@@ -92,6 +99,7 @@ export async function deleteCase(member, caseId) {
   const caseRecord = await lockCase(caseId);
   authorise(member, 'deleteCase', caseRecord);
   const deleted = presentCase(caseRecord);
+  await discardCaseFiles(caseId);
   Case.remove(caseId);
   shiftTally(caseRecord, { from: caseRecord.status });
   for (const type of ['case', 'task']) announce({ type, id: caseId, caseId });

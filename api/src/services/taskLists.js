@@ -1,7 +1,7 @@
 import { formatRefCode, NO_DUE_DATE } from '@teamcase/domain/cases';
 import { Case } from '../models/case.js';
 import { Member } from '../models/member.js';
-import { countPendingTasks, pendingTasks, Task, tasksOfCase } from '../models/task.js';
+import { countPendingTasks, pendingTaskIds, pendingTasks, Task, tasksOfCase } from '../models/task.js';
 import { cursorParts, readCursor, toPage } from './paging.js';
 
 export const getTask = (taskId) => Task.get(taskId);
@@ -14,6 +14,10 @@ async function resolveAssignee(member, assignee) {
   const named = { me: member.id, none: null, any: undefined };
   return assignee in named ? named[assignee] : (await Member.get(assignee)).id;
 }
+
+/** The ids of all that `listOpenTasks` would page through, as they stand now. */
+export const openTaskIds = async (member, { assignee, urgent, dueBefore }) =>
+  pendingTaskIds({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, dueBefore });
 
 /** Open tasks across cases, soonest first, each with what a list needs to know of its case. */
 export async function listOpenTasks(member, { assignee, urgent, dueBefore, cursor, limit }) {

@@ -13,6 +13,7 @@ import { recordActivity, recordChanges } from './activity.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
 import { announce } from './changes.js';
 import { isActiveMember, requireActiveMember } from './members.js';
+import { notifyOfAssignment } from './notify.js';
 
 const NEW_TASK = { notes: '', assigneeMemberId: null, dueDate: null, status: 'todo', urgent: false, checklistItemId: null, version: 1 };
 const ACTIVITY = { ownTypes: { assigneeMemberId: 'task_assigned', status: 'task_status_changed' }, restType: 'task_updated' };
@@ -49,6 +50,7 @@ export async function addTasks(member, caseRecord, fieldsOfEach) {
     recordActivity(member, task.caseId, 'task_created', aboutTask(task));
     recordTaskChanges(member, task, diff(NEW_TASK, { assigneeMemberId: task.assigneeMemberId }));
     announceTask(task);
+    notifyOfAssignment(member, task);
     return task;
   });
 }
@@ -61,7 +63,7 @@ export async function createTask(member, caseId, fields) {
 }
 
 /** Stores an edit to a task of a locked case, with all that follows from it. The caller has checked permission and version. */
-export async function changeTask(member, caseRecord, before, values) {
+export async function changeTask(member, caseRecord, before, values, { notify = true } = {}) {
   const changes = diff(before, values);
   if (changes.assigneeMemberId) await requireActiveMember('assigneeMemberId', values.assigneeMemberId);
   const after = withDerivedFields({ ...before, ...values, version: before.version + 1 }, caseRecord);
@@ -75,6 +77,7 @@ export async function changeTask(member, caseRecord, before, values) {
   touchCase(after.caseId, { tasksChanged: SUMMARISED_FIELDS.some((field) => changes[field]) });
   recordTaskChanges(member, after, changes);
   announceTask(after);
+  if (notify && changes.assigneeMemberId) notifyOfAssignment(member, after);
   return after;
 }
 

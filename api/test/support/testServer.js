@@ -7,6 +7,7 @@ import { loadConfig } from '../../src/config.js';
 import { startServer } from '../../src/server.js';
 import { createMailbox } from './mailbox.js';
 import { runSql } from './postgresServer.js';
+import { shiftClock } from './shiftClock.js';
 
 /** The settings of an empty installation: in memory, or on the PostgreSQL server that TEST_DATABASE_URL names. */
 async function emptyInstallation() {
@@ -32,13 +33,8 @@ export async function startTestServer(variables = {}) {
   const mailbox = createMailbox();
   mock.method(console, 'log', (line) => mailbox.read(`${line}\n`));
 
-  const RealDate = Date;
   let offset = 0;
-  const now = () => RealDate.now() + offset;
-  globalThis.Date = new Proxy(RealDate, {
-    construct: (target, values, newTarget) => Reflect.construct(target, values.length > 0 ? values : [now()], newTarget),
-    get: (target, key) => (key === 'now' ? now : target[key]),
-  });
+  shiftClock(() => offset);
 
   const installation = await emptyInstallation();
   const defaults = { PORT: '0', TRUST_PROXY: '1', RATE_LIMIT_PER_MINUTE: '100000', MASTER_KEY: randomBytes(32).toString('base64') };
