@@ -1,4 +1,5 @@
 import { watchForNewVersion } from './platform/appVersion';
+import { startShortcuts } from './platform/keyboard';
 import { startSavingAhead } from './queries/saveAhead';
 import { newVersionReady } from './services/appVersion';
 import { startLinks } from './services/links';
@@ -12,6 +13,6 @@ const membershipServices = [startUploads, startSavingAhead];
 /** Starts all that runs outside React, and resolves a function that stops it. */
 export async function startApp() {
   watchForNewVersion(() => newVersionReady.set(true));
-  const stops = [followMemberships(membershipServices), await startLinks(), await startSession()];
+  const stops = [startShortcuts(), followMemberships(membershipServices), await startLinks(), await startSession()];
   return () => stops.forEach((stop) => stop());
 }

@@ -24,7 +24,7 @@ function StackScreen({ route, children }) {
     const position = routes.findIndex(({ key }) => key === route.key);
     return route.name === 'CaseDetail' && position >= 0 && position < routes.findLastIndex(({ name }) => name === 'CaseDetail');
   });
-  return <ScreenHost>{!buried && children}</ScreenHost>;
+  return <ScreenHost takesFocus>{!buried && children}</ScreenHost>;
 }
 
 function AppNavigator() {

@@ -1,0 +1,3 @@
+// On phones the system moves the focus between screens and controls.
+export const startShortcuts = () => () => {};
+export const takeFocus = () => undefined;
