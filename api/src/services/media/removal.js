@@ -7,6 +7,7 @@ import { asSystem, inOrganisation } from '../../db/scope.js';
 import { chooseCover, MediaItem, storageKeysOfCase, uploadsIdleSince } from '../../models/mediaItem.js';
 import { removeFromSearch } from '../../models/searchEntry.js';
 import { recordActivity } from '../activity.js';
+import { recountItemPhotos } from '../answers.js';
 import { lockCaseOf } from '../caseAccess.js';
 import { fileStore } from './files.js';
 import { aboutItem, announceMedia, isReady, presentMedia, unlessDeleted, visibleTo } from './items.js';
@@ -44,6 +45,7 @@ export async function deleteMedia(member, mediaId) {
     removeFromSearch(item.caseId, 'media', item.id);
     recordActivity(member, item.caseId, 'media_deleted', aboutItem(item));
     announceMedia(item);
+    await recountItemPhotos(item);
   }
   return presentMedia(item);
 }

@@ -9,6 +9,7 @@ import { Folder } from '../../models/folder.js';
 import { MediaItem } from '../../models/mediaItem.js';
 import { Task } from '../../models/task.js';
 import { recordActivity } from '../activity.js';
+import { recountItemPhotos } from '../answers.js';
 import { findRepeat, lockCase, lockCaseOf } from '../caseAccess.js';
 import { typeOfContent } from './contentType.js';
 import { newStorageKey, readVariant, recordParts, storePart } from './files.js';
@@ -111,6 +112,7 @@ async function publish(member, whole) {
   indexMedia(item);
   recordActivity(member, item.caseId, 'media_added', aboutItem(item));
   announceMedia(item);
+  await recountItemPhotos(item);
   await requestPreviews(item);
   return item;
 }

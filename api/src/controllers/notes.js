@@ -1,0 +1,20 @@
+import { createNoteSchema, noteQuerySchema, updateNoteSchema } from '@teamcase/domain/notes';
+import { route } from '../http/route.js';
+import { createNote, deleteNote, listNotes, updateNote } from '../services/notes.js';
+
+export default [
+  route(
+    'GET /cases/:id/notes',
+    { summary: "A case's notes: the pinned one, then newest first", query: noteQuerySchema, paged: true },
+    ({ params, query }) => listNotes(params.id, query)
+  ),
+  route(
+    'POST /cases/:id/notes',
+    { summary: 'Add a note to a case or one of its tasks', body: createNoteSchema, status: 201 },
+    ({ member, params, body }) => createNote(member, params.id, body)
+  ),
+  route('PATCH /notes/:id', { summary: 'Edit, pin or share a note', body: updateNoteSchema }, ({ member, params, body }) =>
+    updateNote(member, params.id, body)
+  ),
+  route('DELETE /notes/:id', { summary: 'Delete a note' }, ({ member, params }) => deleteNote(member, params.id)),
+];

@@ -1,0 +1,17 @@
+import { createTemplateSchema, TEMPLATE_LIMITS, updateTemplateSchema } from '@teamcase/domain/templates';
+import { route } from '../http/route.js';
+import { createTemplate, deleteTemplate, getTemplate, listTemplates, updateTemplate } from '../services/templates.js';
+
+const bodyLimit = TEMPLATE_LIMITS.bytes;
+
+export default [
+  route('GET /templates', { summary: 'List templates, without their contents' }, () => listTemplates()),
+  route('POST /templates', { summary: 'Create a template', body: createTemplateSchema, bodyLimit, status: 201 }, ({ member, body }) =>
+    createTemplate(member, body)
+  ),
+  route('GET /templates/:id', { summary: 'Read a template' }, ({ params }) => getTemplate(params.id)),
+  route('PATCH /templates/:id', { summary: 'Edit a template', body: updateTemplateSchema, bodyLimit }, ({ member, params, body }) =>
+    updateTemplate(member, params.id, body)
+  ),
+  route('DELETE /templates/:id', { summary: 'Delete a template' }, ({ member, params }) => deleteTemplate(member, params.id)),
+];
