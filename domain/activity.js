@@ -43,6 +43,7 @@ const PHRASES = {
   note_unshared: () => 'took a note off shared pages',
   note_deleted: () => 'deleted a note',
   checklist_added: (payload) => `added the checklist ${quoted(payload)}`,
+  checklist_removed: (payload) => `removed the checklist ${quoted(payload)}`,
   checklist_answered: (payload) => `answered ${quoted(payload)}`,
   checklist_shared: () => 'put the checklist on shared pages',
   checklist_unshared: () => 'took the checklist off shared pages',

@@ -8,6 +8,7 @@ import { Case, lockNextRefNumber, shiftTally } from '../models/case.js';
 import { indexForSearch } from '../models/searchEntry.js';
 import { setTasksPending } from '../models/task.js';
 import { recordActivity, recordChanges } from './activity.js';
+import { applyTemplate } from './applyTemplate.js';
 import { lockCase, presentCase, requireVersion } from './caseAccess.js';
 import { announce } from './changes.js';
 import { discardCaseFiles } from './media/removal.js';
@@ -36,21 +37,16 @@ const indexCase = (record) => indexForSearch(record.id, 'case', record.id, caseS
 
 export const getCase = async (caseId) => presentCase(await Case.get(caseId));
 
-/** Resolves to `{ caseRecord, isRepeat }`. */
-export async function openCase(member, { id = randomUUID(), ownerMemberId = member.id, ...fields }) {
+export async function createCase(member, { id = randomUUID(), ownerMemberId = member.id, templateId, ...fields }) {
   const [refNumber, earlier] = await Promise.all([lockNextRefNumber(), Case.find(id)]);
-  if (earlier) return { caseRecord: earlier, isRepeat: true };
+  if (earlier) return presentCase(earlier);
   await requireActiveMember('ownerMemberId', ownerMemberId);
 
   const caseRecord = Case.insert({ ...NEW_CASE, ...fields, id, refNumber, ownerMemberId, createdBy: member.id, createdAt: now(), updatedAt: now() });
   shiftTally(caseRecord, { to: caseRecord.status });
   indexCase(caseRecord);
   recordActivity(member, id, 'case_created', { subject: caseRecord.title });
-  return { caseRecord, isRepeat: false };
-}
-
-export async function createCase(member, { templateId: _templateId, ...fields }) {
-  return presentCase((await openCase(member, fields)).caseRecord);
+  return presentCase(templateId ? await applyTemplate(member, caseRecord, templateId) : caseRecord);
 }
 
 /** Stores an edit to a locked case, with all that follows from it. The caller has checked permission and version. */

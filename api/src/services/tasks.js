@@ -10,6 +10,7 @@ import { touchCase } from '../models/case.js';
 import { indexForSearch, removeFromSearch } from '../models/searchEntry.js';
 import { renumberTasks, Task, taskExtent, taskPositions } from '../models/task.js';
 import { recordActivity, recordChanges } from './activity.js';
+import { linkableItemId } from './answers.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
 import { announce } from './changes.js';
 import { isActiveMember, requireActiveMember } from './members.js';
@@ -59,6 +60,9 @@ export async function createTask(member, caseId, fields) {
   const [caseRecord, earlier] = await Promise.all([lockCase(caseId), findRepeat(Task, fields.id, caseId)]);
   if (earlier) return earlier;
   authorise(member, 'editCase', caseRecord);
+  if (fields.checklistItemId && !(await linkableItemId(member, caseRecord, fields.checklistItemId))) {
+    throw invalidField('checklistItemId', 'This case has no such checklist item.');
+  }
   return (await addTasks(member, caseRecord, [fields]))[0];
 }
 
