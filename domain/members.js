@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { defineErrors } from './errors.js';
-import { clientId, email, oneOf, requiredText, text } from './fields.js';
+import { clientId, email, oneOf, requiredText, text, uuid } from './fields.js';
+import { actionToManage, authorise, isOwner } from './permissions.js';
 
 export const ROLES = ['owner', 'admin', 'user'];
 export const INVITE_ROLES = ['admin', 'user'];
 export const ROLE_LABELS = { owner: 'Owner', admin: 'Admin', user: 'User' };
 export const INVITE_LIFETIME_DAYS = 7;
+export const INVITE_MAILS_PER_DAY = { fromSender: 200, toAddress: 5 };
 
 function isTimeZone(name) {
   try {
@@ -22,10 +24,37 @@ export const timeZone = requiredText('Time zone', 64).refine(isTimeZone, 'Time z
 export const createOrganisationSchema = z.object({ id: clientId, name: organisationName, displayName, timeZone });
 export const createInviteSchema = z.object({ id: clientId, email, role: oneOf('Role', INVITE_ROLES) });
 export const acceptInviteSchema = z.object({ displayName });
+export const profileSchema = z.object({ displayName });
+export const updateOrganisationSchema = z.object({ name: organisationName, timeZone }).partial();
+export const changeRoleSchema = z.object({ role: oneOf('Role', ROLES) });
+export const removeMemberQuerySchema = z.object({ reassignTo: uuid('The person who takes over').optional() });
 
 export const memberErrors = defineErrors({
   membershipAmbiguous: [400, 'You belong to several organisations. Name one of your memberships in the X-Member-Id header.'],
   membershipEnded: [403, 'You are not a member of this organisation.'],
   alreadyMember: [422, 'Someone with this e-mail is already in the team.'],
   inviteClosed: [422, ({ status }) => `This invite is ${status}. Ask for a new one.`],
+  inviteNotPending: [422, ({ status }) => `This invite was already ${status}.`],
+  alreadyInvited: [422, 'This address already has a pending invite. Resend or cancel that one.'],
+  ownerMustStay: [422, 'The owner cannot leave or be removed. Transfer ownership to another member first.'],
+  ownerKeepsRole: [422, 'The owner cannot be demoted: an organisation always needs an owner to run it. Transfer ownership to another member first.'],
+  tooManyInvites: [429, `You can send ${INVITE_MAILS_PER_DAY.fromSender} invites a day. Try again tomorrow.`],
+  tooManyInvitesToAddress: [429, `This address was sent ${INVITE_MAILS_PER_DAY.toAddress} invites today. They can sign in with it to accept.`],
 });
+
+// There is always one owner, so these two guards also keep the last admin from going.
+
+/** Throws the reason why `member` may not give `target` this role. */
+export function authoriseRoleChange(member, target, role) {
+  authorise(member, 'manageUsers');
+  if (isOwner(target) && role !== 'owner') throw memberErrors.ownerKeepsRole();
+  for (const concerned of [target.role, role]) authorise(member, actionToManage(concerned));
+}
+
+/** Throws the reason why `member` may not remove `target`. Anyone but the owner may remove themself. */
+export function authoriseRemoval(member, target) {
+  const isLeaving = member.id === target.id;
+  if (!isLeaving) authorise(member, 'manageUsers');
+  if (isOwner(target)) throw memberErrors.ownerMustStay();
+  if (!isLeaving) authorise(member, actionToManage(target.role));
+}

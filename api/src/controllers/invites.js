@@ -1,9 +1,13 @@
 import { acceptInviteSchema, createInviteSchema } from '@teamcase/domain/members';
 import { route } from '../http/route.js';
-import { acceptInvite, createInvite, declineInvite } from '../services/invites.js';
+import { cancelInvite, createInvite, listInvites, resendInvite } from '../services/invites.js';
+import { acceptInvite, declineInvite } from '../services/joining.js';
 
 export default [
+  route('GET /invites', { summary: "My organisation's unanswered invites" }, listInvites),
   route('POST /invites', { summary: 'Invite someone', body: createInviteSchema, status: 201 }, ({ member, body }) => createInvite(member, body)),
+  route('POST /invites/:id/resend', { summary: 'Mail an invite again, and renew it' }, ({ member, params }) => resendInvite(member, params.id)),
+  route('DELETE /invites/:id', { summary: 'Cancel an invite' }, ({ member, params }) => cancelInvite(member, params.id)),
   route('POST /invites/:id/accept', { summary: 'Accept an invite', access: 'user', body: acceptInviteSchema }, ({ caller, params, body }) =>
     acceptInvite(caller.userId, params.id, body)
   ),

@@ -1,4 +1,20 @@
+import { changeRoleSchema, profileSchema, removeMemberQuerySchema } from '@teamcase/domain/members';
 import { route } from '../http/route.js';
 import { listMembers } from '../services/members.js';
+import { changeRole, getOpenWork, removeMember, updateProfile } from '../services/team.js';
 
-export default [route('GET /members', { summary: 'The team, former members included' }, listMembers)];
+export default [
+  route('GET /members', { summary: 'The team, former members included' }, listMembers),
+  route('PATCH /members/me', { summary: 'Change my name in this organisation', body: profileSchema }, ({ member, body }) =>
+    updateProfile(member, body)
+  ),
+  route('PATCH /members/:id', { summary: 'Change a role; "owner" transfers ownership', body: changeRoleSchema }, ({ member, params, body }) =>
+    changeRole(member, params.id, body)
+  ),
+  route('GET /members/:id/open-work', { summary: 'How many open cases and tasks a member holds' }, ({ params }) => getOpenWork(params.id)),
+  route(
+    'DELETE /members/:id',
+    { summary: 'Remove a member or leave, handing open work over', query: removeMemberQuerySchema },
+    ({ member, params, query }) => removeMember(member, params.id, query)
+  ),
+];

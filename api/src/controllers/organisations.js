@@ -1,6 +1,6 @@
-import { createOrganisationSchema } from '@teamcase/domain/members';
+import { createOrganisationSchema, updateOrganisationSchema } from '@teamcase/domain/members';
 import { route } from '../http/route.js';
-import { createOrganisation, describeAccount } from '../services/organisations.js';
+import { createOrganisation, describeAccount, updateOrganisation } from '../services/organisations.js';
 
 export default [
   route('GET /me', { summary: 'My account, memberships and invites', access: 'user' }, ({ caller }) => describeAccount(caller.userId)),
@@ -8,5 +8,8 @@ export default [
     'POST /organisations',
     { summary: 'Create an organisation, as its owner', access: 'user', body: createOrganisationSchema, status: 201 },
     ({ caller, body }) => createOrganisation(caller.userId, body)
+  ),
+  route('PATCH /organisation', { summary: "Change my organisation's name or time zone", body: updateOrganisationSchema }, ({ member, body }) =>
+    updateOrganisation(member, body)
   ),
 ];

@@ -1,10 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { defineErrors, invalidField } from '@teamcase/domain/errors';
 import nodemailer from 'nodemailer';
 import { config } from '../config.js';
 
 const OUTBOX_LIFETIME_MS = 3600_000;
+// nodemailer would wait for minutes, and the app gives up on a sign-in after 15 seconds. SMTP_URL's query can override these.
+const PATIENCE = { dnsTimeout: 3000, connectionTimeout: 5000, greetingTimeout: 8000, socketTimeout: 10_000 };
+
+const mailErrors = defineErrors({
+  mailUnavailable: [503, 'The server cannot send e-mail right now. Try again in a few minutes, or tell whoever runs it.'],
+});
 
 const outboxFolder = () => path.join(config.dataDir, 'outbox');
 
@@ -17,10 +24,22 @@ async function putInOutbox(mail) {
   console.log(`Mail to ${mail.to}: ${mail.subject}\n${mail.text}\n-- end of mail --`);
 }
 
+async function sendBySmtp(mail) {
+  try {
+    await nodemailer.createTransport({ ...PATIENCE, url: config.smtpUrl }).sendMail(mail);
+  } catch (cause) {
+    // 5.1.x blames the address. Other refusals, such as a denied relay, are the operator's to fix.
+    if (cause.command === 'RCPT TO' && /^5\d\d[ -]5\.1\.[0-3]\b/.test(cause.response)) {
+      throw invalidField('email', 'The mail server does not know this address. Check its spelling.');
+    }
+    throw Object.assign(mailErrors.mailUnavailable(), { cause });
+  }
+}
+
 /** Sends `{ to, subject, text }` through SMTP_URL, or without one to the trial outbox. Never call it inside a transaction. */
 export async function sendMail(content) {
   const mail = { ...content, from: config.mailFrom };
-  await (config.smtpUrl ? nodemailer.createTransport(config.smtpUrl).sendMail(mail) : putInOutbox(mail));
+  await (config.smtpUrl ? sendBySmtp(mail) : putInOutbox(mail));
 }
 
 export async function emptyOldOutboxMail() {

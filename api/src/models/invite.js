@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { asSystem, query } from '../db/scope.js';
+import { asSystem, now, query, write } from '../db/scope.js';
 import { defineTable } from '../db/table.js';
 
 const { DATE, TEXT, UUID } = DataTypes;
@@ -9,6 +9,19 @@ export const Invite = defineTable('invites', {
   sealed: ['email'],
 });
 
+/** Expiry is read from the clock. The stored status says so only once a newer invite has replaced this one. */
+export const inviteStatus = ({ status, expiresAt }) => (status === 'pending' && expiresAt <= now() ? 'expired' : status);
+
 /** `{ id, orgId, status, expiresAt }` of the invites to one address, from every organisation. */
 export const locateInvites = (emailHash) =>
   asSystem(() => query('SELECT id, "orgId", status, "expiresAt" FROM invites WHERE "emailHash" = $1 ORDER BY "createdAt"', [emailHash]));
+
+export const InviteMail = defineTable('invite_mails', { columns: { senderUserId: UUID, emailHash: TEXT, createdAt: DATE } });
+
+/** `{ emailHash, createdAt }` of the invitation mails that one person sent after a moment, from any organisation, oldest first. */
+export const inviteMailsFrom = (userId, moment) =>
+  asSystem(() =>
+    query('SELECT "emailHash", "createdAt" FROM invite_mails WHERE "senderUserId" = $1 AND "createdAt" > $2 ORDER BY "createdAt"', [userId, moment])
+  );
+
+export const deleteInviteMailsBefore = (moment) => asSystem(() => write('DELETE FROM invite_mails WHERE "createdAt" < $1', [moment]));

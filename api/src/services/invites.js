@@ -1,66 +1,78 @@
+// The inviting side. Answering an invite is in joining.js.
 import { randomUUID } from 'node:crypto';
-import { errors } from '@teamcase/domain/errors';
 import { INVITE_LIFETIME_DAYS, memberErrors } from '@teamcase/domain/members';
-import { actionToManage, authorise } from '@teamcase/domain/permissions';
+import { actionToManage, authorise, can } from '@teamcase/domain/permissions';
 import { hashEmail } from '../crypto/masterKey.js';
-import { inOrganisation, now } from '../db/scope.js';
-import { User } from '../models/accounts.js';
-import { Invite, locateInvites } from '../models/invite.js';
-import { Member } from '../models/member.js';
-import { Organisation } from '../models/organisation.js';
+import { now } from '../db/scope.js';
+import { Invite, inviteStatus } from '../models/invite.js';
 import { announce } from './changes.js';
-import { listMembers, withOrganisation } from './members.js';
+import { queueInviteMail } from './inviteMail.js';
+import { listMembers, lockTeamAs } from './members.js';
 
-const statusOf = ({ status, expiresAt }) => (status === 'pending' && expiresAt <= now() ? 'expired' : status);
+const DAY_MS = 24 * 3600_000;
+const EXPIRED_LISTED_DAYS = 30;
+
+const inDays = (days) => new Date(now().getTime() + days * DAY_MS);
 
 function present(invite) {
   const { id, orgId, email, role, invitedBy, createdAt, expiresAt } = invite;
-  return { id, orgId, email, role, invitedBy, status: statusOf(invite), createdAt, expiresAt };
+  return { id, orgId, email, role, invitedBy, status: inviteStatus(invite), createdAt, expiresAt };
 }
 
-export async function createInvite(member, { id = randomUUID(), email, role }) {
+export function closeInvite(invite, status) {
+  announce({ type: 'invite', id: invite.id });
+  return present(Invite.save({ ...invite, status }));
+}
+
+/** The unanswered ones. Those that expired lately are included, so that they can be sent again. */
+export const listInvites = async () =>
+  (await Invite.select(`status = 'pending' AND "expiresAt" > $2 ORDER BY "createdAt", id`, [inDays(-EXPIRED_LISTED_DAYS)])).map(present);
+
+async function send(member, invite) {
+  announce({ type: 'invite', id: invite.id });
+  await queueInviteMail(member, invite);
+  return present(invite);
+}
+
+export async function createInvite(caller, { id = randomUUID(), email, role }) {
+  const member = await lockTeamAs(caller);
   authorise(member, actionToManage(role));
+  const repeated = await Invite.find(id);
+  if (repeated) return present(repeated);
   if ((await listMembers()).some((other) => other.active && other.email === email)) throw memberErrors.alreadyMember();
-  const expiresAt = new Date(now().getTime() + INVITE_LIFETIME_DAYS * 24 * 3600_000);
-  announce({ type: 'invite', id });
-  return present(
-    Invite.insert({ id, email, emailHash: hashEmail(email), role, invitedBy: member.id, status: 'pending', createdAt: now(), expiresAt })
-  );
+
+  const emailHash = hashEmail(email);
+  const [earlier] = await Invite.select(`status = 'pending' AND "emailHash" = $2`, [emailHash]);
+  if (earlier && inviteStatus(earlier) === 'pending') throw memberErrors.alreadyInvited();
+  if (earlier) closeInvite(earlier, 'expired');
+
+  const lifetime = { createdAt: now(), expiresAt: inDays(INVITE_LIFETIME_DAYS) };
+  return send(member, Invite.insert({ id, email, emailHash, role, invitedBy: member.id, status: 'pending', ...lifetime }));
 }
 
-export async function pendingInvitesTo(user) {
-  const invites = [];
-  for (const { id, orgId } of (await locateInvites(user.emailHash)).filter((invite) => statusOf(invite) === 'pending')) {
-    await inOrganisation(orgId, async () => {
-      const { role, expiresAt, invitedBy } = await Invite.get(id);
-      const [organisation, inviter] = await Promise.all([Organisation.get(orgId), Member.get(invitedBy)]);
-      invites.push({ id, role, expiresAt, organisationName: organisation.name, invitedByName: inviter.displayName });
-    });
+async function lockInvite(caller, inviteId) {
+  const member = await lockTeamAs(caller);
+  const invite = await Invite.get(inviteId);
+  authorise(member, actionToManage(invite.role));
+  return [member, invite];
+}
+
+/** Mails it again, in the caller's name and with a new lifetime. */
+export async function resendInvite(caller, inviteId) {
+  const [member, invite] = await lockInvite(caller, inviteId);
+  if (invite.status !== 'pending') throw memberErrors.inviteNotPending(invite);
+  return send(member, Invite.save({ ...invite, invitedBy: member.id, expiresAt: inDays(INVITE_LIFETIME_DAYS) }));
+}
+
+export async function cancelInvite(caller, inviteId) {
+  const [, invite] = await lockInvite(caller, inviteId);
+  if (!['pending', 'cancelled'].includes(invite.status)) throw memberErrors.inviteNotPending(invite);
+  return closeInvite(invite, 'cancelled');
+}
+
+/** Cancels a member's invites that they could no longer send, so that nobody keeps a way back in through a second address. */
+export async function cancelInvitesBeyondRole(member) {
+  for (const invite of await Invite.select(`status = 'pending' AND "invitedBy" = $2`, [member.id])) {
+    if (!member.active || !can(member, actionToManage(invite.role))) closeInvite(invite, 'cancelled');
   }
-  return invites;
 }
-
-async function answerInvite(userId, inviteId, status, then) {
-  const user = await User.get(userId);
-  const located = (await locateInvites(user.emailHash)).find(({ id }) => id === inviteId);
-  if (!located) throw errors.notFound();
-  return inOrganisation(located.orgId, async () => {
-    const invite = await Invite.get(inviteId, { lock: 'UPDATE' });
-    if (statusOf(invite) !== 'pending') throw memberErrors.inviteClosed({ status: statusOf(invite) });
-    Invite.save({ ...invite, status });
-    announce({ type: 'invite', id: inviteId });
-    return then?.(invite);
-  });
-}
-
-export const declineInvite = (userId, inviteId) => answerInvite(userId, inviteId, 'declined');
-
-export const acceptInvite = (userId, inviteId, { displayName }) =>
-  answerInvite(userId, inviteId, 'accepted', async ({ email, role }) => {
-    const former = await Member.findOne({ where: { userId } });
-    if (former?.active) throw memberErrors.alreadyMember();
-    const joining = { userId, email, displayName, role, active: true, joinedAt: now() };
-    const member = former ? Member.save({ ...former, ...joining }) : Member.insert({ id: randomUUID(), ...joining });
-    announce({ type: 'member', id: member.id });
-    return withOrganisation(member);
-  });

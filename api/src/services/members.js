@@ -1,4 +1,6 @@
 import { invalidField } from '@teamcase/domain/errors';
+import { memberErrors } from '@teamcase/domain/members';
+import { currentScope, takeTurn } from '../db/scope.js';
 import { Member } from '../models/member.js';
 import { Organisation } from '../models/organisation.js';
 
@@ -13,4 +15,15 @@ export const isActiveMember = async (memberId) => Boolean((await Member.find(mem
 /** Refuses an id that is not an active member's. Null and undefined pass. */
 export async function requireActiveMember(field, memberId) {
   if (memberId && !(await isActiveMember(memberId))) throw invalidField(field, 'Choose someone who is in your team.');
+}
+
+/** Changes to an organisation, its members and its invites happen one at a time, so each guard still holds at the commit. */
+export const lockTeam = () => takeTurn(`team ${currentScope().orgId}`);
+
+/** Resolves to the caller as they now stand: they may have been demoted or removed while they waited for their turn. */
+export async function lockTeamAs(caller) {
+  lockTeam();
+  const member = await Member.get(caller.id);
+  if (!member.active) throw memberErrors.membershipEnded();
+  return member;
 }

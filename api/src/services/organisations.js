@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { authorise } from '@teamcase/domain/permissions';
 import { inOrganisation, now, takeTurn } from '../db/scope.js';
 import { User } from '../models/accounts.js';
 import { locateMemberships, Member } from '../models/member.js';
 import { foundOrganisation, Organisation } from '../models/organisation.js';
-import { pendingInvitesTo } from './invites.js';
-import { withOrganisation } from './members.js';
+import { announce } from './changes.js';
+import { pendingInvitesTo } from './joining.js';
+import { lockTeamAs, withOrganisation } from './members.js';
 
 const readMembership = ({ id, orgId }) => inOrganisation(orgId, async () => withOrganisation(await Member.get(id)));
 
@@ -27,4 +29,10 @@ export async function createOrganisation(userId, { id = randomUUID(), name, disp
     Organisation.save(organisation);
     return withOrganisation(Member.insert({ id: organisation.ownerId, userId, email, displayName, role: 'owner', active: true, joinedAt: now() }));
   });
+}
+
+export async function updateOrganisation(caller, changes) {
+  authorise(await lockTeamAs(caller), 'manageOrganisation');
+  announce({ type: 'organisation', id: caller.orgId });
+  return Organisation.save({ ...(await Organisation.get(caller.orgId)), ...changes });
 }
