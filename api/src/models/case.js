@@ -46,6 +46,12 @@ export function touchCase(caseId, { tasksChanged = false } = {}) {
   beforeCommit(key, () => write(tasksChanged ? SUMMARISE_TASKS : TOUCH, [orgId, caseId, now()]));
 }
 
+/** The case as it will stand after the commit, with what `touchCase` still owes it. */
+export function rereadCase(caseId) {
+  currentScope().transaction.beforeCommit.get(`touch ${caseId}`)?.();
+  return Case.get(caseId);
+}
+
 /** The number of cases in each status. */
 export const readTally = async () =>
   (await query(`SELECT ${CASE_STATUSES.join(', ')} FROM case_tallies WHERE "orgId" = $1`, [currentScope().orgId]))[0];

@@ -4,7 +4,7 @@ import { caseErrors, formatRefCode, isArchived, OPEN_CASE_STATUSES } from '@team
 import { authorise } from '@teamcase/domain/permissions';
 import { caseSearchTexts } from '@teamcase/domain/search';
 import { now } from '../db/scope.js';
-import { Case, lockNextRefNumber, shiftTally } from '../models/case.js';
+import { Case, lockNextRefNumber, rereadCase, shiftTally } from '../models/case.js';
 import { indexForSearch } from '../models/searchEntry.js';
 import { setTasksPending } from '../models/task.js';
 import { recordActivity, recordChanges } from './activity.js';
@@ -46,7 +46,9 @@ export async function createCase(member, { id = randomUUID(), ownerMemberId = me
   shiftTally(caseRecord, { to: caseRecord.status });
   indexCase(caseRecord);
   recordActivity(member, id, 'case_created', { subject: caseRecord.title });
-  return presentCase(templateId ? await applyTemplate(member, caseRecord, templateId) : caseRecord);
+  if (!templateId) return presentCase(caseRecord);
+  await applyTemplate(member, caseRecord, templateId);
+  return presentCase(await rereadCase(id));
 }
 
 /** Stores an edit to a locked case, with all that follows from it. The caller has checked permission and version. */
