@@ -1,0 +1,27 @@
+import { pipeline } from 'node:stream/promises';
+import { logFault } from '../log.js';
+import { describeRequest } from '../middleware/replyWithError.js';
+import { dispositionOf } from './fileTransfer.js';
+
+/** Answers with chunks of unknown total length, made as fast as the client takes them. Call it outside any transaction. */
+export async function sendChunks(req, res, headers, chunks) {
+  res.writeHead(200, headers);
+  if (req.method === 'HEAD') return void res.end();
+  let failure;
+  async function* orReset() {
+    try {
+      yield* chunks;
+    } catch (error) {
+      failure = error;
+      // To a proxy that speaks HTTP/1.0, a connection that merely closes is a complete file.
+      res.socket?.resetAndDestroy();
+    }
+  }
+  // A client that hangs up is no fault.
+  await pipeline(orReset(), res, { end: false }).catch(() => {});
+  if (failure) logFault(describeRequest(req), failure.cause ?? failure);
+  else res.end();
+}
+
+export const sendDownload = (req, res, { fileName, mimeType, chunks }) =>
+  sendChunks(req, res, { 'Content-Type': mimeType, 'Content-Disposition': dispositionOf(fileName) }, chunks);

@@ -1,0 +1,96 @@
+// Turns a dossier's contents into what the templates show. The shared page and the report are this one view.
+import { CASE_FIELD_LABELS, CASE_STATUS_LABELS } from '@teamcase/domain/cases';
+import { formatPlainDate, isOverdue, wallClock } from '@teamcase/domain/dates';
+import { formatSize } from '@teamcase/domain/fileSize';
+import { TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
+import { renderCase } from './templates.js';
+import { counted, groupBy, joined } from './wording.js';
+
+const STATUS_LABELS = { ...CASE_STATUS_LABELS, ...TASK_STATUS_LABELS };
+const TONES = { open: 'info', todo: 'info', in_progress: 'primary', on_hold: 'warning', done: 'primary' };
+const statusBadge = (status) => ({ label: STATUS_LABELS[status], tone: TONES[status] ?? 'muted' });
+
+function clockIn(timeZone) {
+  const dayOf = (moment) => wallClock(timeZone, moment).date;
+  return {
+    dayOf,
+    date: (moment) => formatPlainDate(dayOf(moment)),
+    dateAndTime(moment) {
+      const { date, time } = wallClock(timeZone, moment);
+      return `${formatPlainDate(date)}, ${time}`;
+    },
+  };
+}
+
+const viewFacts = (record, clock) =>
+  [
+    { label: CASE_FIELD_LABELS.locationText, value: record.locationText },
+    { label: CASE_FIELD_LABELS.externalRef, value: record.externalRef },
+    { label: CASE_FIELD_LABELS.ownerMemberId, value: record.owner },
+    { label: 'Created', value: clock.dateAndTime(record.createdAt) },
+    { label: 'Last updated', value: clock.dateAndTime(record.updatedAt) },
+  ].filter(({ value }) => value);
+
+function viewTasks({ tasks, madeAt }, clock) {
+  const today = clock.dayOf(madeAt);
+  const count = (status) => tasks.filter((task) => task.status === status).length;
+  const wanted = tasks.length - count('cancelled');
+  return {
+    summary: wanted > 0 ? `${count('done')} of ${wanted} done` : '',
+    rows: tasks.map((task) => ({
+      ...task,
+      status: statusBadge(task.status),
+      due: task.dueDate && formatPlainDate(task.dueDate),
+      overdue: isOverdue(task, today),
+      completedOn: task.completedAt && clock.date(task.completedAt),
+    })),
+  };
+}
+
+function viewMedia(files, folders) {
+  const isPhoto = (file) => file.kind === 'image' && file.src;
+  const byFolder = groupBy(files, (file) => folders.find(({ id }) => id === file.folderId)?.id);
+  const loose = { name: folders.length > 0 ? 'Not in a folder' : null };
+  const groups = [...folders, loose]
+    .filter(({ id }) => byFolder.has(id))
+    .map(({ id, name }) => ({ name, photos: byFolder.get(id).filter(isPhoto), others: byFolder.get(id).filter((file) => !isPhoto(file)) }));
+  const photoCount = files.filter(isPhoto).length;
+  return { groups, summary: joined(counted(photoCount, 'photo'), counted(files.length - photoCount, 'file')) };
+}
+
+/**
+ * `pictureOf(file)` and `linkTo(file)` give the addresses of a file's thumbnail and of the file itself, or nothing. A shared page has an
+ * `expiresAt`; without one, this is a report.
+ */
+export function renderCasePage(contents, { pictureOf, linkTo, expiresAt }) {
+  const { organisation, audience, tasks } = contents;
+  const clock = clockIn(organisation.timeZone);
+  const taskTitles = new Map(tasks.map(({ id, title }) => [id, title]));
+  const aboutTask = ({ taskId }) => taskTitles.has(taskId) && `Task: ${taskTitles.get(taskId)}`;
+
+  const files = contents.files.map((file) => ({
+    ...file,
+    name: file.caption ?? file.fileName,
+    ending: /\.(\w{1,4})$/.exec(file.fileName)?.[1],
+    size: formatSize(file.sizeBytes),
+    details: joined(clock.dateAndTime(file.capturedAt), file.uploadedBy, aboutTask(file)),
+    src: pictureOf(file),
+    href: linkTo(file),
+    lazy: Boolean(expiresAt),
+  }));
+
+  return renderCase({
+    organisation: organisation.name,
+    timeZone: organisation.timeZone.replaceAll('_', ' '),
+    internal: audience === 'team',
+    kind: expiresAt ? 'Read-only' : { team: 'Internal report', client: 'Case report' }[audience],
+    madeAt: clock.dateAndTime(contents.madeAt),
+    availableUntil: expiresAt && clock.dateAndTime(expiresAt),
+    case: contents.case,
+    status: statusBadge(contents.case.status),
+    facts: viewFacts(contents.case, clock),
+    tasks: viewTasks(contents, clock),
+    notes: contents.notes.map((note) => ({ ...note, details: joined(clock.dateAndTime(note.createdAt), aboutTask(note)) })),
+    media: viewMedia(files, contents.folders),
+  });
+}

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+export default async function ({ owner, caseRecord }) {
+  const ofCase = { params: { id: caseRecord.id } };
+  const newLink = { lifetime: '24h', includeMedia: true };
+  const link = await owner.post(`/cases/${caseRecord.id}/share-links`, newLink);
+  const token = link.url.split('/').at(-1);
+  const forClient = { ...ofCase, query: 'audience=client' };
+  const caseFilter = { query: 'q=pump&status=open&mine=true' };
+  const taskFilter = { query: 'assignee=any&urgent=true&dueBefore=2027-07-20' };
+  return {
+    'GET /cases/:id/share-links': ofCase,
+    'POST /cases/:id/share-links': { ...ofCase, body: newLink },
+    'DELETE /share-links/:id': { params: { id: link.id } },
+    'GET /shared/:token': { params: { token } },
+    'GET /shared/:token/files/:id/:variant': { params: { token, id: randomUUID(), variant: 'thumbnail' } },
+    'GET /cases/:id/report-url': forClient,
+    'GET /cases/:id/report': forClient,
+    'GET /cases/:id/zip-url': forClient,
+    'GET /cases/:id/zip': forClient,
+    'GET /cases/csv-url': caseFilter,
+    'GET /cases/csv': caseFilter,
+    'GET /tasks/csv-url': taskFilter,
+    'GET /tasks/csv': taskFilter,
+  };
+}

@@ -1,0 +1,28 @@
+import { useEffect, useRef, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { openReport, saveCsv, saveZip } from '../services/handover';
+
+/** A mutation over `start(transfer)`, with the `bytes` received so far. Leaving the screen cancels it. */
+function useDownload(start) {
+  const [bytes, setBytes] = useState(0);
+  const running = useRef();
+  useEffect(() => () => running.current?.abort(), []);
+  const mutation = useMutation({
+    mutationFn() {
+      setBytes(0);
+      running.current = new AbortController();
+      return start({ signal: running.current.signal, onProgress: (received) => setBytes(Number(received)) });
+    },
+  });
+  function cancel() {
+    running.current?.abort();
+    mutation.reset();
+  }
+  return { ...mutation, bytes, cancel };
+}
+
+export const useReport = (caseId, audience) => useMutation({ mutationFn: () => openReport(caseId, audience) });
+
+export const useZip = (caseId, audience) => useDownload((transfer) => saveZip(caseId, audience, transfer));
+
+export const useCsv = (list, filters) => useDownload((transfer) => saveCsv(list, filters, transfer));
