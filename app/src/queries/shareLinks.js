@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { http } from '../services/http';
 import { refreshCase } from './cases';
-import { joinPages, pagedQuery, updatePages } from './paging';
+import { joinPages, pagedQuery, updateLists } from './paging';
 
 const keyOf = (caseId) => ['shareLinks', caseId];
 
@@ -16,7 +16,7 @@ export const useShareLinks = (caseId) =>
 export function useShareLinkActions(caseId) {
   const queryClient = useQueryClient();
   function show(update) {
-    queryClient.setQueryData(keyOf(caseId), updatePages(update));
+    updateLists(queryClient, keyOf(caseId), update);
     queryClient.invalidateQueries({ queryKey: keyOf(caseId) });
     refreshCase(queryClient, caseId);
   }
