@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, startTransition, useCallback, useContext, useState } from 'react';
 import { Snackbar } from 'react-native-paper';
 import { radii, sizes } from '../utils/theme';
 import Text from './Text';
@@ -11,7 +11,10 @@ export const useToast = () => useContext(ToastContext);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const show = useCallback((message, action) => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message, action, visible: true })), []);
+  // What was tapped is drawn first, and the toast about it a frame later.
+  const show = useCallback((message, action) => {
+    startTransition(() => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message, action, visible: true })));
+  }, []);
   const hide = () => setToast((latest) => (latest.key === toast.key ? { ...latest, visible: false } : latest));
   return (
     <ToastContext.Provider value={show}>

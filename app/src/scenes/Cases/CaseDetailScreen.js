@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { mdiChevronDown, mdiDotsVertical } from '@mdi/js';
 import { isArchived } from '@teamcase/domain/cases';
 import Badge from '../../components/Badge';
@@ -47,6 +47,8 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
     { value: 'tasks', label: 'Tasks', count: openTaskCount && formatNumber(openTaskCount) },
   ];
   const tab = tabs.some(({ value }) => value === params.tab) ? params.tab : 'info';
+  // The header answers the tap, and the tab's content follows a frame later.
+  const content = useDeferredValue(tab, null) === tab && tab;
   const actions = (
     <>
       <UploadBadge />
@@ -61,9 +63,9 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
   );
   return (
     <Screen overline={refCode} title={title} archived={archived} onBack={onBack} actions={actions} header={header}>
-      {tab === 'info' && <InfoTab caseRecord={caseRecord} commands={commands} />}
-      {tab === 'media' && <MediaTab caseRecord={caseRecord} />}
-      {tab === 'tasks' && <TasksTab caseRecord={caseRecord} focusedTaskId={params.focus} navigation={navigation} />}
+      {content === 'info' && <InfoTab caseRecord={caseRecord} commands={commands} />}
+      {content === 'media' && <MediaTab caseRecord={caseRecord} />}
+      {content === 'tasks' && <TasksTab caseRecord={caseRecord} focusedTaskId={params.focus} navigation={navigation} />}
       {dialogs}
     </Screen>
   );

@@ -78,7 +78,7 @@ function CaseForm({ caseRecord, navigation, onBack }) {
           {isArchived(caseRecord) ? caseErrors.caseArchived().message : 'Only its owner, people with a task in it and admins can edit this case.'}
         </Notice>
       )}
-      <TextField {...field('title')} limit={120} autoFocus={!caseRecord} placeholder="What is the job?" enterKeyHint="done" />
+      <TextField {...field('title')} limit={120} wraps autoFocus={!caseRecord} placeholder="What is the job?" enterKeyHint="done" />
       {!caseRecord && <TemplatePicker value={form.values.templateId} onChange={(templateId) => form.setValue('templateId', templateId)} />}
       <TextField {...field('description')} limit={5000} optional multiline />
       <TextField {...field('locationText')} limit={200} optional />

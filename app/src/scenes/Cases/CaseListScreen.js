@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { mdiBriefcasePlusOutline, mdiCloudOffOutline, mdiMagnify } from '@mdi/js';
 import FloatingButton from '../../components/FloatingButton';
 import PagedList from '../../components/PagedList';
@@ -21,11 +21,13 @@ export default function CaseListScreen({ navigation, selectedCaseId }) {
   const nameOf = useMemberName();
   const today = useToday();
   const list = useRef(null);
-  const [filters, setFilters] = useState({ status: undefined, mine: false, q: '', sort: 'updated' });
+  const [chosen, setChosen] = useState({ status: undefined, mine: false, q: '', sort: 'updated' });
+  // A chip answers the tap at once, and the cards follow.
+  const filters = useDeferredValue(chosen);
   const { query, totals, offline } = useCaseList(filters);
 
-  const change = (changes) => setFilters((previous) => ({ ...previous, ...changes }));
-  const search = (q) => q !== filters.q && change({ q });
+  const change = (changes) => setChosen((previous) => ({ ...previous, ...changes }));
+  const search = (q) => q !== chosen.q && change({ q });
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
 
   const open = useCallback((caseId) => navigation.navigate('CaseDetail', { caseId }), [navigation]);
@@ -60,7 +62,7 @@ export default function CaseListScreen({ navigation, selectedCaseId }) {
         ref={list}
         query={query}
         renderItem={renderCase}
-        header={<CaseFilters filters={filters} totals={totals} onChange={change} />}
+        header={<CaseFilters filters={chosen} totals={totals} onChange={change} />}
         empty={offline ? noSavedCases : <NoCases filters={filters} archivedCount={totals?.counts.archived} onChange={change} />}
       />
       <FloatingButton label="New case" onPress={() => navigation.navigate('CaseEditor')} />

@@ -41,7 +41,7 @@ export default function QuickEntry({ caseRecord, onOpenEditor }) {
           onChangeText={entry.type}
           onSubmitEditing={submit}
           submitBehavior="submit"
-          blurOnSubmit={false}
+
           enterKeyHint="send"
         />
         {typed ? (

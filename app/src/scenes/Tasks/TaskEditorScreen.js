@@ -100,7 +100,7 @@ function TaskForm({ caseRecord, task, deleted, onBack, onDone }) {
       onBack={onBack}
       readOnly={readOnly}>
       {readOnly && <Notice>{whyReadOnly(caseRecord, task, deleted)}</Notice>}
-      <TextField {...field('title')} limit={120} autoFocus={!task} placeholder="What needs doing?" enterKeyHint="done" />
+      <TextField {...field('title')} limit={120} wraps autoFocus={!task} placeholder="What needs doing?" enterKeyHint="done" />
       <SelectField {...field('assigneeMemberId')} options={assignees} />
       <DateField {...field('dueDate')} optional shortcuts={dueShortcuts(today)} />
       <ChoiceField {...field('status')} options={statusOptions} hint={task?.completedAt && `Completed ${formatDateTime(task.completedAt)}`} />
