@@ -19,6 +19,7 @@ const FILES = [
   ['a video', 'leak.mov', video(2000), 'video/mp4'],
   ['UTF-16 text', 'log.txt', Buffer.from('\ufeffPression élevée', 'utf16le'), 'text/plain'],
   ['Windows-1252 text', 'orders.csv', Buffer.from('réf;coût\r\n', 'latin1'), 'text/csv'],
+  ['text padded with NULs', 'orders.csv', Buffer.from('ref,name\n1,pump\0\0\0\n'), 'text/csv'],
   ['text that begins like a bitmap', 'fleet.txt', Buffer.from('BMW van, service due'), 'text/plain'],
   ['an old Word file', 'offer.doc', oldOffice, 'application/msword'],
   ['a Word file with a password', 'offer.docx', oldOffice, DOCX],

@@ -25,6 +25,8 @@ export async function typeOfContent(announced, read) {
   if (isText(head) && announced === 'image/svg+xml' && head.includes('<svg')) return announced;
   // Scanners and mail programs put a few lines before a PDF's signature, and readers accept that.
   const detected = (await detect(head)) ?? (head.subarray(0, 1024).includes('%PDF-') ? 'application/pdf' : undefined);
+  // Fixed-width exports pad their text with NULs.
+  if (!detected && isTextType(announced) && isText(head.filter(Boolean))) return announced;
 
   if (isOfficeType(announced)) {
     // One container serves the older Office formats, and the newer ones once they have a password.

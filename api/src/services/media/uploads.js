@@ -9,7 +9,7 @@ import { Folder } from '../../models/folder.js';
 import { MediaItem } from '../../models/mediaItem.js';
 import { Task } from '../../models/task.js';
 import { recordActivity } from '../activity.js';
-import { recountItemPhotos } from '../answers.js';
+import { linkableItemId, recountItemPhotos } from '../answers.js';
 import { findRepeat, lockCase, lockCaseOf } from '../caseAccess.js';
 import { typeOfContent } from './contentType.js';
 import { newStorageKey, readVariant, recordParts, storePart } from './files.js';
@@ -18,12 +18,12 @@ import { aboutItem, announceMedia, findInCase, indexMedia, isReady, presentMedia
 import { expectPreviews, requestPreviews } from './previews.js';
 import { discardFiles } from './removal.js';
 
-const NEW_ITEM = { state: 'queued', caption: null, checklistItemId: null, width: null, height: null };
+const NEW_ITEM = { state: 'queued', caption: null, width: null, height: null };
 
 const withoutContent = () => ({ receivedBytes: 0, storageKey: newStorageKey(currentScope().orgId), parts: { original: [] } });
 
 /** Announces a file. Repeating the call tells a client how many bytes have arrived. */
-export async function startUpload(member, caseId, { id = randomUUID(), capturedAt, folderId, taskId, ...fields }) {
+export async function startUpload(member, caseId, { id = randomUUID(), capturedAt, folderId, taskId, checklistItemId, ...fields }) {
   const [caseRecord, earlier, folder, task] = await Promise.all([
     lockCase(caseId),
     findRepeat(MediaItem, id, caseId),
@@ -35,7 +35,13 @@ export async function startUpload(member, caseId, { id = randomUUID(), capturedA
   if (!earlier || !isReady(earlier)) authorise(member, 'addToCase', caseRecord);
   if (earlier) return presentMedia(earlier);
 
-  const place = { id, caseId, folderId: folder?.id ?? null, taskId: task?.id ?? null };
+  const place = {
+    id,
+    caseId,
+    folderId: folder?.id ?? null,
+    taskId: task?.id ?? null,
+    checklistItemId: await linkableItemId(member, caseRecord, checklistItemId),
+  };
   const origin = {
     uploadedBy: member.id,
     uploadedAt: now(),
