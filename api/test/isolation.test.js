@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { asSystem, inAccounts, inOrganisation, query } from '../src/db/scope.js';
 import { loadFolder } from '../src/loadFolder.js';
 import { createTeam, send } from './support/people.js';
+import { examplesIn, pathOf } from './support/routeExamples.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -12,19 +12,10 @@ const routes = await loadFolder('controllers');
 const ours = await createTeam(server, { colleague: 'user' });
 const theirs = await createTeam(server, { colleague: 'user' }, { name: 'South Crew' });
 
-// Each file in routeExamples/ makes records in a team, and returns a valid request for each of its routes.
-const folder = new URL('./routeExamples/', import.meta.url);
-async function examplesIn(team) {
-  const context = { server, ...team, caseRecord: await team.owner.post('/cases', { title: 'Pump room leak' }) };
-  const examples = {};
-  for (const file of readdirSync(folder)) Object.assign(examples, await (await import(new URL(file, folder))).default(context));
-  return examples;
-}
-await examplesIn(ours);
-const examples = await examplesIn(theirs);
+await examplesIn(server, ours);
+const examples = await examplesIn(server, theirs);
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
-const pathOf = (route, { params = {}, query: search = '' }) => route.path.replace(/:(\w+)/g, (_, name) => params[name]) + (search && `?${search}`);
 
 const tables = await asSystem(() =>
   query(`SELECT table_name AS name FROM information_schema.columns WHERE table_schema = current_schema() AND column_name = 'orgId'`)

@@ -1,5 +1,6 @@
 import { errors, Refusal } from '@teamcase/domain/errors';
 import { ConnectionError } from 'sequelize';
+import { sendNotice } from '../http/pages.js';
 import { logFault } from '../log.js';
 
 const UNIQUE_VIOLATION = '23505';
@@ -38,5 +39,7 @@ export function replyWithError(error, req, res, _next) {
   for (const name of ['Content-Type', 'Content-Length', 'Content-Disposition']) res.removeHeader(name);
   if (details.retryAfterSeconds !== undefined) res.set('Retry-After', String(Math.max(1, details.retryAfterSeconds)));
   res.set('Cache-Control', 'no-store');
+  // Someone who reloads a report after its address has expired reads a sentence, not JSON.
+  if (req.headers.accept?.startsWith('text/html')) return sendNotice(res, status, message);
   res.status(status).json({ ok: false, error: { code, message, fields: details.fields }, current: details.current });
 }
