@@ -24,7 +24,7 @@ export default function MediaGrid({ sections, collapsed, header, renderHeading, 
     section ? renderHeading(section) : <View style={line}>{entries.map((entry, column) => renderTile(entry, size, column))}</View>;
 
   return (
-    <View style={{ flex: 1 }} onLayout={onLayout}>
+    <View testID="media-grid" style={{ flex: 1 }} onLayout={onLayout}>
       {width > 0 && (
         <List
           wide

@@ -108,9 +108,11 @@ export default function MediaTab({ caseRecord }) {
         title={view.kind ? 'Nothing of this kind' : 'No photos or files yet'}
         message={
           canAdd &&
-          (hasPointer ? 'Add them with the round button, or drop or paste them here.' : 'Add them with the round button, with or without signal.')
+          (hasPointer
+            ? 'Add them with the round button, or drop or paste them here.'
+            : 'Add them with the round button. It works without signal too.')
         }
-        action={canFile && !toolbar && { label: 'New folder', onPress: () => setOverlay({ name: 'newFolder' }) }}
+        action={canFile && !toolbar && { label: 'New folder', kind: 'text', onPress: () => setOverlay({ name: 'newFolder' }) }}
       />
     </QueryState>
   );

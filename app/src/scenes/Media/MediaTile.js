@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { mdiCheckboxBlankCircleOutline, mdiCheckCircle } from '@mdi/js';
+import { mdiCheckBold } from '@mdi/js';
 import { useTheme } from 'styled-components/native';
 import Badge from '../../components/Badge';
 import ProgressBar from '../../components/ProgressBar';
@@ -30,7 +30,7 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
       onPress={() => onPress(item)}
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={{ width: size, height: size, borderRadius: radii.input, opacity: disabled ? 0.4 : 1 }}>
-      <Thumbnail item={item} size={size} clearBottom={labelled ? 30 : 0} />
+      <Thumbnail item={item} size={size} clearBottom={labelled && !status ? 26 : 0} />
       {labelled && (
         <View style={[bottom, labelStyle, { backgroundColor: colors.mutedSoft }]}>
           <Text variant="caption" numberOfLines={item.kind === 'image' && item.hasThumbnail ? 1 : 2} maxFontSizeMultiplier={1.3} center>
@@ -43,11 +43,11 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
           <Badge {...status} label={percent === null || item.upload.failure ? status.label : `${percent}%`} />
         </View>
       )}
-      {status && percent !== null && <ProgressBar value={percent / 100} style={[bottom, { borderRadius: 0 }]} />}
+      {status && percent !== null && <ProgressBar value={percent / 100} tone="info" style={labelled ? bottom : bar} />}
       {choosing && !disabled && (
         <View style={[ring, selected && { borderColor: colors.primary }]}>
-          <View style={[disc, { backgroundColor: selected ? colors.surface : colors.backdrop }]}>
-            <Icon path={selected ? mdiCheckCircle : mdiCheckboxBlankCircleOutline} tone={selected ? 'primary' : 'onViewer'} size={26} />
+          <View style={[disc, { backgroundColor: colors[selected ? 'primary' : 'surface'], borderColor: colors[selected ? 'surface' : 'outline'] }]}>
+            {selected && <Icon path={mdiCheckBold} tone="onPrimary" size={16} />}
           </View>
         </View>
       )}
@@ -58,7 +58,8 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
 export default memo(MediaTile);
 
 const bottom = { position: 'absolute', left: 0, right: 0, bottom: 0 };
+const bar = { position: 'absolute', left: 8, right: 8, bottom: 8 };
 const labelStyle = { paddingHorizontal: 6, paddingTop: 4, paddingBottom: 6 };
 const topLeft = { position: 'absolute', top: 6, left: 6 };
 const ring = { ...bottom, top: 0, alignItems: 'flex-end', padding: 3, borderWidth: 3, borderColor: 'transparent', borderRadius: radii.input };
-const disc = { borderRadius: radii.pill };
+const disc = { width: 26, height: 26, alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderRadius: radii.pill };

@@ -6,19 +6,19 @@ import { radii } from '../../utils/theme';
 import { lookOf } from './describeMedia';
 
 /** An item's picture, or the icon of its type until there is one. `clearBottom` keeps the icon above a label. */
-export default function Thumbnail({ item, size, clearBottom = 0, radius = radii.input }) {
+export default function Thumbnail({ item, size, clearBottom = 0 }) {
   const { colors } = useTheme();
   const uri = useThumbnail(item);
   const { icon, tone } = lookOf(item.mimeType);
   return (
-    <View aria-hidden style={[frame, { width: size, height: size, borderRadius: radius, backgroundColor: colors.mutedSoft }]}>
+    <View aria-hidden style={[frame, { width: size, height: size, backgroundColor: colors.mutedSoft }]}>
       {uri ? (
-        <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
+        <Image source={{ uri }} fadeDuration={0} style={[StyleSheet.absoluteFill, edge, { borderColor: colors.line }]} />
       ) : (
         // A picture that is about to load shows nothing, rather than a flash of its icon.
         uri === null && (
           <View style={{ marginBottom: clearBottom }}>
-            <Icon path={icon} tone={tone} size={Math.min(44, size * 0.42)} />
+            <Icon path={icon} tone={tone} size={Math.min(44, Math.max(28, size * 0.32))} />
           </View>
         )
       )}
@@ -26,4 +26,6 @@ export default function Thumbnail({ item, size, clearBottom = 0, radius = radii.
   );
 }
 
-const frame = { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' };
+const frame = { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.input };
+// A white page would otherwise have no outline.
+const edge = { borderWidth: 1, borderRadius: radii.input };

@@ -23,7 +23,7 @@ const SOURCES = [
     pick: pickFromLibrary,
     denied: { title: 'Photo access is off', why: 'Team Case needs your photos to add the ones that you choose, with the time they were taken.' },
   },
-  { label: 'Choose a file', description: 'PDF, office document, text or video, up to 50 MB', icon: mdiPaperclip, pick: pickFiles },
+  { label: 'Choose a file', description: 'Documents and videos up to 50 MB', icon: mdiPaperclip, pick: pickFiles },
 ];
 
 /**

@@ -1,0 +1,252 @@
+import { setTimeout as realPause } from 'node:timers/promises';
+import fc from 'fast-check';
+import { fileStore } from '../src/platform/files';
+import { pickFiles } from '../src/platform/pickers';
+import { connection } from '../src/services/connection';
+import { signIn } from '../src/services/session';
+import { startSending } from '../src/services/uploads/sender';
+import { openUploadQueue } from '../src/services/uploads/uploadQueue';
+import { purgeTemporaryFiles } from './support/device/disk';
+import { link } from './support/device/network';
+import { person } from './support/device/pickers';
+import { contentsOf, storedIn, textFile } from './support/uploading';
+
+const KB = 1024;
+let owner;
+let caseRecord;
+let queue;
+let stopSending;
+
+const uploads = () => queue.uploads.get();
+const puts = () => link.requests.filter(({ method }) => method === 'PUT');
+
+async function restart() {
+  stopSending?.();
+  queue = openUploadQueue(owner.id);
+  await queue.load();
+  stopSending = startSending(queue, () => {});
+}
+
+async function add(...files) {
+  person.files = files;
+  return queue.add((await pickFiles()).files, caseRecord);
+}
+
+async function setReachable(reachable) {
+  await (reachable ? backend.restore() : backend.cut());
+  while ((await connection.check()) !== reachable);
+}
+
+/** Pauses between tries pass quickly. The clock stands still during a try, so that a busy machine is never taken for a stall. */
+async function until(isDone) {
+  while (!isDone()) {
+    await realPause(2);
+    if (Object.keys(queue.progress.get()).length === 0) await jest.advanceTimersByTimeAsync(500);
+  }
+}
+
+const settled = () => until(() => uploads().every(({ failure }) => failure));
+
+function breakLink() {
+  throw new Error('The network connection was lost.');
+}
+
+async function expectStoredOnce(files) {
+  const { items, mediaAdded } = await storedIn(caseRecord, owner);
+  expect(contentsOf(items)).toEqual(contentsOf(files));
+  expect(mediaAdded).toBe(files.length);
+  expect(uploads()).toEqual([]);
+}
+
+beforeAll(async () => {
+  ({ owner } = await backend.createTeam());
+  await signIn({ email: owner.email, code: (await backend.requestCode(owner.email)).code });
+  jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'] });
+});
+
+beforeEach(async () => {
+  caseRecord = await owner.post('/cases', { title: 'Pump room leak' });
+  await restart();
+});
+
+afterEach(async () => {
+  stopSending();
+  await Promise.all(uploads().map(({ id }) => queue.remove(id)));
+  await setReachable(true);
+});
+
+test('a file whose reply was lost is stored once, with one activity entry', async () => {
+  const file = textFile('readings.txt');
+  link.onReply = () => {
+    backend.cut();
+    breakLink();
+  };
+  await add(file);
+  await until(() => !connection.isOnline());
+  expect(uploads()).toHaveLength(1);
+
+  await restart();
+  await setReachable(true);
+  await settled();
+  await expectStoredOnce([file]);
+  expect(puts()).toHaveLength(1);
+});
+
+test('an upload that takes minutes over a slow link completes in one go', async () => {
+  const file = textFile('survey.txt', 800 * KB);
+  let elapsed = 0;
+  link.beforePiece = () => {
+    jest.advanceTimersByTime(14_000);
+    elapsed += 14_000;
+  };
+  await add(file);
+  await settled();
+  await expectStoredOnce([file]);
+  expect(elapsed).toBeGreaterThan(5 * 60_000);
+  expect(puts()).toHaveLength(1);
+});
+
+test('an upload that stalls for 15 seconds is dropped, and resumes from what the server kept', async () => {
+  const file = textFile('survey.txt', 5000 * KB);
+  link.beforePiece = async ({ sent }) => {
+    if (puts().length !== 2 || sent === 0) return;
+    await jest.advanceTimersByTimeAsync(15_000);
+    await new Promise(() => {});
+  };
+  await add(file);
+  await settled();
+  await expectStoredOnce([file]);
+  const starts = puts().map(({ headers }) => Number(/\d+/.exec(headers['Content-Range'])));
+  expect(starts).toEqual([0, 4096 * KB, expect.any(Number)]);
+  expect(starts[2]).toBeGreaterThanOrEqual(4096 * KB);
+});
+
+test('after three failed attempts a file waits for Retry', async () => {
+  const file = textFile('readings.txt');
+  link.beforePiece = breakLink;
+  await add(file);
+  await settled();
+  await restart();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(puts()).toHaveLength(3);
+  expect(uploads()).toMatchObject([{ attempts: 3, failure: { cause: 'attempts' } }]);
+
+  link.beforePiece = null;
+  await queue.retry(uploads()[0].id);
+  await settled();
+  await expectStoredOnce([file]);
+});
+
+test('losing the connection is no attempt, however often it happens', async () => {
+  const file = textFile('readings.txt');
+  link.beforePiece = () => {
+    backend.cut();
+    breakLink();
+  };
+  await add(file);
+  for (let outage = 1; outage <= 4; outage += 1) {
+    await until(() => puts().length === outage && !connection.isOnline() && !(uploads()[0].id in queue.progress.get()));
+    expect(uploads()).toMatchObject([{ attempts: 0, failure: null }]);
+    if (outage === 4) link.beforePiece = null;
+    await setReachable(true);
+  }
+  await settled();
+  await expectStoredOnce([file]);
+});
+
+test('a token that expires between two parts is renewed, and is no attempt', async () => {
+  const file = textFile('survey.txt', 4200 * KB);
+  const statuses = [];
+  const attempts = [];
+  queue.uploads.subscribe((list) => attempts.push(list[0]?.attempts ?? 0));
+  link.onReply = ({ status }) => statuses.push(status) === 1 && backend.moveClock(16 * 60_000);
+  await add(file);
+  await settled();
+  await expectStoredOnce([file]);
+  expect(statuses).toEqual([200, 401, 200]);
+  expect(Math.max(...attempts)).toBe(0);
+});
+
+test('content that the server refuses fails at once, with its message', async () => {
+  await add({ name: 'invoice.pdf', bytes: Buffer.concat([Buffer.from('\x7fELF\x02\x01\x01', 'latin1'), Buffer.alloc(200)]) });
+  await settled();
+  expect(puts()).toHaveLength(1);
+  expect(uploads()).toMatchObject([{ failure: { cause: 'refused', message: expect.stringContaining('not of an allowed type') } }]);
+});
+
+test('files that cannot be uploaded are named with their reason, and the rest are queued', async () => {
+  await setReachable(false);
+  const unfit = [
+    { name: 'setup.exe', bytes: Buffer.from('MZ') },
+    { name: 'empty.txt', bytes: Buffer.alloc(0) },
+    { name: 'film.mp4', bytes: Buffer.alloc(52_428_801) },
+    { name: 'in the cloud.pdf' },
+  ];
+  const refused = await add(...unfit, ...Array.from({ length: 17 }, (_, index) => textFile(`${index}.txt`)));
+  expect(refused).toEqual([
+    { fileName: 'setup.exe', message: expect.stringContaining('not allowed') },
+    { fileName: 'empty.txt', message: 'This file is empty.' },
+    { fileName: 'film.mp4', message: expect.stringContaining('50 MB') },
+    { fileName: 'in the cloud.pdf', message: expect.stringContaining('could not be read') },
+    { fileName: '16.txt', message: expect.stringContaining('At most 20 files') },
+  ]);
+  expect(uploads()).toHaveLength(16);
+});
+
+test('cancelling stops a file on its way, and leaves nothing of it', async () => {
+  link.beforePiece = ({ sent }) => sent > 0 && new Promise(() => {});
+  await add(textFile('survey.txt', 200 * KB));
+  const [upload] = uploads();
+  await until(() => queue.progress.get()[upload.id] > 0);
+  await queue.cancel(upload);
+  while ((await owner.request('GET', `/media/${upload.mediaId}`)).status !== 404) await realPause(10);
+  await expectStoredOnce([]);
+  expect(await fileStore.list(`uploads/${owner.id}`)).toEqual([]);
+});
+
+test("an archived case's file waits, and can go to another case", async () => {
+  const file = textFile('readings.txt');
+  await owner.patch(`/cases/${caseRecord.id}`, { status: 'archived', version: caseRecord.version });
+  await add(file);
+  await settled();
+  expect(uploads()).toMatchObject([{ failure: { cause: 'case', message: expect.stringContaining('archived') } }]);
+
+  caseRecord = await owner.post('/cases', { title: 'Follow-up' });
+  await queue.redirect(uploads()[0], caseRecord);
+  await settled();
+  await expectStoredOnce([file]);
+});
+
+test('whatever goes wrong on the way, every file arrives once and whole', async () => {
+  const step = fc.oneof(
+    { weight: 3, arbitrary: fc.integer({ min: 1, max: 200 * KB }) },
+    { weight: 5, arbitrary: fc.constantFrom('offline', 'online', 'restart', 'purge', 'wait') }
+  );
+  const faults = fc.array(fc.constantFrom('none', 'none', 'breaks', 'loses reply'), { maxLength: 12 });
+  const events = {
+    offline: () => setReachable(false),
+    online: () => setReachable(true),
+    restart,
+    purge: purgeTemporaryFiles,
+    wait: () => realPause(30),
+  };
+
+  const property = fc.asyncProperty(fc.array(step, { minLength: 4, maxLength: 10 }), faults, async (steps, plannedFaults) => {
+    caseRecord = await owner.post('/cases', { title: 'Poor signal' });
+    const [files, planned] = [[], [...plannedFaults]];
+    link.beforePiece = () => planned[0] !== 'loses reply' && planned.shift() === 'breaks' && breakLink();
+    link.onReply = () => planned[0] === 'loses reply' && planned.shift() && breakLink();
+
+    for (const next of steps) {
+      if (events[next]) await events[next]();
+      else await add(files[files.push(textFile(`${files.length}.txt`, next)) - 1]);
+    }
+    await setReachable(true);
+    while (uploads().length > 0) {
+      await settled();
+      await Promise.all(uploads().map(({ id }) => queue.retry(id)));
+    }
+    await expectStoredOnce(files);
+  });
+  await fc.assert(property, { seed: 20270106, numRuns: 15, endOnFailure: true });
+});

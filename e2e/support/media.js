@@ -1,0 +1,20 @@
+import { expect } from '@playwright/test';
+
+export const jpeg = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
+
+/** Goes through the source sheet that `opener` opens. */
+export async function addFiles(page, files, { source = 'Choose a file', opener = 'Add photos or files' } = {}) {
+  await page.getByRole('button', { name: opener }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: source }).click();
+  await (await chooser).setFiles(files);
+}
+
+/** The tile of an item that has been sent. */
+export const tile = (page, name) => page.getByRole('button', { name, exact: true });
+
+export const uploadBadge = (page) => page.getByRole('button', { name: /^Uploads:/ });
+
+/** Waits until `locator` holds this many pictures that the browser could decode. */
+export const expectPictures = (locator, count = 1) =>
+  expect.poll(() => locator.locator('img').evaluateAll((images) => images.filter((image) => image.naturalWidth > 0).length)).toBe(count);
