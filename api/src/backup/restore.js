@@ -1,0 +1,94 @@
+import { isDeepStrictEqual } from 'node:util';
+import { SetupError } from '../config.js';
+import { loadMasterKey } from '../crypto/masterKey.js';
+import { withConnection } from '../db/connection.js';
+import { closeJobQueue, enqueue, openJobQueue } from '../db/jobQueue.js';
+import { migrate, migrationNames } from '../db/migrate.js';
+import { asSystem, currentScope, takeTurn } from '../db/scope.js';
+import { declareQueues } from '../jobRunner.js';
+import { loadFolder } from '../loadFolder.js';
+import { eachSavedFile, refuseOtherFiles } from './files.js';
+import { damaged, readList, readManifest, tableList, verifyList } from './format.js';
+import { withInstallation } from './installation.js';
+import { findDataTables, findTables, insertRows, refill, writeSequences } from './tables.js';
+
+async function verify(folder, manifest, progress) {
+  if (manifest.migrations.some((name) => !migrationNames().includes(name))) {
+    throw new SetupError('This backup was made by a newer version of Team Case. Install that version.');
+  }
+  loadMasterKey(manifest.keyFingerprint);
+  for (const [table, list] of Object.entries(manifest.tables)) await verifyList(folder, tableList(table), list);
+  for (const name of ['jobs', 'files']) await verifyList(folder, name, manifest[name]);
+  await eachSavedFile(folder, () => progress('Checking files', 1));
+}
+
+async function refuseUsedDatabase(connection) {
+  if ((await findTables(connection)).length === 0) return;
+  throw new SetupError('The database is already in use. Restore into a new DATA_DIR or an empty database at DATABASE_URL. Nothing was changed.');
+}
+
+async function loadTables(connection, folder, manifest, progress) {
+  const tables = await findDataTables(connection);
+  const names = tables.map(({ name }) => name).sort();
+  if (!isDeepStrictEqual(names, Object.keys(manifest.tables).sort())) throw damaged('its list of tables');
+
+  await refill(connection, tables, async () => {
+    for (const table of tables) {
+      let count = 0;
+      for await (const lines of readList(folder, tableList(table.name))) {
+        count += await insertRows(connection, table, lines);
+        progress('Restoring rows', lines.length);
+      }
+      if (count !== manifest.tables[table.name].count) throw damaged(`the table ${table.name}`);
+    }
+  });
+  await writeSequences(connection, manifest.sequences);
+}
+
+async function loadJobs(folder) {
+  const jobs = await loadFolder('jobs');
+  for await (const lines of readList(folder, 'jobs')) {
+    for (const { name, data, priority, singletonKey, startAfter } of lines.map((line) => JSON.parse(line))) {
+      // The queue drops a job that has been due for long, so one from an old backup is due from now.
+      const options = { priority, singletonKey, startAfter: new Date(Math.max(Date.parse(startAfter), Date.now())) };
+      if (jobs.some((job) => job.name === name)) await enqueue(name, data, options);
+    }
+  }
+}
+
+// One transaction, so that an interrupted restore leaves the database empty. The rows go into the tables of the version that made the
+// backup, and the newer migrations then run over them.
+const loadDatabase = (folder, manifest, progress) =>
+  asSystem(async () => {
+    takeTurn('set-up');
+    const { connection } = currentScope().transaction;
+    await refuseUsedDatabase(connection);
+    await migrate(manifest.migrations);
+    await loadTables(connection, folder, manifest, progress);
+    await loadJobs(folder);
+    await migrate();
+  });
+
+/** Checks the whole backup in `folder`, fills an empty installation from it, and resolves its manifest. */
+export async function restore(folder, progress) {
+  const manifest = await readManifest(folder);
+  await verify(folder, manifest, progress);
+
+  await withInstallation(async (storage) => {
+    await withConnection(refuseUsedDatabase);
+    await refuseOtherFiles(storage, folder);
+    await eachSavedFile(folder, async (key, bytes) => {
+      await storage.put(key, bytes);
+      progress('Restoring files', 1);
+    });
+
+    await openJobQueue();
+    try {
+      await declareQueues();
+      await loadDatabase(folder, manifest, progress);
+    } finally {
+      await closeJobQueue();
+    }
+  });
+  return manifest;
+}
