@@ -1,5 +1,6 @@
 // Turns a dossier's contents into what the templates show. The shared page and the report are this one view.
 import { CASE_FIELD_LABELS, CASE_STATUS_LABELS } from '@teamcase/domain/cases';
+import { findingOf, formatAnswer, formatRange, itemsOf, progressOf } from '@teamcase/domain/checklists';
 import { formatPlainDate, isOverdue, wallClock } from '@teamcase/domain/dates';
 import { formatSize } from '@teamcase/domain/fileSize';
 import { TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
@@ -8,6 +9,7 @@ import { counted, groupBy, joined } from './wording.js';
 
 const STATUS_LABELS = { ...CASE_STATUS_LABELS, ...TASK_STATUS_LABELS };
 const TONES = { open: 'info', todo: 'info', in_progress: 'primary', on_hold: 'warning', done: 'primary' };
+const VERDICT_TONES = { pass: 'primary', fail: 'danger', na: 'muted' };
 const statusBadge = (status) => ({ label: STATUS_LABELS[status], tone: TONES[status] ?? 'muted' });
 
 function clockIn(timeZone) {
@@ -47,8 +49,31 @@ function viewTasks({ tasks, madeAt }, clock) {
   };
 }
 
+const isPhoto = (file) => file.kind === 'image' && file.src;
+
+function viewChecklist(checklist, { tasks, files, clock }) {
+  const [tasksByItem, photosByItem] = [tasks, files.filter(isPhoto)].map((records) => groupBy(records, (record) => record.checklistItemId));
+  const viewItem = (item) => ({
+    label: item.label,
+    range: formatRange(item),
+    answer: formatAnswer(item),
+    verdict: item.type === 'check' && VERDICT_TONES[item.value],
+    outOfRange: item.type === 'number' && findingOf(item),
+    required: item.required,
+    answeredBy: item.answeredBy,
+    answeredAt: item.answeredAt && clock.dateAndTime(item.answeredAt),
+    tasks: tasksByItem.get(item.id)?.map(({ title, status }) => ({ title, status: STATUS_LABELS[status] })),
+    photos: photosByItem.get(item.id),
+  });
+  const { answered, total, findings } = progressOf(itemsOf(checklist));
+  return {
+    name: checklist.name,
+    summary: joined(`${answered} of ${total} answered`, counted(findings, 'finding')),
+    sections: checklist.sections.map(({ title, items }) => ({ title, items: items.map(viewItem) })),
+  };
+}
+
 function viewMedia(files, folders) {
-  const isPhoto = (file) => file.kind === 'image' && file.src;
   const byFolder = groupBy(files, (file) => folders.find(({ id }) => id === file.folderId)?.id);
   const loose = { name: folders.length > 0 ? 'Not in a folder' : null };
   const groups = [...folders, loose]
@@ -90,7 +115,11 @@ export function renderCasePage(contents, { pictureOf, linkTo, expiresAt }) {
     status: statusBadge(contents.case.status),
     facts: viewFacts(contents.case, clock),
     tasks: viewTasks(contents, clock),
-    notes: contents.notes.map((note) => ({ ...note, details: joined(clock.dateAndTime(note.createdAt), aboutTask(note)) })),
+    checklist: contents.checklist && viewChecklist(contents.checklist, { tasks, files, clock }),
+    notes: contents.notes.map((note) => ({
+      ...note,
+      details: joined(clock.dateAndTime(note.createdAt), note.editedAt && 'Edited', aboutTask(note)),
+    })),
     media: viewMedia(files, contents.folders),
   });
 }

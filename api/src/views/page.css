@@ -204,6 +204,25 @@ td small {
   width: 7.5rem;
 }
 
+.checklist th:nth-child(2) {
+  width: 34%;
+}
+.checklist th:nth-child(3) {
+  width: 9.5rem;
+}
+.checklist td:first-child small {
+  display: block;
+}
+.evidence {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, 5.2rem);
+  gap: 6px;
+  margin-top: 6px;
+}
+.evidence img {
+  border-radius: 6px;
+}
+
 .note {
   margin-bottom: 10px;
   padding: 0.75rem 1rem;

@@ -7,8 +7,10 @@ import { foldersOfCase } from '../../models/folder.js';
 import { readyMedia } from '../../models/mediaItem.js';
 import { Organisation } from '../../models/organisation.js';
 import { tasksOfCase } from '../../models/task.js';
+import { getChecklist } from '../checklists.js';
 import { openVariant, openVariantForOutsiders } from '../media/downloads.js';
 import { listMembers } from '../members.js';
+import { allNotes } from '../notes.js';
 
 const FORMAT_VERSION = 1;
 
@@ -28,10 +30,22 @@ const describeCase = (record, { nameOf }) => ({
 });
 
 const describeTask = (task, { nameOf, internal }) => ({
-  ...pick(task, ['id', 'title', 'status', 'dueDate']),
+  ...pick(task, ['id', 'title', 'status', 'dueDate', 'checklistItemId']),
   assignee: nameOf(task.assigneeMemberId),
-  ...(internal && pick(task, ['notes', 'urgent', 'completedAt', 'checklistItemId'])),
+  ...(internal && pick(task, ['notes', 'urgent', 'completedAt'])),
 });
+
+const describeItem = (item, { nameOf }) => ({
+  ...pick(item, ['id', 'label', 'type', 'required', 'unit', 'min', 'max', 'value', 'photoCount', 'answeredAt']),
+  answeredBy: nameOf(item.answeredBy),
+});
+
+const describeChecklist = ({ name, sections }, reader) => ({
+  name,
+  sections: sections.map(({ title, items }) => ({ title, items: items.map((item) => describeItem(item, reader)) })),
+});
+
+const describeNote = (note, { nameOf }) => ({ ...pick(note, ['id', 'body', 'taskId', 'createdAt', 'editedAt']), author: nameOf(note.createdBy) });
 
 // An image that has no preview cannot be given without its metadata, so an outsider cannot download it.
 function openStored(item, { internal }) {
@@ -50,14 +64,17 @@ const describeFile = (item, { nameOf, internal }) => ({
  * once the scope has ended.
  */
 export async function readDossier(caseId, { audience, includeMedia = true }) {
-  const [caseRecord, { organisation, nameOf }, tasks, folders, media] = await Promise.all([
+  const [caseRecord, { organisation, nameOf }, tasks, checklist, notes, folders, media] = await Promise.all([
     Case.get(caseId),
     readTeam(),
     tasksOfCase(caseId),
+    getChecklist(caseId),
+    allNotes(caseId),
     includeMedia ? foldersOfCase(caseId) : [],
     includeMedia ? readyMedia(caseId) : [],
   ]);
   const reader = { nameOf, internal: audience === 'team' };
+  const isShown = (record) => reader.internal || record.shared;
   const usedFolderIds = new Set(media.map((item) => item.folderId));
   const contents = {
     formatVersion: FORMAT_VERSION,
@@ -66,8 +83,11 @@ export async function readDossier(caseId, { audience, includeMedia = true }) {
     organisation,
     case: describeCase(caseRecord, reader),
     tasks: tasks.map((task) => describeTask(task, reader)),
-    checklist: null,
-    notes: [],
+    checklist: checklist && isShown(checklist) ? describeChecklist(checklist, reader) : null,
+    notes: notes
+      .filter(isShown)
+      .sort((a, b) => a.createdAt - b.createdAt)
+      .map((note) => describeNote(note, reader)),
     folders: folders.filter(({ id }) => usedFolderIds.has(id)).map((folder) => pick(folder, ['id', 'name'])),
     files: media.toReversed().map((item) => describeFile(item, reader)),
   };
