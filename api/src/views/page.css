@@ -6,10 +6,10 @@ html {
   background: var(--surface);
   color: var(--text);
   font:
-    16px/1.45 system-ui,
-    -apple-system,
+    16px/1.45 -apple-system,
     'Segoe UI',
     Roboto,
+    Arial,
     sans-serif;
   -webkit-text-size-adjust: 100%;
 }
@@ -220,6 +220,7 @@ td small {
   margin-top: 6px;
 }
 .evidence img {
+  object-fit: cover;
   border-radius: 6px;
 }
 
@@ -235,7 +236,7 @@ td small {
   grid-template-columns: repeat(3, minmax(0, 1fr));
   gap: 1rem 10px;
 }
-/* Evidence is never cropped. */
+/* A photo is shown whole. */
 img {
   display: block;
   width: 100%;
@@ -331,6 +332,11 @@ figcaption small {
   }
   td + td small {
     display: inline;
+  }
+  .checklist td:last-child {
+    margin-left: auto;
+    color: var(--muted);
+    font-size: 0.82rem;
   }
   .due::before {
     content: 'Due ';

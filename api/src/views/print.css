@@ -3,13 +3,13 @@
   @bottom-left {
     color: var(--muted);
     font:
-      8pt system-ui,
+      8pt Arial,
       sans-serif;
   }
   @bottom-right {
     color: var(--muted);
     font:
-      8pt system-ui,
+      8pt Arial,
       sans-serif;
     content: 'Page ' counter(page) ' of ' counter(pages);
   }
@@ -60,6 +60,11 @@
   .files li,
   img {
     border-radius: 6px;
+  }
+  .files {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    column-gap: 10px;
   }
   h2,
   h3 {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
 import exifr from 'exifr';
 import sharp from 'sharp';
 import { asSystem, query } from '../../src/db/scope.js';
@@ -7,6 +8,7 @@ import { heic, photo, quarters, turnedPhoto } from '../media/samples.js';
 import { setUp } from '../media/setUp.js';
 import { readAll } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';
+import { unzip } from '../support/unzip.js';
 import { startUpload, upload, withThumbnail } from '../support/uploads.js';
 import { bytesAt, fetchSigned, linksIn, picturesIn, visit } from './pages.js';
 
@@ -66,6 +68,44 @@ test('the page shows fields and tasks as text, and nothing internal', async () =
   assert.match(headers.get('Content-Security-Policy'), /^default-src 'none'(?!.*script-src)/);
   assert.match(headers.get('X-Robots-Tag'), /noindex/);
   assert.deepEqual([headers.get('Cache-Control'), headers.get('Referrer-Policy')], ['no-store', 'no-referrer']);
+});
+
+test('notes and the checklist reach a client only once they are marked for shared pages', async () => {
+  const { owner, caseId } = await setUp(server);
+  const template = await owner.post('/templates', STARTER_TEMPLATES.inspection);
+  const { sections } = await owner.post(`/cases/${caseId}/checklist`, { templateId: template.id });
+  const temperature = sections[2].items[2];
+  await owner.patch(`/checklist-items/${temperature.id}`, { version: temperature.version, value: '31,5' });
+  await addPhoto(owner, caseId, 'gauge.jpg', await photo(), { checklistItemId: temperature.id });
+  const note = await owner.post(`/cases/${caseId}/notes`, { body: 'The seal drips' });
+  await owner.post(`/cases/${caseId}/notes`, { body: 'Slow to pay' });
+  const [withMedia, without] = [await share(owner, caseId), await share(owner, caseId, { includeMedia: false })];
+
+  const found = (text) => ['Indoor temperature', 'The seal drips', 'Slow to pay'].filter((words) => text.includes(words));
+  async function assertClientsSee(expected) {
+    const zip = unzip((await fetchSigned(owner, `/cases/${caseId}/zip-url?audience=client`)).body);
+    const pages = [await visit(withMedia.url), await fetchSigned(owner, `/cases/${caseId}/report-url?audience=client`)];
+    for (const text of [...pages.map((page) => page.text), ...['case.json', 'report.html'].map((name) => zip.get(name).toString())]) {
+      assert.deepEqual(found(text), expected);
+    }
+  }
+  await assertClientsSee([]);
+  const internal = (await fetchSigned(owner, `/cases/${caseId}/report-url`)).text;
+  assert.match(internal, /1 of 12 answered · 1 finding[^]*Allowed: 16 to 28 °C[^]*31\.5 °C.*Out of range[^]*The seal drips[^]*Slow to pay/);
+
+  await owner.patch(`/notes/${note.id}`, { version: note.version, shared: true });
+  await assertClientsSee(['The seal drips']);
+  await owner.patch(`/cases/${caseId}/checklist`, { shared: true });
+  await assertClientsSee(['Indoor temperature', 'The seal drips']);
+  assert.deepEqual(picturesIn((await visit(without.url)).text), []);
+});
+
+test("a removed member's links end with their membership", async () => {
+  const { owner, ben } = await setUp(server);
+  const { id } = await ben.post('/cases', { title: 'His own' });
+  const [his, hers] = [await share(ben, id), await share(owner, id)];
+  await owner.delete(`/members/${ben.id}`);
+  assert.deepEqual([(await visit(his.url)).status, (await visit(hers.url)).status], [404, 200]);
 });
 
 test('only page loads count as views', async () => {

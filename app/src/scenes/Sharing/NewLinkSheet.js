@@ -16,7 +16,7 @@ export default function NewLinkSheet({ onCreate, onClose }) {
         Anyone who has the link can read the case's fields and tasks. Notes and the checklist appear only if marked “Show on shared pages”.
       </Text>
       <ChoiceField label="Lifetime" options={LIFETIME_OPTIONS} value={lifetime} onChange={setLifetime} />
-      <SwitchField label="Include media" hint="All photos and files, even those added later" value={includeMedia} onChange={setIncludeMedia} />
+      <SwitchField label="Include media" hint="Also what is added later" value={includeMedia} onChange={setIncludeMedia} />
     </ConfirmDialog>
   );
 }
