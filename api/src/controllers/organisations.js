@@ -12,4 +12,5 @@ export default [
   route('PATCH /organisation', { summary: "Change my organisation's name or time zone", body: updateOrganisationSchema }, ({ member, body }) =>
     updateOrganisation(member, body)
   ),
+  route('GET /time-zones', { summary: 'Time zones to choose from', access: 'user' }, () => ['UTC', ...Intl.supportedValuesOf('timeZone')]),
 ];

@@ -5,6 +5,7 @@ export default async function ({ owner, colleague }) {
   const ofMember = { params: { id: colleague.id } };
   return {
     'PATCH /organisation': { body: { name: 'North Crew', timeZone: 'Europe/Paris' } },
+    'GET /time-zones': {},
     'GET /members': {},
     'PATCH /members/me': { body: { displayName: 'Olivia' } },
     'PATCH /members/:id': { ...ofMember, body: { role: 'user' } },

@@ -1,3 +1,78 @@
-export default function SettingsScreen() {
-  return null;
+import { useCallback, useState } from 'react';
+import { mdiClipboardListOutline, mdiDomain, mdiEmailOutline, mdiPlus, mdiSwapHorizontal } from '@mdi/js';
+import { useFocusEffect } from '@react-navigation/native';
+import { ROLE_LABELS } from '@teamcase/domain/members';
+import { can } from '@teamcase/domain/permissions';
+import Avatar from '../../components/Avatar';
+import Menu from '../../components/Menu';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import Section from '../../components/Section';
+import { useMember, useSession } from '../../queries/session';
+import { reloadSessionQuietly, switchMembership } from '../../services/session';
+import { formatCount } from '../../utils/format';
+import UploadBadge from '../Media/UploadBadge';
+import { formatTimeZone } from './formatTimeZone';
+import NotificationSettings from './NotificationSettings';
+import SignOut from './SignOut';
+
+export default function SettingsScreen({ navigation }) {
+  const me = useMember();
+  const { memberships, invites } = useSession();
+  // Invites come from other organisations, which the live connection does not cover.
+  useFocusEffect(useCallback(() => void reloadSessionQuietly(), []));
+  const opens = (screen) => () => navigation.navigate(screen);
+
+  return (
+    <Screen title="Settings" actions={<UploadBadge />}>
+      <ScrollBody gap={24}>
+        <Row
+          label={`Profile: ${me.displayName}`}
+          left={<Avatar name={me.displayName} size={48} />}
+          title={me.displayName}
+          subtitle={me.email}
+          onPress={opens('Profile')}
+        />
+        <NotificationSettings />
+        <Section title="Organisation">
+          <Row
+            icon={mdiDomain}
+            title={me.organisation.name}
+            subtitle={`${ROLE_LABELS[me.role]} · ${formatTimeZone(me.organisation.timeZone)}`}
+            onPress={can(me, 'manageOrganisation') ? opens('Organisation') : undefined}
+          />
+          {can(me, 'manageTemplates') && (
+            <Row icon={mdiClipboardListOutline} title="Templates" subtitle="Tasks and checklists for new cases" onPress={opens('Templates')} />
+          )}
+          {memberships.length > 1 && <OrganisationSwitcher memberships={memberships} currentId={me.id} />}
+          <Row
+            icon={mdiEmailOutline}
+            title="Pending invites"
+            subtitle={invites.length > 0 ? `${formatCount(invites.length, 'invite')} waiting for you` : 'None for you'}
+            onPress={opens('PendingInvites')}
+          />
+          <Row icon={mdiPlus} title="Create organisation" onPress={opens('CreateOrganisation')} />
+        </Section>
+        <SignOut />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function OrganisationSwitcher({ memberships, currentId }) {
+  const [open, setOpen] = useState(false);
+  const items = memberships.map(({ id, role, organisation }) => ({
+    value: id,
+    label: organisation.name,
+    description: ROLE_LABELS[role],
+    selected: id === currentId,
+    onPress: () => switchMembership(id),
+  }));
+  return (
+    <>
+      <Row icon={mdiSwapHorizontal} title="Switch organisation" subtitle={`You are in ${memberships.length}`} onPress={() => setOpen(true)} />
+      <Menu visible={open} title="Switch organisation" items={items} onClose={() => setOpen(false)} />
+    </>
+  );
 }

@@ -1,3 +1,100 @@
-export default function TeamScreen() {
-  return null;
+import { useState } from 'react';
+import { mdiAccountPlusOutline, mdiDotsVertical, mdiEmailOutline } from '@mdi/js';
+import { ROLE_LABELS, ROLES } from '@teamcase/domain/members';
+import { actionToManage, can } from '@teamcase/domain/permissions';
+import Avatar from '../../components/Avatar';
+import Badge from '../../components/Badge';
+import Button from '../../components/Button';
+import { Inline, Stack } from '../../components/Layout';
+import List from '../../components/List';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import { QueryState } from '../../components/States';
+import Text from '../../components/Text';
+import Icon from '../../icons/Icon';
+import { useMembers } from '../../queries/members';
+import { useMember } from '../../queries/session';
+import { useInvites, useTeamActions } from '../../queries/team';
+import { formatCount, formatDate } from '../../utils/format';
+import UploadBadge from '../Media/UploadBadge';
+import InviteMenu from './InviteMenu';
+import MemberMenu from './MemberMenu';
+import { ROLE_TONES } from './roles';
+
+const byRoleAndName = (a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.displayName.localeCompare(b.displayName);
+
+export default function TeamScreen({ navigation }) {
+  const me = useMember();
+  const membersQuery = useMembers();
+  const invitesQuery = useInvites();
+  const { refresh } = useTeamActions();
+  // A menu keeps its subject after it has closed, for the dialog that follows.
+  const [menu, setMenu] = useState({});
+  const closeMenu = () => setMenu((last) => ({ ...last, visible: false }));
+
+  const members = membersQuery.data?.filter(({ active }) => active).sort(byRoleAndName) ?? [];
+  const canInvite = can(me, 'manageUsers');
+  const openerOf = (subject, isOffered) => (isOffered ? () => setMenu({ ...subject, visible: true }) : undefined);
+
+  const renderMember = ({ item: member }) => (
+    <PersonRow
+      title={member.id === me.id ? `${member.displayName} (you)` : member.displayName}
+      subtitle={member.email}
+      left={<Avatar name={member.displayName} />}
+      memberRole={member.role}
+      onPress={openerOf({ member }, member.id === me.id || can(me, actionToManage(member.role)))}
+    />
+  );
+
+  const invites = (
+    <Section title="Pending invites">
+      <QueryState query={invitesQuery}>
+        {invitesQuery.data?.length === 0 && <Text tone="muted">{canInvite ? 'None. Use Invite to add someone to the team.' : 'None.'}</Text>}
+        {invitesQuery.data?.map((invite) => (
+          <PersonRow
+            key={invite.id}
+            title={invite.email}
+            subtitle={`${invite.status === 'expired' ? 'Expired' : 'Expires'} ${formatDate(invite.expiresAt)}`}
+            icon={mdiEmailOutline}
+            memberRole={invite.role}
+            onPress={openerOf({ invite }, can(me, actionToManage(invite.role)))}
+          />
+        ))}
+      </QueryState>
+    </Section>
+  );
+
+  const actions = (
+    <>
+      <UploadBadge />
+      {canInvite && <Button kind="band" compact icon={mdiAccountPlusOutline} label="Invite" onPress={() => navigation.navigate('Invite')} />}
+    </>
+  );
+
+  return (
+    <Screen title="Team" subtitle={me.organisation.name} actions={actions}>
+      <QueryState query={membersQuery}>
+        <List
+          data={members}
+          renderItem={renderMember}
+          onRefresh={refresh}
+          header={<Section title={formatCount(members.length, 'member')} />}
+          footer={<Stack style={{ marginTop: 14 }}>{invites}</Stack>}
+        />
+      </QueryState>
+      {menu.member && <MemberMenu key={menu.member.id} member={menu.member} visible={menu.visible} onClose={closeMenu} />}
+      {menu.invite && <InviteMenu key={menu.invite.id} invite={menu.invite} visible={menu.visible} onClose={closeMenu} />}
+    </Screen>
+  );
+}
+
+function PersonRow({ memberRole, ...row }) {
+  const right = (
+    <Inline gap={2}>
+      <Badge label={ROLE_LABELS[memberRole]} tone={ROLE_TONES[memberRole]} />
+      {row.onPress && <Icon path={mdiDotsVertical} tone="muted" />}
+    </Inline>
+  );
+  return <Row {...row} right={right} {...(row.onPress && { label: `${row.title}, ${ROLE_LABELS[memberRole]}, ${row.subtitle}` })} />;
 }

@@ -1,0 +1,48 @@
+import { updateOrganisationSchema } from '@teamcase/domain/members';
+import { REMINDER_TIME } from '@teamcase/domain/notifications';
+import { can } from '@teamcase/domain/permissions';
+import Notice from '../../components/Notice';
+import SelectField from '../../components/SelectField';
+import TextField from '../../components/TextField';
+import { useMember } from '../../queries/session';
+import { useTeamActions, useTimeZones } from '../../queries/team';
+import { useGoBack } from '../../utils/useGoBack';
+import FormScreen from '../Forms/FormScreen';
+import { useForm } from '../Forms/useForm';
+import { formatTimeZone } from './formatTimeZone';
+
+export default function OrganisationScreen() {
+  const me = useMember();
+  const goBack = useGoBack();
+  const { updateOrganisation } = useTeamActions();
+  const { data: allZones = [] } = useTimeZones();
+  const form = useForm({
+    schema: updateOrganisationSchema,
+    defaults: { name: '', timeZone: '' },
+    record: me.organisation,
+    draft: { key: 'organisation', label: 'Organisation', route: { name: 'Organisation' } },
+    save: ({ changes }) => updateOrganisation(changes),
+    onSaved: goBack,
+  });
+  const readOnly = !can(me, 'manageOrganisation');
+  const ownZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const zones = [...new Set([form.values.timeZone, ownZone, ...allZones])].map((zone) => ({
+    value: zone,
+    label: formatTimeZone(zone),
+    description: zone === ownZone ? 'This device' : undefined,
+  }));
+
+  return (
+    <FormScreen form={form} title="Organisation" readOnly={readOnly} onBack={goBack}>
+      {readOnly && <Notice>Only the owner can change these.</Notice>}
+      <TextField label="Organisation name" autoCapitalize="words" limit={60} disabled={readOnly} {...form.field('name')} />
+      <SelectField
+        label="Time zone"
+        hint={`Reminders go out at ${REMINDER_TIME} in this time zone, the day before a task is due.`}
+        options={zones}
+        disabled={readOnly}
+        {...form.field('timeZone')}
+      />
+    </FormScreen>
+  );
+}

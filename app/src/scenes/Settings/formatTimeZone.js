@@ -1,0 +1,2 @@
+/** "America/New York" */
+export const formatTimeZone = (timeZone) => timeZone.replaceAll('_', ' ');

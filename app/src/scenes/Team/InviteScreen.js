@@ -1,0 +1,52 @@
+import { createInviteSchema, INVITE_LIFETIME_DAYS } from '@teamcase/domain/members';
+import { actionToManage, can } from '@teamcase/domain/permissions';
+import ChoiceField from '../../components/ChoiceField';
+import Notice from '../../components/Notice';
+import TextField from '../../components/TextField';
+import { useToast } from '../../components/Toast';
+import { useMember } from '../../queries/session';
+import { useTeamActions } from '../../queries/team';
+import { useGoBack } from '../../utils/useGoBack';
+import FormScreen from '../Forms/FormScreen';
+import { useForm } from '../Forms/useForm';
+import { ROLE_HINTS, ROLE_OPTIONS } from './roles';
+
+export default function InviteScreen() {
+  const me = useMember();
+  const toast = useToast();
+  const goBack = useGoBack();
+  const { invite } = useTeamActions();
+  const form = useForm({
+    schema: createInviteSchema,
+    defaults: { email: '', role: 'user' },
+    draft: { key: 'invite', label: 'Invite', route: { name: 'Invite' } },
+    save: ({ id, values }) => invite({ id, ...values }),
+    onSaved({ email }) {
+      toast(`Invite sent to ${email}`);
+      goBack();
+    },
+  });
+  const roles = ROLE_OPTIONS.filter(({ value }) => can(me, actionToManage(value)));
+
+  return (
+    <FormScreen form={form} title="Invite someone" saveLabel="Send invite" readOnly={roles.length === 0} onBack={goBack}>
+      {roles.length === 0 ? (
+        <Notice>Only admins and the owner can invite people.</Notice>
+      ) : (
+        <>
+          <TextField
+            label="E-mail"
+            hint={`They get a mail, and have ${INVITE_LIFETIME_DAYS} days to sign in with this address and accept.`}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoFocus
+            onSubmitEditing={form.submit}
+            {...form.field('email')}
+          />
+          <ChoiceField label="Role" options={roles} hint={ROLE_HINTS[form.values.role]} {...form.field('role')} />
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,104 @@
+import pLimit from 'p-limit';
+import { AppState, Platform } from 'react-native';
+import { pushGateway } from '../../platform/pushGateway';
+import { inTurnWithTabs } from '../../platform/tabWork';
+import { reportError } from '../crashReports/crashReports';
+import { createStore } from '../createStore';
+import { http, RequestError } from '../http';
+import { session } from '../session';
+import { deliver, withdrawAll } from './delivery';
+
+// In a busy team tasks change all the time, and few of the changes move my reminders.
+const RESCHEDULE_PAUSE_MS = 2000;
+const MOVES_REMINDERS = ['task', 'case', 'organisation'];
+
+/** `{ memberId, caseId?, taskId? }` of the notification that was tapped, until the screens have followed it; or null. */
+export const tappedNotification = createStore(null);
+
+/** See the gateway's `getPermission`. Null until it is known. */
+export const notificationPermission = createStore(null);
+
+const queue = pLimit(1);
+
+// A request that failed is made again at the next sync, and one follows each reconnection.
+const inTurn = (step) => queue(() => inTurnWithTabs('notifications', step)).catch((error) => error instanceof RequestError || reportError(error));
+
+async function fetchForAll(path, memberships) {
+  const fetchFor = async (memberId) => (await http.get(path, undefined, { memberId })).map((item) => ({ ...item, memberId }));
+  return (await Promise.all(memberships.map(({ id }) => fetchFor(id)))).flat();
+}
+
+let isSyncWaiting = false;
+
+/** Collects what is new in all of the person's organisations, not only the open one. */
+function sync() {
+  if (isSyncWaiting) return;
+  isSyncWaiting = true;
+  inTurn(async () => {
+    isSyncWaiting = false;
+    notificationPermission.set(await pushGateway.getPermission());
+    const { user, memberships } = session.get();
+    if (memberships.length === 0) return;
+    const [notifications, reminders] = await Promise.all([
+      fetchForAll('/notifications', memberships),
+      pushGateway.canSchedule ? fetchForAll('/notifications/upcoming', memberships) : [],
+    ]);
+    if (session.get().user?.id !== user.id) return;
+    await deliver({
+      notifications: notifications.sort((a, b) => b.createdAt.localeCompare(a.createdAt)),
+      reminders: reminders.sort((a, b) => a.at.localeCompare(b.at)),
+    });
+  });
+}
+
+export async function askForNotifications() {
+  await pushGateway.askPermission();
+  sync();
+}
+
+async function registerDevice(member) {
+  const pushToken = await pushGateway.getToken();
+  await pushGateway.register(pushToken, Platform.OS);
+  sync();
+  if (pushToken) inTurn(() => http.put('/device-token', { pushToken, platform: Platform.OS }, { memberId: member.id }));
+}
+
+/** Runs while a membership is active. */
+export function followNotifications({ member, onLiveChanges }) {
+  let pause = null;
+  const syncAfterPause = () => {
+    pause = null;
+    sync();
+  };
+  registerDevice(member).catch(reportError);
+  const stopFollowing = onLiveChanges((changes) => {
+    const types = changes.map(({ type }) => type);
+    if (types.includes('notification') || types.includes('resync')) sync();
+    else if (pushGateway.canSchedule && types.some((type) => MOVES_REMINDERS.includes(type)))
+      pause ??= setTimeout(syncAfterPause, RESCHEDULE_PAUSE_MS);
+  });
+  return () => {
+    stopFollowing();
+    clearTimeout(pause);
+  };
+}
+
+/** Runs as long as the app does. Start it before the session, so that it also cleans up after one that ended while the app was closed. */
+export function startNotifications() {
+  let userId;
+  const stopFollowing = session.subscribe(({ status, user, member }) => {
+    const currentId = member ? user.id : null;
+    if (status === 'starting' || currentId === userId) return;
+    // Nobody is left to notify, or someone else has taken over the device.
+    if (!currentId || userId) inTurn(withdrawAll);
+    userId = currentId;
+  });
+  const stopListening = pushGateway.onMessage(({ opened, ...target }) => (opened ? tappedNotification.set(target) : sync()));
+  // Also on leaving: a task that was just ticked must not remind from a closed app.
+  const appState = AppState.addEventListener('change', sync);
+  return () => {
+    stopFollowing();
+    stopListening();
+    appState?.remove();
+  };
+}
