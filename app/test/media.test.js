@@ -7,6 +7,7 @@ import { fileStore } from '../src/platform/files';
 import { connection } from '../src/services/connection';
 import { THUMBNAIL_LIMITS, thumbnailsOf } from '../src/services/media/thumbnails';
 import { signIn, signOut } from '../src/services/session';
+import { countUnsentWork } from '../src/services/unsentWork';
 import { disk, purgeTemporaryFiles, writeTemporaryFile } from './support/device/disk';
 import { link } from './support/device/network';
 import { person } from './support/device/pickers';
@@ -95,7 +96,7 @@ test('ten queued photos arrive after temporary files are purged and the app rest
   await goOffline();
   const files = await Promise.all(Array.from({ length: 10 }, async (_, index) => ({ name: `${index}.jpg`, bytes: await photo(600 + index, 400) })));
   await addFrom('Choose a file', files);
-  await waitFor(() => expect(screen.getAllByRole('button', { name: /, Queued$/ })).toHaveLength(10));
+  await waitFor(async () => expect(await countUnsentWork()).toMatchObject({ uploads: 10 }));
 
   await cleanupAsync();
   purgeTemporaryFiles();
@@ -131,7 +132,7 @@ test('a file opens in the system viewer under its own name, with its own bytes',
   await start();
   await addFrom('Choose a file', [file]);
   await press(file.name);
-  await press('Open');
+  await press(`Open ${file.name}`);
 
   await waitFor(() => expect(disk.presentPreview).toHaveBeenCalled());
   const path = disk.presentPreview.mock.lastCall[0].replace('file://', '');

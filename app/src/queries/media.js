@@ -10,7 +10,8 @@ import { refreshCase } from './cases';
 import { joinPages } from './paging';
 import { useMember } from './session';
 
-const THUMBNAILS_SAVED_AHEAD = 100;
+// Times the most cases that are saved ahead, this stays within what the device keeps.
+const THUMBNAILS_SAVED_AHEAD = 40;
 const NO_ITEMS = [];
 
 export const caseMediaQuery = (caseId) => ({

@@ -9,7 +9,7 @@ const RETRY_MS = 5000;
 const TOO_YOUNG_TO_EXPIRE_MS = 10_000;
 
 /** The local address of an item's thumbnail, which outlives its signed addresses. Undefined while it loads, null when there is none. */
-export function useThumbnail({ id, caseId, hasThumbnail, thumbnailUrl }) {
+export function useThumbnail({ id, caseId, mimeType, hasThumbnail, thumbnailUrl }) {
   const thumbnails = thumbnailsOf(useMember().id);
   const online = useOnline();
   const [lastTry, setLastTry] = useState(null);
@@ -31,7 +31,9 @@ export function useThumbnail({ id, caseId, hasThumbnail, thumbnailUrl }) {
     };
   }, [thumbnails, uri, id, caseId, hasThumbnail, thumbnailUrl, online]);
 
-  return uri ?? (!hasThumbnail || (lastTry?.id === id && !lastTry.found) ? null : undefined);
+  // A photo that the server has no thumbnail of yet may have one that this device made.
+  const missing = lastTry?.id === id ? !lastTry.found : !hasThumbnail && !mimeType.startsWith('image/');
+  return uri ?? (missing ? null : undefined);
 }
 
 /** A signed address of an item's 'preview' or 'original'. Call `renew` when it is refused; `failed` says that a new one did not help. */

@@ -7,19 +7,22 @@ import ProgressBar from '../../components/ProgressBar';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
+import { useThumbnail } from '../../queries/mediaAddresses';
 import { useUploadPercent } from '../../queries/uploads';
 import { radii } from '../../utils/theme';
 import { nameOf, statusOf } from './describeMedia';
-import Thumbnail from './Thumbnail';
+import { ThumbnailFrame } from './Thumbnail';
 
 /** An item, or a queued file when it has an `upload`. While items are being chosen, `selected` is true or false. */
 function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
   const { colors } = useTheme();
+  const uri = useThumbnail(item);
   const percent = useUploadPercent(item.upload?.id);
   const status = item.upload && statusOf(item.upload, percent);
   const choosing = selected !== undefined;
   // A photo speaks for itself, and its file name says nothing.
-  const labelled = Boolean(item.caption) || item.kind !== 'image' || (!item.hasThumbnail && !item.upload);
+  const showsPhoto = item.kind === 'image' && uri !== null;
+  const labelled = Boolean(item.caption) || !showsPhoto;
 
   return (
     <Touchable
@@ -30,10 +33,10 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
       onPress={() => onPress(item)}
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={{ width: size, height: size, borderRadius: radii.input, opacity: disabled ? 0.4 : 1 }}>
-      <Thumbnail item={item} size={size} clearBottom={labelled && !status ? 26 : 0} />
+      <ThumbnailFrame uri={uri} mimeType={item.mimeType} size={size} clearBottom={labelled && !status ? 26 : 0} />
       {labelled && (
         <View style={[bottom, labelStyle, { backgroundColor: colors.mutedSoft }]}>
-          <Text variant="caption" numberOfLines={item.kind === 'image' && item.hasThumbnail ? 1 : 2} maxFontSizeMultiplier={1.3} center>
+          <Text variant="caption" numberOfLines={showsPhoto ? 1 : 2} maxFontSizeMultiplier={1.3} center>
             {nameOf(item)}
           </Text>
         </View>

@@ -5,11 +5,15 @@ import { useThumbnail } from '../../queries/mediaAddresses';
 import { radii } from '../../utils/theme';
 import { lookOf } from './describeMedia';
 
-/** An item's picture, or the icon of its type until there is one. `clearBottom` keeps the icon above a label. */
-export default function Thumbnail({ item, size, clearBottom = 0 }) {
+/** An item's picture, or the icon of its type until there is one. */
+export default function Thumbnail({ item, size }) {
+  return <ThumbnailFrame uri={useThumbnail(item)} mimeType={item.mimeType} size={size} />;
+}
+
+/** `clearBottom` keeps the icon above a label. */
+export function ThumbnailFrame({ uri, mimeType, size, clearBottom = 0 }) {
   const { colors } = useTheme();
-  const uri = useThumbnail(item);
-  const { icon, tone } = lookOf(item.mimeType);
+  const { icon, tone } = lookOf(mimeType);
   return (
     <View aria-hidden style={[frame, { width: size, height: size, backgroundColor: colors.mutedSoft }]}>
       {uri ? (

@@ -13,4 +13,6 @@ export function addToMediaList(queryClient, item) {
     if (pageNumber > 0 || items.some(({ id }) => id === item.id)) return items;
     return [item, ...items];
   });
+  // Live updates bring its thumbnail and activity entry. Where a network blocks them, the next screen that opens does.
+  queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.caseId === item.caseId, refetchType: 'none' });
 }

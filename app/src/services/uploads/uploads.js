@@ -14,14 +14,11 @@ export function uploadQueueOf(memberId) {
 
 /** Sends the signed-in person's files, also those of their other organisations. Returns a function that stops. */
 export function startUploads({ member, queryClient }) {
-  const { user, memberships } = sessionStore.get();
-  const stops = memberships.map(({ id }) => {
+  const stops = sessionStore.get().memberships.flatMap(({ id }) => {
     const queue = uploadQueueOf(id);
     queue.load().then(queue.removeStrays).catch(ignore);
-    return startSending(queue, (item) => id === member.id && addToMediaList(queryClient, withoutAddresses(item)));
+    const stop = startSending(queue, (item) => id === member.id && addToMediaList(queryClient, withoutAddresses(item)));
+    return [stop, sessionStore.subscribe(({ memberships }) => !memberships.some((held) => held.id === id) && stop())];
   });
-  const stop = () => stops.forEach((stopOne) => stopOne());
-  // At once, not when the screens have closed: nothing may go out under the next person's token.
-  stops.push(sessionStore.subscribe((session) => session.user?.id !== user.id && stop()));
-  return stop;
+  return () => stops.forEach((stop) => stop());
 }
