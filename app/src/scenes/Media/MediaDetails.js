@@ -1,3 +1,4 @@
+import { formatSize } from '@teamcase/domain/fileSize';
 import { canMoveMedia } from '@teamcase/domain/media';
 import { can } from '@teamcase/domain/permissions';
 import { Inline, Stack } from '../../components/Layout';
@@ -9,7 +10,7 @@ import { useFolders, useMoveMedia, useUpdateMedia } from '../../queries/media';
 import { useMemberName } from '../../queries/members';
 import { useMember } from '../../queries/session';
 import { useCaseTasks } from '../../queries/tasks';
-import { formatMoment, formatSize } from './describeMedia';
+import { formatMoment } from './describeMedia';
 
 /** What is known about an item, and where it belongs. A new folder or task is saved as soon as it is chosen. */
 export default function MediaDetails({ caseRecord, item }) {

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { mdiClose } from '@mdi/js';
+import { formatSize } from '@teamcase/domain/fileSize';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
@@ -7,7 +8,7 @@ import { Inline, Stack } from '../../components/Layout';
 import ProgressBar from '../../components/ProgressBar';
 import Text from '../../components/Text';
 import { useUploadPercent, useUploadQueue } from '../../queries/uploads';
-import { formatSize, statusOf } from './describeMedia';
+import { statusOf } from './describeMedia';
 import Thumbnail from './Thumbnail';
 
 const PICTURE = 60;

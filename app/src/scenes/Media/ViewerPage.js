@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Animated, Image, StyleSheet, View } from 'react-native';
 import styled from 'styled-components/native';
+import { formatSize } from '@teamcase/domain/fileSize';
 import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
@@ -8,7 +9,7 @@ import VideoPlayer, { playsVideos } from '../../platform/VideoPlayer';
 import { useOnline } from '../../queries/connection';
 import { useSignedAddress, useThumbnail } from '../../queries/mediaAddresses';
 import { color, radii } from '../../utils/theme';
-import { formatSize, lookOf, nameOf } from './describeMedia';
+import { lookOf, nameOf } from './describeMedia';
 
 export default function ViewerPage(props) {
   const { item, isCurrent } = props;

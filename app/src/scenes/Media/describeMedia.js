@@ -1,6 +1,6 @@
 import { mdiFileDocumentOutline, mdiFilePdfBox, mdiFilePresentationBox, mdiFileTableOutline, mdiImageOutline, mdiPlayCircleOutline } from '@mdi/js';
 import dayjs from 'dayjs';
-import { formatFullDate, formatNumber } from '../../utils/format';
+import { formatFullDate } from '../../utils/format';
 
 const LOOKS = [
   [/^image\//, { icon: mdiImageOutline, tone: 'primary' }],
@@ -15,12 +15,6 @@ const LOOKS = [
 export const lookOf = (mimeType) => LOOKS.find(([pattern]) => pattern.test(mimeType))[1];
 
 export const nameOf = ({ caption, fileName }) => caption || fileName;
-
-export function formatSize(bytes) {
-  if (bytes < 1024) return `${formatNumber(bytes)} B`;
-  if (bytes < 1024 * 1000) return `${Math.round(bytes / 1024)} KB`;
-  return `${(bytes / 1024 / 1024).toFixed(1)} MB`;
-}
 
 export const formatMoment = (time) => `${formatFullDate(time)}, ${dayjs(time).format('HH:mm')}`;
 
