@@ -6,6 +6,11 @@ import { signIn, signOut } from '../../src/services/session';
 // The app talks to a real server, on a machine that may be busy.
 configure({ asyncUtilTimeout: 15_000 });
 
+// Replies and live updates arrive when they will, as on a phone, and React would warn that each is outside act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   await cleanupAsync();
   await backend.reset();
