@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import { logFault } from '../log.js';
 import { isEmbedded, withConnection } from './connection.js';
@@ -6,7 +7,17 @@ import { afterCommit, currentScope } from './scope.js';
 let boss;
 const workersByQueue = new Map();
 
-const executeSql = (text, values) =>
+// pg-boss stops without waiting for a fetch that is under way, or for the job that it brings. Closing waits for these itself.
+const underWay = new Set();
+const tracked =
+  (work) =>
+  (...values) => {
+    const result = work(...values).finally(() => underWay.delete(result));
+    underWay.add(result);
+    return result;
+  };
+
+const executeSql = tracked((text, values) =>
   withConnection(async (connection) => {
     try {
       return await connection.query(text, values);
@@ -15,7 +26,8 @@ const executeSql = (text, values) =>
       await connection.query('ROLLBACK').catch(() => {});
       throw error;
     }
-  });
+  })
+);
 
 export async function openJobQueue() {
   workersByQueue.clear();
@@ -26,7 +38,10 @@ export async function openJobQueue() {
   if (isEmbedded()) await executeSql(`UPDATE pgboss.job SET state = 'retry' WHERE state = 'active'`);
 }
 
-export const closeJobQueue = () => boss.stop({ timeout: 10_000 });
+export async function closeJobQueue() {
+  await boss.stop({ timeout: 10_000 });
+  while (underWay.size > 0) await Promise.allSettled(underWay).then(nextTurn);
+}
 
 const wake = (name) => workersByQueue.get(name)?.forEach((id) => boss.notifyWorker(id));
 
@@ -55,5 +70,8 @@ export async function startWorkers({ name, run, concurrency = 1 }) {
       throw new Error('Failed; see the log');
     }
   }
-  workersByQueue.set(name, await Promise.all(Array.from({ length: concurrency }, () => boss.work(name, { pollingIntervalSeconds: 2 }, handle))));
+  workersByQueue.set(
+    name,
+    await Promise.all(Array.from({ length: concurrency }, () => boss.work(name, { pollingIntervalSeconds: 2 }, tracked(handle))))
+  );
 }
