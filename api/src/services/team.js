@@ -10,6 +10,7 @@ import { announce } from './changes.js';
 import { cancelInvitesBeyondRole } from './invites.js';
 import { lockTeamAs, requireActiveMember } from './members.js';
 import { notifyOfHandover } from './notify.js';
+import { revokeLinksOf } from './shareLinks.js';
 import { changeTask } from './tasks.js';
 
 async function getActiveMember(memberId, options) {
@@ -69,6 +70,7 @@ export async function removeMember(caller, memberId, { reassignTo }) {
   await requireActiveMember('reassignTo', receiverId);
 
   const handedOver = await handOverWork(member, leaver, receiverId);
+  await revokeLinksOf(member, leaver.id);
   await DeviceToken.destroy({ where: { memberId } });
   await saveMember({ ...leaver, active: false });
   return handedOver;
