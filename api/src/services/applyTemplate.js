@@ -1,4 +1,3 @@
-import { isMissing, itemsOf } from '@teamcase/domain/checklists';
 import { addDays, wallClock } from '@teamcase/domain/dates';
 import { Organisation } from '../models/organisation.js';
 import { copyChecklist } from './checklists.js';
@@ -6,7 +5,7 @@ import { addFoldersByName } from './folders.js';
 import { addTasks } from './tasks.js';
 import { chosenTemplate } from './templates.js';
 
-/** Gives a new case copies of a template's folders, tasks and checklist. Resolves to the case as it will stand after the commit. */
+/** Gives a new case copies of a template's folders, tasks and checklist. */
 export async function applyTemplate(member, caseRecord, templateId) {
   const [template, { timeZone }] = await Promise.all([chosenTemplate(templateId), Organisation.get(member.orgId)]);
   const today = wallClock(timeZone, caseRecord.createdAt).date;
@@ -17,16 +16,5 @@ export async function applyTemplate(member, caseRecord, templateId) {
   }));
   await addFoldersByName(caseRecord.id, template.folders);
   await addTasks(member, caseRecord, tasks);
-  const checklist = template.itemCount > 0 ? copyChecklist(member, caseRecord.id, template) : null;
-
-  const assigneeMemberIds = tasks.some((task) => task.assigneeMemberId) ? [caseRecord.ownerMemberId] : [];
-  return {
-    ...caseRecord,
-    taskCount: tasks.length,
-    openTaskCount: tasks.length,
-    nextDueDate: tasks.flatMap(({ dueDate }) => dueDate ?? []).sort()[0] ?? null,
-    assigneeMemberIds,
-    openAssigneeMemberIds: assigneeMemberIds,
-    unansweredRequiredCount: itemsOf(checklist).filter(isMissing).length,
-  };
+  if (template.itemCount > 0) copyChecklist(member, caseRecord.id, template);
 }

@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import { mdiTrashCanOutline } from '@mdi/js';
+import { SHARED_LABEL } from '@teamcase/domain/notes';
+import { can } from '@teamcase/domain/permissions';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import Sheet from '../../components/Sheet';
+import SwitchField from '../../components/SwitchField';
+import { useChecklistActions } from '../../queries/checklists';
+import { useOnline } from '../../queries/connection';
+import { useMember } from '../../queries/session';
+
+export default function ChecklistOptions({ caseRecord, checklist, removable, onRemoved, onClose }) {
+  const online = useOnline();
+  const mayShare = can(useMember(), 'shareCase', caseRecord);
+  const actions = useChecklistActions(caseRecord.id);
+  const sharing = useMutation({ mutationFn: actions.share });
+  const removal = useMutation({ mutationFn: actions.remove, onSuccess: onRemoved });
+  const error = sharing.error ?? removal.error;
+  return (
+    <Sheet title="Checklist options" onClose={onClose}>
+      {!online && <Notice>These need a connection.</Notice>}
+      <SwitchField
+        label={SHARED_LABEL}
+        hint={
+          mayShare
+            ? 'People with a share link or a client report can read every answer, later ones too.'
+            : "Only the case's owner and admins can change this."
+        }
+        value={sharing.isPending ? sharing.variables : checklist.shared}
+        disabled={!online || !mayShare || sharing.isPending}
+        onChange={sharing.mutate}
+      />
+      {error && <Notice tone="danger">{error.message}</Notice>}
+      {removable && (
+        <Button
+          kind="dangerText"
+          compact
+          icon={mdiTrashCanOutline}
+          label="Remove this checklist"
+          disabled={!online}
+          loading={removal.isPending}
+          onPress={() => removal.mutate()}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { findingOf, formatAnswer, formatRange, isAnswered } from '@teamcase/domain/checklists';
+import Badge from '../../components/Badge';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { Inline, Stack } from '../../components/Layout';
+import Notice from '../../components/Notice';
+import Text from '../../components/Text';
+import { useMemberName } from '../../queries/members';
+import { formatDateTime } from '../../utils/format';
+import MediaStrip from '../Media/MediaStrip';
+import AnswerControl from './AnswerControl';
+import FindingBadge from './FindingBadge';
+import FindingTasks from './FindingTasks';
+
+/** `saved` is the item as the server has it, `answer` my unsaved answer if there is one, and `item` the two together. */
+function ItemCard({ saved, item, answer, sending, caseRecord, sheet, readOnly, onCreateTask }) {
+  const { id, label, type } = item;
+  const finding = findingOf(item);
+  const range = formatRange(item);
+  return (
+    <Card role="group" aria-label={label} style={{ gap: 10 }}>
+      <Stack gap={2}>
+        <Text variant="large" bold>
+          {label}
+        </Text>
+        {!!range && <Text tone="muted">Allowed: {range}</Text>}
+      </Stack>
+      {type !== 'photo' && (
+        <AnswerControl item={item} typed={answer ? answer.typed : saved.value} error={answer?.error} sheet={sheet} readOnly={readOnly} />
+      )}
+      {answer?.conflict && <Conflict saved={saved} sheet={sheet} />}
+      {/* The list reuses this card for other items, which must not inherit an open picker. */}
+      {(type === 'photo' || finding || item.photoCount > 0) && (
+        <MediaStrip key={id} caseRecord={caseRecord} link={{ checklistItemId: id }} label={`Photos for ${label}`} readOnly={readOnly} />
+      )}
+      {!!finding && <FindingTasks caseId={caseRecord.id} itemId={id} onCreate={readOnly ? undefined : onCreateTask} />}
+      <Inline spread style={{ minHeight: 24 }}>
+        <Standing saved={saved} item={item} answer={answer} sending={sending} />
+        <FindingBadge item={item} />
+      </Inline>
+    </Card>
+  );
+}
+
+function Standing({ saved, item, answer, sending }) {
+  const nameOf = useMemberName();
+  const caption = (text) => (
+    <Text variant="caption" tone="muted" style={{ flexShrink: 1 }}>
+      {text}
+    </Text>
+  );
+  if (sending) return caption('Saving…');
+  if (answer || (isAnswered(item) && !isAnswered(saved))) return <Badge label="Not saved yet" tone="warning" />;
+  if (isAnswered(saved)) return caption(`${nameOf(saved.answeredBy)} · ${formatDateTime(saved.answeredAt)}`);
+  return item.required ? <Badge label="Required" tone="info" /> : caption('Optional');
+}
+
+function Conflict({ saved, sheet }) {
+  const nameOf = useMemberName();
+  const theirs = isAnswered(saved)
+    ? `${nameOf(saved.answeredBy)} answered “${formatAnswer(saved)}” on ${formatDateTime(saved.answeredAt)}, before yours was saved.`
+    : 'Someone cleared this answer before yours was saved.';
+  return (
+    <Stack>
+      <Notice tone="danger">{theirs}</Notice>
+      <Inline>
+        <Button kind="secondary" compact label="Keep theirs" style={{ flex: 1 }} onPress={() => sheet.discard(saved.id)} />
+        <Button compact label="Use mine" style={{ flex: 1 }} onPress={() => sheet.insist(saved.id)} />
+      </Inline>
+    </Stack>
+  );
+}
+
+export default memo(ItemCard);

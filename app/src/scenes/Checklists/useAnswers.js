@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { readAnswer } from '@teamcase/domain/checklists';
+import { useAnswerSheet } from '../../queries/checklists';
+import { useUploads } from '../../queries/uploads';
+
+/** The item as it will stand once my unsaved answer and queued photos have arrived. */
+function withMine(item, answer, queuedPhotos) {
+  if (!answer && !queuedPhotos) return item;
+  const value = answer ? (readAnswer(item, answer.typed).value ?? null) : item.value;
+  return { ...item, value, photoCount: item.photoCount + (queuedPhotos ?? 0) };
+}
+
+/** `useAnswerSheet`, and the checklist's `items` by id as this person sees them. */
+export function useAnswers(caseRecord, checklist) {
+  const answers = useAnswerSheet(caseRecord, checklist.id);
+  const uploads = useUploads();
+  const { unsaved } = answers;
+  const items = useMemo(() => {
+    const queued = {};
+    for (const { checklistItemId: id, kind } of uploads) if (id && kind === 'image') queued[id] = (queued[id] ?? 0) + 1;
+    const all = checklist.sections.flatMap((section) => section.items);
+    return new Map(all.map((item) => [item.id, withMine(item, unsaved[item.id], queued[item.id])]));
+  }, [checklist, unsaved, uploads]);
+  return { ...answers, items };
+}

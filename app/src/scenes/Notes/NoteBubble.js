@@ -1,0 +1,67 @@
+import { mdiCheckboxMarkedCircleOutline, mdiDotsHorizontal, mdiEyeOutline, mdiPin } from '@mdi/js';
+import styled from 'styled-components/native';
+import Avatar from '../../components/Avatar';
+import Badge from '../../components/Badge';
+import IconButton from '../../components/IconButton';
+import { Inline, Stack } from '../../components/Layout';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import Icon from '../../icons/Icon';
+import { formatDateTime } from '../../utils/format';
+import { radii, sizes } from '../../utils/theme';
+
+/** `task` is the task that the note is on, where that needs saying. */
+export default function NoteBubble({ note, author, task, onOpenTask, onMore }) {
+  const { body, pinned, shared, createdAt, editedAt } = note;
+  return (
+    <Bubble role="article" aria-label={`Note by ${author}`} $pinned={pinned}>
+      <Inline gap={10} style={{ minHeight: sizes.touch }}>
+        <Avatar name={author} size={32} />
+        <Stack grow gap={0}>
+          <Text bold>{author}</Text>
+          <Text variant="caption" tone="muted">
+            {formatDateTime(createdAt)}
+            {!!editedAt && ' · edited'}
+          </Text>
+        </Stack>
+        {pinned && <Badge label="Pinned" icon={mdiPin} tone="warning" />}
+        {onMore && <IconButton icon={mdiDotsHorizontal} tone="muted" label="Note actions" style={{ marginRight: -10 }} onPress={onMore} />}
+      </Inline>
+      <Text variant="large" selectable>
+        {body}
+      </Text>
+      {shared && (
+        <Inline style={{ marginTop: 4 }}>
+          <Badge label="On shared pages" icon={mdiEyeOutline} tone="info" />
+        </Inline>
+      )}
+      {task && (
+        <TaskLink role="link" label={`On the task ${task.title}`} onPress={onOpenTask}>
+          <Icon path={mdiCheckboxMarkedCircleOutline} size={18} tone="primary" />
+          <Text bold tone="primary" numberOfLines={1} style={{ flexShrink: 1 }}>
+            {task.title}
+          </Text>
+        </TaskLink>
+      )}
+    </Bubble>
+  );
+}
+
+const Bubble = styled.View`
+  gap: 4px;
+  padding: 8px 14px 14px;
+  border-radius: ${radii.card}px;
+  border-top-left-radius: 4px;
+  background-color: ${({ theme, $pinned }) => theme.colors[$pinned ? 'warningSoft' : 'card']};
+`;
+
+const TaskLink = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  align-self: flex-start;
+  gap: 6px;
+  max-width: 100%;
+  margin: -6px -6px -12px;
+  padding: 0 6px;
+  border-radius: ${radii.input}px;
+`;

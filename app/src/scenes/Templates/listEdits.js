@@ -1,0 +1,21 @@
+export const without = (list, index) => list.filter((_, at) => at !== index);
+
+export const replaced = (list, index, entry) => list.map((other, at) => (at === index ? entry : other));
+
+export const inserted = (list, index, entry) => [...list.slice(0, index), entry, ...list.slice(index)];
+
+/** `step` is -1 for up and 1 for down. */
+export const moved = (list, index, step) => inserted(without(list, index), index + step, list[index]);
+
+export const withItems = (sections, index, change) => replaced(sections, index, { ...sections[index], items: change(sections[index].items) });
+
+/** Past either end of its section, an item passes into the next one. */
+export function movedItem(sections, from, index, step) {
+  const { items } = sections[from];
+  if (items[index + step]) return withItems(sections, from, () => moved(items, index, step));
+  const emptied = withItems(sections, from, () => without(items, index));
+  return withItems(emptied, from + step, (others) => inserted(others, step > 0 ? 0 : others.length, items[index]));
+}
+
+/** The first of a form's errors at this path or inside it. */
+export const errorUnder = (errors, path) => Object.entries(errors).find(([name]) => `${name}.`.startsWith(`${path}.`))?.[1];
