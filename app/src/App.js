@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import ThemeProvider from './components/ThemeProvider';
 import Root from './navigation/Root';
+import CrashBoundary from './scenes/Crash/CrashBoundary';
 import { startApp } from './startApp';
 
 export default function App() {
@@ -15,7 +16,9 @@ export default function App() {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
-          <Root />
+          <CrashBoundary>
+            <Root />
+          </CrashBoundary>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

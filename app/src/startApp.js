@@ -2,17 +2,26 @@ import { watchForNewVersion } from './platform/appVersion';
 import { startShortcuts } from './platform/keyboard';
 import { startSavingAhead } from './queries/saveAhead';
 import { newVersionReady } from './services/appVersion';
+import { startCrashReports } from './services/crashReports/crashReports';
 import { startLinks } from './services/links';
+import { followNotifications, startNotifications } from './services/notifications/notifications';
 import { startSession } from './services/session';
 import { startUploads } from './services/uploads/uploads';
 import { followMemberships } from './services/workspace';
 
 /** Each starts with `{ member, queryClient, savedReads, onLiveChanges }` when a membership becomes active, and returns its stop function. */
-const membershipServices = [startUploads, startSavingAhead];
+const membershipServices = [startUploads, startSavingAhead, followNotifications];
 
 /** Starts all that runs outside React, and resolves a function that stops it. */
 export async function startApp() {
   watchForNewVersion(() => newVersionReady.set(true));
-  const stops = [startShortcuts(), followMemberships(membershipServices), await startLinks(), await startSession()];
+  const stops = [
+    startCrashReports(),
+    startNotifications(),
+    startShortcuts(),
+    followMemberships(membershipServices),
+    await startLinks(),
+    await startSession(),
+  ];
   return () => stops.forEach((stop) => stop());
 }

@@ -73,6 +73,12 @@ async function listForOffline() {
   return Promise.all(entries);
 }
 
+// The server reads these into the page's content security policy.
+function writeOutsideOrigins() {
+  const dsn = buildSettings['process.env.TEAMCASE_SENTRY_DSN'];
+  return writeFile(path.join(staging, 'origins.json'), JSON.stringify(dsn ? [new URL(dsn).origin] : []));
+}
+
 async function publish() {
   for (const name of await readdir(dist)) if (!name.startsWith('.')) await rm(path.join(dist, name), { recursive: true });
   for (const name of await readdir(staging)) await rename(path.join(staging, name), path.join(dist, name));
@@ -83,6 +89,7 @@ try {
   const { metafile } = await bundleApp();
   await writePage(staging, metafile);
   await bundleServiceWorker(await listForOffline());
+  await writeOutsideOrigins();
   await Promise.all((await filesIn(staging)).filter((file) => /\.(js|css|ttf)$/.test(file)).map(compress));
   await publish();
 } finally {

@@ -1,3 +1,4 @@
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
@@ -6,6 +7,10 @@ import { config } from '../config.js';
 
 const dist = path.resolve(import.meta.dirname, '../../../app/web/dist');
 const hashedFiles = path.join(dist, 'assets');
+
+// Where the app was built to send crash reports, if anywhere.
+const originsFile = path.join(dist, 'origins.json');
+const outsideOrigins = existsSync(originsFile) ? JSON.parse(readFileSync(originsFile, 'utf8')) : [];
 
 const publicOrigin = () => new URL(config.publicUrl).origin;
 // Safari does not count a WebSocket to the page's own host as 'self'.
@@ -20,7 +25,7 @@ const contentSecurityPolicy = helmet.contentSecurityPolicy({
     styleSrc: ["'self'", "'unsafe-inline'"],
     imgSrc: ["'self'", publicOrigin, 'blob:', 'data:'],
     mediaSrc: ["'self'", publicOrigin, 'blob:'],
-    connectSrc: ["'self'", publicOrigin, liveOrigin, 'blob:'],
+    connectSrc: ["'self'", publicOrigin, liveOrigin, 'blob:', ...outsideOrigins],
     fontSrc: ["'self'"],
     manifestSrc: ["'self'"],
     workerSrc: ["'self'"],

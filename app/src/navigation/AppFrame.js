@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import styled from 'styled-components/native';
 import CaseListScreen from '../scenes/Cases/CaseListScreen';
 import DraftsSheet from '../scenes/Drafts/DraftsSheet';
+import { useNotificationRouting } from '../scenes/Notifications/useNotificationRouting';
 import { color } from '../utils/theme';
 import SideRail from './SideRail';
 import StatusBanner from './StatusBanner';
@@ -27,6 +28,8 @@ export default function AppFrame({ state, descriptors, children }) {
   const withList = showsCaseList(top, tab);
   const [showingDrafts, setShowingDrafts] = useState(false);
   const message = useStatusMessage(top, () => setShowingDrafts(true));
+
+  useNotificationRouting(navigation);
 
   const underBanner = Boolean(message);
   const innerInsets = useMemo(() => ({ ...insets, ...(underBanner && { top: 0 }), ...(desk && { left: 0 }) }), [insets, underBanner, desk]);

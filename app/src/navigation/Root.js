@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { QueryClientProvider } from '@tanstack/react-query';
 import styled from 'styled-components/native';
+import { ToastProvider } from '../components/Toast';
 import { useSession, WorkspaceContext } from '../queries/session';
 import { useStore } from '../queries/useStore';
 import ConfirmLinkScreen from '../scenes/Auth/ConfirmLinkScreen';
@@ -13,12 +14,21 @@ import AppNavigator from './AppNavigator';
 
 export default function Root() {
   const { status, user, member } = useSession();
-  const workspace = useStore(workspaceStore);
   const linkToken = useStore(signInLink);
 
   if (status === 'starting') return <Splash />;
   if (linkToken !== null) return <ConfirmLinkScreen key={linkToken} token={linkToken} />;
   if (!user) return <SignInScreen />;
+  // A toast can name a case, so it must go when its person does.
+  return (
+    <ToastProvider key={user.id}>
+      <SignedIn member={member} />
+    </ToastProvider>
+  );
+}
+
+function SignedIn({ member }) {
+  const workspace = useStore(workspaceStore);
   if (!member) return <FirstOrganisation />;
   if (workspace?.memberId !== member.id) return <Splash />;
   return <Workspace key={member.id} member={member} {...workspace} />;

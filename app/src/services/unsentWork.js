@@ -1,10 +1,9 @@
 import { deviceStore } from './deviceStore';
 import { session } from './session';
 
-async function countRows(name) {
-  const shelves = await Promise.all(session.get().memberships.map(({ id }) => deviceStore(id, name).keys()));
-  return shelves.flat().length;
+/** What this person has on the device and the server has not: for one membership, or else for all of theirs. */
+export async function countUnsentWork(memberId) {
+  const memberIds = memberId ? [memberId] : session.get().memberships.map(({ id }) => id);
+  const count = async (name) => (await Promise.all(memberIds.map((id) => deviceStore(id, name).keys()))).flat().length;
+  return { drafts: await count('drafts'), uploads: await count('uploads') };
 }
-
-/** What this person has on the device and the server has not, in all their organisations. */
-export const countUnsentWork = async () => ({ drafts: await countRows('drafts'), uploads: await countRows('uploads') });

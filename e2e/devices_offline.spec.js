@@ -1,0 +1,121 @@
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { button, heading, openSection, shownText, storedText } from './support/steps.js';
+
+const BANNER = 'Offline — showing saved data';
+const appIsSaved = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+
+test('my open cases can be read and searched after a cold start without a network, though I never opened them', async ({
+  open,
+  server,
+  createTeam,
+}) => {
+  const { owner, ben } = await createTeam({ ben: 'user' });
+  const valve = await owner.post('/cases', { title: 'Válvula stuck', description: 'Behind the second tank' });
+  await owner.post(`/cases/${valve.id}/tasks`, { title: 'Order a gasket', assigneeMemberId: ben.id });
+  const boiler = await owner.post('/cases', { title: 'Boiler service', status: 'on_hold' });
+  const page = await open(ben);
+  await appIsSaved(page);
+  await expect.poll(() => storedText(page), { timeout: 20_000 }).toMatch(new RegExp(`savedAhead[^}]*}?[^}]*${valve.id}`));
+
+  server.cut();
+  await page.context().setOffline(true);
+  await page.reload();
+
+  await expect(page.getByText(BANNER)).toBeVisible();
+  await expect(button(page, /Boiler service/)).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: /On hold/ }).click();
+  await expect(button(page, /Válvula/)).toBeHidden();
+  await page.getByRole('radio', { name: /^All/ }).click();
+  await page.getByRole('searchbox').fill('gask valvula');
+  await expect(button(page, /Boiler service/)).toBeHidden();
+  await button(page, /Válvula stuck.*Found in case details, tasks/).click();
+  await expect(shownText(page, 'Behind the second tank')).toBeVisible();
+  await openSection(page, 'Tasks');
+  await expect(shownText(page, 'Order a gasket')).toBeVisible();
+
+  await page.goto(`/app/cases/${boiler.id}?tab=tasks`);
+  await expect(heading(page, 'Boiler service')).toBeVisible();
+  await expect(shownText(page, 'Not saved on this device')).toBeVisible();
+  await page.goto('/app/tasks');
+  await expect(shownText(page, 'Order a gasket')).toBeVisible();
+});
+
+test('a draft typed offline survives a restart, and the app points to it on reconnection', async ({ open, server, createTeam }) => {
+  const { owner } = await createTeam();
+  const page = await open(owner);
+  await button(page, 'New case').click();
+  await appIsSaved(page);
+  server.cut();
+  await page.getByLabel('Title').fill('Cracked window');
+  await expect(button(page, 'Save needs a connection')).toBeDisabled();
+
+  await page.goto('/app/');
+  await expect(page.getByText(BANNER)).toBeVisible();
+  server.restore();
+  await expect(page.getByText('1 unsaved draft')).toBeVisible({ timeout: 15_000 });
+  expect(await owner.get('/cases')).toEqual([]);
+  await button(page, 'Review').click();
+  await expect(page.getByRole('dialog')).toContainText('Cracked window');
+  await expectAccessible(page);
+  await button(page, 'Open').click();
+  await button(page, 'Save').click();
+
+  await expect(heading(page, 'Cracked window')).toBeVisible();
+  await expect(page.getByText('unsaved draft')).toBeHidden();
+});
+
+test('the saved list shows before any reply, and a silent server times out without signing anyone out', async ({ open, server, createTeam }) => {
+  const { owner } = await createTeam();
+  await owner.post('/cases', { title: 'Pump room leak' });
+  const page = await open(owner);
+  await appIsSaved(page);
+  await expect.poll(() => storedText(page)).toContain('Pump room leak');
+
+  server.stall();
+  await page.clock.install();
+  await page.reload();
+  await expect(button(page, /Pump room leak/)).toBeVisible();
+  await page.clock.fastForward(9000);
+  await expect(page.getByText(BANNER)).toBeVisible();
+  await page.clock.fastForward(9000);
+
+  await owner.post('/cases', { title: 'Boiler service' });
+  server.restore();
+  await expect(button(page, /Boiler service/)).toBeVisible({ timeout: 20_000 });
+});
+
+test('a call that gets no answer stops after 15 seconds, and can be tried again', async ({ open, createTeam }) => {
+  const { owner } = await createTeam();
+  const page = await open(owner, { path: '/case-editor', serviceWorkers: 'block' });
+  await page.getByLabel('Title').fill('Pump room leak');
+  await page.clock.install();
+  await page.route(
+    (url) => url.pathname === '/cases',
+    (route) => route.request().method() !== 'POST' && route.continue()
+  );
+
+  await Promise.all([page.waitForRequest((request) => request.method() === 'POST'), button(page, 'Save').click()]);
+  await expect(page.getByRole('progressbar', { name: 'Working' })).toBeVisible();
+  await page.clock.fastForward(15_000);
+  await expect(page.getByRole('alert')).toContainText('The server took too long to answer.');
+
+  await page.unrouteAll();
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Pump room leak')).toBeVisible();
+});
+
+test('the app can be installed, and offers a new version when the server has one', async ({ open, createTeam }) => {
+  const page = await open((await createTeam()).owner, { size: 'desk' });
+  await appIsSaved(page);
+  const { errors, data } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  for (const { src } of JSON.parse(data).icons) expect((await page.request.get(`/app/${src}`)).headers()['content-type']).toBe('image/png');
+  await expect(page.getByText('A new version is ready')).toBeHidden();
+
+  // To a browser, a worker at another address is a changed worker.
+  await page.evaluate(() => navigator.serviceWorker.register('/app/serviceWorker.js?next'));
+
+  await expect(page.getByText('A new version is ready')).toBeVisible();
+  await Promise.all([page.waitForEvent('load'), button(page, 'Reload').click()]);
+});
