@@ -29,8 +29,11 @@ export function defineTable(name, { columns, sealed = [], orgColumn = 'orgId' })
     return { ...options, transaction, where: [orgColumn ? { [orgColumn]: orgId } : {}, options.where ?? {}] };
   }
 
+  // Copying a whole shape is several times faster than growing an object one key at a time.
+  const blank = Object.fromEntries([...clearNames, ...sealed].map((field) => [field, null]));
+
   function fromRow(row) {
-    const record = {};
+    const record = { ...blank };
     for (const column of clearNames) record[column] = row[column];
     return row.sealed ? Object.assign(record, JSON.parse(currentScope().keyring.open(row.sealed, `${name} ${row.id}`).toString())) : record;
   }

@@ -32,9 +32,10 @@ export function requireVersion(record, version, present = (value) => value) {
   if (record.version !== version) throw errors.versionConflict({ current: present(record) });
 }
 
-export function presentCase({ coverMediaId, ...caseRecord }) {
-  caseRecord.refCode = formatRefCode(caseRecord.refNumber);
-  caseRecord.cover =
-    coverMediaId && currentScope().member ? { mediaId: coverMediaId, thumbnailUrl: signAddress(`/files/${coverMediaId}/thumbnail`).url } : null;
+/** Adds to the record what a reply shows beside its columns. */
+export function presentCase(caseRecord) {
+  const { refNumber, coverMediaId: mediaId } = caseRecord;
+  caseRecord.refCode = formatRefCode(refNumber);
+  caseRecord.cover = mediaId && currentScope().member ? { mediaId, thumbnailUrl: signAddress(`/files/${mediaId}/thumbnail`).url } : null;
   return caseRecord;
 }
