@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { SetupError } from '../config.js';
 import { loadMasterKey } from '../crypto/masterKey.js';
 import { withConnection } from '../db/connection.js';
@@ -29,8 +28,9 @@ async function refuseUsedDatabase(connection) {
 
 async function loadTables(connection, folder, manifest, progress) {
   const tables = await findDataTables(connection);
-  const names = tables.map(({ name }) => name).sort();
-  if (!isDeepStrictEqual(names, Object.keys(manifest.tables).sort())) throw damaged('its list of tables');
+  const [made, saved] = [tables.map(({ name }) => name), Object.keys(manifest.tables)];
+  const unmatched = [...made, ...saved].filter((name) => made.includes(name) !== saved.includes(name));
+  if (unmatched.length > 0) throw new SetupError(`The backup's tables are not those that its version of Team Case makes: ${unmatched.join(', ')}.`);
 
   await refill(connection, tables, async () => {
     for (const table of tables) {

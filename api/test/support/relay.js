@@ -6,10 +6,12 @@ import { pipeline } from 'node:stream';
 export async function startRelay(targetPort) {
   const sockets = new Set();
   let state = 'open';
+  let held;
 
-  const relay = createServer({ noDelay: true }, (socket) => {
+  const relay = createServer({ noDelay: true }, async (socket) => {
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket)).on('error', () => {});
+    await held;
     if (state === 'cut') socket.resetAndDestroy();
     else if (state === 'stalled') socket.resume();
     else pipeline(socket, connect({ port: targetPort, host: '127.0.0.1', noDelay: true }), socket, () => {});
@@ -31,6 +33,13 @@ export async function startRelay(targetPort) {
     /** Drops every connection, then accepts new ones and never answers. */
     stall: () => become('stalled'),
     restore: () => become('open'),
+    /** Makes new connections wait until the returned function is called. */
+    hold() {
+      let release;
+      held = new Promise((resolve) => (release = resolve));
+      return release;
+    },
+    connections: () => sockets.size,
     async close() {
       become('closed');
       await once(relay.close(), 'close');
