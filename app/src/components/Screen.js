@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, StatusBar } from 'react-native';
+import { StatusBar } from 'react-native';
 import { mdiArrowLeft } from '@mdi/js';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -21,8 +21,7 @@ export default function Screen({ title, subtitle, overline, onBack, actions, hea
     </Text>
   );
   return (
-    // Android draws edge to edge, so like iOS it leaves making room for the keyboard to the app.
-    <Band behavior="padding" $archived={archived}>
+    <Band $archived={archived}>
       <StatusBar barStyle="light-content" />
       <Stack style={[sides, { paddingTop: top + 8, paddingBottom: header || overline ? 12 : 8 }]}>
         <Column style={{ gap: overline ? 0 : 6 }}>
@@ -56,7 +55,7 @@ export default function Screen({ title, subtitle, overline, onBack, actions, hea
   );
 }
 
-const Band = styled(KeyboardAvoidingView)`
+const Band = styled.View`
   flex: 1;
   background-color: ${({ theme, $archived }) => theme.colors[$archived ? 'archivedBand' : 'band']};
 `;

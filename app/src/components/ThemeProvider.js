@@ -3,6 +3,7 @@ import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { ThemeProvider as StyledThemeProvider } from 'styled-components/native';
 import Icon from '../icons/Icon';
 import { darkTheme, lightTheme } from '../utils/theme';
+import KeyboardRoom from './KeyboardRoom';
 import { ToastProvider } from './Toast';
 
 const forPaper = (base, { colors }) => ({
@@ -35,7 +36,9 @@ export default function ThemeProvider({ children }) {
   return (
     <StyledThemeProvider theme={themes.styled}>
       <PaperProvider theme={themes.paper} settings={paperSettings}>
-        <ToastProvider>{children}</ToastProvider>
+        <KeyboardRoom>
+          <ToastProvider>{children}</ToastProvider>
+        </KeyboardRoom>
       </PaperProvider>
     </StyledThemeProvider>
   );

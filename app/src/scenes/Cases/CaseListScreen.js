@@ -29,6 +29,10 @@ export default function CaseListScreen({ navigation, selectedCaseId }) {
   const change = (changes) => setChosen((previous) => ({ ...previous, ...changes }));
   const search = (q) => q !== chosen.q && change({ q });
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
+  useEffect(
+    () => navigation.addListener('tabPress', () => navigation.isFocused() && list.current?.scrollToOffset({ offset: 0, animated: true })),
+    [navigation]
+  );
 
   const open = useCallback((caseId) => navigation.navigate('CaseDetail', { caseId }), [navigation]);
   const showDue = filters.sort === 'due';

@@ -21,6 +21,7 @@ import { useCaseTasks } from '../../queries/tasks';
 import { formatDateTime } from '../../utils/format';
 import { useGoBack } from '../../utils/useGoBack';
 import { useToday } from '../../utils/useToday';
+import TaskFinding from '../Checklists/TaskFinding';
 import FormScreen from '../Forms/FormScreen';
 import { useForm } from '../Forms/useForm';
 import { NOBODY, useMemberOptions } from '../Forms/useMemberOptions';
@@ -108,6 +109,7 @@ function TaskForm({ caseRecord, task, deleted, onBack, onDone }) {
       <TextField {...field('notes')} limit={2000} optional multiline />
       {task && !deleted && (
         <>
+          {task.checklistItemId && <TaskFinding caseRecord={caseRecord} itemId={task.checklistItemId} />}
           <TaskMedia caseRecord={caseRecord} taskId={task.id} />
           <NotesSection caseRecord={caseRecord} taskId={task.id} />
           {can(member, 'deleteTask', caseRecord, task) && (
