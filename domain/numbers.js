@@ -10,7 +10,8 @@ const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // Arabic and Persian keypads type digits of their own, which end in the same four bits as ours.
 const tidy = (typed) =>
   typed
-    .normalize('NFKC')
+    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/\s/g, ' ')
     .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
     .replace(/[−‐-―]/g, '-')
     .replace(/[’٬]/g, "'")

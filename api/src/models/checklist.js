@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { beforeCommit, currentScope, query, write } from '../db/scope.js';
+import { currentScope, query, write } from '../db/scope.js';
 import { defineTable } from '../db/table.js';
 
 const { BOOLEAN, DATE, INTEGER, TEXT, UUID } = DataTypes;
@@ -40,5 +40,4 @@ const RECOUNT = `
     SELECT count(*) FROM checklist_items WHERE "orgId" = $1 AND "caseId" = $2 AND required AND "answeredAt" IS NULL)
   WHERE "orgId" = $1 AND id = $2`;
 
-/** Brings the case's count up to date: once, however many answers the transaction stores. */
-export const recountUnanswered = (caseId) => beforeCommit(`recount ${caseId}`, () => write(RECOUNT, [currentScope().orgId, caseId]));
+export const recountUnanswered = (caseId) => write(RECOUNT, [currentScope().orgId, caseId]);

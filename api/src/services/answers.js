@@ -1,4 +1,4 @@
-import { answerSearchTexts, formatAnswer, isAnswered, readAnswer } from '@teamcase/domain/checklists';
+import { answerSearchTexts, formatAnswer, readAnswer } from '@teamcase/domain/checklists';
 import { errors, invalidField, Refusal } from '@teamcase/domain/errors';
 import { authorise, can } from '@teamcase/domain/permissions';
 import { now } from '../db/scope.js';
@@ -8,10 +8,9 @@ import { recordActivity } from './activity.js';
 import { lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
 import { announceChecklist, presentItem } from './checklists.js';
 
-function saveItem(before, after) {
-  if (after.required && isAnswered(before) !== isAnswered(after)) recountUnanswered(after.caseId);
-  announceChecklist(after.caseId);
-  return ChecklistItem.save(after);
+function saveItem(item) {
+  announceChecklist(item.caseId);
+  return ChecklistItem.save(item);
 }
 
 function indexAnswer(before, after) {
@@ -29,7 +28,7 @@ function storeAnswer(member, before, { version, value: typed }) {
   requireVersion(before, version, presentItem);
 
   const author = value === null ? { answeredBy: null, answeredAt: null } : { answeredBy: member.id, answeredAt: now() };
-  const after = saveItem(before, { ...before, ...author, value, version: version + 1 });
+  const after = saveItem({ ...before, ...author, value, version: version + 1 });
   indexAnswer(before, after);
   const changes = { answer: { from: formatAnswer(before), to: formatAnswer(after) } };
   recordActivity(member, after.caseId, 'checklist_answered', { checklistItemId: after.id, subject: after.label, changes });
@@ -39,7 +38,9 @@ function storeAnswer(member, before, { version, value: typed }) {
 export async function answerItem(member, itemId, answer) {
   const [caseRecord, item] = await lockCaseOf(ChecklistItem, itemId);
   authorise(member, 'editCase', caseRecord);
-  return presentItem(storeAnswer(member, item, answer));
+  const answered = storeAnswer(member, item, answer);
+  if (item.required) recountUnanswered(item.caseId);
+  return presentItem(answered);
 }
 
 /** Each answer is saved or refused by itself, so one conflict does not hold back a day's work. */
@@ -59,6 +60,7 @@ export async function answerItems(member, caseId, { answers }) {
       result.refused.push({ id, code: error.code, message: error.message, current: error.details.current });
     }
   }
+  if (found.some((item) => item.required)) recountUnanswered(caseId);
   return result;
 }
 
@@ -74,5 +76,6 @@ export async function recountItemPhotos({ checklistItemId, caseId }) {
   if (!item) return;
   const photos = await photosOfItem(item);
   const author = item.type === 'photo' && { answeredBy: photos[0]?.uploadedBy ?? null, answeredAt: photos[0]?.uploadedAt ?? null };
-  saveItem(item, { ...item, ...author, photoCount: photos.length });
+  saveItem({ ...item, ...author, photoCount: photos.length });
+  if (item.required) recountUnanswered(caseId);
 }
