@@ -1,0 +1,61 @@
+// Installs the package outside the checkout, as an operator would, and uses it. `npm run test:package` runs this.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { existsSync, mkdirSync, readdirSync, realpathSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { pathToFileURL } from 'node:url';
+import { pdf } from '../media/samples.js';
+import { send } from '../support/people.js';
+import { spawnTeamcase, startServerProcess } from '../support/serverProcess.js';
+import { upload, withThumbnail } from '../support/uploads.js';
+import { fillOrganisation, newPath } from './support.js';
+
+const checkout = path.resolve(import.meta.dirname, '../../..');
+
+// `npm run` leaves its own settings in the environment, and an operator's shell has none of them.
+const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !name.startsWith('npm_')));
+const npm = (cwd, ...args) => execFileSync('npm', [...args, '--no-audit', '--no-fund'], { cwd, env, stdio: 'pipe' });
+
+function newFolder() {
+  const folder = newPath();
+  mkdirSync(folder);
+  return folder;
+}
+
+async function assertWorks(t, folder, command) {
+  const installed = readdirSync(folder, { recursive: true }).filter((file) => /node_modules.(react-native|metro|esbuild|jest)$/.test(file));
+  assert.deepEqual(installed, [], 'The phone toolchain is not installed.');
+  assert.match(String(execFileSync(command, ['--version'])), /^\d+\.\d+\.\d+/);
+
+  const options = { program: realpathSync(command) };
+  const settings = { DATA_DIR: newPath(), MASTER_KEY_FILE: newPath() };
+  const server = await startServerProcess(settings, options);
+  t.after(() => server.stop());
+  assert(existsSync(settings.MASTER_KEY_FILE));
+
+  const [, script] = /<script type="module" src="([^"]+)"/.exec((await send(server, 'GET', '/app/')).body);
+  assert.match(String((await send(server, 'GET', script)).body), /create your first case/);
+
+  const { owner } = await fillOrganisation(server);
+  const { id } = await owner.post('/cases', { title: 'Installed' });
+  await withThumbnail(owner, await upload(owner, id, 'plan.pdf', pdf()));
+  const { url } = await owner.post(`/cases/${id}/share-links`, { lifetime: '1h', includeMedia: true });
+  assert.match(String((await send(server, 'GET', url)).body), /Installed/);
+
+  assert.equal((await server.stop()).status, 0);
+  assert.match((await spawnTeamcase(['backup', newPath()], settings, options).finished).output, /Saved \d+ rows/);
+}
+
+test('the tarball installs a working server with the browser app', async (t) => {
+  const [packed, prefix] = [newFolder(), newFolder()];
+  npm(checkout, 'pack', '--pack-destination', packed);
+  npm(packed, 'install', '--global', '--prefix', prefix, `./${readdirSync(packed)[0]}`);
+  await assertWorks(t, prefix, path.join(prefix, 'bin/teamcase'));
+});
+
+test('so does a git address', async (t) => {
+  const project = newFolder();
+  npm(project, 'install', '--prefix', project, `git+${pathToFileURL(checkout)}`);
+  await assertWorks(t, project, path.join(project, 'node_modules/.bin/teamcase'));
+});
