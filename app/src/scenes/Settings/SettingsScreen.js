@@ -27,13 +27,10 @@ export default function SettingsScreen({ navigation }) {
   return (
     <Screen title="Settings" actions={<UploadBadge />}>
       <ScrollBody gap={24}>
-        <Row
-          label={`Profile: ${me.displayName}`}
-          left={<Avatar name={me.displayName} size={48} />}
-          title={me.displayName}
-          subtitle={me.email}
-          onPress={opens('Profile')}
-        />
+        <Section title="Profile">
+          {' '}
+          <Row left={<Avatar name={me.displayName} size={48} />} title={me.displayName} subtitle={me.email} onPress={opens('Profile')} />
+        </Section>
         <NotificationSettings />
         <Section title="Organisation">
           <Row

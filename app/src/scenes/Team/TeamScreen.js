@@ -96,5 +96,5 @@ function PersonRow({ memberRole, ...row }) {
       {row.onPress && <Icon path={mdiDotsVertical} tone="muted" />}
     </Inline>
   );
-  return <Row {...row} right={right} {...(row.onPress && { label: `${row.title}, ${ROLE_LABELS[memberRole]}, ${row.subtitle}` })} />;
+  return <Row {...row} right={right} />;
 }
