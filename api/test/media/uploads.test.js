@@ -113,6 +113,21 @@ test('a retry overtakes a request that has gone silent', async () => {
   assert.deepEqual(await activity(), ['case_created', 'media_added']);
 });
 
+test('a request that outlives its cancelled upload adds nothing to a new file with the same id', async () => {
+  const { ben, caseId } = await setUp(server);
+  const [old, bytes] = [video(2 * MB), video(2 * MB)];
+  const item = await startUpload(ben, caseId, 'old.mp4', old);
+  const stale = openPut(ben, item, { 'Content-Length': old.length });
+  await stale.write(old.subarray(0, 1.5 * MB));
+  await received(ben, item, MB);
+  await ben.delete(`/media/${item.id}`);
+  await sendPart(ben, await startUpload(ben, caseId, 'new.mp4', bytes, { id: item.id }), bytes, 0, 1.5 * MB);
+  stale.request.end(old.subarray(1.5 * MB));
+  assert.equal((await stale.reply).error.code, 'not_found');
+  await sendPart(ben, item, bytes, 1.5 * MB);
+  await comesBack(ben, item, bytes);
+});
+
 test('bytes that do not fit the announcement never complete a file', async () => {
   const { ben, caseId, list } = await setUp(server);
   const bytes = video(1000);

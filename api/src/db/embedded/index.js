@@ -6,7 +6,10 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { Worker } from 'node:worker_threads';
 import { tryLock } from 'fs-native-extensions';
+import { syncPath } from '../../syncPath.js';
 import { EmbeddedSocket } from './socket.js';
+
+const DRAFT = 'unfinished-';
 
 // The thread only passes bytes on. Anything that made it keep results would stop it here, and not take the machine's memory.
 const resourceLimits = { maxOldGenerationSizeMb: 128 };
@@ -68,13 +71,19 @@ function lockDirectory(directory) {
   throw Object.assign(new Error(message), { code: 'database_in_use' });
 }
 
-// Creating a cluster takes twice the memory of running one, so a process of its own does it and gives the memory back.
+// The folder gets its name only once it is whole and on the disk, so an interrupted first start leaves just a draft to throw away.
 async function ensureCluster(directory) {
   const dataDirectory = path.resolve(directory, 'postgres');
-  if (!fs.existsSync(dataDirectory)) {
-    await promisify(execFile)(process.execPath, [fileURLToPath(new URL('./createCluster.js', import.meta.url)), dataDirectory]).catch((error) => {
-      throw new Error(`The embedded database could not be created in ${directory}: ${error.stderr || error.message}`);
-    });
+  if (fs.existsSync(dataDirectory)) return dataDirectory;
+  for (const name of fs.readdirSync(directory)) {
+    if (name.startsWith(DRAFT)) fs.rmSync(path.join(directory, name), { recursive: true, force: true, maxRetries: 5 });
   }
+  const draft = fs.mkdtempSync(path.resolve(directory, DRAFT));
+  // Creating a cluster takes twice the memory of running one, so a process of its own does it and gives the memory back.
+  await promisify(execFile)(process.execPath, [fileURLToPath(new URL('./createCluster.js', import.meta.url)), draft]).catch((error) => {
+    throw new Error(`The embedded database could not be created in ${directory}: ${error.stderr || error.message}`);
+  });
+  fs.renameSync(draft, dataDirectory);
+  await Promise.all([directory, path.resolve(directory, '..')].map(syncPath));
   return dataDirectory;
 }

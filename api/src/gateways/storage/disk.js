@@ -23,10 +23,8 @@ export function openDiskStorage(root) {
       throw error;
     }
     // A name lasts only once its folder is flushed, and any folder above may be new too.
-    for (let folder = file; folder !== path.dirname(root);) {
-      folder = path.dirname(folder);
-      await syncPath(folder);
-    }
+    const folders = key.split('/').map((_, depth, names) => path.join(root, ...names.slice(0, depth)));
+    await Promise.all([path.dirname(root), ...folders].map(syncPath));
   }
 
   async function get(key, { start = 0, end = Infinity } = {}) {

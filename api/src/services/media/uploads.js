@@ -106,7 +106,8 @@ async function storeBytes(asMember, keyring, item, position, bytes) {
       return mimeType ? publish(member, { ...next, mimeType }) : reject(next);
     })
   );
-  if (current.state === 'failed' && isWhole) throw mediaErrors.fileContentNotAllowed();
+  // A new key means that the content was refused, or that the item was deleted and its id used again.
+  if (current.storageKey !== item.storageKey) throw current.state === 'failed' ? mediaErrors.fileContentNotAllowed() : errors.notFound();
   return overtaken ? storeBytes(asMember, keyring, current, position, bytes) : current;
 }
 
