@@ -5,12 +5,13 @@ import { radii } from '../utils/theme';
 import Text from './Text';
 
 /** A status in words, never in colour alone. `tone` is primary, info, warning, danger or muted. */
-export default function Badge({ label, icon, tone = 'muted' }) {
+export default function Badge({ label, icon, tone = 'muted', solid }) {
   const { colors } = useTheme();
+  const [ground, ink] = solid ? [tone, 'surface'] : [`${tone}Soft`, tone];
   return (
-    <View style={[pill, { backgroundColor: colors[`${tone}Soft`] }]}>
-      {icon && <Icon path={icon} size={14} tone={tone} />}
-      <Text variant="caption" bold tone={tone}>
+    <View style={[pill, { backgroundColor: colors[ground] }]}>
+      {icon && <Icon path={icon} size={14} tone={ink} />}
+      <Text variant="caption" bold tone={ink}>
         {label}
       </Text>
     </View>

@@ -4,10 +4,13 @@ import { radii, sizes } from '../utils/theme';
 import Text from './Text';
 
 const ToastContext = createContext(null);
+const ShownContext = createContext(false);
 const ABOVE_TAB_BAR = 64;
 
 /** `toast('Task done', { label: 'Undo', onPress })`. A new toast replaces the one on screen. */
 export const useToast = () => useContext(ToastContext);
+
+export const useToastShown = () => useContext(ShownContext);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
@@ -18,7 +21,7 @@ export function ToastProvider({ children }) {
   const hide = () => setToast((latest) => (latest.key === toast.key ? { ...latest, visible: false } : latest));
   return (
     <ToastContext.Provider value={show}>
-      {children}
+      <ShownContext.Provider value={!!toast?.visible}>{children}</ShownContext.Provider>
       {toast && (
         <Snackbar
           key={toast.key}

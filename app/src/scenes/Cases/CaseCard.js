@@ -31,11 +31,11 @@ function CaseCard({ caseRecord, ownerName, today, showDue, selected, onOpen }) {
   );
   return (
     <Card selected={selected} aria-current={selected || undefined} onPress={() => onOpen(id)} style={{ gap: 6, paddingVertical: 10 }}>
-      <Inline gap={6}>
+      <Inline wrap gap={6}>
         <Text bold tone="primary">
           {refCode}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1} style={{ flex: 1 }}>
+        <Text variant="caption" tone="muted" style={{ flexGrow: 1 }}>
           {formatAgo(updatedAt)}
         </Text>
         {urgent && <UrgentBadge />}

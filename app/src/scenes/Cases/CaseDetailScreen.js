@@ -75,7 +75,7 @@ function StatusLine({ caseRecord, onChangeStatus }) {
   const owner = useMemberName()(caseRecord.ownerMemberId);
   const status = caseStatusLook(caseRecord.status);
   return (
-    <Inline style={{ minHeight: sizes.touch }}>
+    <Inline wrap style={{ minHeight: sizes.touch, alignContent: 'center', rowGap: 0 }}>
       {onChangeStatus ? (
         <Touchable
           label={`Status: ${status.label}`}
@@ -88,7 +88,7 @@ function StatusLine({ caseRecord, onChangeStatus }) {
         <Badge {...status} />
       )}
       {caseRecord.urgent && <UrgentBadge />}
-      <Text tone="onBandMuted" numberOfLines={1} style={{ flex: 1, textAlign: 'right' }}>
+      <Text tone="onBandMuted" numberOfLines={1} style={{ flex: 1, minWidth: 110, textAlign: 'right' }}>
         {`Owner: ${owner}`}
       </Text>
     </Inline>

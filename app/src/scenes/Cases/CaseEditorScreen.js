@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { CASE_FIELD_LABELS as labels, caseErrors, createCaseSchema, isArchived } from '@teamcase/domain/cases';
+import { CASE_FIELD_LABELS as labels, createCaseSchema } from '@teamcase/domain/cases';
 import { can } from '@teamcase/domain/permissions';
 import ChoiceField from '../../components/ChoiceField';
 import Notice from '../../components/Notice';
@@ -11,6 +11,7 @@ import TextField from '../../components/TextField';
 import { useCase, useCaseActions } from '../../queries/cases';
 import { useMember } from '../../queries/session';
 import { useGoBack } from '../../utils/useGoBack';
+import { whyNot } from '../../utils/whyNot';
 import TemplatePicker from '../Checklists/TemplatePicker';
 import FormScreen from '../Forms/FormScreen';
 import { useForm } from '../Forms/useForm';
@@ -60,7 +61,8 @@ function CaseForm({ caseRecord, navigation, onBack }) {
   });
   const owners = useMemberOptions(form.values.ownerMemberId);
 
-  const readOnly = !!caseRecord && !can(member, 'editCase', caseRecord);
+  const refusal = caseRecord && whyNot(member, 'editCase', caseRecord);
+  const readOnly = !!refusal;
   const ownerFixed = !!caseRecord && !can(member, 'changeCaseOwner', caseRecord);
   const field = (name) => ({ label: labels[name], disabled: readOnly, ...form.field(name) });
   const closesUnfinished = caseRecord && form.values.status === 'closed' && caseRecord.status !== 'closed' && hasUnfinishedWork(caseRecord);
@@ -73,11 +75,7 @@ function CaseForm({ caseRecord, navigation, onBack }) {
       title={caseRecord ? `Edit ${caseRecord.refCode}` : 'New case'}
       onBack={onBack}
       readOnly={readOnly}>
-      {readOnly && (
-        <Notice>
-          {isArchived(caseRecord) ? caseErrors.caseArchived().message : 'Only its owner, people with a task in it and admins can edit this case.'}
-        </Notice>
-      )}
+      {readOnly && <Notice>You cannot make changes here. {refusal}</Notice>}
       <TextField {...field('title')} limit={120} wraps autoFocus={!caseRecord} placeholder="What is the job?" enterKeyHint="done" />
       {!caseRecord && <TemplatePicker value={form.values.templateId} onChange={(templateId) => form.setValue('templateId', templateId)} />}
       <TextField {...field('description')} limit={5000} optional multiline />
@@ -87,7 +85,7 @@ function CaseForm({ caseRecord, navigation, onBack }) {
         {...field('ownerMemberId')}
         options={owners}
         disabled={ownerFixed}
-        hint={ownerFixed && !readOnly && 'Only the owner and admins can hand a case over.'}
+        hint={ownerFixed && !readOnly && "Only the case's owner and admins can hand it over."}
       />
       <ChoiceField {...field('status')} options={caseStatusOptions} />
       <SwitchField {...field('urgent')} hint="Flags the case in every list." />

@@ -32,6 +32,7 @@ export default function QuickEntry({ caseRecord, onOpenEditor }) {
           ))}
         </ScrollView>
       )}
+      {typed && !online && <Text tone="muted">Adding a task needs a connection.</Text>}
       <Inline>
         <Title
           label="Add a task"
@@ -55,7 +56,6 @@ export default function QuickEntry({ caseRecord, onOpenEditor }) {
           {entry.error}
         </Text>
       )}
-      {typed && !online && <Text tone="muted">Adding a task needs a connection. What you typed is kept.</Text>}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { mdiTrashCanOutline } from '@mdi/js';
-import { caseErrors, isArchived } from '@teamcase/domain/cases';
+import { isArchived } from '@teamcase/domain/cases';
 import { dueShortcuts } from '@teamcase/domain/dates';
 import { can } from '@teamcase/domain/permissions';
 import { createTaskSchema, TASK_FIELD_LABELS as labels, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
@@ -21,6 +21,7 @@ import { useCaseTasks } from '../../queries/tasks';
 import { formatDateTime } from '../../utils/format';
 import { useGoBack } from '../../utils/useGoBack';
 import { useToday } from '../../utils/useToday';
+import { whyNot } from '../../utils/whyNot';
 import TaskFinding from '../Checklists/TaskFinding';
 import FormScreen from '../Forms/FormScreen';
 import { useForm } from '../Forms/useForm';
@@ -56,13 +57,6 @@ export default function TaskEditorScreen({ navigation, route }) {
   );
 }
 
-function whyReadOnly(caseRecord, task, deleted) {
-  if (deleted) return 'This task has been deleted.';
-  if (isArchived(caseRecord)) return caseErrors.caseArchived().message;
-  if (task) return "Only its assignee, its creator, the case's owner and admins can edit this task.";
-  return "Only the case's owner, people with a task in it and admins can add tasks.";
-}
-
 function TaskForm({ caseRecord, task, deleted, onBack, onDone }) {
   const member = useMember();
   const today = useToday();
@@ -83,7 +77,8 @@ function TaskForm({ caseRecord, task, deleted, onBack, onDone }) {
   });
   const assignees = [NOBODY, ...useMemberOptions(form.values.assigneeMemberId)];
 
-  const readOnly = deleted || !can(member, task ? 'editTask' : 'editCase', caseRecord, task);
+  const refusal = deleted ? 'This task has been deleted.' : whyNot(member, task ? 'editTask' : 'editCase', caseRecord, task);
+  const readOnly = !!refusal;
   const field = (name) => ({ label: labels[name], disabled: readOnly, ...form.field(name) });
 
   async function remove() {
@@ -100,7 +95,7 @@ function TaskForm({ caseRecord, task, deleted, onBack, onDone }) {
       archived={isArchived(caseRecord)}
       onBack={onBack}
       readOnly={readOnly}>
-      {readOnly && <Notice>{whyReadOnly(caseRecord, task, deleted)}</Notice>}
+      {readOnly && <Notice>You cannot make changes here. {refusal}</Notice>}
       <TextField {...field('title')} limit={120} wraps autoFocus={!task} placeholder="What needs doing?" enterKeyHint="done" />
       <SelectField {...field('assigneeMemberId')} options={assignees} />
       <DateField {...field('dueDate')} optional shortcuts={dueShortcuts(today)} />

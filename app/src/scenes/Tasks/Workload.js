@@ -32,7 +32,7 @@ export default function Workload({ navigation }) {
 
   const header = (
     <Stack gap={24}>
-      <Inline gap={10} style={{ alignItems: 'stretch' }}>
+      <Inline wrap gap={10} style={{ alignItems: 'stretch' }}>
         <Total label="Unassigned" icon={mdiAccountQuestionOutline} tone="info" count={loads.get(null)?.open ?? 0} onPress={() => show('none')} />
         <Total label="Overdue" icon={mdiClockAlertOutline} tone="danger" count={total('overdue')} onPress={() => show('any', 'overdue')} />
         <Total label="Urgent" icon={mdiFlag} tone="warning" count={total('urgent')} onPress={() => show('any', 'urgent')} />
@@ -46,14 +46,12 @@ export default function Workload({ navigation }) {
 function Total({ label, icon, tone, count, onPress }) {
   const shownTone = count > 0 ? tone : 'muted';
   return (
-    <Card onPress={onPress} style={{ flex: 1, gap: 2, padding: 12 }}>
+    <Card onPress={onPress} style={{ flexGrow: 1, gap: 2, padding: 10, minWidth: '24%' }}>
       <Icon path={icon} size={22} tone={shownTone} />
-      <Text variant="title" tone={shownTone} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="title" tone={shownTone}>
         {formatNumber(count)}
       </Text>
-      <Text numberOfLines={1} adjustsFontSizeToFit>
-        {label}
-      </Text>
+      <Text>{label}</Text>
     </Card>
   );
 }
