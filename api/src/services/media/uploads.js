@@ -67,12 +67,22 @@ export async function receiveContent(asMember, mediaId, { body, contentLength, r
     expectPreviews(item);
     let position = start;
     for await (const bytes of inParts(body, length)) {
-      item = await storeBytes(asMember, keyring, item, position, bytes);
+      item = await storeBytes(asMember, keyring, item, position, bytes).catch((error) => explainFailure(asMember, item, error));
       position += bytes.length;
     }
     if (position < start + length) throw mediaErrors.uploadSizeMismatch({ expected: length });
   }
   return asMember(() => presentMedia(item));
+}
+
+// Earlier parts also go missing when the upload is cancelled while a request is still running, and that is no fault.
+async function explainFailure(asMember, item, error) {
+  if (error.code !== 'file_damaged') throw error;
+  throw await asMember(async () => {
+    if ((await MediaItem.find(item.id))?.storageKey === item.storageKey) return error;
+    await discardFiles([item.storageKey]);
+    return errors.notFound();
+  });
 }
 
 async function lockUpload(member, mediaId) {
