@@ -24,7 +24,8 @@ export const lightColors = {
   onAccent: '#ffffff',
   danger: '#ae1d20',
   dangerSoft: '#fbe5e5',
-  amber: '#d97706',
+  amber: '#f2a024',
+  onAmber: '#241500',
   warning: '#874700',
   warningSoft: '#fdecd0',
   info: '#1d4f91',
@@ -60,7 +61,7 @@ export const darkColors = {
   accent: '#c63538',
   danger: '#ff9d99',
   dangerSoft: '#4a2020',
-  amber: '#f0a23c',
+
   warning: '#f6c177',
   warningSoft: '#42300f',
   info: '#a3c6f7',

@@ -24,6 +24,7 @@ const GROUNDS = {
   onThumb: ['thumb'],
   onPrimary: ['primary'],
   onAccent: ['accent'],
+  onAmber: ['amber'],
   onInverse: ['inverse'],
   inverseAction: ['inverse'],
   onViewer: ['viewer'],

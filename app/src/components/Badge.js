@@ -4,10 +4,10 @@ import Icon from '../icons/Icon';
 import { radii } from '../utils/theme';
 import Text from './Text';
 
-/** A status in words, never in colour alone. `tone` is primary, info, warning, danger or muted. */
-export default function Badge({ label, icon, tone = 'muted', solid }) {
+/** A status in words, never in colour alone. `tone` is primary, info, warning, danger or muted, or amber to stand out from those. */
+export default function Badge({ label, icon, tone = 'muted' }) {
   const { colors } = useTheme();
-  const [ground, ink] = solid ? [tone, 'surface'] : [`${tone}Soft`, tone];
+  const [ground, ink] = tone === 'amber' ? ['amber', 'onAmber'] : [`${tone}Soft`, tone];
   return (
     <View style={[pill, { backgroundColor: colors[ground] }]}>
       {icon && <Icon path={icon} size={14} tone={ink} />}
