@@ -1,11 +1,10 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { mdiCheckBold } from '@mdi/js';
 import { useTheme } from 'styled-components/native';
 import Badge from '../../components/Badge';
 import ProgressBar from '../../components/ProgressBar';
 import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
 import { useThumbnail } from '../../queries/mediaAddresses';
 import { useUploadPercent } from '../../queries/uploads';
@@ -25,44 +24,56 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
   const labelled = Boolean(item.caption) || !showsPhoto;
 
   return (
-    <Touchable
+    // Not a Touchable: its ripple doubles the cost of a tile, and a grid has dozens.
+    <Pressable
       role={choosing ? 'checkbox' : 'button'}
       aria-checked={selected}
-      label={status ? `${nameOf(item)}, ${status.label}` : nameOf(item)}
+      aria-label={status ? `${nameOf(item)}, ${status.label}` : nameOf(item)}
       disabled={disabled}
       onPress={() => onPress(item)}
       onLongPress={onLongPress && (() => onLongPress(item))}
-      style={{ width: size, height: size, borderRadius: radii.input, opacity: disabled ? 0.4 : 1 }}>
+      style={({ pressed }) => [styles.tile, pressed && styles.pressed, disabled && styles.disabled]}>
       <ThumbnailFrame uri={uri} mimeType={item.mimeType} size={size} clearBottom={labelled && !status ? 26 : 0} />
       {labelled && (
-        <View style={[bottom, labelStyle, { backgroundColor: colors.mutedSoft }]}>
+        <View style={[styles.label, { backgroundColor: colors.mutedSoft }]}>
           <Text variant="caption" numberOfLines={showsPhoto ? 1 : 2} maxFontSizeMultiplier={1.3} center>
             {nameOf(item)}
           </Text>
         </View>
       )}
       {status && (
-        <View style={topLeft}>
+        <View style={styles.status}>
           <Badge {...status} label={percent === null || item.upload.failure ? status.label : `${percent}%`} />
         </View>
       )}
-      {status && percent !== null && <ProgressBar value={percent / 100} tone="info" style={labelled ? bottom : bar} />}
+      {status && percent !== null && <ProgressBar value={percent / 100} tone="info" style={labelled ? styles.barUnderLabel : styles.barOnPhoto} />}
       {choosing && !disabled && (
-        <View style={[ring, selected && { borderColor: colors.primary }]}>
-          <View style={[disc, { backgroundColor: colors[selected ? 'primary' : 'surface'], borderColor: colors[selected ? 'surface' : 'outline'] }]}>
+        <View style={[styles.ring, selected && { borderColor: colors.primary }]}>
+          <View
+            style={[
+              styles.disc,
+              { backgroundColor: colors[selected ? 'primary' : 'surface'], borderColor: colors[selected ? 'surface' : 'outline'] },
+            ]}>
             {selected && <Icon path={mdiCheckBold} tone="onPrimary" size={16} />}
           </View>
         </View>
       )}
-    </Touchable>
+    </Pressable>
   );
 }
 
 export default memo(MediaTile);
 
 const bottom = { position: 'absolute', left: 0, right: 0, bottom: 0 };
-const bar = { position: 'absolute', left: 8, right: 8, bottom: 8 };
-const labelStyle = { paddingHorizontal: 6, paddingTop: 4, paddingBottom: 6 };
-const topLeft = { position: 'absolute', top: 6, left: 6 };
-const ring = { ...bottom, top: 0, alignItems: 'flex-end', padding: 3, borderWidth: 3, borderColor: 'transparent', borderRadius: radii.input };
-const disc = { width: 26, height: 26, alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderRadius: radii.pill };
+
+const styles = StyleSheet.create({
+  tile: { overflow: 'hidden', borderRadius: radii.input },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.4 },
+  label: { ...bottom, paddingHorizontal: 6, paddingTop: 4, paddingBottom: 6 },
+  status: { position: 'absolute', top: 6, left: 6 },
+  barUnderLabel: bottom,
+  barOnPhoto: { ...bottom, margin: 8 },
+  ring: { ...bottom, top: 0, alignItems: 'flex-end', padding: 3, borderWidth: 3, borderColor: 'transparent', borderRadius: radii.input },
+  disc: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderRadius: radii.pill },
+});
