@@ -113,7 +113,7 @@ test('an invited person declines one invite and joins through another', async ({
   expect(await north.owner.get('/members')).toContainEqual(expect.objectContaining({ displayName: 'Nora Field', role: 'admin' }));
 });
 
-test('a second organisation starts empty, and each tab keeps its own', async ({ open, createTeam }) => {
+test('a second organisation starts empty, and each tab keeps its own until a link leads to the other', async ({ open, createTeam }) => {
   const { owner } = await createTeam();
   await owner.post('/cases', { title: 'Pump room leak' });
   const first = await open(owner);
@@ -125,9 +125,12 @@ test('a second organisation starts empty, and each tab keeps its own', async ({ 
   await button(second, 'Create organisation').click();
 
   await expect(second.getByText('No cases yet — create your first case.')).toBeVisible();
-  await owner.post('/cases', { title: 'Boiler service' });
+  const boiler = await owner.post('/cases', { title: 'Boiler service' });
   await expect(button(first, /Boiler service/)).toBeVisible();
   await expect(button(second, /Boiler service/)).toBeHidden();
+
+  await second.goto(`/app/cases/${boiler.id}`);
+  await expect(heading(second, 'Boiler service')).toBeVisible();
 });
 
 test('when the server ends a session, saved cases are erased and drafts wait for the same person', async ({ open, server, createTeam }) => {

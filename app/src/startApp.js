@@ -1,5 +1,6 @@
 import { watchForNewVersion } from './platform/appVersion';
 import { startShortcuts } from './platform/keyboard';
+import { followLinksToOtherOrganisations } from './queries/otherOrganisations';
 import { startSavingAhead } from './queries/saveAhead';
 import { newVersionReady } from './services/appVersion';
 import { startCrashReports } from './services/crashReports/crashReports';
@@ -7,21 +8,21 @@ import { startLinks } from './services/links';
 import { followNotifications, startNotifications } from './services/notifications/notifications';
 import { startSession } from './services/session';
 import { startUploads } from './services/uploads/uploads';
-import { followMemberships } from './services/workspace';
+import { followMemberships, startFailure } from './services/workspace';
 
 /** Each starts with `{ member, queryClient, savedReads, onLiveChanges }` when a membership becomes active, and returns its stop function. */
-const membershipServices = [startUploads, startSavingAhead, followNotifications];
+const membershipServices = [startUploads, startSavingAhead, followNotifications, followLinksToOtherOrganisations];
 
 /** Starts all that runs outside React, and resolves a function that stops it. */
 export async function startApp() {
   watchForNewVersion(() => newVersionReady.set(true));
-  const stops = [
-    startCrashReports(),
-    startNotifications(),
-    startShortcuts(),
-    followMemberships(membershipServices),
-    await startLinks(),
-    await startSession(),
-  ];
+  startFailure.set(null);
+  const stops = [startCrashReports(), startNotifications(), startShortcuts(), followMemberships(membershipServices)];
+  try {
+    stops.push(await startLinks());
+    stops.push(await startSession());
+  } catch (error) {
+    startFailure.set(error);
+  }
   return () => stops.forEach((stop) => stop());
 }

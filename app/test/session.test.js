@@ -115,6 +115,22 @@ test('a cold start without the server shows the saved list', async () => {
   expect(await screen.findByText('Pump room leak')).toBeOnTheScreen();
 });
 
+test('a locked keychain or a full device is explained, and costs nothing', async () => {
+  const { app } = await startWithCase();
+  await app.unmountAsync();
+  jest.spyOn(secureStore, 'get').mockRejectedValueOnce(new Error('The keychain is locked.'));
+  await renderApp();
+  await screen.findByText('The keychain is locked.');
+  await press('Try again');
+  await press('New case');
+
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('The disk is full.'));
+  await userEvent.paste(await screen.findByLabelText('Title'), 'Cracked window');
+  await screen.findByText(/No room for drafts/);
+  await press('Save');
+  expect(await screen.findByRole('heading', { name: 'Cracked window' })).toBeOnTheScreen();
+});
+
 test('signing out offline erases saved reads at once, keeps drafts, and ends the session on reconnection', async () => {
   const { owner } = await startWithCase();
   await press('New case');

@@ -7,15 +7,18 @@ import { useStore } from '../queries/useStore';
 import ConfirmLinkScreen from '../scenes/Auth/ConfirmLinkScreen';
 import FirstOrganisation from '../scenes/Auth/FirstOrganisation';
 import SignInScreen from '../scenes/Auth/SignInScreen';
+import StartFailureScreen from '../scenes/Auth/StartFailureScreen';
 import { signInLink } from '../services/links';
-import { workspaceStore } from '../services/workspace';
+import { startFailure, workspaceStore } from '../services/workspace';
 import { color } from '../utils/theme';
 import AppNavigator from './AppNavigator';
 
-export default function Root() {
+export default function Root({ onRestart }) {
   const { status, user, member } = useSession();
   const linkToken = useStore(signInLink);
+  const failure = useStore(startFailure);
 
+  if (failure) return <StartFailureScreen error={failure} onRetry={onRestart} />;
   if (status === 'starting') return <Splash />;
   if (linkToken !== null) return <ConfirmLinkScreen key={linkToken} token={linkToken} />;
   if (!user) return <SignInScreen />;

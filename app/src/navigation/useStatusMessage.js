@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { mdiCloudOffOutline, mdiFileEditOutline, mdiInformationOutline, mdiUpdate } from '@mdi/js';
+import { mdiAlertCircleOutline, mdiCloudOffOutline, mdiFileEditOutline, mdiInformationOutline, mdiUpdate } from '@mdi/js';
 import { loadNewVersion } from '../platform/appVersion';
 import { useOnline } from '../queries/connection';
 import { useDraftCount } from '../queries/drafts';
@@ -7,6 +7,7 @@ import { useSession } from '../queries/session';
 import { useStore } from '../queries/useStore';
 import { newVersionReady } from '../services/appVersion';
 import { connection } from '../services/connection';
+import { draftsFailing } from '../services/drafts';
 import { dismissNotice } from '../services/session';
 import { formatCount } from '../utils/format';
 
@@ -27,7 +28,9 @@ export function useStatusMessage(shownRoute, onReviewDrafts) {
   const { notice } = useSession();
   const newVersion = useStore(newVersionReady);
   const drafts = useForgottenDrafts(shownRoute);
+  const cannotKeepDrafts = useStore(draftsFailing);
 
+  if (cannotKeepDrafts) return { icon: mdiAlertCircleOutline, text: 'No room for drafts on this device. Keep the app open until you have saved.' };
   if (!online) return { icon: mdiCloudOffOutline, text: 'Offline — showing saved data' };
   if (notice) return { icon: mdiInformationOutline, text: notice, onDismiss: dismissNotice };
   if (newVersion) return { icon: mdiUpdate, text: 'A new version is ready', action: { label: 'Reload', onPress: loadNewVersion } };

@@ -2,17 +2,20 @@ import { CASE_COMPARATORS, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
 import { connection } from '../services/connection';
 import { http } from '../services/http';
 import { caseActivityQuery, caseQuery } from './cases';
+import { checklistQuery } from './checklists';
 import { caseFoldersQuery, caseMediaQuery, saveThumbnailsAhead } from './media';
 import { membersQuery } from './members';
+import { caseNotesQuery } from './notes';
 import { updateLists } from './paging';
 import { savedCaseCopies } from './savedCases';
 import { caseTasksQuery, myTasksQuery } from './tasks';
+import { templatesQuery } from './templates';
 
 const MOST_CASES = 100;
 // What is on screen loads first, and a busy organisation costs each device one round at this interval at most.
 const DELAY_MS = 3000;
 
-const CASE_PARTS = [caseTasksQuery, caseMediaQuery, caseFoldersQuery, caseActivityQuery];
+const CASE_PARTS = [caseTasksQuery, caseNotesQuery, checklistQuery, caseMediaQuery, caseFoldersQuery, caseActivityQuery];
 // The `updatedAt` that each case had when it was last saved in full. It is kept, and wiped, with the reads that it describes.
 const PROGRESS_KEY = ['savedAhead'];
 
@@ -66,7 +69,7 @@ export function startSavingAhead({ member, queryClient, savedReads, onLiveChange
   }
 
   async function saveAll() {
-    const [cases] = await Promise.all([myOpenCasesQuery, membersQuery, myTasksQuery].map(fetchRead));
+    const [cases] = await Promise.all([myOpenCasesQuery, membersQuery, myTasksQuery, templatesQuery].map(fetchRead));
     const ids = cases.map(({ id }) => id);
     savedReads.keepCases(ids);
     // These were closed, handed over or deleted, perhaps while the device was away.

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useReducer } from 'react';
 import { useQueryClient } from '@tanstack/react-query';
 import { CASE_COMPARATORS, CASE_STATUSES, isArchived, isMine, parseRefCode } from '@teamcase/domain/cases';
+import { answerSearchTexts, itemsOf } from '@teamcase/domain/checklists';
 import { caseSearchTexts, indexTerms, matchCase, taskSearchTexts } from '@teamcase/domain/search';
 import { useMember } from './session';
 
@@ -9,6 +10,7 @@ const SEARCH_TEXTS = {
   task: taskSearchTexts,
   note: (note) => [note.body],
   media: (item) => [item.caption, item.fileName],
+  checklist: (checklist) => itemsOf(checklist).flatMap(answerSearchTexts),
 };
 
 const recordsOf = (data) => (data?.pages ? data.pages.flatMap((page) => page.data) : [data ?? []].flat());

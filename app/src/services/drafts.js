@@ -3,6 +3,9 @@ import { otherOpenTabs, tabId } from '../platform/tabs';
 import { createStore } from './createStore';
 import { deviceStore } from './deviceStore';
 
+/** True while the device refuses to store drafts, as when it is full. */
+export const draftsFailing = createStore(false);
+
 /**
  * A membership's drafts, newest first: `{ id, key, label, route, values, savedAt }`.
  * Each browser tab writes only rows of its own, and sees those of other tabs once these have closed.
@@ -23,13 +26,19 @@ export async function openDrafts(memberId) {
     const draft = { ...content, id, key, tabId, savedAt: Date.now() };
     ownIds.add(id);
     drafts.set([draft, ...without(previous)]);
-    await shelf.set(id, draft);
-    if (previous && previous.id !== id) await shelf.remove(previous.id);
+    try {
+      await shelf.set(id, draft);
+      if (previous && previous.id !== id) await shelf.remove(previous.id);
+      draftsFailing.set(false);
+    } catch {
+      draftsFailing.set(true);
+    }
   }
 
   async function discard(draft) {
     if (!draft) return;
     drafts.set(without(draft));
+    draftsFailing.set(false);
     await shelf.remove(draft.id);
   }
 

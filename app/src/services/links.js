@@ -25,6 +25,12 @@ async function receive(address) {
 /** A magic link opens in a new tab, which should end up where this one was going. */
 export const rememberAddress = () => deviceSettings.set('addressAfterSignIn', shownAddress());
 
+/** Where the navigator of the organisation that is opening should start. */
+export function openOnceSwitched(path) {
+  waitingLink = `teamcase://${path}`;
+  showAddress(`/app/${path}`);
+}
+
 /** For the navigator: a link that arrives before sign-in waits here, and is followed once. */
 export const appLinks = {
   getInitialURL() {

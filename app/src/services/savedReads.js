@@ -6,11 +6,13 @@ import { deviceStore } from './deviceStore';
 export const SAVED_LIMITS = { total: 8_000_000, row: 450_000, rows: 2000, listPages: 4 };
 const SAVE_DELAY_MS = 200;
 const RESTORE_BATCH = 40;
+const FIRST_READS = 'first';
+const MOST_FIRST_READS = 10;
 
 const shelfOf = (memberId) => deviceStore(memberId, 'reads');
 
 // A query's key can hold what someone searched for, and row keys are not sealed.
-const rowKeyOf = ({ queryHash, meta }) => `${meta?.caseId ? 'case' : 'list'}/${nameToId(queryHash, nameToId.URL)}`;
+const rowKeyOf = ({ queryHash }) => nameToId(queryHash, nameToId.URL);
 
 export const wipeSavedReads = (memberId) => shelfOf(memberId).clear();
 
@@ -41,11 +43,12 @@ export function openSavedReads(memberId, queryClient, limits = SAVED_LIMITS) {
   const cache = queryClient.getQueryCache();
   const saved = new Map();
   const changed = new Set();
+  const firstReads = new Set();
   let keptCaseIds = new Set();
   let timer = null;
   let open = true;
 
-  const remember = (row, size) => saved.set(row.queryHash, { queryHash: row.queryHash, meta: row.meta, updatedAt: row.updatedAt, size });
+  const remember = (key, { queryHash, meta, updatedAt, data }, size) => saved.set(queryHash, { key, queryHash, meta, updatedAt, data, size });
 
   // A full disk costs only offline reading, and the next fetch tries again.
   const tolerate = (write) => write.catch(() => {});
@@ -53,7 +56,7 @@ export function openSavedReads(memberId, queryClient, limits = SAVED_LIMITS) {
   function forget(query) {
     changed.delete(query);
     const entry = saved.get(query.queryHash);
-    if (saved.delete(query.queryHash)) tolerate(shelf.remove(rowKeyOf(entry)));
+    if (saved.delete(query.queryHash)) tolerate(shelf.remove(entry.key));
   }
 
   function evict() {
@@ -77,42 +80,57 @@ export function openSavedReads(memberId, queryClient, limits = SAVED_LIMITS) {
       const size = sizeOf(row);
       if (size > limits.row) forget(query);
       else {
-        remember(row, size);
-        tolerate(shelf.set(rowKeyOf(row), row));
+        const key = rowKeyOf(row);
+        remember(key, { ...row, data: query.state.data }, size);
+        shelf.set(key, row).catch(() => saved.delete(row.queryHash));
       }
     }
     changed.clear();
     evict();
   }
 
-  const stopListening = cache.subscribe(({ type, query, action }) => {
-    if (query.meta?.saved === false) return;
-    if (type === 'removed' || action?.error?.status === 404) forget(query);
-    else if (action?.type === 'success') {
+  function noteFetched(query) {
+    const entry = saved.get(query.queryHash);
+    // A refetch that brought nothing new keeps the same object.
+    if (entry && entry.data === query.state.data) entry.updatedAt = query.state.dataUpdatedAt;
+    else {
       changed.add(query);
       timer ??= setTimeout(saveChanged, SAVE_DELAY_MS);
     }
+  }
+
+  function noteShown(query) {
+    if (firstReads.size === MOST_FIRST_READS || firstReads.has(query)) return;
+    firstReads.add(query);
+    tolerate(shelf.set(FIRST_READS, [...firstReads].map(rowKeyOf)));
+  }
+
+  const stopListening = cache.subscribe(({ type, query, action }) => {
+    if (query.meta?.saved === false) return;
+    if (type === 'removed' || action?.error?.status === 404) forget(query);
+    else if (type === 'observerAdded') noteShown(query);
+    else if (action?.type === 'success') noteFetched(query);
   });
 
   async function restore(keys) {
-    const rows = (await shelf.entries(keys)).map(([, row]) => row).filter((row) => !saved.has(row.queryHash));
+    const entries = (await shelf.entries(keys)).filter(([, row]) => !saved.has(row.queryHash));
     if (!open) return;
-    rows.forEach((row) => remember(row, sizeOf(row)));
-    hydrate(queryClient, { queries: rows.map(toDehydratedQuery) });
+    entries.forEach(([key, row]) => remember(key, row, sizeOf(row)));
+    hydrate(queryClient, { queries: entries.map(([, row]) => toDehydratedQuery(row)) });
   }
 
-  // Lists come first, so that the home screen need not wait for the details of every saved case.
-  const keys = shelf.keys();
-  const listsRestored = tolerate(keys.then((all) => restore(all.filter((key) => key.startsWith('list/')))));
+  // The first screen waits only for what the first screen read last time. The rest follows in batches.
+  const firstRestored = tolerate(shelf.get(FIRST_READS).then((keys) => restore(keys ?? [])));
   const allRestored = tolerate(
-    listsRestored.then(async () => {
-      const caseKeys = (await keys).filter((key) => key.startsWith('case/'));
-      while (open && caseKeys.length) await restore(caseKeys.splice(0, RESTORE_BATCH));
+    firstRestored.then(async () => {
+      const known = new Set([FIRST_READS, ...[...saved.values()].map(({ key }) => key)]);
+      const keys = (await shelf.keys()).filter((key) => !known.has(key));
+      while (open && keys.length) await restore(keys.splice(0, RESTORE_BATCH));
     })
   );
 
   return {
-    listsRestored,
+    firstRestored,
     allRestored,
     keepCases(caseIds) {
       keptCaseIds = new Set(caseIds);

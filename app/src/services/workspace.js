@@ -10,6 +10,9 @@ import { reloadSessionQuietly, session } from './session';
 /** All that the app holds for the active membership, once it can be shown: `{ memberId, queryClient, drafts }`, or null. */
 export const workspaceStore = createStore(null);
 
+/** The error that kept the app from reading its own storage, if one did. */
+export const startFailure = createStore(null);
+
 function followChanges(member, queryClient, latestChanges) {
   const refetcher = createRefetcher(queryClient);
   const concernsMe = ({ type, id }) => type === 'organisation' || (type === 'member' && id === member.id);
@@ -40,13 +43,13 @@ function openWorkspace(member, services) {
   const stops = [savedReads.close];
   let open = true;
 
-  Promise.all([openDrafts(member.id), savedReads.listsRestored]).then(([drafts]) => {
+  Promise.all([openDrafts(member.id), savedReads.firstRestored]).then(([drafts]) => {
     if (!open) return;
     const latestChanges = createStore([]);
     const context = { member, queryClient, savedReads, onLiveChanges: latestChanges.subscribe };
     stops.push(followChanges(member, queryClient, latestChanges), ...services.map((start) => start(context)));
     workspaceStore.set({ memberId: member.id, queryClient, drafts });
-  });
+  }, startFailure.set);
 
   return () => {
     open = false;

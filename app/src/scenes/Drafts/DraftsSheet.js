@@ -8,15 +8,18 @@ import { useDrafts } from '../../queries/drafts';
 import { formatAgo } from '../../utils/format';
 
 // Ids, dates and statuses mean nothing out of their form.
-const CODED_FIELD = /(Id|Date|^status|^role)$/;
+const CODED_FIELD = /^(id|base|status|role|type)$|(Id|Date)$/;
 
-function typedText({ base, values = {} }) {
-  const typed = Object.entries(values).filter(
-    ([name, value]) => typeof value === 'string' && value !== base?.values[name] && !CODED_FIELD.test(name)
-  );
-  return typed
-    .map(([, value]) => value.trim())
-    .filter(Boolean)
+function textsIn(value) {
+  if (typeof value === 'string') return value.trim() || [];
+  return Object.entries(value ?? {}).flatMap(([name, part]) => (CODED_FIELD.test(name) ? [] : textsIn(part)));
+}
+
+/** What was typed into a draft, without what its record already held. */
+function typedText(content) {
+  const before = new Set(textsIn(content.base));
+  return textsIn(content)
+    .filter((text) => !before.has(text))
     .join('\n');
 }
 
