@@ -1,6 +1,6 @@
 // What a member would leave unfinished. Archived cases count by the status that restoring them would bring back.
-import { currentScope, query } from '../db/scope.js';
-import { Case } from './case.js';
+import { currentScope, now, query, write } from '../db/scope.js';
+import { ActivityEntry } from './activityEntry.js';
 import { Task } from './task.js';
 
 const OWNED_CASES = `
@@ -17,14 +17,39 @@ const COUNT = `SELECT (SELECT count(*)::int FROM (${OWNED_CASES}) owned) AS case
 
 export const countOpenWork = async (memberId) => (await query(COUNT, [currentScope().orgId, memberId]))[0];
 
-/** Locks every case that holds some of it, and reads those cases and the member's open tasks in them as they then stand. */
-export async function lockOpenWork(memberId) {
-  const cases = await Case.select(`id = ANY(ARRAY(${OWNED_CASES} UNION SELECT "caseId" FROM (${HELD_TASKS}) held)) ORDER BY id FOR NO KEY UPDATE`, [
-    memberId,
+const LOCK_CASES = `
+  SELECT id FROM cases WHERE "orgId" = $1 AND id = ANY(ARRAY(${OWNED_CASES} UNION SELECT "caseId" FROM (${HELD_TASKS}) held))
+  ORDER BY id FOR NO KEY UPDATE`;
+
+const MOVE_TASKS = `
+  UPDATE tasks SET "assigneeMemberId" = $3, version = version + 1, "updatedAt" = $5
+  WHERE "orgId" = $1 AND "caseId" = ANY($4) AND "assigneeMemberId" = $2 AND status IN ('todo', 'in_progress')
+  RETURNING ${Task.columnList}`;
+
+const MOVE_CASES = `
+  UPDATE cases SET "ownerMemberId" = $3, version = version + 1, "updatedAt" = greatest("updatedAt", $4)
+  WHERE "orgId" = $1 AND id = ANY(ARRAY(${OWNED_CASES})) RETURNING id`;
+
+/** Locks the cases concerned and gives all the work to another member, in a few statements however much there is. */
+export async function moveOpenWork(fromId, toId) {
+  const { orgId } = currentScope();
+  const lockedIds = (await query(LOCK_CASES, [orgId, fromId])).map(({ id }) => id);
+  const [cases, tasks] = await Promise.all([
+    query(MOVE_CASES, [orgId, fromId, toId, now()]),
+    query(MOVE_TASKS, [orgId, fromId, toId, lockedIds, now()]),
   ]);
-  const tasks = await Task.select(`"caseId" = ANY($2) AND "assigneeMemberId" = $3 AND status IN ('todo', 'in_progress')`, [
-    cases.map(({ id }) => id),
-    memberId,
-  ]);
-  return { cases, tasks };
+  return { caseIds: cases.map(({ id }) => id), tasks: tasks.map(Task.fromRow) };
+}
+
+const APPEND_ACTIVITY = `
+  INSERT INTO activity_entries ("orgId", "caseId", id, "actorMemberId", type, at, sealed, ordinal)
+  SELECT $1, e."caseId", e.id, $2, e.type, $3, e.sealed,
+         row_number() OVER (PARTITION BY e."caseId" ORDER BY e.place)
+           + (SELECT coalesce(max(ordinal), 0) FROM activity_entries a WHERE a."orgId" = $1 AND a."caseId" = e."caseId")
+  FROM unnest($4::uuid[], $5::uuid[], $6::text[], $7::bytea[]) WITH ORDINALITY AS e ("caseId", id, type, sealed, place)`;
+
+/** Logs one member's `{ id, caseId, type, payload }` entries, in locked cases, with one statement. */
+export function appendActivities(actorMemberId, entries) {
+  const columns = ['caseId', 'id', 'type'].map((name) => entries.map((entry) => entry[name]));
+  write(APPEND_ACTIVITY, [currentScope().orgId, actorMemberId, now(), ...columns, entries.map(ActivityEntry.seal)]);
 }

@@ -1,17 +1,16 @@
-import { OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
+import { randomUUID } from 'node:crypto';
 import { errors, invalidField } from '@teamcase/domain/errors';
 import { authoriseRemoval, authoriseRoleChange } from '@teamcase/domain/members';
+import { touchCase } from '../models/case.js';
 import { DeviceToken } from '../models/deviceToken.js';
 import { Member } from '../models/member.js';
-import { countOpenWork, lockOpenWork } from '../models/openWork.js';
+import { appendActivities, countOpenWork, moveOpenWork } from '../models/openWork.js';
 import { Organisation } from '../models/organisation.js';
-import { changeCase } from './cases.js';
 import { announce } from './changes.js';
 import { cancelInvitesBeyondRole } from './invites.js';
 import { lockTeamAs, requireActiveMember } from './members.js';
 import { notifyOfHandover } from './notify.js';
 import { revokeLinksOf } from './shareLinks.js';
-import { changeTask } from './tasks.js';
 
 async function getActiveMember(memberId, options) {
   const member = await Member.get(memberId, options);
@@ -46,17 +45,22 @@ export async function getOpenWork(memberId) {
   return countOpenWork(memberId);
 }
 
-const isUnfinished = ({ status, statusBeforeArchive }) => OPEN_CASE_STATUSES.includes(statusBeforeArchive ?? status);
-
-// The changes are started together so that their statements share round trips. The receiver is told once, not once for each task.
+// In bulk, because with `changeTask` for each of thousands of tasks everyone else would wait for seconds. The receiver is told once.
 async function handOverWork(member, leaver, receiverId) {
-  const { cases, tasks } = await lockOpenWork(leaver.id);
-  const casesById = new Map(cases.map((caseRecord) => [caseRecord.id, caseRecord]));
-  const owned = cases.filter((caseRecord) => caseRecord.ownerMemberId === leaver.id && isUnfinished(caseRecord));
-  await Promise.all(owned.map((caseRecord) => changeCase(member, caseRecord, { ownerMemberId: receiverId })));
-  await Promise.all(tasks.map((task) => changeTask(member, casesById.get(task.caseId), task, { assigneeMemberId: receiverId }, { notify: false })));
-  if (owned.length + tasks.length > 0) notifyOfHandover(member, leaver, receiverId);
-  return { cases: owned.length, tasks: tasks.length };
+  const { caseIds, tasks } = await moveOpenWork(leaver.id, receiverId);
+  const moved = { from: leaver.id, to: receiverId };
+  const entry = (caseId, type, payload) => ({ id: randomUUID(), caseId, type, payload });
+  const entries = [
+    ...caseIds.map((caseId) => entry(caseId, 'owner_changed', { changes: { ownerMemberId: moved } })),
+    ...tasks.map(({ id, caseId, title }) => entry(caseId, 'task_assigned', { taskId: id, subject: title, changes: { assigneeMemberId: moved } })),
+  ];
+  appendActivities(member.id, entries);
+  for (const { caseId } of tasks) touchCase(caseId, { tasksChanged: true });
+  for (const caseId of new Set(entries.map((logged) => logged.caseId))) {
+    for (const type of ['case', 'task', 'activity']) announce({ type, id: caseId, caseId });
+  }
+  if (entries.length > 0) notifyOfHandover(member, leaver, receiverId);
+  return { cases: caseIds.length, tasks: tasks.length };
 }
 
 /** Resolves to how many cases and tasks were handed over. */

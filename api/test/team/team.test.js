@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
+import { describeActivity } from '@teamcase/domain/activity';
 import { inOrganisation } from '../../src/db/scope.js';
 import { InviteMail } from '../../src/models/invite.js';
 import { addMember, createTeam, newEmail, readAll, send, signIn } from '../support/people.js';
@@ -178,6 +179,14 @@ describe('removal', () => {
     assert.equal((await owner.get(`/tasks/${done.id}`)).assigneeMemberId, ben.id);
     const after = await owner.get(`/cases/${own.id}`);
     assert.deepEqual([after.ownerMemberId, after.createdBy, after.openAssigneeMemberIds], [cleo.id, ben.id, [cleo.id]]);
+    const names = { [owner.id]: 'Olivia', [cleo.id]: 'Cleo' };
+    const logged = (await owner.get(`/cases/${own.id}/activity?limit=7`)).map((entry) => describeActivity(entry, (id) => names[id]));
+    assert.deepEqual(
+      logged.map(({ actor, phrase }) => `${actor} ${phrase}`),
+      [...Array(6).fill('Olivia assigned “Check the seal” to Cleo'), 'Olivia handed the case to Cleo']
+    );
+    await assert.rejects(owner.patch(`/cases/${own.id}`, { version: 1, title: 'Stale' }), { status: 409 });
+    assert.ok((await readAll(cleo, '/tasks?assignee=me')).every(({ version }) => version === 2));
     assert.deepEqual(
       (await cleo.get('/notifications')).map(({ title }) => title),
       ['Ben’s open work is now yours']
