@@ -2,6 +2,7 @@ import { config } from './config.js';
 import { closeDatabase, openDatabase } from './db/connection.js';
 import { closeJobQueue, openJobQueue } from './db/jobQueue.js';
 import { migrate } from './db/migrate.js';
+import { oneServerAtATime } from './db/oneServerAtATime.js';
 import { prepareRequestRole } from './db/requestRole.js';
 import { declareQueues } from './jobRunner.js';
 import { closeFiles } from './services/media/files.js';
@@ -12,14 +13,14 @@ export async function openInstallation(settings) {
   await openDatabase();
   try {
     await migrate();
-    await openJobQueue();
+    await oneServerAtATime(openJobQueue);
   } catch (error) {
     await closeDatabase();
     throw error;
   }
   const close = () => closeJobQueue().finally(closeFiles).finally(closeDatabase);
   try {
-    await declareQueues();
+    await oneServerAtATime(declareQueues);
     await prepareRequestRole();
   } catch (error) {
     await close();

@@ -1,29 +1,16 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
-import WebSocket from 'ws';
 import { eventually } from './support/eventually.js';
+import { connect, watch } from './support/liveSocket.js';
 import { createTeam } from './support/people.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
 
-async function connect(greeting) {
-  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/live`);
-  const messages = [];
-  const closed = once(socket, 'close').then(([code]) => code);
-  socket.on('message', (text) => messages.push(JSON.parse(text)));
-  await once(socket, 'open');
-  socket.send(greeting);
-  await Promise.race([once(socket, 'message'), closed]);
-  return { messages, closed, changes: () => messages.flatMap(({ changes = [] }) => changes) };
-}
-const watch = ({ accessToken, id }) => connect(JSON.stringify({ accessToken, memberId: id }));
-
 test('a change reaches colleagues by id alone, and no other organisation', async () => {
   const [{ owner, ben }, other] = [await createTeam(server, { ben: 'user' }), await createTeam(server)];
   const { id: caseId } = await owner.post('/cases', { title: 'Secret title' });
-  const [colleague, stranger] = [await watch(ben), await watch(other.owner)];
+  const [colleague, stranger] = [await watch(server, ben), await watch(server, other.owner)];
   await assert.rejects(ben.post(`/cases/${caseId}/tasks`, { title: 'Refused' }), { status: 403 });
   const task = await owner.post(`/cases/${caseId}/tasks`, { title: 'Secret task' });
 
@@ -43,7 +30,7 @@ test('a burst of changes becomes one request to refetch', async () => {
   const { id } = await owner.post('/cases', { title: 'Big job' });
   const tasks = [];
   for (let count = 0; count < 50; count += 1) tasks.push(await owner.post(`/cases/${id}/tasks`, { title: 'Step' }));
-  const device = await watch(owner);
+  const device = await watch(server, owner);
   await owner.post('/tasks/bulk', { tasks, changes: { status: 'done' } });
   await eventually(() => device.messages.some(({ type }) => type === 'resync'));
   assert.ok(device.messages.length <= 3);
@@ -51,7 +38,7 @@ test('a burst of changes becomes one request to refetch', async () => {
 
 test('a socket closes when its member is removed or its session ends', async () => {
   const { owner, ben } = await createTeam(server, { ben: 'user' });
-  const [removed, signedOut] = [await watch(ben), await watch(owner)];
+  const [removed, signedOut] = [await watch(server, ben), await watch(server, owner)];
   await owner.delete(`/members/${ben.id}`);
   assert.equal(await removed.closed, 4403);
   await owner.post('/auth/sign-out');
@@ -60,7 +47,7 @@ test('a socket closes when its member is removed or its session ends', async () 
 
 test('a socket without a valid greeting is closed', async () => {
   const [{ owner }, other] = [await createTeam(server), await createTeam(server)];
-  assert.equal(await (await connect('not JSON')).closed, 4401);
-  assert.equal(await (await watch({ accessToken: 'wrong' })).closed, 4401);
-  assert.equal(await (await watch({ accessToken: owner.accessToken, id: other.owner.id })).closed, 4403);
+  assert.equal(await (await connect(server, 'not JSON')).closed, 4401);
+  assert.equal(await (await watch(server, { accessToken: 'wrong' })).closed, 4401);
+  assert.equal(await (await watch(server, { accessToken: owner.accessToken, id: other.owner.id })).closed, 4403);
 });
