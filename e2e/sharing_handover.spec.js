@@ -30,7 +30,7 @@ async function newLink(page) {
 }
 
 async function saved(page, buttonName) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, buttonName).click()]);
+  const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: buttonName }).click()]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 

@@ -11,7 +11,7 @@ test('a new link is copied, can go to the share sheet, and ends with Revoke', as
   await renderApp(owner);
   await press('button', /Pump room leak/);
   await press('button', 'More actions');
-  await userEvent.press(await screen.findByText('Share'));
+  await press('button', 'Share');
   await screen.findByText('No links yet');
 
   await press('button', 'New link');

@@ -8,7 +8,6 @@ export const openReport = (caseId, audience) => openPage(async () => (await http
 async function save(addressPath, query, mimeType, transfer) {
   const { url, fileName } = await http.get(addressPath, query, { signal: transfer.signal });
   await openFile({ url, fileName, mimeType, download: () => download(url, transfer) });
-  return fileName;
 }
 
 /** `transfer` is `{ signal, onProgress(bytes) }`. A browser downloads by itself, and reports no progress. */

@@ -1,33 +1,41 @@
 import { useState } from 'react';
-import { mdiDownloadOutline, mdiTrayArrowDown } from '@mdi/js';
+import { mdiFileTableOutline, mdiTrayArrowDown } from '@mdi/js';
 import IconButton from '../../components/IconButton';
-import Sheet from '../../components/Sheet';
-import Text from '../../components/Text';
+import Menu from '../../components/Menu';
+import { useToast } from '../../components/Toast';
+import { useOnline } from '../../queries/connection';
 import { useCsv } from '../../queries/handover';
-import DownloadControl from './DownloadControl';
 
 const CONTENTS = {
-  cases: 'Every case that matches the present search and filters, newest first, in a file that opens in a spreadsheet.',
-  tasks: 'Every open task in this list, soonest first, in a file that opens in a spreadsheet.',
+  cases: 'Every case that matches the search and filters, for a spreadsheet',
+  tasks: 'Every open task in this list, for a spreadsheet',
 };
 
 /** For a list's header. `kind` is 'cases' or 'tasks', and `filters` are those of the list. */
 export default function ExportButton({ kind, filters }) {
   const [open, setOpen] = useState(false);
+  const csv = useCsv(kind, filters);
+  const online = useOnline();
+  const toast = useToast();
+
+  function start() {
+    toast(`Exporting the ${kind}…`);
+    csv.mutate(undefined, {
+      onError: ({ message }) => toast(`The ${kind} were not exported. ${message}`, { label: 'Try again', onPress: start }),
+    });
+  }
+
+  const download = {
+    label: 'Download CSV',
+    icon: mdiFileTableOutline,
+    description: online ? CONTENTS[kind] : 'Needs a connection',
+    disabled: !online,
+    onPress: start,
+  };
   return (
     <>
-      <IconButton icon={mdiTrayArrowDown} label={`Export ${kind}`} tone="onBand" onPress={() => setOpen(true)} />
-      {open && <ExportSheet kind={kind} filters={filters} onClose={() => setOpen(false)} />}
+      <IconButton icon={mdiTrayArrowDown} label={`Export ${kind}`} tone="onBand" disabled={csv.isPending} onPress={() => setOpen(true)} />
+      <Menu visible={open} title={`Export ${kind}`} items={[download]} onClose={() => setOpen(false)} />
     </>
-  );
-}
-
-function ExportSheet({ kind, filters, onClose }) {
-  const csv = useCsv(kind, filters);
-  const footer = <DownloadControl download={csv} label="Download CSV" icon={mdiDownloadOutline} onDone={onClose} />;
-  return (
-    <Sheet title={`Export ${kind}`} footer={footer} onClose={onClose}>
-      <Text variant="large">{CONTENTS[kind]}</Text>
-    </Sheet>
   );
 }

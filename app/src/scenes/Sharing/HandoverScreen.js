@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { mdiAccountOutline, mdiDownloadOutline, mdiFileDocumentOutline, mdiFolderZipOutline, mdiLockOutline, mdiOpenInNew } from '@mdi/js';
 import { isArchived } from '@teamcase/domain/cases';
+import { formatSize } from '@teamcase/domain/fileSize';
 import { AUDIENCE_LABELS } from '@teamcase/domain/sharing';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { Inline, Stack } from '../../components/Layout';
 import Notice from '../../components/Notice';
@@ -16,7 +18,6 @@ import { useCase } from '../../queries/cases';
 import { useOnline } from '../../queries/connection';
 import { useReport, useZip } from '../../queries/handover';
 import { useGoBack } from '../../utils/useGoBack';
-import DownloadControl from './DownloadControl';
 
 const AUDIENCE_OPTIONS = Object.entries(AUDIENCE_LABELS).map(([value, label]) => ({ value, label }));
 const AUDIENCES = {
@@ -65,7 +66,21 @@ export default function HandoverScreen({ route }) {
             <SaveButton online={online} label="Open report" icon={mdiOpenInNew} loading={report.isPending} onPress={() => report.mutate()} />
           </Format>
           <Format icon={mdiFolderZipOutline} title="The whole case as a ZIP" description={about.zip}>
-            <DownloadControl download={zip} label="Download ZIP" kind="secondary" icon={mdiDownloadOutline} />
+            {zip.error && <Notice tone="danger">{zip.error.message}</Notice>}
+            <SaveButton
+              online={online}
+              label="Download ZIP"
+              kind="secondary"
+              icon={mdiDownloadOutline}
+              loading={zip.isPending}
+              onPress={() => zip.mutate()}
+            />
+            {zip.isPending && zip.bytes > 0 && (
+              <Inline spread>
+                <Text tone="muted">{`${formatSize(zip.bytes)} received`}</Text>
+                <Button label="Cancel" kind="text" compact onPress={zip.cancel} />
+              </Inline>
+            )}
           </Format>
         </ScrollBody>
       </QueryState>
