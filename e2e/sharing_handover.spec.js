@@ -3,8 +3,7 @@ import { photo } from '../api/test/media/samples.js';
 import { unzip } from '../api/test/support/unzip.js';
 import { upload, withThumbnail } from '../api/test/support/uploads.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './support/locators.js';
 
 async function caseWithPhoto(owner) {
   const { id } = await owner.post('/cases', { title: 'Pump room leak' });
