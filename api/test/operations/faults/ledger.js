@@ -2,11 +2,14 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { photo, video } from '../../media/samples.js';
+import { eventually } from '../../support/eventually.js';
 import { readAll } from '../../support/people.js';
-import { download, startUpload, withThumbnail } from '../../support/uploads.js';
+import { download, startUpload } from '../../support/uploads.js';
 import { sha256 } from '../support.js';
 
 const WORKERS = 6;
+// On a PostgreSQL server, a job that was cut short runs again only once its two minutes are up.
+const JOB_RETRY_MS = 300_000;
 const smallPhoto = await photo();
 
 // Anything may follow a JPEG's end, which makes each photo different.
@@ -105,7 +108,9 @@ export function createLedger(person) {
         references,
         references.map((_, index) => references.length - index)
       );
-      for (const { file } of entries) if (file?.name === 'photo.jpg') await withThumbnail(person, file);
+      for (const { file } of entries.filter((entry) => entry.file?.name === 'photo.jpg')) {
+        await eventually(async () => (await person.get(`/media/${file.id}`)).thumbnailUrl, 'a thumbnail', JOB_RETRY_MS);
+      }
     },
   };
 }

@@ -38,6 +38,13 @@ async function assertRecovered(t, { ledger }) {
   t.diagnostic(`${writes} acknowledged writes and ${files} files, none lost; ${resumed} cut-off uploads finished afterwards`);
 }
 
+/** Sets off `fault` in the thick of the work, and resolves the requests that failed. */
+async function workThrough({ ledger }, fault) {
+  const target = ledger.totals.writes + randomInt(1, 120);
+  const striking = eventually(() => ledger.totals.writes >= target, 'work to get going', 120_000).then(fault);
+  return (await Promise.all([ledger.work(), striking]))[0];
+}
+
 // A request that got no reply at all has no status.
 const hadReply = ({ status }) => status !== undefined;
 
@@ -49,7 +56,7 @@ function assertAllSay(t, failures, code) {
 test(`${ROUNDS} rounds of kill -9 under mixed writes and uploads`, async (t) => {
   const site = await install(t);
   for (let round = 1; round <= ROUNDS; round += 1) {
-    const [failures] = await Promise.all([site.ledger.work(), sleep(randomInt(50, 1200)).then(() => site.server.stop('SIGKILL'))]);
+    const failures = await workThrough(site, () => site.server.stop('SIGKILL'));
     assert.deepEqual(failures.filter(hadReply), []);
     if (round % 10 === 0) {
       // Once more, while it recovers.
@@ -99,7 +106,7 @@ test('a database crash and restart', async (t) => {
 
   const failures = [];
   for (let round = 0; round < 5; round += 1) {
-    failures.push(...(await Promise.all([site.ledger.work(), sleep(randomInt(200, 1200)).then(postgres.crash)]))[0]);
+    failures.push(...(await workThrough(site, postgres.crash)));
     assert.equal(await health(), 503);
     await postgres.start();
     await eventually(async () => (await health()) === 200, 'the server to reconnect');
@@ -118,7 +125,7 @@ test('a file store that refuses connections, and one that never answers', async 
 
   const failures = [];
   for (const breakStore of [store.cut, store.stall]) {
-    failures.push(...(await Promise.all([site.ledger.work(), sleep(500).then(breakStore)]))[0]);
+    failures.push(...(await workThrough(site, breakStore)));
     assert.equal((await site.owner.request('POST', '/cases', { title: 'Work without files goes on' })).body.ok, true);
     store.restore();
     await site.ledger.checkRecent();
