@@ -48,7 +48,7 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
   ];
   const tab = tabs.some(({ value }) => value === params.tab) ? params.tab : 'info';
   // The header answers the tap, and the tab's content follows a frame later.
-  const content = useDeferredValue(tab, null) === tab && tab;
+  const content = useDeferredValue(tab, null);
   const actions = (
     <>
       <UploadBadge />

@@ -40,8 +40,9 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
   const markedIndex = tasks.findIndex(({ id }) => id === markedId);
   const addedIndex = tasks.findLastIndex(({ unsent }) => unsent);
   const list = useRef(null);
-  useKeptInView(list, markedIndex);
-  useKeptInView(list, addedIndex);
+  const [laidOut, setLaidOut] = useState(false);
+  useKeptInView(list, laidOut ? markedIndex : -1);
+  useKeptInView(list, laidOut ? addedIndex : -1);
 
   const edit = useCallback((task) => navigation.navigate('TaskEditor', { caseId, taskId: task?.id }), [navigation, caseId]);
   const pick = useCallback((task) => setMarkedId(task.id), []);
@@ -93,6 +94,7 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
     <>
       <List
         ref={list}
+        onLoad={() => setLaidOut(true)}
         data={tasks}
         renderItem={renderTask}
         header={header}
