@@ -11,6 +11,7 @@ const untranspiled = [
   '@bam.tech',
   '@noble',
   '@notifee',
+  '@sentry/react-native',
   '@shopify/flash-list',
   'exifr',
   'p-limit',
