@@ -1,7 +1,6 @@
 import { addDays, wallClock } from '@teamcase/domain/dates';
 import { expect, test } from './support/fixtures.js';
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
+import { button } from './support/locators.js';
 
 // A test cannot click what the system draws, so the page gets a stand-in that records what is posted.
 async function allowNotifications(page) {

@@ -1,6 +1,5 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
+import { button } from './support/locators.js';
 
 test('the owner changes their name, the toggles and the organisation, and their other device follows', async ({ createTeam, open, server }) => {
   const { owner } = await createTeam();

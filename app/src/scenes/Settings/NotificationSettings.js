@@ -21,7 +21,7 @@ export default function NotificationSettings() {
   const hints = {
     assignedToMe: 'When someone gives me a task',
     dueTomorrow: `At ${REMINDER_TIME} (${formatTimeZone(organisation.timeZone)}) the day before`,
-    caseStatusChange: 'For cases I own or have an open task in',
+    caseStatusChange: 'In the cases that are mine',
   };
 
   return (

@@ -8,7 +8,10 @@ import { formatCount } from '../../utils/format';
 import { useMemberOptions } from '../Forms/useMemberOptions';
 import UnsentWorkNotice from '../Settings/UnsentWorkNotice';
 
-const describeWork = ({ cases, tasks }) => `${formatCount(cases, 'open case')} and ${formatCount(tasks, 'open task')}`;
+function describeHandover({ cases, tasks }) {
+  const work = [cases && formatCount(cases, 'open case'), tasks && formatCount(tasks, 'open task')].filter(Boolean);
+  return work.length > 0 ? `${work.join(' and ')} will be handed over.` : 'There is none at the moment.';
+}
 
 /** Also for leaving, when `member` is me. */
 export default function RemoveMemberDialog({ member, onClose }) {
@@ -40,7 +43,7 @@ export default function RemoveMemberDialog({ member, onClose }) {
     <ConfirmDialog {...wording} danger onConfirm={remove} onClose={onClose}>
       <SelectField
         label="Hand open work to"
-        hint={work ? `${describeWork(work)} will be handed over.` : 'Open cases and tasks will be handed over.'}
+        hint={work ? describeHandover(work) : 'Open cases and tasks will be handed over.'}
         options={receivers}
         value={receiverId}
         onChange={setReceiverId}

@@ -1,18 +1,14 @@
 import { useState } from 'react';
-import { mdiAccountPlusOutline, mdiDotsVertical, mdiEmailOutline } from '@mdi/js';
-import { ROLE_LABELS, ROLES } from '@teamcase/domain/members';
+import { mdiAccountPlusOutline } from '@mdi/js';
+import { ROLES } from '@teamcase/domain/members';
 import { actionToManage, can } from '@teamcase/domain/permissions';
-import Avatar from '../../components/Avatar';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
-import { Inline, Stack } from '../../components/Layout';
+import { Stack } from '../../components/Layout';
 import List from '../../components/List';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import { QueryState } from '../../components/States';
 import Text from '../../components/Text';
-import Icon from '../../icons/Icon';
 import { useMembers } from '../../queries/members';
 import { useMember } from '../../queries/session';
 import { useInvites, useTeamActions } from '../../queries/team';
@@ -20,7 +16,7 @@ import { formatCount, formatDate } from '../../utils/format';
 import UploadBadge from '../Media/UploadBadge';
 import InviteMenu from './InviteMenu';
 import MemberMenu from './MemberMenu';
-import { ROLE_TONES } from './roles';
+import PersonRow from './PersonRow';
 
 const byRoleAndName = (a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.displayName.localeCompare(b.displayName);
 
@@ -41,7 +37,7 @@ export default function TeamScreen({ navigation }) {
     <PersonRow
       title={member.id === me.id ? `${member.displayName} (you)` : member.displayName}
       subtitle={member.email}
-      left={<Avatar name={member.displayName} />}
+      name={member.displayName}
       memberRole={member.role}
       onPress={openerOf({ member }, member.id === me.id || can(me, actionToManage(member.role)))}
     />
@@ -56,7 +52,6 @@ export default function TeamScreen({ navigation }) {
             key={invite.id}
             title={invite.email}
             subtitle={`${invite.status === 'expired' ? 'Expired' : 'Expires'} ${formatDate(invite.expiresAt)}`}
-            icon={mdiEmailOutline}
             memberRole={invite.role}
             onPress={openerOf({ invite }, can(me, actionToManage(invite.role)))}
           />
@@ -87,14 +82,4 @@ export default function TeamScreen({ navigation }) {
       {menu.invite && <InviteMenu key={menu.invite.id} invite={menu.invite} visible={menu.visible} onClose={closeMenu} />}
     </Screen>
   );
-}
-
-function PersonRow({ memberRole, ...row }) {
-  const right = (
-    <Inline gap={2}>
-      <Badge label={ROLE_LABELS[memberRole]} tone={ROLE_TONES[memberRole]} />
-      {row.onPress && <Icon path={mdiDotsVertical} tone="muted" />}
-    </Inline>
-  );
-  return <Row {...row} right={right} />;
 }

@@ -1,7 +1,5 @@
 import { INVITE_ROLES, ROLE_LABELS } from '@teamcase/domain/members';
 
-export const ROLE_TONES = { owner: 'primary', admin: 'info', user: 'muted' };
-
 export const ROLE_OPTIONS = [...INVITE_ROLES].reverse().map((value) => ({ value, label: ROLE_LABELS[value] }));
 
 export const ROLE_HINTS = {

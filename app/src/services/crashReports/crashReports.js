@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { version } from '../../../package.json';
 import { loadSentry } from '../../platform/sentry';
 import { onRequestFailure } from '../transport';
 import { scrubEvent, scrubText } from './scrub';
@@ -12,6 +13,7 @@ async function startSentry(dsn) {
   const { sdk, integrations } = await loadSentry();
   sdk.init({
     dsn,
+    release: `team-case@${version}`,
     // The native SDKs send their own reports, with whole addresses in them, past the scrubbing below.
     enableNative: false,
     // The default ones record the console, taps, the page's address and every request.

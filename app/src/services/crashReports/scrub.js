@@ -29,11 +29,12 @@ const scrubException = ({ type, value, mechanism, stacktrace }) => ({
   stacktrace: stacktrace && { frames: stacktrace.frames?.map(scrubFrame) },
 });
 
-const HARMLESS_FIELDS = ['event_id', 'timestamp', 'level', 'platform', 'environment', 'release', 'dist', 'sdk', 'debug_meta', 'tags', 'breadcrumbs'];
+const HARMLESS_FIELDS = ['event_id', 'timestamp', 'level', 'environment', 'release', 'dist', 'sdk', 'debug_meta', 'tags', 'breadcrumbs'];
 
 /** Builds the report anew from the parts that are known to be safe, so that whatever a later SDK adds is left out. */
 export const scrubEvent = (event) => ({
   ...Object.fromEntries(HARMLESS_FIELDS.map((field) => [field, event[field]])),
+  platform: 'javascript',
   message: event.message && scrubText(event.message),
   exception: event.exception && { values: event.exception.values?.map(scrubException) },
 });

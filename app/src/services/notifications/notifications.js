@@ -10,6 +10,8 @@ import { deliver, withdrawAll } from './delivery';
 
 // In a busy team tasks change all the time, and few of the changes move my reminders.
 const RESCHEDULE_PAUSE_MS = 2000;
+// The live connection covers only the open organisation.
+const OTHER_ORGANISATIONS_MS = 60_000;
 const MOVES_REMINDERS = ['task', 'case', 'organisation'];
 
 /** `{ memberId, caseId?, taskId? }` of the notification that was tapped, until the screens have followed it; or null. */
@@ -71,6 +73,7 @@ export function followNotifications({ member, onLiveChanges }) {
     sync();
   };
   registerDevice(member).catch(reportError);
+  const polling = setInterval(() => session.get().memberships.length > 1 && sync(), OTHER_ORGANISATIONS_MS);
   const stopFollowing = onLiveChanges((changes) => {
     const types = changes.map(({ type }) => type);
     if (types.includes('notification') || types.includes('resync')) sync();
@@ -80,18 +83,20 @@ export function followNotifications({ member, onLiveChanges }) {
   return () => {
     stopFollowing();
     clearTimeout(pause);
+    clearInterval(polling);
   };
 }
 
 /** Runs as long as the app does. Start it before the session, so that it also cleans up after one that ended while the app was closed. */
 export function startNotifications() {
-  let userId;
-  const stopFollowing = session.subscribe(({ status, user, member }) => {
-    const currentId = member ? user.id : null;
-    if (status === 'starting' || currentId === userId) return;
-    // Nobody is left to notify, or someone else has taken over the device.
-    if (!currentId || userId) inTurn(withdrawAll);
-    userId = currentId;
+  let last = null;
+  const stopFollowing = session.subscribe(({ status, user, memberships }) => {
+    if (status === 'starting') return;
+    const hasLeftOne = last?.memberships.some(({ id }) => !memberships.some((kept) => kept.id === id));
+    const hasNobody = memberships.length === 0 && (!last || hasLeftOne);
+    if (hasNobody || (hasLeftOne && user.id !== last.user.id)) inTurn(withdrawAll);
+    else if (hasLeftOne) sync();
+    last = { user, memberships };
   });
   const stopListening = pushGateway.onMessage(({ opened, ...target }) => (opened ? tappedNotification.set(target) : sync()));
   // Also on leaving: a task that was just ticked must not remind from a closed app.
