@@ -1,6 +1,7 @@
 import { pdf, photo } from '../api/test/media/samples.js';
 import { upload } from '../api/test/support/uploads.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { button } from './support/locators.js';
 import { addFiles, expectPictures, jpeg, tile } from './support/media.js';
 
 let owner;
@@ -8,7 +9,6 @@ let ben;
 let caseRecord;
 let path;
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const stored = () => owner.get(`/cases/${caseRecord.id}/media?limit=200`);
 
 /** Photos named 1.jpg, 2.jpg and so on, in the order of the grid, once their thumbnails exist. */

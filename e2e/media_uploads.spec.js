@@ -29,8 +29,9 @@ test.beforeEach(async ({ createTeam }) => {
 
 test('Acceptance check 4: Photo upload', async ({ open }) => {
   const page = await open(owner, { path });
-  const { promise: seenProgress, resolve } = promiseWithResolver();
-  await page.route('**/content', (route) => seenProgress.then(() => route.continue()));
+  let letThrough;
+  const heldBack = new Promise((resolve) => (letThrough = resolve));
+  await page.route('**/content', (route) => heldBack.then(() => route.continue()));
 
   const large = await (
     await markedImage(4000, 3000)
@@ -41,7 +42,7 @@ test('Acceptance check 4: Photo upload', async ({ open }) => {
   await addFiles(page, jpeg('leak.jpg', large), { source: 'Take a photo' });
   await page.getByRole('button', { name: /^leak\.jpg, Sending \d+%/ }).click();
   await expect(page.getByRole('progressbar', { name: 'Sending leak.jpg' })).toBeVisible();
-  resolve();
+  letThrough();
   await expect(page.getByText('Nothing is waiting to be sent')).toBeVisible();
   await page.getByRole('button', { name: 'Close' }).click();
 
@@ -54,11 +55,6 @@ test('Acceptance check 4: Photo upload', async ({ open }) => {
   await expectPictures(tile(desk, 'leak.jpg'));
   await expectPictures(desk.getByRole('region', { name: 'Case list' }));
 });
-
-function promiseWithResolver() {
-  let resolve;
-  return { promise: new Promise((done) => (resolve = done)), resolve };
-}
 
 test('Acceptance check 5: Offline upload', async ({ open }) => {
   const page = await open(owner, { path });

@@ -41,8 +41,6 @@ async function addFrom(source, files) {
   person.files = files;
   await press('Add photos or files');
   await press(source);
-  // iOS opens the picker once the sheet has gone.
-  await act(() => screen.UNSAFE_getAllByProps({ 'aria-label': 'Add photos or files', visible: false })[0].props.onDismiss());
 }
 
 async function goOffline() {

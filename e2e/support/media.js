@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { button } from './locators.js';
 
 export const jpeg = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 
@@ -11,7 +12,7 @@ export async function addFiles(page, files, { source = 'Choose a file', opener =
 }
 
 /** The tile of an item that has been sent. */
-export const tile = (page, name) => page.getByRole('button', { name, exact: true });
+export const tile = button;
 
 export const uploadBadge = (page) => page.getByRole('button', { name: /^Uploads:/ });
 

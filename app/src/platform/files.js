@@ -29,6 +29,9 @@ export const uriOf = (path) => `file://${path.split('/').map(encodeURIComponent)
 
 export const releaseUri = ignore;
 
+/** Whether a source can still be shown after it has been discarded. */
+export const sourcesAreInMemory = false;
+
 export const sizeOf = async (path) => (await fs.stat(path)).size;
 
 /** Frees a picker's or the resizer's copy. Anything outside the cache may be the person's own file, and stays. */

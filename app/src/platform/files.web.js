@@ -10,6 +10,8 @@ export const uriOf = (blob) => URL.createObjectURL(blob);
 
 export const releaseUri = (uri) => URL.revokeObjectURL(uri);
 
+export const sourcesAreInMemory = true;
+
 export const sizeOf = async (blob) => blob.size;
 
 export const discard = async () => {};

@@ -18,6 +18,7 @@ import { useAddMedia } from './useAddMedia';
 import { useCaseEntries } from './useCaseEntries';
 
 const SIZE = 88;
+const FOCUS_RING = 3;
 
 /**
  * One line of the photos and files that belong to a part of a case, with a button that adds to it. `link` is `{ taskId }` or
@@ -60,7 +61,8 @@ export default function MediaStrip({ caseRecord, link: { taskId, checklistItemId
           data={entries}
           keyboardShouldPersistTaps="handled"
           windowSize={3}
-          contentContainerStyle={{ gap: TILE_GAP }}
+          style={{ margin: -FOCUS_RING }}
+          contentContainerStyle={{ gap: TILE_GAP, padding: FOCUS_RING }}
           ListHeaderComponent={addTile || null}
           renderItem={({ item }) => <MediaTile item={item} size={SIZE} onPress={open} />}
         />

@@ -32,7 +32,7 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
       disabled={disabled}
       onPress={() => onPress(item)}
       onLongPress={onLongPress && (() => onLongPress(item))}
-      style={({ pressed }) => [styles.tile, pressed && styles.pressed, disabled && styles.disabled]}>
+      style={({ pressed }) => [styles.tile, focusRingOutside, pressed && styles.pressed, disabled && styles.disabled]}>
       <ThumbnailFrame uri={uri} mimeType={item.mimeType} size={size} clearBottom={labelled && !status ? 26 : 0} />
       {labelled && (
         <View style={[styles.label, { backgroundColor: colors.mutedSoft }]}>
@@ -64,6 +64,8 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
 
 export default memo(MediaTile);
 
+// The picture would cover a ring inside. As a plain object it is an inline style, which wins over the page's.
+const focusRingOutside = { outlineOffset: 1 };
 const bottom = { position: 'absolute', left: 0, right: 0, bottom: 0 };
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { discard, fileStore, releaseUri, uriOf } from '../../platform/files';
+import { discard, fileStore, releaseUri, sourcesAreInMemory, uriOf } from '../../platform/files';
 import { forgetOpenedFiles } from '../../platform/opener';
 import { addressOf, forgetAddresses } from './signedAddresses';
 import { download } from './downloads';
@@ -27,6 +27,8 @@ function openShelf(memberId) {
   const nameOf = (id) => `${id}.jpg`;
   const uris = new Map();
   const loads = new Map();
+  // Known from the first save on. A browser makes reads wait for writes, so asking it about each missing picture would be slow.
+  let savedNames = null;
   let saves = 0;
   let wiped = false;
 
@@ -42,11 +44,13 @@ function openShelf(memberId) {
 
   async function remove(id) {
     dropUri(id);
+    savedNames?.delete(nameOf(id));
     await fileStore.remove(folder, nameOf(id));
   }
 
   async function trim() {
     const newestFirst = (await fileStore.list(folder)).sort((a, b) => b.savedAt - a.savedAt);
+    savedNames = new Set([...(savedNames ?? []), ...newestFirst.map(({ name }) => name)]);
     for (const { name } of newestFirst.slice(THUMBNAIL_LIMITS.onDevice)) await remove(name.replace(/\.jpg$/, ''));
   }
 
@@ -54,17 +58,20 @@ function openShelf(memberId) {
     // On a full disk the picture still shows, but not offline.
     const kept = await fileStore.keep(folder, nameOf(id), source).catch(() => null);
     if (kept) await discard(source);
-    if (wiped) await remove(id);
+    savedNames?.add(nameOf(id));
+    if (wiped) await remove(id).catch(ignore);
     else if (saves++ % THUMBNAIL_LIMITS.savesBetweenTrims === 0) trim().catch(ignore);
     return kept ?? source;
   }
 
+  /** Resolves `{ source, kept }`, where `kept` is a promise of the saved copy. */
   async function findOrFetch(item, isWanted) {
-    const saved = await fileStore.find(folder, nameOf(item.id));
-    if (saved || !item.hasThumbnail) return saved;
+    const knownMissing = item.hasThumbnail && savedNames?.has(nameOf(item.id)) === false;
+    const saved = knownMissing ? null : await fileStore.find(folder, nameOf(item.id));
+    if (saved || !item.hasThumbnail) return { source: saved, kept: saved };
     // What has scrolled out of sight while it waited is skipped.
     const fetched = await inDownloadTurn(() => (isWanted() && !wiped ? fetchThumbnail(item) : null));
-    return fetched && keep(item.id, fetched);
+    return { source: fetched, kept: fetched && keep(item.id, fetched) };
   }
 
   function obtain(item, isWanted) {
@@ -81,10 +88,11 @@ function openShelf(memberId) {
     /** The picture's local address, if it has been loaded. */
     peek: (id) => uris.get(id),
     async load(item, isWanted) {
-      const source = await obtain(item, isWanted);
-      if (source && !wiped) show(item.id, source);
+      const { source, kept } = await obtain(item, isWanted);
+      const showable = sourcesAreInMemory ? source : await kept;
+      if (showable && !wiped) show(item.id, showable);
     },
-    saveAhead: (item) => obtain(item, () => true),
+    saveAhead: async (item) => (await obtain(item, () => true)).kept,
     /** For a picture made on this device, which then never needs downloading. */
     keep,
     async copy(id, newId) {
