@@ -2,20 +2,18 @@ import { mdiCheck, mdiClose, mdiCloseCircle, mdiMinus, mdiPlusMinusVariant } fro
 import styled, { useTheme } from 'styled-components/native';
 import { CHECK_LABELS, readAnswer } from '@teamcase/domain/checklists';
 import { toPlainDate } from '@teamcase/domain/dates';
-import Chip from '../../components/Chip';
 import { fieldFrame } from '../../components/Field';
 import IconButton from '../../components/IconButton';
 import Input from '../../components/Input';
 import { Inline, Stack } from '../../components/Layout';
 import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
-import Icon from '../../icons/Icon';
 import DateInput from '../../platform/DateInput';
 import { radii, typography } from '../../utils/theme';
+import AnswerButton from './AnswerButton';
 
 const CONTROLS = { check: CheckButtons, choice: Choices, text: TextAnswer, number: NumberAnswer, date: DateAnswer };
 const CHECKS = {
-  pass: { text: 'Pass', icon: mdiCheck, ground: 'primary', tone: 'onPrimary' },
+  pass: { text: 'Pass', icon: mdiCheck },
   fail: { text: 'Fail', icon: mdiClose, ground: 'accent', tone: 'onAccent' },
   na: { text: 'N/A', icon: mdiMinus, ground: 'inverse', tone: 'onInverse' },
 };
@@ -35,9 +33,9 @@ export default function AnswerControl({ item, typed, error, sheet, readOnly }) {
         </Text>
       )}
       {!!readings && (
-        <Inline wrap style={{ rowGap: 0 }}>
-          <Chip label={`Whole: ${readings[0]}`} onPress={() => answer(readings[0])} />
-          <Chip label={`Decimal: ${readings[1]}`} onPress={() => answer(readings[1])} />
+        <Inline wrap>
+          <AnswerButton text={`Whole: ${readings[0]}`} style={filling} onPress={() => answer(readings[0])} />
+          <AnswerButton text={`Decimal: ${readings[1]}`} style={filling} onPress={() => answer(readings[1])} />
         </Inline>
       )}
     </Stack>
@@ -46,43 +44,33 @@ export default function AnswerControl({ item, typed, error, sheet, readOnly }) {
 
 // Here and in Choices, a second tap takes the answer back.
 function CheckButtons({ item, typed, readOnly, onAnswer }) {
-  const { colors } = useTheme();
   return (
     <Inline role="radiogroup" aria-label={item.label}>
-      {Object.entries(CHECKS).map(([value, { text, icon, ground, tone }]) => {
-        const chosen = value === typed;
-        const look = { backgroundColor: colors[chosen ? ground : 'surface'], borderColor: colors[chosen ? ground : readOnly ? 'line' : 'outline'] };
-        return (
-          <Touchable
-            key={value}
-            role="radio"
-            label={CHECK_LABELS[value]}
-            aria-checked={chosen}
-            disabled={readOnly}
-            style={[checkButton, look]}
-            onPress={() => onAnswer(chosen ? null : value)}>
-            <Icon path={icon} size={20} tone={chosen ? tone : 'muted'} />
-            <Text variant="large" bold tone={chosen ? tone : 'text'} maxFontSizeMultiplier={1.4}>
-              {text}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {Object.entries(CHECKS).map(([value, look]) => (
+        <AnswerButton
+          key={value}
+          {...look}
+          label={CHECK_LABELS[value]}
+          chosen={value === typed}
+          disabled={readOnly}
+          style={third}
+          onPress={() => onAnswer(value === typed ? null : value)}
+        />
+      ))}
     </Inline>
   );
 }
 
 function Choices({ item, typed, readOnly, onAnswer }) {
   return (
-    <Inline wrap role="radiogroup" aria-label={item.label} style={{ rowGap: 0 }}>
+    <Inline wrap role="radiogroup" aria-label={item.label}>
       {item.options.map((option) => (
-        <Chip
+        <AnswerButton
           key={option}
-          role="radio"
-          label={option}
-          selected={option === typed}
+          text={option}
+          chosen={option === typed}
           disabled={readOnly}
-          style={chip}
+          style={filling}
           onPress={() => onAnswer(option === typed ? null : option)}
         />
       ))}
@@ -97,6 +85,7 @@ function TextAnswer({ item, typed, error, readOnly, onType, onFinish }) {
     <Input
       key={item.id}
       multiline
+      placeholder={readOnly ? undefined : 'Type the answer'}
       label={item.label}
       aria-invalid={!!error}
       value={typed ?? ''}
@@ -148,14 +137,14 @@ function DateAnswer({ item, typed, error, readOnly, onAnswer, onType }) {
         <DateInput key={item.id} label={item.label} value={typed} onChange={change} disabled={readOnly} textStyle={textStyle} dark={theme.dark} />
         {!!typed && !readOnly && <IconButton icon={mdiCloseCircle} size={20} tone="muted" label="Clear the date" onPress={() => onAnswer(null)} />}
       </Inline>
-      {!typed && !readOnly && <Chip label="Today" onPress={() => onAnswer(toPlainDate())} />}
+      {!typed && !readOnly && <AnswerButton text="Today" onPress={() => onAnswer(toPlainDate())} />}
     </Inline>
   );
 }
 
-const checkButton = { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 54, borderWidth: 1, borderRadius: radii.input };
-const chip = { maxWidth: '100%', borderRadius: radii.pill };
-const paragraph = { minHeight: 76, maxHeight: 200, paddingHorizontal: 14, paddingTop: 13, paddingBottom: 13, textAlignVertical: 'top' };
+const third = { flex: 1, paddingHorizontal: 4 };
+const filling = { flexGrow: 1 };
+const paragraph = { maxHeight: 200, padding: 14, paddingTop: 15, paddingBottom: 15, textAlignVertical: 'top', fieldSizing: 'content' };
 const line = { flex: 1, minHeight: 50, paddingHorizontal: 14, borderRadius: radii.input };
 
 const Unit = styled(Text)`

@@ -20,11 +20,13 @@ import ChecklistOptions from './ChecklistOptions';
 import FindingTaskSheet from './FindingTaskSheet';
 import ItemCard from './ItemCard';
 import SaveBar from './SaveBar';
-import { useAnswers } from './useAnswers';
+import { isTroubled, useAnswers } from './useAnswers';
 
 const FILTERS = {
   all: { matches: () => true },
-  todo: { matches: (item, answer) => !isAnswered(item) || answer?.conflict || answer?.error, empty: 'Everything is answered' },
+  todo: { matches: (item, answer) => !isAnswered(item) || isTroubled(answer), empty: 'Everything is answered' },
+  // Reached from the save bar, and shown under the To do tab.
+  troubled: { matches: (item, answer) => isTroubled(answer), tab: 'todo' },
   findings: { matches: findingOf, empty: 'Nothing failed or is out of range' },
 };
 
@@ -108,8 +110,17 @@ function Checklist({ caseRecord, checklist, taskFor, navigation, onBack }) {
       archived={archived}
       onBack={onBack}
       actions={actions}
-      header={<PillTabs label="Items" options={tabs} value={filter.name} archived={archived} onChange={chooseFilter} />}
-      footer={<SaveBar progress={progress} unsaved={unsaved} sending={sending} failure={failure} onSave={sheet.saveAll} />}>
+      header={<PillTabs label="Items" options={tabs} value={FILTERS[filter.name].tab ?? filter.name} archived={archived} onChange={chooseFilter} />}
+      footer={
+        <SaveBar
+          progress={progress}
+          unsaved={unsaved}
+          sending={sending}
+          failure={failure}
+          onSave={sheet.saveAll}
+          onReview={() => chooseFilter('troubled')}
+        />
+      }>
       <List
         key={filter.name}
         data={rows}

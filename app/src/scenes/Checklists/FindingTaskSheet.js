@@ -56,7 +56,7 @@ export default function FindingTaskSheet({ caseRecord, item, onClose }) {
   );
   return (
     <Sheet title="New task" onClose={onClose} footer={footer}>
-      <TextField {...field('title')} limit={TITLE_LENGTH} hint="The task links to this item and its photos." />
+      <TextField {...field('title')} wraps limit={TITLE_LENGTH} hint="The task links to this item and its photos." />
       <SelectField {...field('assigneeMemberId')} options={assignees} />
       <DateField {...field('dueDate')} optional shortcuts={dueShortcuts(today)} />
       <SwitchField {...field('urgent')} />

@@ -28,7 +28,9 @@ export default function FindingTasks({ caseId, itemId, onCreate }) {
           <Icon path={mdiChevronRight} tone="muted" />
         </TaskLink>
       ))}
-      {onCreate && !tasks.some(isOpenTask) && <Button kind="secondary" compact icon={mdiPlus} label="Create task" onPress={() => onCreate(itemId)} />}
+      {onCreate && !tasks.some(isOpenTask) && (
+        <Button kind="secondary" compact icon={mdiPlus} label="Create task" style={{ flexGrow: 1 }} onPress={() => onCreate(itemId)} />
+      )}
     </>
   );
 }
@@ -37,6 +39,7 @@ const TaskLink = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 10px;
+  width: 100%;
   padding: 8px 8px 8px 12px;
   border-radius: ${radii.input}px;
   background-color: ${color('surface')};

@@ -30,11 +30,15 @@ function ItemCard({ saved, item, answer, sending, caseRecord, sheet, readOnly, o
         <AnswerControl item={item} typed={answer ? answer.typed : saved.value} error={answer?.error} sheet={sheet} readOnly={readOnly} />
       )}
       {answer?.conflict && <Conflict saved={saved} sheet={sheet} />}
-      {/* The list reuses this card for other items, which must not inherit an open picker. */}
       {(type === 'photo' || finding || item.photoCount > 0) && (
-        <MediaStrip key={id} caseRecord={caseRecord} link={{ checklistItemId: id }} label={`Photos for ${label}`} readOnly={readOnly} />
+        // Until there is a photo its button shares a line with "Create task". The key keeps an open picker from passing to another item.
+        <Inline key={id} wrap gap={10}>
+          <Stack style={item.photoCount > 0 && { width: '100%' }}>
+            <MediaStrip caseRecord={caseRecord} link={{ checklistItemId: id }} label={`Photos for ${label}`} readOnly={readOnly} />
+          </Stack>
+          {!!finding && <FindingTasks caseId={caseRecord.id} itemId={id} onCreate={readOnly ? undefined : onCreateTask} />}
+        </Inline>
       )}
-      {!!finding && <FindingTasks caseId={caseRecord.id} itemId={id} onCreate={readOnly ? undefined : onCreateTask} />}
       <Inline spread style={{ minHeight: 24 }}>
         <Standing saved={saved} item={item} answer={answer} sending={sending} />
         <FindingBadge item={item} />

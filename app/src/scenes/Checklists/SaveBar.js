@@ -1,4 +1,4 @@
-import { mdiCheckCircleOutline, mdiCloudOffOutline } from '@mdi/js';
+import { mdiCheckCircleOutline } from '@mdi/js';
 import Button from '../../components/Button';
 import { Inline, Stack } from '../../components/Layout';
 import Notice from '../../components/Notice';
@@ -8,19 +8,20 @@ import Icon from '../../icons/Icon';
 import { useOnline } from '../../queries/connection';
 import { formatCount } from '../../utils/format';
 import { sizes } from '../../utils/theme';
+import { isTroubled } from './useAnswers';
 
 /** Progress, and beside it where my answers stand. It keeps its height, so that the list above never jumps. */
-export default function SaveBar({ progress, unsaved, sending, failure, onSave }) {
+export default function SaveBar({ progress, unsaved, sending, failure, onSave, onReview }) {
   const online = useOnline();
   const held = Object.keys(unsaved).filter((id) => !sending.includes(id));
-  const troubled = held.filter((id) => unsaved[id].error || unsaved[id].conflict).length;
+  const troubled = held.filter((id) => isTroubled(unsaved[id])).length;
   const ready = held.length - troubled;
 
   function standing() {
     if (!online && held.length > 0)
-      return <State icon={mdiCloudOffOutline} tone="warning" text={`${formatCount(held.length, 'answer')} kept here. Saving needs a connection.`} />;
+      return <State tone="warning" text={`${formatCount(held.length, 'answer')} kept here`} detail="Saving needs a connection" />;
     if (ready > 0) return <Button compact label={`Save ${formatCount(ready, 'answer')}`} onPress={onSave} />;
-    if (troubled > 0) return <State tone="danger" text={`${formatCount(troubled, 'answer needs', 'answers need')} a look. See To do.`} />;
+    if (troubled > 0) return <Button kind="danger" compact label={`Review ${formatCount(troubled, 'answer')}`} onPress={onReview} />;
     if (sending.length > 0) return <State tone="muted" text="Saving…" />;
     return progress.answered > 0 && <State icon={mdiCheckCircleOutline} tone="primary" text="Answers saved" />;
   }
@@ -41,13 +42,20 @@ export default function SaveBar({ progress, unsaved, sending, failure, onSave })
   );
 }
 
-function State({ icon, tone, text }) {
+function State({ icon, tone, text, detail }) {
   return (
     <Inline role="status" gap={6} style={{ flexShrink: 1 }}>
       {icon && <Icon path={icon} size={20} tone={tone} />}
-      <Text variant={text.length > 20 ? 'caption' : 'body'} bold tone={tone} style={{ flexShrink: 1 }}>
-        {text}
-      </Text>
+      <Stack gap={0} style={{ flexShrink: 1, alignItems: 'flex-end' }}>
+        <Text bold tone={tone}>
+          {text}
+        </Text>
+        {detail && (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </Stack>
     </Inline>
   );
 }

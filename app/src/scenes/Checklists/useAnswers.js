@@ -1,7 +1,10 @@
 import { useMemo } from 'react';
-import { readAnswer } from '@teamcase/domain/checklists';
+import { itemsOf, readAnswer } from '@teamcase/domain/checklists';
 import { useAnswerSheet } from '../../queries/checklists';
 import { useUploads } from '../../queries/uploads';
+
+/** Whether an unsaved answer waits for the person to correct it or to settle its conflict. */
+export const isTroubled = (answer) => Boolean(answer?.error || answer?.conflict);
 
 /** The item as it will stand once my unsaved answer and queued photos have arrived. */
 function withMine(item, answer, queuedPhotos) {
@@ -18,8 +21,7 @@ export function useAnswers(caseRecord, checklist) {
   const items = useMemo(() => {
     const queued = {};
     for (const { checklistItemId: id, kind } of uploads) if (id && kind === 'image') queued[id] = (queued[id] ?? 0) + 1;
-    const all = checklist.sections.flatMap((section) => section.items);
-    return new Map(all.map((item) => [item.id, withMine(item, unsaved[item.id], queued[item.id])]));
+    return new Map(itemsOf(checklist).map((item) => [item.id, withMine(item, unsaved[item.id], queued[item.id])]));
   }, [checklist, unsaved, uploads]);
   return { ...answers, items };
 }

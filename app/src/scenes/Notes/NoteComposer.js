@@ -53,4 +53,4 @@ export default function NoteComposer({ caseRecord, taskId }) {
 
 const padded = { paddingHorizontal: 14, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' };
 const closed = { maxHeight: 52 };
-const open = { minHeight: 120, maxHeight: 280 };
+const open = { minHeight: 120, maxHeight: 280, fieldSizing: 'content' };

@@ -29,6 +29,7 @@ export default function ItemFields({ field, isNew }) {
       <TextField
         label="Question"
         {...field('label')}
+        wraps
         limit={TEMPLATE_LIMITS.label}
         autoFocus={isNew}
         placeholder="What should be checked or recorded?"

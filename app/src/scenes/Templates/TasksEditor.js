@@ -69,7 +69,7 @@ export default function TasksEditor({ form }) {
           onClose={() => setEditing(null)}>
           {(field) => (
             <>
-              <TextField label="Title" {...field('title')} limit={120} autoFocus={editing.isNew} />
+              <TextField label="Title" {...field('title')} wraps limit={120} autoFocus={editing.isNew} />
               <TextField
                 label="Due after how many days"
                 {...field('dueInDays')}

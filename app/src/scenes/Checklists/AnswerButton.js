@@ -1,0 +1,33 @@
+import { useTheme } from 'styled-components/native';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import Icon from '../../icons/Icon';
+import { radii } from '../../utils/theme';
+
+/** One possible answer, large enough for a glove. Once `chosen` it takes the colours `ground` and `tone`. */
+export default function AnswerButton({ text, icon, chosen, ground = 'primary', tone = 'onPrimary', style, ...props }) {
+  const { colors } = useTheme();
+  const look = chosen
+    ? { backgroundColor: colors[ground], borderColor: colors[ground] }
+    : { backgroundColor: colors[props.disabled ? 'card' : 'surface'], borderColor: colors[props.disabled ? 'line' : 'outline'] };
+  return (
+    <Touchable {...(chosen !== undefined && { role: 'radio', 'aria-checked': chosen })} {...props} style={[shape, look, style]}>
+      {icon && <Icon path={icon} size={20} tone={chosen ? tone : 'muted'} />}
+      <Text variant="large" bold center tone={chosen ? tone : 'text'} maxFontSizeMultiplier={1.4} style={{ flexShrink: 1 }}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+const shape = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 6,
+  minHeight: 52,
+  maxWidth: '100%',
+  paddingVertical: 6,
+  paddingHorizontal: 12,
+  borderWidth: 1,
+  borderRadius: radii.input,
+};

@@ -1,0 +1,71 @@
+import { caseWithChecklist } from '../api/test/support/checklists.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { button, field } from './support/locators.js';
+
+test('an admin writes a template on a phone, and an existing case adds its checklist', async ({ createTeam, open }) => {
+  const { owner } = await createTeam();
+  const { id } = await owner.post('/cases', { title: 'Pump room leak' });
+  const page = await open(owner, { path: '/templates' });
+  const sheet = page.getByRole('dialog');
+  await button(page, 'New template').click();
+  await field(page, 'Name').fill('Boiler check');
+  await field(page, 'Folders').fill('Before\n\nAfter\n');
+
+  await button(page, 'Add a task').click();
+  await field(sheet, 'Title').fill('Book a visit');
+  await field(sheet, 'Due after how many days').fill('2');
+  await button(sheet, 'Done').click();
+
+  await button(page, 'Add a section').click();
+  await field(sheet, 'Section title').fill('Readings');
+  await button(sheet, 'Done').click();
+  await button(page, 'Add an item').click();
+  await field(sheet, 'Question').fill('Flue is clear');
+  await button(sheet, 'Add another').click();
+  await field(sheet, 'Question').fill('Pressure');
+  await sheet.getByRole('radio', { name: 'Number' }).click();
+  await field(sheet, 'Unit').fill('bar');
+  await field(sheet, 'Lowest').fill('1,5');
+  await field(sheet, 'Highest').fill('1');
+  await button(sheet, 'Done').click();
+  await expect(sheet.getByRole('alert')).toHaveText('Highest must not be below lowest.');
+  await expectAccessible(page);
+  await field(sheet, 'Highest').fill('2.5');
+  await button(sheet, 'Add another').click();
+  await button(sheet, 'Close').click();
+
+  await page.reload();
+  await expect(page.getByText('Your unsaved draft is back.')).toBeVisible();
+  await button(page, 'Reorder').click();
+  await button(page, 'Move Pressure up').click();
+  await expectAccessible(page);
+  await button(page, 'Add template').click();
+  await expect(page.getByRole('button', { name: /Boiler check/ })).toContainText('2 checklist items · 1 task · 2 folders');
+
+  await page.goto(`/app/cases/${id}`);
+  await button(page, 'Add a checklist').click();
+  await sheet.getByRole('button', { name: 'Boiler check' }).click();
+  await page.getByRole('button', { name: /Boiler check.*0 of 2 answered/ }).click();
+  await expect(page.getByRole('group', { name: 'Pressure' })).toContainText('Allowed: 1.5 to 2.5 bar');
+  expect((await owner.get(`/cases/${id}/checklist`)).sections[0].items.map(({ label }) => label)).toEqual(['Pressure', 'Flue is clear']);
+});
+
+test('quick taps and a lost reply end with the last answer, and no conflict with oneself', async ({ createTeam, open }) => {
+  const { owner } = await createTeam();
+  const { caseId, read } = await caseWithChecklist(owner);
+  const page = await open(owner, { path: `/cases/${caseId}/checklist` });
+  const tap = (name) => page.getByRole('radio', { name }).click();
+  const expectSaved = async (value) => {
+    await expect(page.getByText('Answers saved')).toBeVisible();
+    await expect.poll(async () => (await read())[0].value).toBe(value);
+  };
+  for (const name of ['Pass', 'Fail', 'Not applicable', 'Pass']) await tap(name);
+  await expectSaved('pass');
+
+  await page.route('**/checklist/answers', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await tap('Fail');
+  await expect(button(page, 'Save 1 answer')).toBeVisible();
+  expect((await read())[0].value).toBe('fail');
+  await tap('Not applicable');
+  await expectSaved('na');
+});
