@@ -67,7 +67,7 @@ export async function createTask(member, caseId, fields) {
 }
 
 /** Stores an edit to a task of a locked case, with all that follows from it. The caller has checked permission and version. */
-export async function changeTask(member, caseRecord, before, values, { notify = true } = {}) {
+export async function changeTask(member, caseRecord, before, values) {
   const changes = diff(before, values);
   if (changes.assigneeMemberId) await requireActiveMember('assigneeMemberId', values.assigneeMemberId);
   const after = withDerivedFields({ ...before, ...values, version: before.version + 1 }, caseRecord);
@@ -81,7 +81,7 @@ export async function changeTask(member, caseRecord, before, values, { notify = 
   touchCase(after.caseId, { tasksChanged: SUMMARISED_FIELDS.some((field) => changes[field]) });
   recordTaskChanges(member, after, changes);
   announceTask(after);
-  if (notify && changes.assigneeMemberId) notifyOfAssignment(member, after);
+  if (changes.assigneeMemberId) notifyOfAssignment(member, after);
   return after;
 }
 
