@@ -14,6 +14,9 @@ jest.mock('@sentry/react-native', () => {
   return jest.requireActual('@sentry/react-native');
 });
 
+// With a cold cache, Jest takes a while to transform the SDK.
+jest.setTimeout(150_000);
+
 const received = [];
 const sentry = createServer(async (request, response) => {
   received.push(await readText(request));

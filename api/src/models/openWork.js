@@ -21,6 +21,9 @@ const LOCK_CASES = `
   SELECT id FROM cases WHERE "orgId" = $1 AND id = ANY(ARRAY(${OWNED_CASES} UNION SELECT "caseId" FROM (${HELD_TASKS}) held))
   ORDER BY id FOR NO KEY UPDATE`;
 
+/** Resolves to the ids of the cases that hold some of it. */
+export const lockOpenWork = async (memberId) => (await query(LOCK_CASES, [currentScope().orgId, memberId])).map(({ id }) => id);
+
 const MOVE_TASKS = `
   UPDATE tasks SET "assigneeMemberId" = $3, version = version + 1, "updatedAt" = $5
   WHERE "orgId" = $1 AND "caseId" = ANY($4) AND "assigneeMemberId" = $2 AND status IN ('todo', 'in_progress')
@@ -33,7 +36,7 @@ const MOVE_CASES = `
 /** Locks the cases concerned and gives all the work to another member, in a few statements however much there is. */
 export async function moveOpenWork(fromId, toId) {
   const { orgId } = currentScope();
-  const lockedIds = (await query(LOCK_CASES, [orgId, fromId])).map(({ id }) => id);
+  const lockedIds = await lockOpenWork(fromId);
   const [cases, tasks] = await Promise.all([
     query(MOVE_CASES, [orgId, fromId, toId, now()]),
     query(MOVE_TASKS, [orgId, fromId, toId, lockedIds, now()]),

@@ -4,7 +4,7 @@ import { authoriseRemoval, authoriseRoleChange } from '@teamcase/domain/members'
 import { touchCase } from '../models/case.js';
 import { DeviceToken } from '../models/deviceToken.js';
 import { Member } from '../models/member.js';
-import { appendActivities, countOpenWork, moveOpenWork } from '../models/openWork.js';
+import { appendActivities, countOpenWork, lockOpenWork, moveOpenWork } from '../models/openWork.js';
 import { Organisation } from '../models/organisation.js';
 import { announce } from './changes.js';
 import { cancelInvitesBeyondRole } from './invites.js';
@@ -12,8 +12,8 @@ import { lockTeamAs, requireActiveMember } from './members.js';
 import { notifyOfHandover } from './notify.js';
 import { revokeLinksOf } from './shareLinks.js';
 
-async function getActiveMember(memberId, options) {
-  const member = await Member.get(memberId, options);
+async function getActiveMember(memberId) {
+  const member = await Member.get(memberId);
   if (!member.active) throw errors.notFound();
   return member;
 }
@@ -66,13 +66,16 @@ async function handOverWork(member, leaver, receiverId) {
 /** Resolves to how many cases and tasks were handed over. */
 export async function removeMember(caller, memberId, { reassignTo }) {
   const member = await lockTeamAs(caller);
-  // Waits for those who are giving the leaver work at this moment, and makes later ones wait and be refused.
-  const leaver = await getActiveMember(memberId, { lock: 'UPDATE' });
+  const leaver = await getActiveMember(memberId);
   authoriseRemoval(member, leaver);
   const receiverId = reassignTo ?? (leaver.id === member.id ? (await Organisation.get(member.orgId)).ownerId : member.id);
   if (receiverId === leaver.id) throw invalidField('reassignTo', 'Choose someone who is staying in the team.');
   await requireActiveMember('reassignTo', receiverId);
 
+  // Locking the leaver waits for those who are giving them work at this moment, and makes later ones wait and be refused. They lock a
+  // case before a member, so doing the same here keeps deadlocks rare.
+  await lockOpenWork(leaver.id);
+  await Member.get(leaver.id, { lock: 'UPDATE' });
   const handedOver = await handOverWork(member, leaver, receiverId);
   await revokeLinksOf(member, leaver.id);
   await DeviceToken.destroy({ where: { memberId } });
