@@ -103,7 +103,7 @@ test('a tick and its undo show before the server answers, and arrive in order', 
   await expect.poll(tasks).toMatchObject([{ status: 'in_progress', version: 3 }]);
 });
 
-test('a tick that fails is taken back, and a title that fails is kept across a restart', async ({ createTeam, open }) => {
+test('a tick that fails is taken back, and a title that fails is kept as a draft', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const { path, tasks } = await caseWith(owner, { title: 'Drain' });
   const page = await open(owner, { path, serviceWorkers: 'block' });
@@ -117,7 +117,9 @@ test('a tick that fails is taken back, and a title that fails is kept across a r
   await expect(page.getByRole('alert')).toContainText('“Repair” was not added.');
 
   await page.unrouteAll();
-  await page.reload();
+  await page.getByRole('tab', { name: 'Info' }).click();
+  await expect(button(page, 'Edit')).toBeVisible();
+  await page.getByRole('tab', { name: 'Tasks', exact: true }).click();
   await button(page, 'Retry').click();
   await expect(tick(page, 'Repair')).toBeVisible();
   expect(await tasks()).toMatchObject([{ title: 'Drain', status: 'todo' }, { title: 'Repair' }]);

@@ -71,7 +71,7 @@ function Person({ name, open, overdue, urgent, most, onPress }) {
         {overdue + urgent > 0 && (
           <Inline wrap gap={6}>
             {overdue > 0 && <Badge label={`${formatNumber(overdue)} overdue`} icon={mdiClockAlertOutline} tone="danger" />}
-            {urgent > 0 && <Badge label={`${formatNumber(urgent)} urgent`} icon={mdiFlag} tone="warning" />}
+            {urgent > 0 && <Badge label={`${formatNumber(urgent)} urgent`} icon={mdiFlag} tone="amber" />}
           </Inline>
         )}
       </Stack>

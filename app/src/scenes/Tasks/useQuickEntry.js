@@ -27,8 +27,9 @@ export function useQuickEntry({ id: caseId, refCode }) {
   const without = ({ id }) => latest.current.unsent.filter((task) => task.id !== id);
   const forget = (task) => change({ unsent: without(task) });
 
-  async function send(task) {
-    change({ unsent: [...without(task), { ...task, sending: true }] });
+  // The title moves from the field to `unsent` in one write, so that the draft is never without it.
+  async function send(task, text = latest.current.text) {
+    change({ text, unsent: [...without(task), { ...task, sending: true }] });
     try {
       await tasks.add(caseId, task);
       forget(task);
@@ -40,8 +41,7 @@ export function useQuickEntry({ id: caseId, refCode }) {
   function submit() {
     const { data: title, error: invalid } = taskTitle.safeParse(latest.current.text);
     if (invalid) return setError(invalid.issues[0].message);
-    change({ text: '' });
-    send({ id: uuid(), title });
+    send({ id: uuid(), title }, '');
   }
 
   function type(text) {
