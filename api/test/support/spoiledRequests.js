@@ -4,12 +4,24 @@ import fc from 'fast-check';
 const cursor = (key) => Buffer.from(JSON.stringify(key)).toString('base64url');
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
+const ODD_NUMBERS = ['-1', '0', '1.5', '1e999', '2147483648', '9007199254740993', 'C-999999999'];
+const ODD_DATES = [
+  '0000-01-01',
+  '0001-01-01',
+  '1900-01-01',
+  '2027-02-30',
+  '2999-12-31',
+  '9999-12-31',
+  '2027-07-20T25:00:00Z',
+  '1900-01-01T00:00:00+23:59',
+];
+const ODD_IDS = [UNKNOWN_ID, `${UNKNOWN_ID}0`, 'FFFFFFFF-FFFF-FFFF-FFFF-FFFFFFFFFFFF'];
 const ODD_TEXTS = [
   ...['', ' ', '\0', 'a\0b', '\ud800', 'a\udfffb', '\u202e', 'İß💥', '\r\nX-Injected: 1', 'x'.repeat(3000), 'é '.repeat(60)],
   ...['__proto__', 'constructor', 'toString', 'null', 'NaN', `'; DROP TABLE cases; --`, '$1', '%', '\\', '{"a"}', 'none', 'me'],
-  ...['-1', '0', '1.5', '1e999', '2147483648', '9007199254740993', 'C-999999999'],
-  ...['0000-01-01', '0001-01-01', '1900-01-01', '2027-02-30', '2999-12-31', '9999-12-31', '2027-07-20T25:00:00Z', '1900-01-01T00:00:00+23:59'],
-  ...[UNKNOWN_ID, `${UNKNOWN_ID}0`, 'FFFFFFFF-FFFF-FFFF-FFFF-FFFFFFFFFFFF'],
+  ...ODD_NUMBERS,
+  ...ODD_DATES,
+  ...ODD_IDS,
 ];
 const ODD_VALUES = [null, true, false, -1, 0, 0.5, 2 ** 31, -(2 ** 31) - 1, 2 ** 53 - 1, 1e308, [], [null], [[]], {}, { length: 1 }, { toString: 1 }];
 // JSON that JSON.stringify cannot write.
@@ -35,7 +47,18 @@ const ODD_HEADERS = {
   'X-Forwarded-For': ['', 'nowhere', '::ffff:999.1.1.1', ':::', 'fe80::1%'],
 };
 
-const cursorPart = fc.constantFrom(...ODD_TEXTS.slice(-17), '2027-01-06T00:00:00.000Z', '2027-01-06', 1, -1, 2 ** 31, true, null);
+const cursorPart = fc.constantFrom(
+  ...ODD_DATES,
+  ...ODD_IDS,
+  '0000-01-01T00:00:00.000Z',
+  '2027-01-06T00:00:00.000Z',
+  '2027-01-06',
+  1,
+  -1,
+  2 ** 31,
+  true,
+  null
+);
 const oddCursor = fc.array(cursorPart, { maxLength: 3 }).map(cursor);
 const encode = (text) => encodeURIComponent(text.toWellFormed());
 const SLOT = '\u0001slot';
