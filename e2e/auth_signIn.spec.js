@@ -1,6 +1,7 @@
 import { newEmail, requestCode } from '../api/test/support/people.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { button, heading, openSection, signInWithCode, storedText } from './support/steps.js';
+import { button, heading } from './support/locators.js';
+import { openSection, signInWithCode, storedText } from './support/steps.js';
 
 const MINUTE = 60_000;
 

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { button, heading, openSection, signInWithCode } from './support/steps.js';
+import { button, heading } from './support/locators.js';
+import { openSection, signInWithCode } from './support/steps.js';
 
 async function teamWithCases(createTeam) {
   const { owner } = await createTeam();
@@ -117,4 +118,21 @@ test('tabs keep their own drafts of the same form, and none signs another out', 
   await second.reload();
   await button(second, 'Review').click();
   await expect(second.getByRole('dialog')).toContainText('From the first tab');
+});
+
+test('a covered list keeps its place and its few rows while it changes', async ({ open, createTeam }) => {
+  const { owner } = await createTeam();
+  for (let number = 1; number <= 45; number += 1) await owner.post('/cases', { title: `Inspection ${number}` });
+  const page = await open(owner);
+  await button(page, /Inspection 45/).hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(button(page, /Inspection 45/)).toBeHidden();
+  await button(page, /Inspection 28/).click();
+  await expect(heading(page, 'Inspection 28')).toBeVisible();
+
+  await Promise.all([page.waitForResponse(/\/cases\?sort=/), owner.post('/cases', { title: 'Boiler service' })]);
+  await page.goBack();
+
+  await expect(button(page, /Inspection 28/)).toBeInViewport();
+  expect(await button(page, /Inspection/).count()).toBeLessThan(25);
 });

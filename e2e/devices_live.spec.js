@@ -1,5 +1,9 @@
+import { photo } from '../api/test/media/samples.js';
+import { upload } from '../api/test/support/uploads.js';
 import { expect, test } from './support/fixtures.js';
-import { button, heading, openSection, shownText, storedText } from './support/steps.js';
+import { button, heading } from './support/locators.js';
+import { expectPictures } from './support/media.js';
+import { openSection, shownText, storedText } from './support/steps.js';
 
 test('what the field does on a phone shows at the desk, and the other way round', async ({ open, createTeam }) => {
   const { owner, ben } = await createTeam({ ben: 'user' });
@@ -20,6 +24,23 @@ test('what the field does on a phone shows at the desk, and the other way round'
 
   await expect(button(desk, /All tasks done/)).toBeVisible();
   await expect(shownText(desk, /Ben .*Replace the seal/)).toBeVisible();
+
+  await ben.post(`/cases/${id}/notes`, { body: 'The key is at reception' });
+  await upload(ben, id, 'seal.jpg', await photo());
+  await expect(shownText(desk, 'The key is at reception').first()).toBeVisible();
+  await expectPictures(button(desk, /Pump room leak/));
+});
+
+test('a case that is deleted leaves the devices that had saved it', async ({ open, createTeam }) => {
+  const { owner, ben } = await createTeam({ ben: 'user' });
+  const leak = await ben.post('/cases', { title: 'Pump room leak' });
+  await ben.post(`/cases/${leak.id}/notes`, { body: 'The key is at reception' });
+  const phone = await open(ben);
+  await expect.poll(() => storedText(phone)).toContain('The key is at reception');
+
+  await owner.delete(`/cases/${leak.id}`);
+
+  await expect.poll(() => storedText(phone), { timeout: 20_000 }).not.toMatch(/Pump room leak|The key is at reception/);
 });
 
 test('an open editor keeps what is typed, and a device that was away catches up', async ({ open, server, createTeam }) => {

@@ -1,5 +1,10 @@
+import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
+import { photo } from '../api/test/media/samples.js';
+import { upload, withThumbnail } from '../api/test/support/uploads.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { button, heading, openSection, shownText, storedText } from './support/steps.js';
+import { button, heading } from './support/locators.js';
+import { expectPictures, tile } from './support/media.js';
+import { openSection, shownText, storedText } from './support/steps.js';
 
 const BANNER = 'Offline — showing saved data';
 const appIsSaved = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -10,7 +15,11 @@ test('my open cases can be read and searched after a cold start without a networ
   createTeam,
 }) => {
   const { owner, ben } = await createTeam({ ben: 'user' });
+  const template = await owner.post('/templates', STARTER_TEMPLATES.inspection);
   const valve = await owner.post('/cases', { title: 'Válvula stuck', description: 'Behind the second tank' });
+  const checklist = await owner.post(`/cases/${valve.id}/checklist`, { templateId: template.id });
+  await owner.post(`/cases/${valve.id}/notes`, { body: 'The key is at reception' });
+  await withThumbnail(owner, await upload(owner, valve.id, 'flange.jpg', await photo()));
   await owner.post(`/cases/${valve.id}/tasks`, { title: 'Order a gasket', assigneeMemberId: ben.id });
   const boiler = await owner.post('/cases', { title: 'Boiler service', status: 'on_hold' });
   const page = await open(ben);
@@ -27,12 +36,17 @@ test('my open cases can be read and searched after a cold start without a networ
   await page.getByRole('radio', { name: /On hold/ }).click();
   await expect(button(page, /Válvula/)).toBeHidden();
   await page.getByRole('radio', { name: /^All/ }).click();
-  await page.getByRole('searchbox').fill('gask valvula');
+  await page.getByRole('searchbox').fill('gask valvula recep flange');
   await expect(button(page, /Boiler service/)).toBeHidden();
-  await button(page, /Válvula stuck.*Found in case details, tasks/).click();
+  await button(page, /Válvula stuck.*Found in case details/).click();
   await expect(shownText(page, 'Behind the second tank')).toBeVisible();
+  await expect(shownText(page, 'The key is at reception')).toBeVisible();
+  await openSection(page, 'Media');
+  await expectPictures(tile(page, 'flange.jpg'));
   await openSection(page, 'Tasks');
   await expect(shownText(page, 'Order a gasket')).toBeVisible();
+  await page.goto(`/app/cases/${valve.id}/checklist`);
+  await expect(shownText(page, checklist.sections[0].items[0].label)).toBeVisible();
 
   await page.goto(`/app/cases/${boiler.id}?tab=tasks`);
   await expect(heading(page, 'Boiler service')).toBeVisible();
@@ -118,4 +132,12 @@ test('the app can be installed, and offers a new version when the server has one
 
   await expect(page.getByText('A new version is ready')).toBeVisible();
   await Promise.all([page.waitForEvent('load'), button(page, 'Reload').click()]);
+});
+
+test('the page is never cached, its hashed files are kept for good, and it runs only its own scripts', async ({ request, server }) => {
+  const page = await request.get(`${server.url}/app/cases/any/depth`);
+  expect(page.headers()).toMatchObject({ 'cache-control': 'no-cache', 'content-security-policy': expect.stringContaining("script-src 'self';") });
+  const script = await request.get(server.url + /<script[^>]* src="(.+?)"/.exec(await page.text())[1]);
+  expect(script.headers()).toMatchObject({ 'content-encoding': 'br', 'cache-control': expect.stringContaining('immutable') });
+  expect((await request.get(`${server.url}/app/assets/app-GONE.js`)).status()).toBe(404);
 });

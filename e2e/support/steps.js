@@ -1,9 +1,6 @@
 // What people do on many screens.
 import { expect } from '@playwright/test';
-
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-
-export const heading = (scope, name) => scope.getByRole('heading', { name, exact: true });
+import { button, field, heading } from './locators.js';
 
 /** Covered screens stay in the page, so plain text has to be told from their hidden copies. */
 export const shownText = (scope, text) => scope.getByText(text).filter({ visible: true });
@@ -15,7 +12,7 @@ export async function signInWithCode(page, server, email) {
   await page.getByLabel('E-mail').fill(email);
   await button(page, 'Send code').click();
   const { subject } = await server.waitForMail(email, /sign-in code/, (mail) => !earlier.has(mail));
-  await page.getByRole('textbox', { name: 'Code' }).fill(/\d{6}/.exec(subject)[0]);
+  await field(page, 'Code').fill(/\d{6}/.exec(subject)[0]);
   await button(page, 'Sign in').click();
   await expect(heading(page, 'Check your e-mail')).toBeHidden();
 }

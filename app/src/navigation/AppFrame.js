@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { getFocusedRouteNameFromRoute, NavigationContext, StackActions } from '@react-navigation/native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,8 @@ import SideRail from './SideRail';
 import StatusBanner from './StatusBanner';
 import { useDesk } from './useDesk';
 import { useStatusMessage } from './useStatusMessage';
+
+const CaseList = memo(CaseListScreen);
 
 function showsCaseList({ name, params }, tab) {
   if (name === 'Home') return tab === 'Cases';
@@ -45,7 +47,7 @@ export default function AppFrame({ state, descriptors, children }) {
           {desk && (
             <ListPane role="region" aria-label="Case list" style={!withList && putAside}>
               <NavigationContext.Provider value={navigation}>
-                <CaseListScreen navigation={navigation} selectedCaseId={top.params?.caseId} />
+                <CaseList navigation={navigation} selectedCaseId={top.params?.caseId} />
               </NavigationContext.Provider>
             </ListPane>
           )}

@@ -7,6 +7,7 @@ import AppFrame from './AppFrame';
 import HomeTabs from './HomeTabs';
 import { linking, screens } from './routes';
 import ScreenHost from './ScreenHost';
+import { useDesk } from './useDesk';
 
 const Stack = createStackNavigator();
 
@@ -24,7 +25,13 @@ function StackScreen({ route, children }) {
     const position = routes.findIndex(({ key }) => key === route.key);
     return route.name === 'CaseDetail' && position >= 0 && position < routes.findLastIndex(({ name }) => name === 'CaseDetail');
   });
-  return <ScreenHost takesFocus>{!buried && children}</ScreenHost>;
+  // A desk is quick enough to do without, and would see the frame flash. The viewer has a dark frame of its own.
+  const frameFirst = !useDesk() && !['Home', 'MediaViewer'].includes(route.name);
+  return (
+    <ScreenHost takesFocus frameFirst={frameFirst}>
+      {!buried && children}
+    </ScreenHost>
+  );
 }
 
 function AppNavigator() {

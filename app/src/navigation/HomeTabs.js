@@ -18,7 +18,7 @@ export default function HomeTabs() {
     <Tabs.Navigator
       backBehavior={backBehavior}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenHost>{children}</ScreenHost>}
+      screenLayout={({ route, children }) => <ScreenHost frameFirst={route.name !== 'Cases'}>{children}</ScreenHost>}
       tabBar={(props) => !desk && <TabBar {...props} />}>
       {tabs.map(({ name, title, component }) => (
         <Tabs.Screen key={name} name={name} component={component} options={{ title }} />

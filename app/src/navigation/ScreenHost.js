@@ -1,19 +1,22 @@
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
+import Screen from '../components/Screen';
 import { takeFocus } from '../platform/keyboard';
 
 const inBrowser = Platform.OS === 'web';
-// A covered screen would still take the keyboard's focus. Hiding it this way keeps its layout and scroll position.
-const covered = inBrowser && { visibility: 'hidden' };
+// A covered screen would still take the keyboard's focus, and be restyled with the rest. Hidden this way, it keeps its scroll position.
+const covered = inBrowser && { visibility: 'hidden', contentVisibility: 'hidden' };
 
-export default function ScreenHost({ takesFocus, children }) {
+/** With `frameFirst`, the tap that opens a screen is answered by its empty frame, and the content follows without blocking input. */
+export default function ScreenHost({ takesFocus, frameFirst, children }) {
   const inFront = useIsFocused();
+  const filled = useDeferredValue(true, !frameFirst);
   const host = useRef(null);
   useEffect(() => (inFront && takesFocus ? takeFocus(host.current) : undefined), [inFront, takesFocus]);
   return (
     <View ref={host} tabIndex={inBrowser ? -1 : undefined} style={[{ flex: 1 }, !inFront && covered]}>
-      {children}
+      {filled ? children : <Screen />}
     </View>
   );
 }

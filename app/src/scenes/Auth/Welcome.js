@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, ScrollView, StatusBar, useWindowDimensions } from 'react-native';
+import { ScrollView, StatusBar, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Stack } from '../../components/Layout';
@@ -11,7 +11,7 @@ export default function Welcome({ title, message, children }) {
   const wide = useWindowDimensions().width >= sizes.dialogFrom;
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Band behavior="padding" role="main" style={{ paddingTop: top }}>
+    <Band role="main" style={{ paddingTop: top }}>
       <StatusBar barStyle="light-content" />
       <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={[{ flexGrow: 1 }, wide && centred]}>
         <Brand gap={4}>
@@ -39,7 +39,7 @@ export default function Welcome({ title, message, children }) {
 
 const centred = { alignItems: 'center', justifyContent: 'center', paddingBottom: 80 };
 
-const Band = styled(KeyboardAvoidingView)`
+const Band = styled.View`
   flex: 1;
   background-color: ${color('band')};
 `;
