@@ -1,3 +1,4 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 export const storage = createAsyncStorage('teamcase');
+export const draftStorage = storage;

@@ -1,17 +1,15 @@
 import { v4 as uuid } from 'uuid';
 
-export const tabId = uuid();
-
-// A reloaded page may start before the browser has released the lock of the page that it replaces.
-const idBeforeReload = sessionStorage.getItem('teamcase.tab');
+// Session storage belongs to one tab, and outlives a reload.
+export const tabId = sessionStorage.getItem('teamcase.tab') ?? uuid();
 sessionStorage.setItem('teamcase.tab', tabId);
 
 // The browser releases a lock when its tab closes or crashes. Pages served over plain HTTP have no locks.
-navigator.locks?.request(tabId, () => new Promise(() => {}));
+navigator.locks?.request(tabId, { mode: 'shared' }, () => new Promise(() => {}));
 
 export async function otherOpenTabs() {
   const held = (await navigator.locks?.query())?.held ?? [];
-  return held.map((lock) => lock.name).filter((id) => id !== tabId && id !== idBeforeReload);
+  return held.map((lock) => lock.name).filter((id) => id !== tabId);
 }
 
 const accountChannel = new BroadcastChannel('teamcase.account');

@@ -7,14 +7,14 @@ import { deviceStore } from './deviceStore';
 export const draftsFailing = createStore(false);
 
 /**
- * A membership's drafts, newest first: `{ id, key, label, route, values, savedAt }`.
+ * A membership's drafts, this tab's and the newest first: `{ id, key, label, route, values, savedAt }`.
  * Each browser tab writes only rows of its own, and sees those of other tabs once these have closed.
  */
 export async function openDrafts(memberId) {
   const shelf = deviceStore(memberId, 'drafts');
   const [entries, otherTabs] = await Promise.all([shelf.entries(), otherOpenTabs()]);
   const available = entries.map(([, draft]) => draft).filter((draft) => !otherTabs.includes(draft.tabId));
-  const drafts = createStore(available.sort((a, b) => b.savedAt - a.savedAt));
+  const drafts = createStore(available.sort((a, b) => (b.tabId === tabId) - (a.tabId === tabId) || b.savedAt - a.savedAt));
   const ownIds = new Set();
 
   const find = (key) => drafts.get().find((draft) => draft.key === key);

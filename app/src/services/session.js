@@ -30,12 +30,10 @@ async function show(account, { memberId = sessionStore.get().member?.id, notice 
 
 async function showAndSave(account, options) {
   const changesPerson = account?.user.id !== sessionStore.get().user?.id;
-  const wiping = show(account, options);
+  // Wiped first: if the app closes halfway, the saved account still says whose reads are left.
+  await show(account, options);
   const { user, memberships, invites, member } = sessionStore.get();
-  await Promise.all([
-    wiping,
-    user ? deviceSettings.set('account', { user, memberships, invites, memberId: member?.id }) : deviceSettings.remove('account'),
-  ]);
+  await (user ? deviceSettings.set('account', { user, memberships, invites, memberId: member?.id }) : deviceSettings.remove('account'));
   if (changesPerson) announceAccountChange();
 }
 
