@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { http } from '../services/http';
-import { reloadSessionQuietly } from '../services/session';
+import { reloadSession } from '../services/session';
 import { membersQuery } from './members';
 import { useMember } from './session';
 
@@ -9,6 +9,9 @@ const invitesQuery = {
   queryFn: ({ signal }) => http.get('/invites', undefined, { signal }),
   meta: { watches: ['invite'] },
 };
+
+// A reload that is already under way may predate the write, so this one shares with none. If it fails, the next connection repeats it.
+const reloadAccount = () => reloadSession().catch(() => {});
 
 export const useInvites = () => useQuery(invitesQuery);
 
@@ -29,7 +32,7 @@ export function useTeamActions() {
   const queryClient = useQueryClient();
   const me = useMember();
   const refetch = ({ queryKey }) => queryClient.invalidateQueries({ queryKey });
-  const refresh = () => Promise.all([refetch(membersQuery), refetch(invitesQuery), reloadSessionQuietly()]);
+  const refresh = () => Promise.all([refetch(membersQuery), refetch(invitesQuery), reloadAccount()]);
 
   async function andRefresh(write) {
     try {
@@ -53,7 +56,7 @@ export function useTeamActions() {
     async removeMember(id, reassignTo) {
       const handedOver = await http.delete(`/members/${id}`, { reassignTo });
       // Cases and tasks anywhere may have changed hands.
-      await (id === me.id ? reloadSessionQuietly() : queryClient.invalidateQueries());
+      await (id === me.id ? reloadAccount() : queryClient.invalidateQueries());
       return handedOver;
     },
   };
