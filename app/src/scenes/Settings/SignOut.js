@@ -19,7 +19,7 @@ export default function SignOut() {
       {asking === 'here' && (
         <ConfirmDialog
           title="Sign out?"
-          message="The cases saved on this device will be removed from it."
+          message="Your cases stay on the server. Their offline copies are removed from this device."
           confirmLabel="Sign out"
           danger
           onConfirm={signOut}
