@@ -54,6 +54,9 @@ test("a task's note typed offline survives a restart, and then shows in its case
   await expect(page.getByRole('button', { name: 'Add note', exact: true })).toBeEnabled();
   await page.reload();
   await expect(composer(page)).toHaveValue('Needs the long spanner');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('Your note is not added yet')).toBeVisible();
+  await page.goto(`/app/cases/${id}/task/${task.id}`);
   await page.getByRole('button', { name: 'Add note', exact: true }).click();
   await expect(note(page, 'long spanner')).toBeVisible();
   await page.goto(`/app/cases/${id}`);

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { itemsOf } from '@teamcase/domain/checklists';
 import { openAnswerSheet } from '../services/answerSheet';
 import { http } from '../services/http';
-import { refreshCase } from './cases';
+import { caseQuery, refreshCase } from './cases';
 import { WorkspaceContext } from './session';
 import { useStore } from './useStore';
 
@@ -60,7 +60,8 @@ function findSheet({ drafts, member }, queryClient, { id: caseId, refCode }, che
       savedItems: () => itemsOf(queryClient.getQueryData(keyOf(caseId))),
       onSaved(items) {
         queryClient.setQueryData(keyOf(caseId), (checklist) => withNewer(checklist, items));
-        refreshCase(queryClient, caseId);
+        // For its count of unanswered items. Refetching every list at each tap would slow the next one, so live updates do that.
+        queryClient.invalidateQueries({ queryKey: caseQuery(caseId).queryKey });
       },
     });
     sheets.set(checklistId, sheet);

@@ -18,7 +18,7 @@ import { useGoBack } from '../../utils/useGoBack';
 import UploadBadge from '../Media/UploadBadge';
 import ChecklistOptions from './ChecklistOptions';
 import FindingTaskSheet from './FindingTaskSheet';
-import ItemCard from './ItemCard';
+import ItemCard, { CaseContext } from './ItemCard';
 import SaveBar from './SaveBar';
 import { isTroubled, useAnswers } from './useAnswers';
 
@@ -84,7 +84,7 @@ function Checklist({ caseRecord, checklist, taskFor, navigation, onBack }) {
   const createTask = useCallback((itemId) => navigation.setParams({ taskFor: itemId }), [navigation]);
   const renderRow = ({ item: { id, ...row }, index }) =>
     row.saved ? (
-      <ItemCard {...row} sending={sending.includes(id)} caseRecord={caseRecord} sheet={sheet} readOnly={readOnly} onCreateTask={createTask} />
+      <ItemCard {...row} sending={sending.includes(id)} sheet={sheet} readOnly={readOnly} onCreateTask={createTask} />
     ) : (
       <SectionHeading {...row} first={index === 0} />
     );
@@ -121,15 +121,17 @@ function Checklist({ caseRecord, checklist, taskFor, navigation, onBack }) {
           onReview={() => chooseFilter('troubled')}
         />
       }>
-      <List
-        key={filter.name}
-        data={rows}
-        renderItem={renderRow}
-        getItemType={rowType}
-        keyboardDismissMode="on-drag"
-        header={readOnly && <Notice>{whyReadOnly}</Notice>}
-        empty={<EmptyState icon={mdiCheckAll} title={FILTERS[filter.name].empty} />}
-      />
+      <CaseContext value={caseRecord}>
+        <List
+          key={filter.name}
+          data={rows}
+          renderItem={renderRow}
+          getItemType={rowType}
+          keyboardDismissMode="on-drag"
+          header={readOnly && <Notice>{whyReadOnly}</Notice>}
+          empty={<EmptyState icon={mdiCheckAll} title={FILTERS[filter.name].empty} />}
+        />
+      </CaseContext>
       {showingOptions && (
         <ChecklistOptions
           caseRecord={caseRecord}

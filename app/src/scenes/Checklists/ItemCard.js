@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { findingOf, formatAnswer, formatRange, isAnswered } from '@teamcase/domain/checklists';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
@@ -13,8 +13,11 @@ import AnswerControl from './AnswerControl';
 import FindingBadge from './FindingBadge';
 import FindingTasks from './FindingTasks';
 
+/** The case changes with every answer. As a prop it would redraw every card each time. */
+export const CaseContext = createContext(null);
+
 /** `saved` is the item as the server has it, `answer` my unsaved answer if there is one, and `item` the two together. */
-function ItemCard({ saved, item, answer, sending, caseRecord, sheet, readOnly, onCreateTask }) {
+function ItemCard({ saved, item, answer, sending, sheet, readOnly, onCreateTask }) {
   const { id, label, type } = item;
   const finding = findingOf(item);
   const range = formatRange(item);
@@ -30,20 +33,26 @@ function ItemCard({ saved, item, answer, sending, caseRecord, sheet, readOnly, o
         <AnswerControl item={item} typed={answer ? answer.typed : saved.value} error={answer?.error} sheet={sheet} readOnly={readOnly} />
       )}
       {answer?.conflict && <Conflict saved={saved} sheet={sheet} />}
-      {(type === 'photo' || finding || item.photoCount > 0) && (
-        // Until there is a photo its button shares a line with "Create task". The key keeps an open picker from passing to another item.
-        <Inline key={id} wrap gap={10}>
-          <Stack style={item.photoCount > 0 && { width: '100%' }}>
-            <MediaStrip caseRecord={caseRecord} link={{ checklistItemId: id }} label={`Photos for ${label}`} readOnly={readOnly} />
-          </Stack>
-          {!!finding && <FindingTasks caseId={caseRecord.id} itemId={id} onCreate={readOnly ? undefined : onCreateTask} />}
-        </Inline>
-      )}
+      {/* The list reuses this card for other items, which must not inherit an open picker. */}
+      {(type === 'photo' || finding || item.photoCount > 0) && <FollowUp key={id} item={item} readOnly={readOnly} onCreateTask={onCreateTask} />}
       <Inline spread style={{ minHeight: 24 }}>
         <Standing saved={saved} item={item} answer={answer} sending={sending} />
         <FindingBadge item={item} />
       </Inline>
     </Card>
+  );
+}
+
+/** Photos and tasks. Until there is a photo, its button shares a line with "Create task". */
+function FollowUp({ item, readOnly, onCreateTask }) {
+  const caseRecord = useContext(CaseContext);
+  return (
+    <Inline wrap gap={10}>
+      <Stack style={item.photoCount > 0 && { width: '100%' }}>
+        <MediaStrip caseRecord={caseRecord} link={{ checklistItemId: item.id }} label={`Photos for ${item.label}`} readOnly={readOnly} />
+      </Stack>
+      {!!findingOf(item) && <FindingTasks caseId={caseRecord.id} itemId={item.id} onCreate={readOnly ? undefined : onCreateTask} />}
+    </Inline>
   );
 }
 

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTheme } from 'styled-components/native';
 import { noteTextSchema } from '@teamcase/domain/notes';
 import Button from '../../components/Button';
@@ -6,6 +7,7 @@ import Input from '../../components/Input';
 import { Inline, Stack } from '../../components/Layout';
 import SaveButton from '../../components/SaveButton';
 import Text from '../../components/Text';
+import { useToast } from '../../components/Toast';
 import { useNoteActions } from '../../queries/notes';
 import FormFeedback from '../Forms/FormFeedback';
 import { useForm } from '../Forms/useForm';
@@ -14,6 +16,7 @@ import { notesRoute } from './noteDrafts';
 /** One line until something is typed in it. */
 export default function NoteComposer({ caseRecord, taskId }) {
   const theme = useTheme();
+  const toast = useToast();
   const notes = useNoteActions(caseRecord.id);
   const form = useForm({
     schema: noteTextSchema,
@@ -22,6 +25,10 @@ export default function NoteComposer({ caseRecord, taskId }) {
     save: ({ id, values }) => notes.create(id, values, taskId),
     resetOnSave: true,
   });
+  // Saving a task leaves its screen, and must not pass for having added the note typed there.
+  const warnOnLeaving = useEffectEvent(() => form.dirty && !form.saving && toast('Your note is not added yet. It is kept as a draft.'));
+  useEffect(() => () => warnOnLeaving(), []);
+
   const { value, error, onChange, ref } = form.field('body');
   return (
     <Stack gap={8}>

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { mdiPlus } from '@mdi/js';
 import { itemsOf } from '@teamcase/domain/checklists';
 import { sectionSchema, TEMPLATE_LIMITS, templateItemSchema } from '@teamcase/domain/templates';
@@ -11,32 +11,25 @@ import EntrySheet from './EntrySheet';
 import ItemFields from './ItemFields';
 import { moved, movedItem, replaced, withItems, without } from './listEdits';
 import SectionBlock from './SectionBlock';
+import { useListField } from './useListField';
 
 // A longer checklist opens with its sections folded.
 const SHORT = 40;
 const titleSchema = sectionSchema.pick({ title: true });
 
-/** The changes that a section's rows ask for. They never change identity, so typing redraws only the row that it alters. */
-function useSectionActions(form, edit) {
-  const latest = useRef(form);
-  useLayoutEffect(() => void (latest.current = form));
-  return useMemo(() => {
-    const change = (update) => latest.current.setValue('sections', update(latest.current.values.sections));
-    return {
-      edit,
-      change,
-      moveSection: (index, step) => change((sections) => moved(sections, index, step)),
-      moveItem: (section, index, step) => change((sections) => movedItem(sections, section, index, step)),
-      addItem(section) {
-        const { items } = latest.current.values.sections[section];
-        // Questions tend to come in runs of one kind.
-        const { type = 'check', required = false } = items.at(-1) ?? {};
-        change((sections) => withItems(sections, section, () => [...items, { label: '', type, required }]));
-        edit({ section, item: items.length, isNew: true });
-      },
-    };
-  }, [edit]);
-}
+/** What a section's rows can ask for. */
+const sectionActions = (change, edit) => ({
+  edit,
+  change,
+  moveSection: (index, step) => change((sections) => moved(sections, index, step)),
+  moveItem: (section, index, step) => change((sections) => movedItem(sections, section, index, step)),
+  addItem(section, items) {
+    // Questions tend to come in runs of one kind.
+    const { type = 'check', required = false } = items.at(-1) ?? {};
+    change((sections) => withItems(sections, section, () => [...items, { label: '', type, required }]));
+    edit({ section, item: items.length, isNew: true });
+  },
+});
 
 export default function ChecklistEditor({ form }) {
   const { sections } = form.values;
@@ -44,7 +37,8 @@ export default function ChecklistEditor({ form }) {
   const [reordering, setReordering] = useState(false);
   // `{ section, item?, isNew? }`, by position.
   const [editing, setEditing] = useState(null);
-  const actions = useSectionActions(form, setEditing);
+  const change = useListField(form, 'sections');
+  const actions = useMemo(() => sectionActions(change, setEditing), [change]);
   const full = itemCount >= TEMPLATE_LIMITS.items;
   const noMoreSections = sections.length >= TEMPLATE_LIMITS.sections;
 
@@ -126,7 +120,7 @@ function EditingSheet({ section, editing: { section: at, item: index, isNew }, f
       blank={!item.label.trim()}
       onChange={(changed) => actions.change((sections) => withItems(sections, at, (items) => replaced(items, index, forType(changed))))}
       onRemove={removing((sections) => withItems(sections, at, (items) => without(items, index)))}
-      onAnother={!full && (() => actions.addItem(at))}
+      onAnother={!full && (() => actions.addItem(at, section.items))}
       onClose={close}>
       {(field) => <ItemFields field={field} isNew={isNew} />}
     </EntrySheet>

@@ -67,7 +67,7 @@ function SectionBlock({ section: { title, items }, index, last, errors, foldedAt
           label={full ? `At most ${TEMPLATE_LIMITS.items} items` : 'Add an item'}
           disabled={full}
           style={{ alignSelf: 'flex-start' }}
-          onPress={() => actions.addItem(index)}
+          onPress={() => actions.addItem(index, items)}
         />
       )}
     </Stack>

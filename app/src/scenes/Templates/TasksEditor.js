@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { mdiCheckboxBlankCircleOutline, mdiPlus } from '@mdi/js';
 import { TEMPLATE_LIMITS, templateTaskSchema } from '@teamcase/domain/templates';
 import Button from '../../components/Button';
@@ -10,21 +10,24 @@ import EntryRow from './EntryRow';
 import EntrySheet from './EntrySheet';
 import { errorUnder, moved, replaced, without } from './listEdits';
 import { describeTask } from './templateText';
+import { useListField } from './useListField';
 
 export default function TasksEditor({ form }) {
   const { tasks } = form.values;
   const [reordering, setReordering] = useState(false);
   const [editing, setEditing] = useState(null);
-  const setTasks = (next) => form.setValue('tasks', next);
+  const change = useListField(form, 'tasks');
+  const open = useCallback((index) => setEditing({ index }), []);
+  const move = useCallback((index, step) => change((list) => moved(list, index, step)), [change]);
   const full = tasks.length >= TEMPLATE_LIMITS.tasks;
   const task = tasks[editing?.index];
 
   function add() {
-    setTasks([...tasks, { title: '', dueInDays: null, forOwner: true }]);
+    change((list) => [...list, { title: '', dueInDays: null, forOwner: true }]);
     setEditing({ index: tasks.length, isNew: true });
   }
   function remove() {
-    setTasks(without(tasks, editing.index));
+    change((list) => without(list, editing.index));
     setEditing(null);
   }
 
@@ -43,8 +46,8 @@ export default function TasksEditor({ form }) {
           error={errorUnder(form.errors, `tasks.${index}`)}
           first={index === 0}
           last={index === tasks.length - 1}
-          onOpen={() => setEditing({ index })}
-          onMove={reordering && ((_, step) => setTasks(moved(tasks, index, step)))}
+          onOpen={open}
+          onMove={reordering && move}
         />
       ))}
       <Button
@@ -63,7 +66,7 @@ export default function TasksEditor({ form }) {
           entry={task}
           isNew={editing.isNew}
           blank={!task.title.trim()}
-          onChange={(changed) => setTasks(replaced(tasks, editing.index, changed))}
+          onChange={(changed) => change((list) => replaced(list, editing.index, changed))}
           onRemove={remove}
           onAnother={!full && add}
           onClose={() => setEditing(null)}>
