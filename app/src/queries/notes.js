@@ -1,10 +1,11 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { PAGE_SIZE } from '@teamcase/domain/fields';
 import { http } from '../services/http';
 import { refreshCase } from './cases';
 import { joinPages, pagedQuery, updateLists } from './paging';
 import { createRecord, showResult } from './records';
+import { useEveryPage } from './useEveryPage';
 
 export const caseNotesQuery = (caseId) => ({
   queryKey: ['notes', caseId],
@@ -15,14 +16,7 @@ export const caseNotesQuery = (caseId) => ({
 const inOrder = (list) => joinPages(list).sort((a, b) => b.pinned - a.pinned || b.ordinal - a.ordinal);
 
 /** All the notes of a case and its tasks, from one list, so that a task's notes are there offline too. */
-export function useCaseNotes(caseId) {
-  const query = useInfiniteQuery({ ...caseNotesQuery(caseId), select: inOrder });
-  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && fetchStatus === 'idle' && !isError) fetchNextPage({ cancelRefetch: false });
-  }, [data, hasNextPage, fetchStatus, isError, fetchNextPage]);
-  return query;
-}
+export const useCaseNotes = (caseId) => useEveryPage(useInfiniteQuery({ ...caseNotesQuery(caseId), select: inOrder }));
 
 export function useNoteActions(caseId) {
   const queryClient = useQueryClient();
