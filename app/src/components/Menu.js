@@ -12,18 +12,19 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const SEARCHABLE_FROM = 12;
+const MOST_SHOWN = 50;
 
 /**
  * Actions, or one choice when the items carry `selected`: `{ label, onPress, icon?, left?, description?, danger?, disabled? }`.
  * Falsy items are left out. Keep it mounted and switch `visible`.
  */
 export default function Menu({ items, onClose, ...sheet }) {
-  // iOS cannot present a dialog or a picker while this one is still leaving.
+  // While this sheet is leaving, iOS cannot present another and a browser would take the focus back from it. Android has no `onDismiss`.
   const afterClosing = useRef(null);
   const choose = (item) => {
     onClose();
-    if (Platform.OS === 'ios') afterClosing.current = item.onPress;
-    else item.onPress();
+    if (Platform.OS === 'android') item.onPress();
+    else afterClosing.current = item.onPress;
   };
   const closed = () => {
     afterClosing.current?.();
@@ -39,7 +40,8 @@ export default function Menu({ items, onClose, ...sheet }) {
 function Items({ title, items, onChoose }) {
   const [search, setSearch] = useState('');
   const isChoice = items.some((item) => item.selected !== undefined);
-  const shown = items.filter((item) => fold(item.label).includes(fold(search)));
+  const found = items.filter((item) => fold(item.label).includes(fold(search)));
+  const shown = [...found.slice(MOST_SHOWN).filter((item) => item.selected), ...found.slice(0, MOST_SHOWN)];
   return (
     <>
       {items.length >= SEARCHABLE_FROM && <SearchField label="Search" onSearch={setSearch} />}
@@ -63,6 +65,7 @@ function Items({ title, items, onChoose }) {
           </Item>
         ))}
       </View>
+      {found.length > shown.length && <Text tone="muted">Search to find the other {found.length - shown.length}.</Text>}
     </>
   );
 }
