@@ -338,6 +338,9 @@ figcaption small {
     color: var(--muted);
     font-size: 0.82rem;
   }
+  .checklist td:last-child small::before {
+    content: '· ';
+  }
   .due::before {
     content: 'Due ';
   }
