@@ -11,7 +11,7 @@ const untranspiled = [
   '@bam.tech',
   '@noble',
   '@notifee',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'exifr',
   'p-limit',
