@@ -13,6 +13,8 @@ import { singleFlight } from './singleFlight';
 import { forgetTokens, keepTokens, loadTokens, mayHoldSession, proveIdentity, revokeTokens } from './tokens';
 import { send } from './transport';
 
+const SESSION_ENDED = 'Your session has ended. Sign in again: your drafts and waiting uploads are kept.';
+
 const ignore = () => {};
 
 export const session = { get: sessionStore.get, subscribe: sessionStore.subscribe };
@@ -39,11 +41,18 @@ async function showAndSave(account, options) {
 
 const fetchAccount = () => http.get('/me', undefined, { memberId: null });
 
+const reloads = { started: 0, shown: 0 };
+
 /** Reads the person's memberships and invites again. Pass a membership's id to make it the active one. */
 export async function reloadSession(memberId) {
+  const askedBy = sessionStore.get().user?.id;
+  const turn = (reloads.started += 1);
   const account = await fetchAccount();
-  const { status, user, member, notice } = sessionStore.get();
-  if (status !== 'signedIn') return;
+  const { user, member, notice } = sessionStore.get();
+  if (!user || user.id !== askedBy) return;
+  // A late reply would make a membership that has just begun look ended.
+  if (turn < reloads.shown) return memberId && switchMembership(memberId);
+  reloads.shown = turn;
   const removed = member && user.id === account.user.id && !account.memberships.some(({ id }) => id === member.id);
   await showAndSave(account, { memberId, notice: removed ? `You are no longer a member of ${member.organisation.name}.` : notice });
 }
@@ -96,8 +105,7 @@ export async function changeServer(url) {
 
 async function onSessionRefused() {
   await forgetTokens();
-  if (sessionStore.get().user)
-    await showAndSave(null, { notice: 'Your session has ended. Sign in again: your drafts and waiting uploads are kept.' });
+  if (sessionStore.get().user) await showAndSave(null, { notice: SESSION_ENDED });
 }
 
 export const reloadSessionQuietly = singleFlight(() => reloadSession().catch(ignore));
@@ -110,7 +118,7 @@ async function restore() {
   await Promise.all((saved?.memberships ?? []).map(({ id }) => wipeReads(id)));
   // A browser can lose its storage and keep its cookie.
   const account = !signingOut && keepsTokenInCookie ? await fetchAccount().catch(ignore) : null;
-  return showAndSave(account);
+  return saved || account ? showAndSave(account) : show(null);
 }
 
 // Tabs share one cookie, so they must agree on who is signed in. Each keeps its own organisation.
