@@ -89,9 +89,10 @@ export async function signIn(proof) {
 
 /** Drafts and queued uploads stay, under memberships that only the same account can open. */
 export async function signOut() {
-  await deviceSettings.set('signOutPending', true);
+  // A full device has no room even for this note, and must still sign out.
+  const [noting] = await Promise.allSettled([deviceSettings.set('signOutPending', true)]);
   await showAndSave(null);
-  await finishSignOut().catch(ignore);
+  await (noting.status === 'fulfilled' ? finishSignOut() : revokeTokens()).catch(ignore);
 }
 
 export async function changeServer(url) {
