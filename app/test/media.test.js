@@ -60,7 +60,7 @@ test('a camera photo is compressed to 2,560 px, and keeps the time at which it w
   const { items } = await arrivals(caseRecord, owner, 1);
   expect(items).toMatchObject([{ capturedAt: '2026-07-20T07:30:00.000Z', fileName: expect.stringMatching(/^Photo 2026-07-\d\d .*\.jpg$/) }]);
   expect(await sharp(items[0].bytes).metadata()).toMatchObject({ width: 1920, height: 2560 });
-  expect(await screen.findByRole('button', { name: items[0].fileName })).toBeOnTheScreen();
+  expect(await screen.findByLabelText(items[0].fileName)).toBeOnTheScreen();
 });
 
 test("a small library photo is sent untouched, with the library's date", async () => {
@@ -129,8 +129,9 @@ test('a file opens in the system viewer under its own name, with its own bytes',
   const file = textFile('Протокол "B2" 100%.txt');
   await start();
   await addFrom('Choose a file', [file]);
-  await press(file.name);
-  await press(`Open ${file.name}`);
+  fireEvent.press(await screen.findByLabelText(file.name));
+  await screen.findByText('1 of 1');
+  await press('Open');
 
   await waitFor(() => expect(disk.presentPreview).toHaveBeenCalled());
   const path = disk.presentPreview.mock.lastCall[0].replace('file://', '');

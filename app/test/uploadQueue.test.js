@@ -193,6 +193,13 @@ test('files that cannot be uploaded are named with their reason, and the rest ar
   expect(uploads()).toHaveLength(16);
 });
 
+test('a photo with damaged camera data is queued with the time at which it was added', async () => {
+  await setReachable(false);
+  const pointsNowhere = Buffer.from('\xff\xd8\xff\xe1\0\x10Exif\0\0MM\0*\xff\xff\xff\xff', 'latin1');
+  expect(await add({ name: 'damaged.jpg', bytes: pointsNowhere })).toEqual([]);
+  expect(Date.now() - Date.parse(uploads()[0].capturedAt)).toBeLessThan(60_000);
+});
+
 test('cancelling stops a file on its way, and leaves nothing of it', async () => {
   link.beforePiece = ({ sent }) => sent > 0 && new Promise(() => {});
   await add(textFile('survey.txt', 200 * KB));

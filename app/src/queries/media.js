@@ -1,6 +1,5 @@
 import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { http } from '../services/http';
 import { fetchMediaPage, withoutAddresses } from '../services/media/signedAddresses';
 import { openOriginal } from '../services/media/downloads';
@@ -9,6 +8,7 @@ import { thumbnailsOf } from '../services/media/thumbnails';
 import { refreshCase } from './cases';
 import { joinPages } from './paging';
 import { useMember } from './session';
+import { useEveryPage } from './useEveryPage';
 
 // Times the most cases that are saved ahead, this stays within what the device keeps.
 const THUMBNAILS_SAVED_AHEAD = 40;
@@ -27,14 +27,8 @@ export const caseMediaQuery = (caseId) => ({
  * filters, folders, strips and the viewer all work from one list, offline too.
  */
 export function useCaseMedia(caseId) {
-  const query = useInfiniteQuery({ ...caseMediaQuery(caseId), select: joinPages });
-  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query;
-
-  useEffect(() => {
-    if (hasNextPage && fetchStatus === 'idle' && !isError) fetchNextPage({ cancelRefetch: false });
-  }, [data, hasNextPage, fetchStatus, isError, fetchNextPage]);
-
-  return { query, items: data ?? NO_ITEMS };
+  const query = useEveryPage(useInfiniteQuery({ ...caseMediaQuery(caseId), select: joinPages }));
+  return { query, items: query.data ?? NO_ITEMS };
 }
 
 export const caseFoldersQuery = (caseId) => ({

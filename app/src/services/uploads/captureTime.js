@@ -1,33 +1,46 @@
-// exifr's ready-made bundles read navigator.userAgent as they load, which a phone does not have.
-import { parse } from 'exifr/src/core.mjs';
-import 'exifr/src/file-parsers/tiff.mjs';
-import 'exifr/src/segment-parsers/tiff-exif.mjs';
+import { Buffer } from 'buffer';
 import { readStart } from '../../platform/files';
 
+// Two tags are read here by hand, because on some damaged photos exifr blocks its thread for tens of seconds.
 const SEARCHED_BYTES = 256 * 1024;
-const MARKER = [...'Exif\0\0'].map((letter) => letter.charCodeAt(0));
-const BYTE_ORDERS = [0x49, 0x4d];
-const TAKEN_AT = 0x9003;
-const TAKEN_IN_ZONE = 0x9011;
+// JPEG and HEIC wrap the same EXIF block, which starts with its byte order.
+const MARKER = 'Exif\0\0';
+const BYTE_ORDERS = ['II', 'MM'];
+const ENTRY_BYTES = 12;
+const TAGS = { cameraData: 0x8769, takenAt: 0x9003, takenInZone: 0x9011 };
 
-// JPEG and HEIC wrap the same block. Finding it by its marker avoids exifr's HEIC reader, which misses recent iPhone files and can
-// loop for ever on a damaged one.
-function findExif(bytes) {
-  for (let at = bytes.indexOf(MARKER[0]); at >= 0; at = bytes.indexOf(MARKER[0], at + 1)) {
-    const start = at + MARKER.length;
-    if (MARKER.every((byte, index) => bytes[at + index] === byte) && BYTE_ORDERS.includes(bytes[start])) return new Uint8Array(bytes.subarray(start));
+/** Throws a RangeError when the block points outside itself. */
+function readTimeTags(block) {
+  const isLittleEndian = block.toString('latin1', 0, 2) === 'II';
+  const short = (at) => (isLittleEndian ? block.readUInt16LE(at) : block.readUInt16BE(at));
+  const long = (at) => (isLittleEndian ? block.readUInt32LE(at) : block.readUInt32BE(at));
+
+  function pointerOf(tag, directory) {
+    for (let index = 0; index < short(directory); index += 1) {
+      const entry = directory + 2 + index * ENTRY_BYTES;
+      if (short(entry) === tag) return long(entry + 8);
+    }
+    return null;
   }
-  return null;
+
+  const cameraData = pointerOf(TAGS.cameraData, long(4));
+  const textOf = (tag) => {
+    const at = cameraData && pointerOf(tag, cameraData);
+    return at ? block.toString('latin1', at, at + 19) : '';
+  };
+  return { takenAt: textOf(TAGS.takenAt), zone: textOf(TAGS.takenInZone) };
 }
 
 /** When a photo was taken, in milliseconds, or null. A camera that names no zone is taken to be in the device's. */
 export async function readCaptureTime(source) {
-  const exif = findExif(await readStart(source, SEARCHED_BYTES));
-  const tags =
-    exif && (await parse(exif, { exif: [TAKEN_AT, TAKEN_IN_ZONE], gps: false, translateKeys: false, reviveValues: false }).catch(() => null));
-  const taken = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(tags?.[TAKEN_AT]);
-  if (!taken) return null;
-  const [, year, month, day, time] = taken;
-  const zone = /^[+-]\d\d:\d\d/.exec(tags[TAKEN_IN_ZONE])?.[0] ?? '';
-  return Date.parse(`${year}-${month}-${day}T${time}${zone}`) || null;
+  const bytes = Buffer.from(await readStart(source, SEARCHED_BYTES));
+  const start = Math.min(...BYTE_ORDERS.map((order) => bytes.indexOf(MARKER + order)).filter((at) => at >= 0));
+  if (start === Infinity) return null;
+  try {
+    const { takenAt, zone } = readTimeTags(Buffer.from(bytes.subarray(start + MARKER.length)));
+    const [, year, month, day, time] = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(takenAt) ?? [];
+    return (time && Date.parse(`${year}-${month}-${day}T${time}${/^[+-]\d\d:\d\d/.exec(zone)?.[0] ?? ''}`)) || null;
+  } catch {
+    return null;
+  }
 }
