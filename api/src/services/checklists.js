@@ -9,6 +9,7 @@ import { findRepeat, lockCase } from './caseAccess.js';
 import { announce } from './changes.js';
 import { chosenTemplate } from './templates.js';
 
+const NO_DETAILS = { unit: null, min: null, max: null, options: null };
 const UNANSWERED = { value: null, photoCount: 0, answeredBy: null, answeredAt: null, version: 1 };
 
 export const announceChecklist = (caseId) => announce({ type: 'checklist', id: caseId, caseId });
@@ -38,7 +39,7 @@ export function copyChecklist(member, caseId, template, id = randomUUID()) {
   const checklist = Checklist.insert({ id, caseId, name: template.name, sectionTitles: sections.map(({ title }) => title), shared: false });
   const items = sections
     .flatMap((section, index) => section.items.map((item) => ({ ...item, section: index })))
-    .map((item, position) => ChecklistItem.insert({ ...item, ...UNANSWERED, id: randomUUID(), caseId, position }));
+    .map((item, position) => ChecklistItem.insert({ ...NO_DETAILS, ...item, ...UNANSWERED, id: randomUUID(), caseId, position }));
   recountUnanswered(caseId);
   logChecklist(member, checklist, 'checklist_added');
   return presentChecklist(checklist, items);
