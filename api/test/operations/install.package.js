@@ -23,8 +23,11 @@ function newFolder() {
   return folder;
 }
 
-async function assertWorks(t, folder, command) {
-  const installed = readdirSync(folder, { recursive: true }).filter((file) => /node_modules.(react-native|metro|esbuild|jest)$/.test(file));
+async function installAndUse(t, source) {
+  const prefix = newFolder();
+  npm(prefix, 'install', '--global', '--prefix', prefix, source);
+  const command = path.join(prefix, 'bin/teamcase');
+  const installed = readdirSync(prefix, { recursive: true }).filter((file) => /node_modules.(react-native|metro|esbuild|jest)$/.test(file));
   assert.deepEqual(installed, [], 'The phone toolchain is not installed.');
   assert.match(String(execFileSync(command, ['--version'])), /^\d+\.\d+\.\d+/);
 
@@ -48,14 +51,9 @@ async function assertWorks(t, folder, command) {
 }
 
 test('the tarball installs a working server with the browser app', async (t) => {
-  const [packed, prefix] = [newFolder(), newFolder()];
+  const packed = newFolder();
   npm(checkout, 'pack', '--pack-destination', packed);
-  npm(packed, 'install', '--global', '--prefix', prefix, `./${readdirSync(packed)[0]}`);
-  await assertWorks(t, prefix, path.join(prefix, 'bin/teamcase'));
+  await installAndUse(t, path.join(packed, readdirSync(packed)[0]));
 });
 
-test('so does a git address', async (t) => {
-  const project = newFolder();
-  npm(project, 'install', '--prefix', project, `git+${pathToFileURL(checkout)}`);
-  await assertWorks(t, project, path.join(project, 'node_modules/.bin/teamcase'));
-});
+test('so does a git address', (t) => installAndUse(t, `git+${pathToFileURL(checkout)}`));
