@@ -13,7 +13,6 @@ const untranspiled = [
   '@notifee',
   '@sentry',
   '@shopify/flash-list',
-  'exifr',
   'p-limit',
   'standard-navigation',
   'uuid',
