@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CASE_COMPARATORS, isMine } from '@teamcase/domain/cases';
 import fc from 'fast-check';
-import { EFFORT } from '../src/services/caseList.js';
+import { EFFORT } from '../src/services/caseSearch.js';
 import { createTeam, readAll } from './support/people.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -79,7 +79,14 @@ test('every filter, sort and page size agrees with plain filtering, whichever wa
     limit: fc.integer({ min: 1, max: 12 }),
   });
   // Small thresholds make this small organisation take the paths of a large one.
-  const effort = fc.constantFrom({ ...EFFORT }, { few: 5, longestWalk: 100 }, { few: 5, longestWalk: 4 });
+  const effort = fc.record({
+    sample: fc.constantFrom(4, 128),
+    worthWalking: fc.constantFrom(0, 0.5, 2),
+    walkPerResult: fc.constantFrom(1, 80),
+    commonWord: fc.constantFrom(0, 1),
+    few: fc.constantFrom(0, 400),
+    counted: fc.constantFrom(5, 1000),
+  });
   const agrees = fc.asyncProperty(request, effort, async (filter, thresholds) => {
     Object.assign(EFFORT, thresholds);
     const matching = everything.filter(
@@ -94,5 +101,5 @@ test('every filter, sort and page size agrees with plain filtering, whichever wa
       assert.ok(exact ? counts[status] === actual : counts[status] <= actual);
     }
   });
-  await fc.assert(agrees, { seed: 2, numRuns: 120 });
+  await fc.assert(agrees, { seed: 2, numRuns: 200 });
 });

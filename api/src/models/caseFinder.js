@@ -11,65 +11,83 @@ export const CASE_ORDERS = {
 
 const all = (...conditions) => conditions.filter(Boolean).join(' AND ') || 'true';
 
-function newStatement() {
+// OFFSET 0, here and below, keeps the planner from turning look-ups by key into a join of whole tables.
+const holds = (term) => `EXISTS (SELECT FROM search_entries e WHERE e."caseId" = c.id AND e."orgId" = $1 AND ${term} = ANY(e.terms) OFFSET 0)`;
+
+/** The parts of one statement. Each is a function, since a value may be bound only if the statement uses it. */
+function newStatement({ statuses, memberId, terms }, { sort = 'created', after } = {}) {
   const values = [currentScope().orgId];
   const bind = (value) => `$${values.push(value)}`;
+  const { columns, descending } = CASE_ORDERS[sort];
+  const orderBy = `ORDER BY ${columns.map((column) => (descending ? `${column} DESC` : column)).join(', ')}`;
+
+  function wanted() {
+    const member = memberId && bind(memberId);
+    return all(
+      after && `(${columns.join(', ')}) ${descending ? '<' : '>'} (${after.map(bind).join(', ')})`,
+      member && `("ownerMemberId" = ${member} OR ${member} = ANY("openAssigneeMemberIds"))`
+    );
+  }
+
   return {
     bind,
+    orderBy,
+    keys: `id, ${columns.join(', ')}`,
     run: (text) => query(text, values),
-    isMine(memberId) {
-      const member = memberId && bind(memberId);
-      return member && `("ownerMemberId" = ${member} OR ${member} = ANY("openAssigneeMemberIds"))`;
+    hasTerms: () => all(terms && `NOT EXISTS (SELECT FROM unnest(${bind(terms)}::bigint[]) term WHERE NOT ${holds('term')})`),
+
+    /** The next `reach` cases in order, merged from one index range for each status. */
+    stretch(reach) {
+      const [conditions, most] = [wanted(), bind(reach)];
+      const range = (status) => `(SELECT * FROM cases WHERE "orgId" = $1 AND status = ${bind(status)} AND ${conditions} ${orderBy} LIMIT ${most})`;
+      return `(SELECT * FROM (${statuses.map(range).join(' UNION ALL ')}) ranges ${orderBy} LIMIT ${most}) c`;
     },
-    hasTerms: (terms) =>
-      terms?.length > 0 &&
-      `NOT EXISTS (SELECT FROM unnest(${bind(terms)}::bigint[]) term WHERE NOT EXISTS (
-         SELECT FROM search_entries e WHERE e."caseId" = c.id AND e."orgId" = $1 AND term = ANY(e.terms) OFFSET 0))`,
-    ordering({ sort, after }) {
-      const { columns, descending } = CASE_ORDERS[sort];
-      return {
-        orderBy: `ORDER BY ${columns.map((column) => (descending ? `${column} DESC` : column)).join(', ')}`,
-        isAfter: after && `(${columns.join(', ')}) ${descending ? '<' : '>'} (${after.map(bind).join(', ')})`,
-      };
-    },
+
+    among: (ids, selected) => `
+      (SELECT ${selected} FROM unnest(${bind(`{${ids.join(',')}}`)}::uuid[]) candidate,
+         LATERAL (SELECT * FROM cases WHERE id = candidate AND "orgId" = $1 OFFSET 0) found
+       WHERE status = ANY(${bind(statuses)}) AND ${wanted()} ${orderBy} OFFSET 0) c`,
   };
 }
 
-/** Walks the sort order, one index range for each status, and looks at no more than `reach` cases for ones that hold the terms. */
-export async function walkCases({ statuses, memberId, terms }, page, reach = page.limit) {
-  const sql = newStatement();
-  const { orderBy, isAfter } = sql.ordering(page);
-  const wanted = all(isAfter, sql.isMine(memberId));
-  const most = sql.bind(reach);
-  const ranges = statuses.map(
-    (status) => `(SELECT * FROM cases WHERE "orgId" = $1 AND status = ${sql.bind(status)} AND ${wanted} ${orderBy} LIMIT ${most})`
+/** Walks the sort order, and looks at no more than `reach` cases for ones that hold the terms. */
+export async function walkCases(filter, page, reach = page.limit) {
+  const sql = newStatement(filter, page);
+  const rows = await sql.run(
+    `SELECT ${Case.columnList} FROM ${sql.stretch(reach)} WHERE ${sql.hasTerms()} ${sql.orderBy} LIMIT ${sql.bind(page.limit)}`
   );
-  const rows = await sql.run(`
-    SELECT ${Case.columnList} FROM (SELECT * FROM (${ranges.join(' UNION ALL ')}) ranges ${orderBy} LIMIT ${most}) c
-    WHERE ${all(sql.hasTerms(terms))} ${orderBy} LIMIT ${sql.bind(page.limit)}`);
   return rows.map(Case.fromRow);
 }
 
-// OFFSET 0 makes the planner fetch each id, whatever it believes about the table's size.
-const among = (sql, ids, { statuses, memberId }) => `
-  unnest(${sql.bind(`{${ids.join(',')}}`)}::uuid[]) candidate,
-  LATERAL (SELECT * FROM cases WHERE id = candidate AND "orgId" = $1 OFFSET 0) c
-  WHERE ${all(`status = ANY(${sql.bind(statuses)})`, sql.isMine(memberId))}`;
+/** Whether the sort order goes on for at least `reach` cases. */
+export async function goesOnFor(filter, page, reach) {
+  const sql = newStatement(filter, page);
+  return (await sql.run(`SELECT count(*)::int AS count FROM ${sql.stretch(reach)}`))[0].count === reach;
+}
+
+/** For each of the next `size` cases, which of the terms it holds: '10' means the first and not the second. */
+export async function sampleTerms(filter, page, size) {
+  const sql = newStatement(filter, page);
+  const flags = filter.terms.map((term) => `${holds(`${sql.bind(term)}::bigint`)}::int`);
+  const [{ sample }] = await sql.run(`SELECT string_agg(concat(${flags.join(', ')}), ',') AS sample FROM ${sql.stretch(size)}`);
+  return sample?.split(',') ?? [];
+}
 
 /** Sorts a known set of candidates, and returns the first that pass the filter. */
 export async function pickCases(ids, filter, page) {
-  const sql = newStatement();
-  const { orderBy, isAfter } = sql.ordering(page);
+  const sql = newStatement(filter, page);
   const rows = await sql.run(`
-    SELECT ${Case.columnList} FROM (SELECT c.* FROM ${among(sql, ids, filter)} AND ${all(isAfter)} ${orderBy} OFFSET 0) c
-    WHERE ${all(sql.hasTerms(filter.terms))} ${orderBy} LIMIT ${sql.bind(page.limit)}`);
+    SELECT record.* FROM (SELECT id FROM ${sql.among(ids, sql.keys)} WHERE ${sql.hasTerms()} ${sql.orderBy} LIMIT ${sql.bind(page.limit)}) chosen,
+      LATERAL (SELECT ${Case.columnList} FROM cases WHERE id = chosen.id AND "orgId" = $1 OFFSET 0) record`);
   return rows.map(Case.fromRow);
 }
 
-/** `[{ status, count }]` of the candidates that pass the filter. */
-export function countCases(ids, filter) {
-  const sql = newStatement();
-  return sql.run(`SELECT status, count(*)::int AS count FROM ${among(sql, ids, filter)} AND ${all(sql.hasTerms(filter.terms))} GROUP BY status`);
+/** `[{ status, count }]` of the cases that pass the filter, among `ids` or else among the newest `reach`, apart from `exceptId`. */
+export function countCases(filter, { ids, reach, exceptId = null }) {
+  const sql = newStatement(filter);
+  return sql.run(`
+    SELECT status, count(*)::int AS count FROM ${ids ? sql.among(ids, 'id, status') : sql.stretch(reach)}
+    WHERE id IS DISTINCT FROM ${sql.bind(exceptId)} AND ${sql.hasTerms()} GROUP BY status`);
 }
 
 /** At most `most` ids of cases that a member owns or has an open task in. A case can come more than once. */

@@ -21,8 +21,8 @@ export const removeFromSearch = (caseId, source, sourceId) =>
 
 export const hashedQueryTerms = (typed) => queryTerms(typed).map(currentScope().keyring.hashTerm);
 
-/** The cases of at most `most` entries (null for all) that hold every one of these terms. A case can come more than once. */
-export const casesWithTerms = (terms, most) => queryIds('SELECT id FROM cases_with_terms($1, $2) id', [terms, most]);
+/** The cases that hold a term. A case can come more than once. */
+export const casesWithTerm = (term) => queryIds('SELECT id FROM cases_with_terms(ARRAY[$1::bigint], null) id', [term]);
 
 /** For each of these cases, the sources that hold any of the terms. */
 export async function matchedSources(caseIds, terms) {
