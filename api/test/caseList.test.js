@@ -81,10 +81,9 @@ test('every filter, sort and page size agrees with plain filtering, whichever wa
   // Small thresholds make this small organisation take the paths of a large one.
   const effort = fc.record({
     sample: fc.constantFrom(4, 128),
-    worthWalking: fc.constantFrom(0, 0.5, 2),
-    walkPerResult: fc.constantFrom(1, 80),
-    commonWord: fc.constantFrom(0, 1),
-    few: fc.constantFrom(0, 400),
+    walkAdvantage: fc.constantFrom(0, 2, Infinity),
+    walkPerResult: fc.constantFrom(1, 200),
+    lookUpAdvantage: fc.constantFrom(0, 100),
     counted: fc.constantFrom(5, 1000),
   });
   const agrees = fc.asyncProperty(request, effort, async (filter, thresholds) => {

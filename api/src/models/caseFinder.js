@@ -34,7 +34,13 @@ function newStatement({ statuses, memberId, terms }, { sort = 'created', after }
     orderBy,
     keys: `id, ${columns.join(', ')}`,
     run: (text) => query(text, values),
-    hasTerms: () => all(terms && `NOT EXISTS (SELECT FROM unnest(${bind(terms)}::bigint[]) term WHERE NOT ${holds('term')})`),
+
+    // The first term gets a test of its own, which is quicker and turns most cases away.
+    hasTerms: () =>
+      all(
+        terms && holds(`${bind(terms[0])}::bigint`),
+        terms?.length > 1 && `NOT EXISTS (SELECT FROM unnest(${bind(terms.slice(1))}::bigint[]) term WHERE NOT ${holds('term')} OFFSET 0)`
+      ),
 
     /** The next `reach` cases in order, merged from one index range for each status. */
     stretch(reach) {
@@ -82,12 +88,12 @@ export async function pickCases(ids, filter, page) {
   return rows.map(Case.fromRow);
 }
 
-/** `[{ status, count }]` of the cases that pass the filter, among `ids` or else among the newest `reach`, apart from `exceptId`. */
+/** `[{ status, count, seen }]` among `ids`, or else among the newest `reach` cases. `count` leaves out `exceptId` and cases without the terms. */
 export function countCases(filter, { ids, reach, exceptId = null }) {
   const sql = newStatement(filter);
   return sql.run(`
-    SELECT status, count(*)::int AS count FROM ${ids ? sql.among(ids, 'id, status') : sql.stretch(reach)}
-    WHERE id IS DISTINCT FROM ${sql.bind(exceptId)} AND ${sql.hasTerms()} GROUP BY status`);
+    SELECT status, count(*) FILTER (WHERE id IS DISTINCT FROM ${sql.bind(exceptId)} AND ${sql.hasTerms()})::int AS count, count(*)::int AS seen
+    FROM ${ids ? sql.among(ids, 'id, status') : sql.stretch(reach)} GROUP BY status`);
 }
 
 /** At most `most` ids of cases that a member owns or has an open task in. A case can come more than once. */

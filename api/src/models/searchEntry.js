@@ -22,7 +22,7 @@ export const removeFromSearch = (caseId, source, sourceId) =>
 export const hashedQueryTerms = (typed) => queryTerms(typed).map(currentScope().keyring.hashTerm);
 
 /** The cases that hold a term. A case can come more than once. */
-export const casesWithTerm = (term) => queryIds('SELECT id FROM cases_with_terms(ARRAY[$1::bigint], null) id', [term]);
+export const casesWithTerm = (term) => queryIds('SELECT id FROM cases_with_term($1) id', [term]);
 
 /** For each of these cases, the sources that hold any of the terms. */
 export async function matchedSources(caseIds, terms) {

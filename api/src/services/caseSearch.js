@@ -1,67 +1,78 @@
 // A filter that few cases pass is answered by fetching those and sorting them. One that many pass is answered by walking the sort order
-// until the page is full. A small sample tells which it is, so the work depends on the page far more than on the size of the organisation.
+// until the page is full. A small sample tells which will look at fewer cases.
+import { PAGE_SIZE } from '@teamcase/domain/fields';
+import { readTally } from '../models/case.js';
 import { casesOfMember, countCases, goesOnFor, pickCases, sampleTerms, walkCases } from '../models/caseFinder.js';
 import { casesWithTerm } from '../models/searchEntry.js';
 
 export const EFFORT = {
   /** Cases in the sample. */
-  sample: 128,
-  /** The share of the sample that must match for a walk to be the quicker way. */
-  worthWalking: 0.03,
+  sample: 150,
+  /** A walk passes this many cases in the time that fetching one takes, since the start of the list stays in the cache. */
+  walkAdvantage: 2,
   /** A walk gives up after this many cases for each one that the page holds. */
-  walkPerResult: 80,
-  /** A word in more than this share of cases is cheaper to check on each candidate than to look up. */
-  commonWord: 0.12,
-  /** So few candidates are not worth narrowing further. */
-  few: 400,
+  walkPerResult: 200,
+  /** Looking a word up goes through this many cases in the time that checking one candidate for it takes. */
+  lookUpAdvantage: 4,
   /** Counting stops here. */
-  counted: 1000,
+  counted: 600,
 };
 const MOST_WORDS_SAMPLED = 8;
 
 const distinct = (ids) => [...new Set(ids)];
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-async function sampleOf(filter, page) {
+/** The words, rarest first, each with the number of `cases` that are likely to hold it; and whether a walk would be quicker. */
+async function estimate(filter, page) {
   const terms = filter.terms.slice(0, MOST_WORDS_SAMPLED);
-  const sample = await sampleTerms({ ...filter, terms }, page, EFFORT.sample);
-  const shareOf = (matches) => sample.filter(matches).length / sample.length;
-  return {
-    suitsWalk: sample.length < EFFORT.sample || shareOf((flags) => !flags.includes('0')) >= EFFORT.worthWalking,
-    rarestFirst: terms.map((term, index) => ({ term, share: shareOf((flags) => flags[index] === '1') })).sort((a, b) => a.share - b.share),
-  };
+  const [sample, tally] = await Promise.all([sampleTerms({ ...filter, terms }, page, EFFORT.sample), readTally()]);
+  const total = sum(Object.values(tally));
+  const shareOf = (matches) => sample.filter(matches).length / EFFORT.sample;
+  const shares = terms.map((_, index) => shareOf((flags) => flags[index] === '1'));
+  const words = terms.map((term, index) => ({ term, cases: shares[index] * total })).sort((a, b) => a.cases - b.cases);
+
+  const byChance = shares.reduce((product, share) => product * share);
+  const together = Math.max(
+    byChance,
+    shareOf((flags) => !flags.includes('0'))
+  );
+  return { words, suitsWalk: sample.length < EFFORT.sample || page.limit / together < words[0].cases * EFFORT.walkAdvantage };
 }
 
 /** Ids among which every match of the words must be. */
 async function lookUp([rarest, ...others]) {
   let ids = distinct(await casesWithTerm(rarest.term));
-  for (const { term, share } of others) {
-    if (ids.length <= EFFORT.few || share > EFFORT.commonWord) break;
+  for (const { term, cases } of others) {
+    if (ids.length * EFFORT.lookUpAdvantage <= cases) break;
     const holders = new Set(await casesWithTerm(term));
     ids = ids.filter((id) => holders.has(id));
   }
   return ids;
 }
 
-/** `{ ids }` that hold every match, or, when a walk is better, `{ words }` to fall back on. */
+/** `{ ids }` that hold every match; or, when a walk is better, no ids but the `words` to fall back on. */
 async function plan(filter, page) {
-  if (filter.terms?.length === 0) return { ids: [] };
   if (filter.memberId) {
     const mine = await casesOfMember(filter, EFFORT.counted);
     if (mine.length < EFFORT.counted) return { ids: distinct(mine) };
   }
   if (!filter.terms) return {};
-  const { suitsWalk, rarestFirst } = await sampleOf(filter, page);
-  return suitsWalk ? { words: rarestFirst } : { ids: await lookUp(rarestFirst) };
+  const { words, suitsWalk } = await estimate(filter, page);
+  return suitsWalk ? { words } : { ids: await lookUp(words) };
 }
+
+const matchesNothing = ({ terms }) => terms?.length === 0;
 
 /** One page of the cases that pass a filter. */
 export async function findCases(filter, page) {
+  if (matchesNothing(filter)) return [];
   const { ids, words } = await plan(filter, page);
   if (ids) return pickCases(ids, filter, page);
   if (!words) return walkCases(filter, page);
 
   const reach = page.limit * EFFORT.walkPerResult;
-  const found = await walkCases(filter, page, reach);
+  const terms = distinct([words[0].term, ...filter.terms]);
+  const found = await walkCases({ ...filter, terms }, page, reach);
   if (found.length === page.limit || !(await goesOnFor(filter, page, reach))) return found;
   // The sample misled: the words are rare further down the list.
   return pickCases(await lookUp(words), filter, page);
@@ -69,8 +80,9 @@ export async function findCases(filter, page) {
 
 /** `{ rows: [{ status, count }], exact }`. Counts that are not exact are lower bounds. */
 export async function countMatches(filter, exceptId) {
+  if (matchesNothing(filter)) return { rows: [], exact: true };
   const reach = EFFORT.counted;
-  const { ids } = await plan(filter, { sort: 'created' });
+  const { ids } = await plan(filter, { sort: 'created', limit: PAGE_SIZE.default });
   const rows = await countCases(filter, { ids: ids?.slice(0, reach), reach, exceptId });
-  return { rows, exact: ids ? ids.length <= reach : !(await goesOnFor(filter, { sort: 'created' }, reach + 1)) };
+  return { rows, exact: ids ? ids.length <= reach : sum(rows.map(({ seen }) => seen)) < reach };
 }
