@@ -39,7 +39,7 @@ export function ErrorState({ error, onRetry }) {
   if (error?.status === 404)
     return <EmptyState icon={mdiFileSearchOutline} title="Not found" message="It may have been deleted, or belong to another organisation." />;
   const action = onRetry && { label: 'Try again', onPress: () => onRetry() };
-  if (!error || error.unreachable) {
+  if (!error || error.code === 'unreachable') {
     return (
       <EmptyState icon={mdiCloudOffOutline} title="Not saved on this device" message="It will load when you have a connection." action={action} />
     );
