@@ -77,6 +77,8 @@ test('a case can be found, opened and edited by keyboard alone, with the focus a
   await page.keyboard.press('Enter');
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(button(page, 'More actions')).toBeFocused();
   await tabTo(button(page, 'Edit'), 10);
   await page.keyboard.press('Enter');
   await tabTo(page.getByLabel('Title'), 3);

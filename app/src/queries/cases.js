@@ -4,7 +4,7 @@ import { http } from '../services/http';
 import { useOnline } from './connection';
 import { joinPages, pagedQuery, updateLists } from './paging';
 import { createRecord, showResult } from './records';
-import { savedCaseCopies, useSavedCases } from './savedCases';
+import { useListedCase, useSavedCases } from './savedCases';
 
 const LISTS = ['cases', 'list'];
 const ACTIVITY_PAGE = 15;
@@ -48,9 +48,8 @@ export function useCaseList(filters) {
 
 /** Starts from what a list already knows, so that a case opens at once. */
 export function useCase(caseId) {
-  const queryClient = useQueryClient();
   const query = useQuery({ ...caseQuery(caseId), enabled: !!caseId });
-  const listed = useMemo(() => savedCaseCopies(queryClient).get(caseId)?.record, [queryClient, caseId]);
+  const listed = useListedCase(caseId, query.isPaused && !query.data);
   const listedIsNewer = listed && (!query.data || listed.updatedAt > query.data.updatedAt);
   return { ...query, data: listedIsNewer ? listed : query.data };
 }

@@ -62,17 +62,33 @@ export function filterSavedCases(queryClient, member, { status, mine, q, sort = 
   };
 }
 
+const isRestoration = ({ type, query, action }) => (type === 'added' || action?.type === 'setState') && query.state.data;
+
+/** A number that grows as saved reads arrive: after a cold start most come a moment after the first screen. */
+function useRestorations(enabled) {
+  const queryClient = useQueryClient();
+  const [restorations, noteRestoration] = useReducer((count) => count + 1, 0);
+  useEffect(() => {
+    if (!enabled) return undefined;
+    // Some may have arrived since this screen was drawn.
+    noteRestoration();
+    return queryClient.getQueryCache().subscribe((event) => isRestoration(event) && noteRestoration());
+  }, [queryClient, enabled]);
+  return restorations;
+}
+
+/** The newest copy of a case that any list has, if one has. With `waiting`, it looks again as saved reads arrive. */
+export function useListedCase(caseId, waiting) {
+  const queryClient = useQueryClient();
+  const restorations = useRestorations(waiting);
+  return useMemo(() => ({ restorations, ...savedCaseCopies(queryClient).get(caseId) }), [queryClient, caseId, restorations]).record;
+}
+
 /** `{ cases, counts }` for the list while offline; null while not `enabled`. */
 export function useSavedCases({ status, mine, q, sort }, enabled = true) {
   const queryClient = useQueryClient();
   const member = useMember();
-  const [restorations, noteRestoration] = useReducer((count) => count + 1, 0);
-
-  // After a cold start, the details of saved cases arrive a moment after the lists.
-  useEffect(() => {
-    if (enabled) return queryClient.getQueryCache().subscribe(({ type, query }) => type === 'added' && query.state.data && noteRestoration());
-  }, [queryClient, enabled]);
-
+  const restorations = useRestorations(enabled);
   return useMemo(
     () => (enabled ? { ...filterSavedCases(queryClient, member, { status, mine, q, sort }), restorations } : null),
     [queryClient, member, status, mine, q, sort, enabled, restorations]
