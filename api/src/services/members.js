@@ -12,9 +12,11 @@ export const withOrganisation = async (member) => ({ ...member, organisation: aw
 /** The lock makes a removal, which takes FOR UPDATE, wait for this transaction and then hand its work over too. */
 export const isActiveMember = async (memberId) => Boolean((await Member.find(memberId, { lock: 'KEY SHARE' }))?.active);
 
+export const notInTeam = (field) => invalidField(field, 'Choose someone who is in your team.');
+
 /** Refuses an id that is not an active member's. Null and undefined pass. */
 export async function requireActiveMember(field, memberId) {
-  if (memberId && !(await isActiveMember(memberId))) throw invalidField(field, 'Choose someone who is in your team.');
+  if (memberId && !(await isActiveMember(memberId))) throw notInTeam(field);
 }
 
 /** Changes to an organisation, its members and its invites happen one at a time, so each guard still holds at the commit. */

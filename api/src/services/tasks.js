@@ -13,7 +13,7 @@ import { recordActivity, recordChanges } from './activity.js';
 import { linkableItemId } from './answers.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
 import { announce } from './changes.js';
-import { isActiveMember, requireActiveMember } from './members.js';
+import { isActiveMember, notInTeam, requireActiveMember } from './members.js';
 import { notifyOfAssignment } from './notify.js';
 
 const NEW_TASK = { notes: '', assigneeMemberId: null, dueDate: null, status: 'todo', urgent: false, checklistItemId: null, version: 1 };
@@ -34,13 +34,7 @@ function recordTaskChanges(member, task, changes) {
   recordChanges(member, task.caseId, changes, { ...ACTIVITY, payload: aboutTask(task) });
 }
 
-/** Adds tasks at the end of a locked case. The caller has checked permission. */
-export async function addTasks(member, caseRecord, fieldsOfEach) {
-  const assignees = new Set(fieldsOfEach.map((fields) => fields.assigneeMemberId));
-  const [{ count, lastPosition }] = await Promise.all([
-    taskExtent(caseRecord.id),
-    ...[...assignees].map((memberId) => requireActiveMember('assigneeMemberId', memberId)),
-  ]);
+function appendTasks(member, caseRecord, { count, lastPosition }, fieldsOfEach) {
   if (count + fieldsOfEach.length > MAX_TASKS_PER_CASE) throw taskErrors.tooManyTasks();
 
   touchCase(caseRecord.id, { tasksChanged: true });
@@ -56,14 +50,24 @@ export async function addTasks(member, caseRecord, fieldsOfEach) {
   });
 }
 
+/** Adds tasks at the end of a locked case. The caller has checked permission, and that the assignees are in the team. */
+export const addTasks = async (member, caseRecord, fieldsOfEach) => appendTasks(member, caseRecord, await taskExtent(caseRecord.id), fieldsOfEach);
+
 export async function createTask(member, caseId, fields) {
-  const [caseRecord, earlier] = await Promise.all([lockCase(caseId), findRepeat(Task, fields.id, caseId)]);
+  // Asked together, so that they share one round trip.
+  const [caseRecord, earlier, extent, hasValidAssignee] = await Promise.all([
+    lockCase(caseId),
+    findRepeat(Task, fields.id, caseId),
+    taskExtent(caseId),
+    !fields.assigneeMemberId || isActiveMember(fields.assigneeMemberId),
+  ]);
   if (earlier) return earlier;
   authorise(member, 'editCase', caseRecord);
+  if (!hasValidAssignee) throw notInTeam('assigneeMemberId');
   if (fields.checklistItemId && !(await linkableItemId(member, caseRecord, fields.checklistItemId))) {
     throw invalidField('checklistItemId', 'This case has no such checklist item.');
   }
-  return (await addTasks(member, caseRecord, [fields]))[0];
+  return appendTasks(member, caseRecord, extent, [fields])[0];
 }
 
 /** Stores an edit to a task of a locked case, with all that follows from it. The caller has checked permission and version. */
