@@ -1,5 +1,5 @@
+import { readCameraClock } from '@teamcase/domain/cameraClock';
 import { MEDIA_LIMITS } from '@teamcase/domain/media';
-import exifr from 'exifr';
 import sharp from 'sharp';
 
 const THUMBNAIL = { shortEdge: 400, longEdge: 900 };
@@ -66,17 +66,14 @@ export async function renderPreviews(mimeType, bytes) {
   const [preview, thumbnail, taken] = await Promise.all([
     pixels().jpeg({ quality: 82 }).toBuffer(),
     pixels().resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality: 75 }).toBuffer(),
-    readCameraClock(bytes).catch(() => null),
+    whenTaken(bytes).catch(() => null),
   ]);
   return { preview, thumbnail, width, height, taken };
 }
 
-/** `{ time: '2026-07-20T09:30:00', offset: '+02:00' | undefined }` as the camera wrote it, or null. */
-async function readCameraClock(bytes) {
-  // sharp finds the EXIF block in more formats than exifr does. A TIFF file is such a block itself.
-  const { exif = bytes } = await open(bytes).metadata();
-  const block = exif.toString('latin1', 0, 4) === 'Exif' ? exif.subarray(6) : exif;
-  const tags = await exifr.parse(block, { pick: ['DateTimeOriginal', 'OffsetTimeOriginal'], reviveValues: false });
-  const [, year, month, day, time] = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(tags.DateTimeOriginal);
-  return { time: `${year}-${month}-${day}T${time}`, offset: /^[+-]\d\d:\d\d$/.exec(tags.OffsetTimeOriginal)?.[0] };
+// sharp finds the EXIF block in PNG and WebP too, and wherever in a file it lies.
+async function whenTaken(bytes) {
+  const { format, exif } = await open(bytes).metadata();
+  const block = format === 'tiff' ? bytes : exif;
+  return block ? readCameraClock(block) : null;
 }
