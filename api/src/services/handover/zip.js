@@ -69,8 +69,10 @@ export async function openZip(asMember, caseId, { audience }) {
   if (audience === 'team') entries.push({ path: 'activity.json', read: () => writeActivity(asMember, caseId) });
   for (const { id, path, capturedAt } of files.filter((file) => file.path)) {
     const { read, size } = stored.get(id).download;
+    // A camera whose clock was reset can give a time before 1970, on which yazl throws where nothing can catch it.
+    const mtime = new Date(Math.max(capturedAt, 0));
     // Photos, videos and office documents are compressed already.
-    entries.push({ path, read, size, mtime: capturedAt, compress: false });
+    entries.push({ path, read, size, mtime, compress: false });
   }
   return { fileName: fileNames.zip(contents.case.refCode, audience), mimeType: 'application/zip', chunks: pack(entries) };
 }
