@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import exifr from 'exifr';
+import sharp from 'sharp';
 import { inOrganisation } from '../../src/db/scope.js';
 import { MediaItem } from '../../src/models/mediaItem.js';
 import { openCasesCsv, openTasksCsv } from '../../src/services/handover/csv.js';
@@ -45,8 +45,19 @@ test('the ZIP holds the report, the originals in their folders, and the data', a
 
   const forClient = unzip((await fetchSigned(ben, `/cases/${caseId}/zip-url?audience=client`)).body);
   assert.deepEqual([...forClient.keys()], ['report.html', 'case.json', ...paths]);
-  assert.equal(await exifr.gps(forClient.get(paths[0])), undefined);
+  assert.equal((await sharp(forClient.get(paths[0])).metadata()).exif, undefined);
   for (const name of ['report.html', 'case.json']) assert.doesNotMatch(forClient.get(name).toString(), /Door code|@example\.com/);
+});
+
+test('a file from before 1970, as a camera with a reset clock makes, goes into the ZIP', async () => {
+  const { owner, caseId } = await setUp(server);
+  await upload(owner, caseId, 'old.txt', Buffer.from('old'), { capturedAt: '1970-01-01T00:00:00+01:00' });
+  assert.equal(
+    unzip((await fetchSigned(owner, `/cases/${caseId}/zip-url`)).body)
+      .get('files/old.txt')
+      .toString(),
+    'old'
+  );
 });
 
 test('a download that fails half-way ends in an error', async (t) => {

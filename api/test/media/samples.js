@@ -64,6 +64,20 @@ export function pdf() {
 /** The header of an MP4 video, then noise. */
 export const video = (size) => Buffer.concat([Buffer.from('\0\0\0\x14ftypisom\0\0\0\0isom', 'latin1'), randomBytes(size - 20)]);
 
+function box(type, ...contents) {
+  const bytes = Buffer.concat([`size${type}`, ...contents].map((content) => Buffer.from(content, 'latin1')));
+  bytes.writeUInt32BE(bytes.length);
+  return bytes;
+}
+
+/** An MP4 with a location where Android and iOS put it, or the same with `free` boxes in those places. */
+export function taggedVideo({ blanked } = {}) {
+  const tags = (type, content) => (blanked ? box('free', Buffer.alloc(content.length)) : box(type, content));
+  const place = '+51.5090-000.1288/';
+  const movie = box('moov', box('trak', box('tkhd', 'track'), tags('meta', box('ilst', place))), tags('udta', box('©xyz', place)));
+  return Buffer.concat([video(20), box('mdat', Buffer.alloc(100_000, 'udta')), movie]);
+}
+
 export const program = () => Buffer.concat([Buffer.from('\x7fELF\x02\x01\x01', 'latin1'), Buffer.alloc(200)]);
 
 export function zip(entries) {

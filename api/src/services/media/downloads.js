@@ -4,6 +4,7 @@ import { currentScope } from '../../db/scope.js';
 import { MediaItem } from '../../models/mediaItem.js';
 import { signAddress } from '../signedAddresses.js';
 import { readVariant, sizeOf } from './files.js';
+import { withoutVideoTags } from './videoTags.js';
 
 export const signVariant = (item, variant) => signAddress(`/files/${item.id}/${variant}`);
 
@@ -27,10 +28,10 @@ export function openVariant(item, variant) {
   return { ...file, fileName: `${item.fileName.replace(/\.\w{1,5}$/, '')}.jpg`, mimeType: 'image/jpeg', inline: true };
 }
 
-/** For people outside the team. An image's metadata can say where it was taken, so its preview stands in for the original. */
+/** For people outside the team. Metadata can say where something was taken, so an image's preview stands in for it, and a video loses its tags. */
 export function openVariantForOutsiders(item, variant) {
   if (variant === 'original' && item.kind === 'image') return { ...openVariant(item, 'preview'), inline: false };
-  return openVariant(item, variant);
+  return withoutVideoTags(openVariant(item, variant));
 }
 
 export const openMedia = async (mediaId, variant) => openVariant(await MediaItem.get(mediaId), variant);
