@@ -41,7 +41,7 @@ export const bulkTaskChangeSchema = z.object({
     .array(z.object({ id: uuid('Task'), version }), 'Choose at least one task.')
     .min(1, 'Choose at least one task.')
     .max(MAX_TASKS_PER_BULK_CHANGE, `At most ${MAX_TASKS_PER_BULK_CHANGE} tasks can be changed at once.`),
-  changes: editableFields.pick({ assigneeMemberId: true, dueDate: true, status: true }),
+  changes: z.object(editableFields.pick({ assigneeMemberId: true, dueDate: true, status: true }).shape, 'Changes must be an object.'),
 });
 
 export const taskFilterSchema = z.object({

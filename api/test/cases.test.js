@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
+import { json as readJson } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { describeActivity } from '@teamcase/domain/activity';
 import { inOrganisation, query } from '../src/db/scope.js';
@@ -129,6 +132,9 @@ test('bad input is refused with its cause, and changes nothing', async () => {
     [400, /not a valid id/, 'GET', '/cases/42'],
     [400, /invalid escape/, 'GET', '/cases/%E0'],
     [400, /Cursor/, 'GET', '/cases?cursor=nonsense'],
+    [400, /Cursor/, 'GET', `/cases?cursor=${Buffer.from(`["2027-01-01T00:00:00.${'1'.repeat(250)}Z",1]`).toString('base64url')}`],
+    [400, /not a valid id/, 'GET', '/cases/42', undefined, { Accept: 'text/html, */*; q=.2' }],
+    [400, /Changes must be/, 'POST', '/tasks/bulk', { tasks: [{ id: before.id, version: 1 }] }],
     [400, /Limit/, 'GET', '/cases?limit=201'],
     [413, /100 kB/, 'POST', '/cases', { title: 'Big', description: 'x'.repeat(200_000) }],
   ];
@@ -139,4 +145,11 @@ test('bad input is refused with its cause, and changes nothing', async () => {
   }
   assert.deepEqual(await owner.get('/cases'), [before]);
   assert.equal((await owner.post('/cases', { title: '🔧'.repeat(120) })).title.length, 240);
+});
+
+test('a client that offers an upgrade to HTTP/2 is answered in HTTP/1.1', async () => {
+  const { owner } = await createTeam(server);
+  const headers = { ...owner.headers(), 'Content-Type': 'application/json', Connection: 'Upgrade, HTTP2-Settings', Upgrade: 'h2c' };
+  const [reply] = await once(http.request(`${server.url}/cases`, { method: 'POST', headers }).end('{"title":"From Java"}'), 'response');
+  assert.equal((await readJson(reply)).data.title, 'From Java');
 });

@@ -39,7 +39,8 @@ export function replyWithError(error, req, res, _next) {
   for (const name of ['Content-Type', 'Content-Length', 'Content-Disposition']) res.removeHeader(name);
   if (details.retryAfterSeconds !== undefined) res.set('Retry-After', String(Math.max(1, details.retryAfterSeconds)));
   res.set('Cache-Control', 'no-store');
-  // Someone who reloads a report after its address has expired reads a sentence, not JSON.
-  if (req.headers.accept?.startsWith('text/html')) return sendNotice(res, status, message);
+  // Someone who reloads a report after its address has expired reads a sentence, not JSON. Some HTTP libraries ask for HTML too.
+  const isVisit = req.method === 'GET' && !req.headers.authorization && req.headers.accept?.startsWith('text/html');
+  if (isVisit) return sendNotice(res, status, message);
   res.status(status).json({ ok: false, error: { code, message, fields: details.fields }, current: details.current });
 }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 /** Parts of a cursor, as they come back from JSON. */
 export const cursorParts = {
-  time: z.iso.datetime().refine((value) => value >= '0001'),
+  time: z.iso.datetime({ precision: 3 }).refine((value) => value >= '0001'),
   date: z.iso.date().refine((value) => value >= '0001'),
   count: z.int32(),
   id: z.guid(),
