@@ -1,7 +1,8 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { mdiChevronDown, mdiDotsVertical } from '@mdi/js';
 import { isArchived } from '@teamcase/domain/cases';
 import Badge from '../../components/Badge';
+import Deferred from '../../components/Deferred';
 import IconButton from '../../components/IconButton';
 import { Inline } from '../../components/Layout';
 import PillTabs from '../../components/PillTabs';
@@ -47,8 +48,6 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
     { value: 'tasks', label: 'Tasks', count: openTaskCount && formatNumber(openTaskCount) },
   ];
   const tab = tabs.some(({ value }) => value === params.tab) ? params.tab : 'info';
-  // The header answers the tap, and the tab's content follows a frame later.
-  const content = useDeferredValue(tab, null);
   const actions = (
     <>
       <UploadBadge />
@@ -63,10 +62,11 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
   );
   return (
     <Screen overline={refCode} title={title} archived={archived} onBack={onBack} actions={actions} header={header}>
-      {content === 'info' && <InfoTab caseRecord={caseRecord} commands={commands} />}
-      {content === 'media' && <MediaTab caseRecord={caseRecord} />}
-      {content === 'tasks' && <TasksTab caseRecord={caseRecord} focusedTaskId={params.focus} navigation={navigation} />}
-      {dialogs}
+      <Deferred>{tab === 'info' && <InfoTab caseRecord={caseRecord} commands={commands} />}
+      {tab === 'media' && <MediaTab caseRecord={caseRecord} />}
+      {tab === 'tasks' && <TasksTab caseRecord={caseRecord} focusedTaskId={params.focus} navigation={navigation} />}
+</Deferred>
+{dialogs}
     </Screen>
   );
 }
