@@ -1,6 +1,7 @@
 import { refreshSchema, requestCodeSchema, verifySchema } from '@teamcase/domain/accounts';
 import { parse as parseCookies } from 'cookie';
 import { config } from '../config.js';
+import { Tokens } from '../http/records.js';
 import { route } from '../http/route.js';
 import { clientNetwork } from '../middleware/rateLimits.js';
 import { endOtherSessions, endSession, refreshSession, SESSION_IDLE_MS } from '../services/sessions.js';
@@ -24,11 +25,13 @@ export default [
   route('POST /auth/request-code', { summary: 'Mail a sign-in code and link', access: 'public', body: requestCodeSchema }, ({ body, req }) =>
     requestCode(body.email, clientNetwork(req))
   ),
-  route('POST /auth/verify', { summary: 'Sign in with a code or a link', access: 'public', body: verifySchema }, async (request) =>
+  route('POST /auth/verify', { summary: 'Sign in with a code or a link', access: 'public', body: verifySchema, reply: Tokens }, async (request) =>
     handOver(await verify(request.body), request)
   ),
-  route('POST /auth/refresh', { summary: 'Exchange a refresh token for new tokens', access: 'public', body: refreshSchema }, async (request) =>
-    handOver(await refreshSession(presentedToken(request)), request)
+  route(
+    'POST /auth/refresh',
+    { summary: 'Exchange a refresh token for new tokens', access: 'public', body: refreshSchema, reply: Tokens },
+    async (request) => handOver(await refreshSession(presentedToken(request)), request)
   ),
   route('POST /auth/sign-out', { summary: 'End this session', access: 'user' }, ({ caller, res }) => {
     res.clearCookie(COOKIE, cookieOptions());

@@ -1,5 +1,6 @@
 import { mediaChangesSchema, mediaQuerySchema, mediaVariantSchema, moveMediaSchema, newMediaSchema } from '@teamcase/domain/media';
 import { readUpload, sendFile } from '../http/fileTransfer.js';
+import { MediaItem, SignedAddress } from '../http/records.js';
 import { route } from '../http/route.js';
 import { openMedia, signDownload } from '../services/media/downloads.js';
 import { getMedia, listMedia, moveMedia, updateMedia } from '../services/media/items.js';
@@ -7,27 +8,37 @@ import { deleteMedia } from '../services/media/removal.js';
 import { receiveContent, startUpload } from '../services/media/uploads.js';
 
 export default [
-  route('GET /cases/:id/media', { summary: "A case's photos and files, newest first", query: mediaQuerySchema, paged: true }, ({ params, query }) =>
-    listMedia(params.id, query)
+  route(
+    'GET /cases/:id/media',
+    { summary: "A case's photos and files, newest first", query: mediaQuerySchema, paged: true, reply: MediaItem },
+    ({ params, query }) => listMedia(params.id, query)
   ),
   route(
     'POST /cases/:id/media',
-    { summary: 'Start an upload, or learn how far it got', body: newMediaSchema, status: 201 },
+    { summary: 'Start an upload, or learn how far it got', body: newMediaSchema, status: 201, reply: MediaItem },
     ({ member, params, body }) => startUpload(member, params.id, body)
   ),
-  route('PUT /media/:id/content', { summary: "Send a file's bytes: all, or a part with Content-Range", streams: true }, ({ asMember, params, req }) =>
-    receiveContent(asMember, params.id, readUpload(req))
+  route(
+    'PUT /media/:id/content',
+    { summary: "Send a file's bytes: all, or a part with Content-Range", streams: true, reply: MediaItem },
+    ({ asMember, params, req }) => receiveContent(asMember, params.id, readUpload(req))
   ),
   route('POST /cases/:id/media/move', { summary: 'Move items into a folder, or out of theirs', body: moveMediaSchema }, ({ member, params, body }) =>
     moveMedia(member, params.id, body)
   ),
-  route('GET /media/:id', { summary: 'Read a media item' }, ({ member, params }) => getMedia(member, params.id)),
-  route('PATCH /media/:id', { summary: "Change an item's caption, folder or task", body: mediaChangesSchema }, ({ member, params, body }) =>
-    updateMedia(member, params.id, body)
+  route('GET /media/:id', { summary: 'Read a media item', reply: MediaItem }, ({ member, params }) => getMedia(member, params.id)),
+  route(
+    'PATCH /media/:id',
+    { summary: "Change an item's caption, folder or task", body: mediaChangesSchema, reply: MediaItem },
+    ({ member, params, body }) => updateMedia(member, params.id, body)
   ),
-  route('DELETE /media/:id', { summary: 'Delete an item, or cancel an upload' }, ({ member, params }) => deleteMedia(member, params.id)),
-  route('GET /media/:id/download-url', { summary: 'Get an address that lasts five minutes', query: mediaVariantSchema }, ({ params, query }) =>
-    signDownload(params.id, query.variant)
+  route('DELETE /media/:id', { summary: 'Delete an item, or cancel an upload', reply: MediaItem }, ({ member, params }) =>
+    deleteMedia(member, params.id)
+  ),
+  route(
+    'GET /media/:id/download-url',
+    { summary: 'Get an address that lasts five minutes', query: mediaVariantSchema, reply: SignedAddress },
+    ({ params, query }) => signDownload(params.id, query.variant)
   ),
   route(
     'GET /files/:id/:variant',

@@ -1,15 +1,18 @@
 import { changeRoleSchema, profileSchema, removeMemberQuerySchema } from '@teamcase/domain/members';
+import { Member } from '../http/records.js';
 import { route } from '../http/route.js';
 import { listMembers } from '../services/members.js';
 import { changeRole, getOpenWork, removeMember, updateProfile } from '../services/team.js';
 
 export default [
-  route('GET /members', { summary: 'The team, former members included' }, listMembers),
-  route('PATCH /members/me', { summary: 'Change my name in this organisation', body: profileSchema }, ({ member, body }) =>
+  route('GET /members', { summary: 'The team, former members included', reply: Member.array() }, listMembers),
+  route('PATCH /members/me', { summary: 'Change my name in this organisation', body: profileSchema, reply: Member }, ({ member, body }) =>
     updateProfile(member, body)
   ),
-  route('PATCH /members/:id', { summary: 'Change a role; "owner" transfers ownership', body: changeRoleSchema }, ({ member, params, body }) =>
-    changeRole(member, params.id, body)
+  route(
+    'PATCH /members/:id',
+    { summary: 'Change a role; "owner" transfers ownership', body: changeRoleSchema, reply: Member },
+    ({ member, params, body }) => changeRole(member, params.id, body)
   ),
   route('GET /members/:id/open-work', { summary: 'How many open cases and tasks a member holds' }, ({ params }) => getOpenWork(params.id)),
   route(

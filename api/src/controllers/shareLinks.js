@@ -2,6 +2,7 @@ import { pageQuerySchema } from '@teamcase/domain/fields';
 import { newShareLinkSchema } from '@teamcase/domain/sharing';
 import { sendFile } from '../http/fileTransfer.js';
 import { PAGE_HEADERS, sendNotice, UNLISTED } from '../http/pages.js';
+import { ShareLink } from '../http/records.js';
 import { route } from '../http/route.js';
 import { openSharedFile, renderSharedPage } from '../services/handover/sharedPages.js';
 import { createShareLink, listShareLinks, revokeShareLink } from '../services/shareLinks.js';
@@ -14,15 +15,17 @@ const forVisitors = (handle) => (request) =>
   });
 
 export default [
-  route('GET /cases/:id/share-links', { summary: "A case's share links, newest first", query: pageQuerySchema, paged: true }, ({ params, query }) =>
-    listShareLinks(params.id, query)
+  route(
+    'GET /cases/:id/share-links',
+    { summary: "A case's share links, newest first", query: pageQuerySchema, paged: true, reply: ShareLink },
+    ({ params, query }) => listShareLinks(params.id, query)
   ),
   route(
     'POST /cases/:id/share-links',
-    { summary: 'Create a share link. Only this reply holds its url', body: newShareLinkSchema, status: 201 },
+    { summary: 'Create a share link. Only this reply holds its url', body: newShareLinkSchema, status: 201, reply: ShareLink },
     ({ member, params, body }) => createShareLink(member, params.id, body)
   ),
-  route('DELETE /share-links/:id', { summary: 'Revoke a share link' }, ({ member, params }) => revokeShareLink(member, params.id)),
+  route('DELETE /share-links/:id', { summary: 'Revoke a share link', reply: ShareLink }, ({ member, params }) => revokeShareLink(member, params.id)),
   route(
     'GET /shared/:token',
     { summary: 'The page that a share link opens', access: 'public', produces: 'text/html' },

@@ -6,7 +6,7 @@
  *   or 'public'. All but 'public' run their handler in one transaction, which commits before the reply.
  * - `body`, `query`: zod schemas. Path parameters named `id` or `…Id` must be UUIDs.
  * - `status`: of success. `paged`: the handler returns `{ data, nextCursor }`. `bodyLimit`: in bytes.
- * - `produces`: the media type of a reply that is not JSON, for the OpenAPI file.
+ * - For the OpenAPI file, `reply`: the schema of `data`, or of each record on a page; `produces`: the media type of a reply that is not JSON.
  * - `streams`: the handler runs outside any transaction, opens short ones with `asMember(work)`, and may answer through `res` itself.
  *
  * The handler gets `{ params, query, body, caller, member, req, res }`, where `caller` is `{ userId, sessionId }`.

@@ -1,0 +1,215 @@
+// The records in replies, for the OpenAPI file. Nothing checks a reply against them at run time; api/test/openapi.test.js does.
+import { CASE_STATUSES } from '@teamcase/domain/cases';
+import { ITEM_TYPE_LABELS } from '@teamcase/domain/checklists';
+import { MEDIA_KINDS, MEDIA_STATES } from '@teamcase/domain/media';
+import { INVITE_ROLES, ROLES } from '@teamcase/domain/members';
+import { MATCH_LABELS } from '@teamcase/domain/search';
+import { TASK_STATUSES } from '@teamcase/domain/tasks';
+import * as z from 'zod';
+
+const record = (name, shape) => z.object(shape).meta({ id: name });
+
+const id = z.guid();
+const text = z.string();
+const count = z.int();
+const flag = z.boolean();
+const time = z.iso.datetime();
+const date = z.iso.date();
+const inOrganisation = { id, orgId: id };
+const inCase = { ...inOrganisation, caseId: id };
+const itemType = z.enum(Object.keys(ITEM_TYPE_LABELS));
+
+export const Tokens = record('Tokens', {
+  accessToken: text,
+  refreshToken: text.optional().describe('Left out when it travels in a cookie.'),
+});
+
+export const Organisation = record('Organisation', { id, name: text, timeZone: text, ownerId: id.describe("A member's id."), createdAt: time });
+
+export const Member = record('Member', {
+  ...inOrganisation,
+  userId: id,
+  email: text,
+  displayName: text,
+  role: z.enum(ROLES),
+  joinedAt: time,
+  active: flag.describe('False for someone who has left.'),
+});
+
+export const Membership = record('Membership', { ...Member.shape, organisation: Organisation });
+
+export const Invite = record('Invite', {
+  ...inOrganisation,
+  email: text,
+  role: z.enum(INVITE_ROLES),
+  invitedBy: id,
+  status: z.enum(['pending', 'accepted', 'declined', 'cancelled', 'expired']),
+  createdAt: time,
+  expiresAt: time,
+});
+
+export const Account = record('Account', {
+  user: z.object({ id, email: text }),
+  memberships: z.array(Membership),
+  invites: z.array(z.object({ id, role: z.enum(INVITE_ROLES), expiresAt: time, organisationName: text, invitedByName: text })),
+});
+
+export const Case = record('Case', {
+  ...inOrganisation,
+  refCode: text.describe('Such as C-0042.'),
+  refNumber: count,
+  title: text,
+  description: text,
+  locationText: text.nullable(),
+  externalRef: text.nullable(),
+  status: z.enum(CASE_STATUSES),
+  statusBeforeArchive: z.enum(CASE_STATUSES).nullable(),
+  urgent: flag,
+  ownerMemberId: id,
+  createdBy: id,
+  createdAt: time,
+  updatedAt: time,
+  version: count,
+  taskCount: count.describe('Without cancelled tasks.'),
+  openTaskCount: count,
+  nextDueDate: date.nullable().describe('Of the earliest open task.'),
+  assigneeMemberIds: z.array(id),
+  openAssigneeMemberIds: z.array(id),
+  unansweredRequiredCount: count,
+  coverMediaId: id.nullable(),
+  cover: z.object({ mediaId: id, thumbnailUrl: text }).nullable(),
+  matchedIn: z
+    .array(z.enum(Object.keys(MATCH_LABELS)))
+    .optional()
+    .describe('Only in a search.'),
+});
+
+export const CaseCounts = record('CaseCounts', {
+  counts: z.record(z.enum(CASE_STATUSES), count),
+  exact: flag.describe('False when the counts are lower bounds.'),
+});
+
+export const ActivityEntry = record('ActivityEntry', {
+  ...inCase,
+  ordinal: count,
+  actorMemberId: id,
+  type: text.describe('Such as case_created, status_changed, task_assigned, media_added or link_created.'),
+  payload: z.looseObject({}).describe('May hold `subject`, the name of the thing, and `changes`, as `{ field: { from, to } }`.'),
+  at: time,
+});
+
+export const Task = record('Task', {
+  ...inCase,
+  title: text,
+  notes: text,
+  assigneeMemberId: id.nullable(),
+  dueDate: date.nullable(),
+  status: z.enum(TASK_STATUSES),
+  urgent: flag,
+  position: z.number(),
+  checklistItemId: id.nullable(),
+  pending: flag.describe('Open, in a case that is not archived.'),
+  completedAt: time.nullable(),
+  createdBy: id,
+  createdAt: time,
+  updatedAt: time,
+  version: count,
+});
+
+export const OpenTask = record('OpenTask', {
+  ...Task.shape,
+  case: Case.pick({ id: true, refCode: true, title: true, ownerMemberId: true, status: true }),
+});
+
+export const Note = record('Note', {
+  ...inCase,
+  taskId: id.nullable(),
+  body: text,
+  ordinal: count,
+  pinned: flag,
+  shared: flag,
+  sharedBy: id.nullable(),
+  createdBy: id,
+  createdAt: time,
+  editedAt: time.nullable(),
+  version: count,
+});
+
+export const Folder = record('Folder', { ...inCase, name: text, position: count, itemCount: count, createdAt: time });
+
+export const MediaItem = record('MediaItem', {
+  ...inCase,
+  folderId: id.nullable(),
+  taskId: id.nullable(),
+  checklistItemId: id.nullable(),
+  kind: z.enum(MEDIA_KINDS),
+  state: z.enum(MEDIA_STATES),
+  fileName: text,
+  mimeType: text,
+  caption: text.nullable(),
+  sizeBytes: count,
+  receivedBytes: count.describe('Where an unfinished upload resumes.'),
+  width: count.nullable(),
+  height: count.nullable(),
+  storageKey: text,
+  thumbnailKey: text.nullable(),
+  thumbnailUrl: text.nullable(),
+  previewUrl: text.nullable(),
+  urlsExpireAt: time.nullable(),
+  capturedAt: time,
+  uploadedBy: id,
+  uploadedAt: time,
+});
+
+export const SignedAddress = record('SignedAddress', { url: text, expiresAt: time, fileName: text.optional().describe('Of a ZIP or CSV file.') });
+
+export const ShareLink = record('ShareLink', {
+  ...inCase,
+  includeMedia: flag,
+  createdBy: id,
+  createdAt: time,
+  expiresAt: time,
+  revokedAt: time.nullable(),
+  viewCount: count,
+  url: text.optional().describe('Only in the reply that creates the link.'),
+});
+
+export const ChecklistItem = record('ChecklistItem', {
+  id,
+  label: text,
+  type: itemType,
+  required: flag,
+  unit: text.nullable(),
+  min: z.number().nullable(),
+  max: z.number().nullable(),
+  options: z.array(text).nullable(),
+  value: z.union([text, z.number()]).nullable(),
+  photoCount: count,
+  answeredBy: id.nullable(),
+  answeredAt: time.nullable(),
+  version: count,
+});
+
+const sectionsOf = (item) => z.array(z.object({ title: text, items: z.array(item) }));
+
+export const Checklist = record('Checklist', { ...inCase, name: text, shared: flag, sections: sectionsOf(ChecklistItem) });
+
+export const TemplateSummary = record('TemplateSummary', {
+  ...inOrganisation,
+  name: text,
+  description: text,
+  folderCount: count,
+  taskCount: count,
+  itemCount: count,
+  updatedAt: time,
+  version: count,
+});
+
+const question = ChecklistItem.pick({ label: true, type: true, required: true, unit: true, min: true, max: true, options: true });
+
+export const Template = record('Template', {
+  ...TemplateSummary.shape,
+  folders: z.array(text),
+  tasks: z.array(z.object({ title: text, dueInDays: count.nullable(), forOwner: flag })),
+  sections: sectionsOf(question.partial({ unit: true, min: true, max: true, options: true })),
+});
