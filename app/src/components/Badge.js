@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import Icon from '../icons/Icon';
 import { radii } from '../utils/theme';
@@ -9,7 +9,7 @@ export default function Badge({ label, icon, tone = 'muted' }) {
   const { colors } = useTheme();
   const [ground, ink] = tone === 'amber' ? ['amber', 'onAmber'] : [`${tone}Soft`, tone];
   return (
-    <View style={[pill, { backgroundColor: colors[ground] }]}>
+    <View style={[styles.pill, { backgroundColor: colors[ground] }]}>
       {icon && <Icon path={icon} size={14} tone={ink} />}
       <Text variant="caption" bold tone={ink}>
         {label}
@@ -18,4 +18,6 @@ export default function Badge({ label, icon, tone = 'muted' }) {
   );
 }
 
-const pill = { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 4, paddingHorizontal: 9, borderRadius: radii.pill };
+const styles = StyleSheet.create({
+  pill: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 4, paddingHorizontal: 9, borderRadius: radii.pill },
+});

@@ -1,14 +1,14 @@
+import { StyleSheet } from 'react-native';
 import Icon from '../icons/Icon';
 import { radii } from '../utils/theme';
 import Touchable from './Touchable';
 
 export default function IconButton({ icon, tone = 'text', size, style, ...props }) {
   return (
-    <Touchable {...props} style={[round, props.disabled && faded, style]}>
+    <Touchable {...props} style={[styles.round, props.disabled && styles.faded, style]}>
       <Icon path={icon} tone={tone} size={size} />
     </Touchable>
   );
 }
 
-const round = { alignItems: 'center', borderRadius: radii.pill };
-const faded = { opacity: 0.35 };
+const styles = StyleSheet.create({ round: { alignItems: 'center', borderRadius: radii.pill }, faded: { opacity: 0.35 } });

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { sizes } from '../utils/theme';
 import { useBottomInset } from '../utils/useBottomInset';
@@ -17,7 +17,7 @@ export default function List({ renderItem, header, empty, footer, loadingMore, o
   const paddingBottom = useBottomInset() + CLEAR_OF_FLOATING_BUTTON;
   const renderRow = useCallback(
     (info) => (
-      <Column wide={wide} style={!wide && rowStyle}>
+      <Column wide={wide} style={!wide && styles.row}>
         {renderItem(info)}
       </Column>
     ),
@@ -38,7 +38,7 @@ export default function List({ renderItem, header, empty, footer, loadingMore, o
       onRefresh={onRefresh && refresh}
       ListHeaderComponent={
         header ? (
-          <Column wide={wide} style={headerStyle}>
+          <Column wide={wide} style={styles.header}>
             {header}
           </Column>
         ) : (
@@ -57,5 +57,7 @@ export default function List({ renderItem, header, empty, footer, loadingMore, o
   );
 }
 
-const rowStyle = { paddingBottom: sizes.gap };
-const headerStyle = { paddingTop: sizes.gutter, paddingBottom: sizes.gap, gap: sizes.gap };
+const styles = StyleSheet.create({
+  row: { paddingBottom: sizes.gap },
+  header: { paddingTop: sizes.gutter, paddingBottom: sizes.gap, gap: sizes.gap },
+});

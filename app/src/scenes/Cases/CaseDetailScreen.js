@@ -62,11 +62,12 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
   );
   return (
     <Screen overline={refCode} title={title} archived={archived} onBack={onBack} actions={actions} header={header}>
-      <Deferred>{tab === 'info' && <InfoTab caseRecord={caseRecord} commands={commands} />}
-      {tab === 'media' && <MediaTab caseRecord={caseRecord} />}
-      {tab === 'tasks' && <TasksTab caseRecord={caseRecord} focusedTaskId={params.focus} navigation={navigation} />}
-</Deferred>
-{dialogs}
+      <Deferred>
+        {tab === 'info' && <InfoTab caseRecord={caseRecord} commands={commands} />}
+        {tab === 'media' && <MediaTab caseRecord={caseRecord} />}
+        {tab === 'tasks' && <TasksTab caseRecord={caseRecord} focusedTaskId={params.focus} navigation={navigation} />}
+      </Deferred>
+      {dialogs}
     </Screen>
   );
 }

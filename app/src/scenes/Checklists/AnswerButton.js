@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
@@ -11,23 +12,26 @@ export default function AnswerButton({ text, icon, chosen, ground = 'primary', t
     ? { backgroundColor: colors[ground], borderColor: colors[ground] }
     : { backgroundColor: colors[props.disabled ? 'card' : 'surface'], borderColor: colors[props.disabled ? 'line' : 'outline'] };
   return (
-    <Touchable {...(chosen !== undefined && { role: 'radio', 'aria-checked': chosen })} {...props} style={[shape, look, style]}>
+    <Touchable {...(chosen !== undefined && { role: 'radio', 'aria-checked': chosen })} {...props} style={[styles.shape, look, style]}>
       {icon && <Icon path={icon} size={20} tone={chosen ? tone : 'muted'} />}
-      <Text variant="large" bold center tone={chosen ? tone : 'text'} maxFontSizeMultiplier={1.4} style={{ flexShrink: 1 }}>
+      <Text variant="large" bold center tone={chosen ? tone : 'text'} maxFontSizeMultiplier={1.4} style={styles.text}>
         {text}
       </Text>
     </Touchable>
   );
 }
 
-const shape = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: 6,
-  minHeight: 52,
-  maxWidth: '100%',
-  paddingVertical: 6,
-  paddingHorizontal: 12,
-  borderWidth: 1,
-  borderRadius: radii.input,
-};
+const styles = StyleSheet.create({
+  shape: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 52,
+    maxWidth: '100%',
+    paddingVertical: 6,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderRadius: radii.input,
+  },
+  text: { flexShrink: 1 },
+});

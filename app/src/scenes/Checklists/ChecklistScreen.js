@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { mdiCheckAll, mdiClipboardTextOutline, mdiDotsVertical } from '@mdi/js';
 import { caseErrors, isArchived } from '@teamcase/domain/cases';
 import { findingOf, isAnswered, progressOf } from '@teamcase/domain/checklists';
@@ -60,10 +60,12 @@ function Checklist({ caseRecord, checklist, taskFor, navigation, onBack }) {
   const [showingOptions, setShowingOptions] = useState(false);
   const idsUnder = (name) => [...items.keys()].filter((id) => FILTERS[name].matches(items.get(id), unsaved[id]));
   // A filter keeps the items that matched when it was chosen, so that none slips away from under a thumb.
-  const [filter, setFilter] = useState({ name: 'all' });
+  const [chosen, setChosen] = useState({ name: 'all' });
+  // The tab answers the tap, and its items follow.
+  const filter = useDeferredValue(chosen);
   const chooseFilter = (name) => {
     sheet.finishTyping();
-    setFilter({ name, ids: new Set(idsUnder(name)) });
+    setChosen({ name, ids: new Set(idsUnder(name)) });
   };
   useEffect(() => sheet.finishTyping, [sheet]);
 
@@ -110,7 +112,7 @@ function Checklist({ caseRecord, checklist, taskFor, navigation, onBack }) {
       archived={archived}
       onBack={onBack}
       actions={actions}
-      header={<PillTabs label="Items" options={tabs} value={FILTERS[filter.name].tab ?? filter.name} archived={archived} onChange={chooseFilter} />}
+      header={<PillTabs label="Items" options={tabs} value={FILTERS[chosen.name].tab ?? chosen.name} archived={archived} onChange={chooseFilter} />}
       footer={
         <SaveBar
           progress={progress}

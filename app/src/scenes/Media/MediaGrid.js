@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import List from '../../components/List';
 import { sizes } from '../../utils/theme';
 import { useWidth } from '../../utils/useWidth';
@@ -21,7 +21,7 @@ export default function MediaGrid({ sections, collapsed, header, renderHeading, 
   const rows = useMemo(() => toRows(sections, columns, collapsed), [sections, columns, collapsed]);
 
   const renderRow = ({ item: { section, entries } }) =>
-    section ? renderHeading(section) : <View style={line}>{entries.map((entry, column) => renderTile(entry, size, column))}</View>;
+    section ? renderHeading(section) : <View style={styles.line}>{entries.map((entry, column) => renderTile(entry, size, column))}</View>;
 
   return (
     <View testID="media-grid" style={{ flex: 1 }} onLayout={onLayout}>
@@ -33,12 +33,14 @@ export default function MediaGrid({ sections, collapsed, header, renderHeading, 
           keyExtractor={keyOf}
           getItemType={typeOf}
           renderItem={renderRow}
-          ListHeaderComponent={<View style={top}>{header}</View>}
+          ListHeaderComponent={<View style={styles.top}>{header}</View>}
         />
       )}
     </View>
   );
 }
 
-const top = { paddingHorizontal: sizes.gutter, paddingTop: 10 };
-const line = { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP };
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: sizes.gutter, paddingTop: 10 },
+  line: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
+});

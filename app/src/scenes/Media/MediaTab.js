@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { mdiCameraPlusOutline, mdiImageMultipleOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
@@ -43,6 +43,8 @@ export default function MediaTab({ caseRecord }) {
   const [view, setView] = useState({ by: 'day' });
   const [collapsed, setCollapsed] = useState(new Set());
   const [selection, setSelection] = useState(null);
+  // The bar answers the tap that starts or ends a selection, and the dozens of tiles follow.
+  const choosing = useDeferredValue(Boolean(selection));
   const [overlay, setOverlay] = useState({});
 
   const canAdd = can(member, 'addToCase', caseRecord);
@@ -67,9 +69,9 @@ export default function MediaTab({ caseRecord }) {
       key={column}
       item={entry}
       size={size}
-      selected={selection?.has(entry.id)}
-      disabled={Boolean(selection) && !isMovable(entry)}
-      onPress={selection ? select : open}
+      selected={choosing ? Boolean(selection?.has(entry.id)) : undefined}
+      disabled={choosing && !isMovable(entry)}
+      onPress={choosing ? select : open}
       onLongPress={isMovable(entry) ? select : undefined}
     />
   );

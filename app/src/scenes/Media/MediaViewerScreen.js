@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, StatusBar } from 'react-native';
 import { mdiArrowLeft, mdiDeleteOutline, mdiInformationOutline, mdiPencilOutline, mdiTrayArrowDown } from '@mdi/js';
 import { can } from '@teamcase/domain/permissions';
@@ -31,7 +31,12 @@ import ViewerStage from './ViewerStage';
 
 const SIDE_PANEL_FROM = 860;
 
-export default function MediaViewerScreen({ route: { params }, navigation }) {
+/** The dark ground answers the tap, and the picture follows. */
+export default function MediaViewerScreen(props) {
+  return useDeferredValue(true, false) ? <ViewedItem {...props} /> : <Ground />;
+}
+
+function ViewedItem({ route: { params }, navigation }) {
   const caseRead = useCase(params.caseId);
   const { query, ...viewed } = useViewedItem(params, navigation);
   const goBack = useGoBack();
