@@ -3,7 +3,7 @@ import { formatPlainDate } from './dates.js';
 import { TASK_FIELD_LABELS, TASK_STATUS_LABELS } from './tasks.js';
 
 const FIELD_LABELS = { ...CASE_FIELD_LABELS, ...TASK_FIELD_LABELS, caption: 'Caption', name: 'Name', answer: 'Answer' };
-const STATUS_LABELS = { ...CASE_STATUS_LABELS, ...TASK_STATUS_LABELS };
+export const STATUS_LABELS = { ...CASE_STATUS_LABELS, ...TASK_STATUS_LABELS };
 
 const quoted = ({ subject }) => `“${subject}”`;
 const items = ({ count }) => (count === 1 ? '1 item' : `${count} items`);

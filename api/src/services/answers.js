@@ -7,6 +7,7 @@ import { indexForSearch, removeFromSearch } from '../models/searchEntry.js';
 import { recordActivity } from './activity.js';
 import { lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
 import { announceChecklist, presentItem } from './checklists.js';
+import { findInCase } from './lookUps.js';
 
 function saveItem(item) {
   announceChecklist(item.caseId);
@@ -66,8 +67,8 @@ export async function answerItems(member, caseId, { answers }) {
 
 /** The id, if this member may link a photo or a task to that item of the case; otherwise null. */
 export async function linkableItemId(member, caseRecord, itemId) {
-  const item = itemId && can(member, 'editCase', caseRecord) && (await ChecklistItem.find(itemId));
-  return item?.caseId === caseRecord.id ? itemId : null;
+  const item = can(member, 'editCase', caseRecord) && (await findInCase(ChecklistItem, itemId, caseRecord.id));
+  return item ? itemId : null;
 }
 
 /** Call it on a locked case when an upload has become ready or was deleted. A photo item is answered by whoever added its latest photo. */

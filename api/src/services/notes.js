@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { diff } from '@teamcase/domain/activity';
-import { invalidField } from '@teamcase/domain/errors';
 import { NOTE_ACTIONS, NOTE_LIMITS, noteErrors } from '@teamcase/domain/notes';
 import { authorise, can } from '@teamcase/domain/permissions';
 import * as z from 'zod';
@@ -12,6 +11,7 @@ import { Task } from '../models/task.js';
 import { recordActivity } from './activity.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
 import { announce } from './changes.js';
+import { requireInCase } from './lookUps.js';
 import { cursorParts, readCursor, toPage } from './paging.js';
 
 const NEW_NOTE = { pinned: false, sharedBy: null, editedAt: null, version: 1 };
@@ -35,15 +35,10 @@ export async function listNotes(caseId, { cursor, limit, taskId }) {
 }
 
 export async function createNote(member, caseId, { id = randomUUID(), taskId = null, body }) {
-  const [caseRecord, earlier, task, { count, lastOrdinal }] = await Promise.all([
-    lockCase(caseId),
-    findRepeat(Note, id, caseId),
-    taskId && Task.find(taskId),
-    noteExtent(caseId),
-  ]);
+  const [caseRecord, earlier, { count, lastOrdinal }] = await Promise.all([lockCase(caseId), findRepeat(Note, id, caseId), noteExtent(caseId)]);
   if (earlier) return presentNote(earlier);
   authorise(member, 'addToCase', caseRecord);
-  if (taskId && task?.caseId !== caseId) throw invalidField('taskId', 'This case has no such task. It may have been deleted.');
+  const task = await requireInCase(Task, 'taskId', taskId, caseId);
   if (count >= NOTE_LIMITS.perCase) throw noteErrors.tooManyNotes();
 
   const note = Note.insert({ ...NEW_NOTE, id, caseId, taskId, body, ordinal: lastOrdinal + 1, createdBy: member.id, createdAt: now() });

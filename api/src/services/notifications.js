@@ -1,4 +1,4 @@
-import { formatRefCode } from '@teamcase/domain/cases';
+import { formatRefCode, NO_DUE_DATE } from '@teamcase/domain/cases';
 import { wallClock } from '@teamcase/domain/dates';
 import { describeNotification, reminderKey, reminderMoment } from '@teamcase/domain/notifications';
 import { inAccounts, now } from '../db/scope.js';
@@ -9,6 +9,7 @@ import { deleteNotificationsOlderThan, Notification } from '../models/notificati
 import { readPrefs, writePref } from '../models/notificationPrefs.js';
 import { Organisation } from '../models/organisation.js';
 import { Task } from '../models/task.js';
+import { findEach } from './lookUps.js';
 import { announceNotifications } from './notify.js';
 
 const KEPT_MS = 7 * 24 * 3600_000;
@@ -16,11 +17,7 @@ const MOST_LISTED = 100;
 // iOS keeps 64 scheduled notifications for an app, and notifee 50 on Android.
 const MOST_SCHEDULED = 50;
 
-async function loadById(table, records, field) {
-  const ids = [...new Set(records.map((record) => record[field]).filter(Boolean))];
-  const found = ids.length > 0 ? await table.select('id = ANY($2)', [ids]) : [];
-  return new Map(found.map((record) => [record.id, record]));
-}
+const idsIn = (records, field) => records.map((record) => record[field]);
 
 const nameCase = ({ refNumber, title }) => `${formatRefCode(refNumber)} ${title}`;
 
@@ -41,9 +38,9 @@ export async function listNotifications(member, sessionId) {
   ]);
   const [{ timeZone }, cases, tasks, actors] = await Promise.all([
     Organisation.get(member.orgId),
-    loadById(Case, rows, 'caseId'),
-    loadById(Task, rows, 'taskId'),
-    loadById(Member, rows, 'actorMemberId'),
+    findEach(Case, idsIn(rows, 'caseId')),
+    findEach(Task, idsIn(rows, 'taskId')),
+    findEach(Member, idsIn(rows, 'actorMemberId')),
   ]);
   const today = wallClock(timeZone, now()).date;
 
@@ -61,10 +58,10 @@ export async function listUpcomingReminders(member) {
   const [{ timeZone }, prefs] = await Promise.all([Organisation.get(member.orgId), readPrefs(member.id)]);
   if (!prefs.dueTomorrow) return [];
   const tasks = await Task.select(
-    `pending AND "assigneeMemberId" = $2 AND "dueOrder" > $3 AND "dueOrder" < '9999-12-31' ORDER BY "dueOrder", "createdAt", id LIMIT $4`,
+    `pending AND "assigneeMemberId" = $2 AND "dueOrder" > $3 AND "dueOrder" < '${NO_DUE_DATE}' ORDER BY "dueOrder", "createdAt", id LIMIT $4`,
     [member.id, wallClock(timeZone, now()).date, MOST_SCHEDULED]
   );
-  const cases = await loadById(Case, tasks, 'caseId');
+  const cases = await findEach(Case, idsIn(tasks, 'caseId'));
   return tasks
     .filter(({ caseId }) => cases.has(caseId))
     .map((task) => ({

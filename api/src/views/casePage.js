@@ -1,13 +1,12 @@
 // Turns a dossier's contents into what the templates show. The shared page and the report are this one view.
-import { CASE_FIELD_LABELS, CASE_STATUS_LABELS } from '@teamcase/domain/cases';
+import { STATUS_LABELS } from '@teamcase/domain/activity';
+import { CASE_FIELD_LABELS } from '@teamcase/domain/cases';
 import { findingOf, formatAnswer, formatRange, itemsOf, progressOf } from '@teamcase/domain/checklists';
 import { formatPlainDate, isOverdue, wallClock } from '@teamcase/domain/dates';
 import { formatSize } from '@teamcase/domain/fileSize';
-import { TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
 import { renderCase } from './templates.js';
 import { counted, groupBy, joined } from './wording.js';
 
-const STATUS_LABELS = { ...CASE_STATUS_LABELS, ...TASK_STATUS_LABELS };
 const TONES = { open: 'info', todo: 'info', in_progress: 'primary', on_hold: 'warning', done: 'primary' };
 const VERDICT_TONES = { pass: 'primary', fail: 'danger', na: 'muted' };
 const statusBadge = (status) => ({ label: STATUS_LABELS[status], tone: TONES[status] ?? 'muted' });

@@ -5,6 +5,7 @@ import { stringify } from 'csv-stringify/sync';
 import { Case } from '../../models/case.js';
 import { Task } from '../../models/task.js';
 import { listCases } from '../caseList.js';
+import { findEach } from '../lookUps.js';
 import { openTaskIds } from '../taskLists.js';
 import { fileNames } from './addresses.js';
 import { readTeam } from './dossier.js';
@@ -71,9 +72,9 @@ export async function openCasesCsv(asMember, filter) {
 
 /** In the order of `ids`, without those that have been deleted. */
 async function tasksWithCases(ids) {
-  const byId = (records) => new Map(records.map((record) => [record.id, record]));
-  const tasks = byId(await Task.select('id = ANY($2)', [ids]));
-  const cases = byId(await Case.select('id = ANY($2)', [[...tasks.values()].map((task) => task.caseId)]));
+  const tasks = await findEach(Task, ids);
+  const caseIds = [...tasks.values()].map((task) => task.caseId);
+  const cases = await findEach(Case, caseIds);
   return ids.map((id) => ({ ...tasks.get(id), case: cases.get(tasks.get(id)?.caseId) })).filter((task) => task.case);
 }
 

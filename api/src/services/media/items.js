@@ -1,5 +1,5 @@
 import { diff } from '@teamcase/domain/activity';
-import { errors, invalidField } from '@teamcase/domain/errors';
+import { errors } from '@teamcase/domain/errors';
 import { canMoveMedia } from '@teamcase/domain/media';
 import { authorise } from '@teamcase/domain/permissions';
 import { Case } from '../../models/case.js';
@@ -10,6 +10,7 @@ import { Task } from '../../models/task.js';
 import { recordActivity } from '../activity.js';
 import { lockCase, lockCaseOf } from '../caseAccess.js';
 import { announce } from '../changes.js';
+import { requireInCase } from '../lookUps.js';
 import { cursorParts, readCursor, toPage } from '../paging.js';
 import { signVariant } from './downloads.js';
 import { keyOfPart } from './files.js';
@@ -38,18 +39,6 @@ export function visibleTo(member, item) {
 /** For a job's `catch`: an item that was deleted meanwhile leaves nothing to do. */
 export function unlessDeleted(error) {
   if (error.code !== 'not_found') throw error;
-}
-
-/** The folder or task with this id if it belongs to the case, or null. */
-export async function findInCase(table, id, caseId) {
-  const record = id && (await table.find(id));
-  return record?.caseId === caseId ? record : null;
-}
-
-async function requireInCase(table, field, id, caseId) {
-  const record = await findInCase(table, id, caseId);
-  if (id && !record) throw invalidField(field, `This case has no such ${field.replace('Id', '')}. It may have been deleted.`);
-  return record;
 }
 
 export const getMedia = async (member, mediaId) => presentMedia(visibleTo(member, await MediaItem.get(mediaId)));

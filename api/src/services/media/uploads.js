@@ -11,10 +11,11 @@ import { Task } from '../../models/task.js';
 import { recordActivity } from '../activity.js';
 import { linkableItemId, recountItemPhotos } from '../answers.js';
 import { findRepeat, lockCase, lockCaseOf } from '../caseAccess.js';
+import { findInCase } from '../lookUps.js';
 import { typeOfContent } from './contentType.js';
 import { newStorageKey, readVariant, recordParts, storePart } from './files.js';
 import { inParts } from './inParts.js';
-import { aboutItem, announceMedia, findInCase, indexMedia, isReady, presentMedia, visibleTo } from './items.js';
+import { aboutItem, announceMedia, indexMedia, isReady, presentMedia, visibleTo } from './items.js';
 import { expectPreviews, requestPreviews } from './previews.js';
 import { discardFiles } from './removal.js';
 
