@@ -126,3 +126,12 @@ test('deleting a task updates its case and the search', async () => {
   assert.deepEqual(await owner.get('/cases?q=gask'), []);
   assert.equal((await owner.get(`/cases/${caseId}`)).openTaskCount, 0);
 });
+
+test('bulk changes that name the same cases in opposite orders do not deadlock', async () => {
+  const { owner } = await createTeam(server);
+  const cases = await Promise.all([1, 2, 3, 4].map(() => owner.post('/cases', { title: 'Pump room leak' })));
+  const addToEach = (order) => Promise.all(order.map(({ id }) => owner.post(`/cases/${id}/tasks`, { title: 'Inspect' })));
+  const batches = await Promise.all([0, 1, 2, 3, 4, 5, 6, 7].map((index) => addToEach(index % 2 ? cases : cases.toReversed())));
+  const results = await Promise.all(batches.map((tasks) => owner.post('/tasks/bulk', { tasks, changes: { status: 'done' } })));
+  assert.equal(results.flatMap(({ updated }) => updated).length, 32);
+});

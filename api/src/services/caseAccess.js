@@ -20,6 +20,10 @@ export async function lockCaseOf(table, id) {
   return [caseRecord, record];
 }
 
+/** Locks the cases of several records. Everyone does so in the same order, so that two who want the same cases cannot deadlock. */
+export const lockCasesOf = (table, ids) =>
+  Case.select(`id = ANY(ARRAY(SELECT "caseId" FROM ${table.name} WHERE "orgId" = $1 AND id = ANY($2))) ORDER BY id FOR ${LOCK}`, [ids]);
+
 /** The record that an earlier try of this create made, if the client sent an `id`. Call it once the case is locked. */
 export async function findRepeat(table, id, caseId) {
   const earlier = id && (await table.find(id));

@@ -9,7 +9,7 @@ import { now } from '../db/scope.js';
 import { Case } from '../models/case.js';
 import { activeLinksBy, linksOfCase, markRevoked, ShareLink } from '../models/shareLink.js';
 import { recordActivity } from './activity.js';
-import { lockCase, lockCaseOf } from './caseAccess.js';
+import { lockCase, lockCaseOf, lockCasesOf } from './caseAccess.js';
 import { announce } from './changes.js';
 import { isActiveMember } from './members.js';
 import { cursorParts, readCursor, toPage } from './paging.js';
@@ -64,8 +64,8 @@ export async function revokeShareLink(member, linkId) {
 
 /** Ends the links of someone who is leaving, in the name of the `member` who removes them. */
 export async function revokeLinksOf(member, leaverId) {
-  const caseIds = (await activeLinksBy(leaverId)).map((link) => link.caseId);
+  const ids = (await activeLinksBy(leaverId)).map(({ id }) => id);
   // Read again once the cases are locked, since one may have been deleted, or a link revoked, meanwhile.
-  await Case.select('id = ANY($2) ORDER BY id FOR NO KEY UPDATE', [caseIds]);
+  await lockCasesOf(ShareLink, ids);
   for (const link of await activeLinksBy(leaverId)) revoke(member, link);
 }

@@ -11,7 +11,7 @@ import { indexForSearch, removeFromSearch } from '../models/searchEntry.js';
 import { renumberTasks, Task, taskExtent, taskPositions } from '../models/task.js';
 import { recordActivity, recordChanges } from './activity.js';
 import { linkableItemId } from './answers.js';
-import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
+import { findRepeat, lockCase, lockCaseOf, lockCasesOf, requireVersion } from './caseAccess.js';
 import { announce } from './changes.js';
 import { isActiveMember, notInTeam, requireActiveMember } from './members.js';
 import { notifyOfAssignment } from './notify.js';
@@ -98,6 +98,8 @@ export async function updateTask(member, taskId, { version, ...values }) {
 
 /** Each task is changed or refused by itself. A refusal comes before any write, so it leaves nothing behind. */
 export async function updateTasks(member, { tasks, changes }) {
+  const ids = tasks.map(({ id }) => id);
+  await lockCasesOf(Task, ids);
   await requireActiveMember('assigneeMemberId', changes.assigneeMemberId);
   const result = { updated: [], refused: [] };
   for (const { id, version } of tasks) {

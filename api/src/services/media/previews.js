@@ -31,7 +31,9 @@ export async function makePreviews({ orgId, mediaId }) {
 
   const pictures = await renderers[laneFor(item.mimeType)]?.render(item.mimeType, readVariant(keyring, item, 'original'));
   if (!pictures) return;
-  const [preview, thumbnail] = await Promise.all(['preview', 'thumbnail'].map((variant) => storePart(keyring, item, variant, pictures[variant])));
+  // One after the other: if deleting the item makes one of them fail, the other must not arrive afterwards and stay behind.
+  const preview = await storePart(keyring, item, 'preview', pictures.preview);
+  const thumbnail = await storePart(keyring, item, 'thumbnail', pictures.thumbnail);
 
   const record = async () => {
     const [caseRecord, stored] = await lockCaseOf(MediaItem, mediaId);
