@@ -122,6 +122,22 @@ test('tabs keep their own drafts of the same form, and none signs another out', 
   await expect(second.getByRole('dialog')).toContainText('From the first tab');
 });
 
+test('saving one of two drafts of the same form keeps the other', async ({ open, createTeam }) => {
+  const { owner } = await createTeam();
+  const first = await open(owner, { path: '/case-editor' });
+  await first.getByLabel('Title').fill('From the first tab');
+  const second = await first.context().newPage();
+  await second.goto('/app/case-editor');
+  await second.getByLabel('Title').fill('From the second tab');
+  await first.close();
+
+  await second.reload();
+  await button(second, 'Save').click();
+  await expect(heading(second, 'From the second tab')).toBeVisible();
+  await button(second, 'Review').click();
+  await expect(second.getByRole('dialog')).toContainText('From the first tab');
+});
+
 test('a covered list keeps its place and its few rows while it changes', async ({ open, createTeam }) => {
   const { owner } = await createTeam();
   for (let number = 1; number <= 45; number += 1) await owner.post('/cases', { title: `Inspection ${number}` });

@@ -1,4 +1,5 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { storage } from '../src/platform/storage';
 import { deviceStore } from '../src/services/deviceStore';
@@ -8,7 +9,7 @@ import { openSavedReads, SAVED_LIMITS } from '../src/services/savedReads';
 
 afterEach(async () => {
   jest.useRealTimers();
-  await storage.clear();
+  await storage.removeMany(await storage.getAllKeys());
 });
 
 describe('the device store', () => {
@@ -26,9 +27,22 @@ describe('the device store', () => {
   test('does not open a value that was cut short or moved to another row', async () => {
     await deviceStore('ada', 'drafts').set('one', note);
     const sealed = await storage.getItem('member/ada/drafts/one');
-    await storage.setMany({ 'member/ben/drafts/one': sealed, 'member/ada/drafts/two': sealed.slice(0, -8) });
+    await storage.setItem('member/ben/drafts/one', sealed);
+    await storage.setItem('member/ada/drafts/two', sealed.slice(0, -8));
     expect(await deviceStore('ben', 'drafts').get('one')).toBeNull();
     expect(await deviceStore('ada', 'drafts').entries()).toEqual([['one', note]]);
+  });
+
+  test('spreads a long value over rows that Android can read, and leaves none behind', async () => {
+    const rows = createAsyncStorage('teamcase');
+    for (const length of [3_500_000, 2_000_000, 5]) {
+      const text = 'abcdefg'.repeat(500_000).slice(0, length);
+      await storage.setItem('long', text);
+      expect((await storage.getMany(await storage.getAllKeys())).long === text).toBe(true);
+    }
+    expect(await rows.getAllKeys()).toHaveLength(4);
+    await storage.removeItem('long');
+    expect(await rows.getAllKeys()).toEqual([]);
   });
 
   test('applies writes and wipes in the order they were asked for', async () => {
@@ -66,6 +80,12 @@ describe('saved reads', () => {
     ).toEqual(['mine', 'newest']);
   });
 
+  test('a case with the most tasks is saved whole', async () => {
+    const tasks = Array.from({ length: 5000 }, (_, id) => ({ id, fields: 'x'.repeat(500) }));
+    const client = await saveAndRestart({}, (before) => before.setQueryData(['caseTasks'], tasks), 1);
+    expect(client.getQueryData(['caseTasks'])).toHaveLength(5000);
+  });
+
   test('a long list keeps the first pages that fit in a row', async () => {
     const list = { queryKey: ['list'], queryFn: ({ pageParam }) => String(pageParam).repeat(1000), initialPageParam: 0, pages: 4 };
     const client = await saveAndRestart(
@@ -95,6 +115,23 @@ describe('live changes', () => {
     }
     await jest.advanceTimersByTimeAsync(5000);
     expect([changed.mock.calls.length, other.mock.calls.length]).toEqual([2, 1]);
+  });
+
+  test('a list that is scrolled far is refetched less often, and still catches up', async () => {
+    const client = createQueryClient();
+    let latest = 0;
+    const queryFn = jest.fn(async () => latest);
+    const list = { queryKey: ['list'], queryFn, initialPageParam: 0, getNextPageParam: () => 1, meta: { watches: ['case'] } };
+    await client.fetchInfiniteQuery({ ...list, pages: 20 });
+    new InfiniteQueryObserver(client, list).subscribe(() => {});
+    const refetcher = createRefetcher(client);
+    for (latest = 1; latest < 30; latest += 1) {
+      refetcher.applyChanges([{ type: 'case', id: latest }]);
+      await jest.advanceTimersByTimeAsync(1000);
+    }
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(queryFn).toHaveBeenCalledTimes(40);
+    expect(client.getQueryData(['list']).pages[0]).toBe(30);
   });
 
   test('a change during a slow first read is not missed', async () => {

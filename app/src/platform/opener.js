@@ -15,7 +15,8 @@ export const forgetOpenedFiles = () => fileStore.clear(FOLDER);
 export async function openFile({ fileName, mimeType, download }) {
   const source = await download();
   await forgetOpenedFiles();
-  const name = [...fileName.replace(/[/\\]|^\.+/g, '_')].slice(-LONGEST_NAME).join('');
+  // iOS reads the path as an address, which a question mark would end.
+  const name = [...fileName.replace(/[/\\?]|^\.+/g, '_')].slice(-LONGEST_NAME).join('');
   const path = await fileStore.keep(FOLDER, name, source).finally(() => discard(source));
   const viewing = Platform.OS === 'ios' ? BlobUtil.ios.presentPreview(path) : BlobUtil.android.actionViewIntent(path, mimeType);
   // No app on the phone shows this type, but one may still take it.

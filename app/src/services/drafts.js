@@ -20,8 +20,8 @@ export async function openDrafts(memberId) {
   const find = (key) => drafts.get().find((draft) => draft.key === key);
   const without = (draft) => drafts.get().filter((other) => other.id !== draft?.id);
 
-  async function save(key, content) {
-    const previous = find(key);
+  /** The draft is first in the list at once, in the place of `previous`. */
+  async function save(key, content, previous = find(key)) {
     const id = ownIds.has(previous?.id) ? previous.id : uuid();
     const draft = { ...content, id, key, tabId, savedAt: Date.now() };
     ownIds.add(id);

@@ -2,8 +2,8 @@ import { hydrate } from '@tanstack/react-query';
 import { v5 as nameToId } from 'uuid';
 import { deviceStore } from './deviceStore';
 
-// In characters of JSON. Android cannot read a row of 2 MB, and sealing makes a row larger.
-export const SAVED_LIMITS = { total: 8_000_000, row: 450_000, rows: 2000, listPages: 4 };
+// In characters of JSON. A row has room for the most tasks or checklist items that a case can have.
+export const SAVED_LIMITS = { total: 8_000_000, row: 4_000_000, rows: 2000, listPages: 4 };
 const SAVE_DELAY_MS = 200;
 const RESTORE_BATCH = 40;
 const FIRST_READS = 'first';

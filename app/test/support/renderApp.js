@@ -15,7 +15,7 @@ afterEach(async () => {
   await cleanupAsync();
   await backend.reset();
   await signOut();
-  await storage.clear();
+  await storage.removeMany(await storage.getAllKeys());
 });
 
 /** Starts the whole app as on a phone where `person` has signed in. Without a person it starts with whatever the phone holds. */

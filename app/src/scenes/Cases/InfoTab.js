@@ -1,4 +1,4 @@
-import { mdiAccountOutline, mdiArchiveOutline, mdiCalendarOutline, mdiFormatTitle, mdiMapMarkerOutline, mdiPound, mdiUpdate } from '@mdi/js';
+import { mdiAccountOutline, mdiArchiveOutline, mdiFormatTitle, mdiMapMarkerOutline, mdiPound } from '@mdi/js';
 import { CASE_FIELD_LABELS as labels, caseErrors, isArchived } from '@teamcase/domain/cases';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -11,12 +11,13 @@ import { useMemberName } from '../../queries/members';
 import { formatDateTime } from '../../utils/format';
 import ChecklistSummary from '../Checklists/ChecklistSummary';
 import NotesSection from '../Notes/NotesSection';
+import PinnedNote from '../Notes/PinnedNote';
 import ActivityLog from './ActivityLog';
 
 // About what two lines of a phone's header hold.
 const LONG_TITLE = 40;
 
-export default function InfoTab({ caseRecord, commands }) {
+export default function InfoTab({ caseRecord, commands: { edit, status, restore, archive, remove } }) {
   const nameOf = useMemberName();
   const { title, description, locationText, externalRef, ownerMemberId, createdBy, createdAt, updatedAt } = caseRecord;
   return (
@@ -27,6 +28,7 @@ export default function InfoTab({ caseRecord, commands }) {
             {caseErrors.caseArchived().message}
           </Notice>
         )}
+        <PinnedNote caseRecord={caseRecord} />
         {!!description && (
           <Text variant="large" selectable>
             {description}
@@ -37,14 +39,16 @@ export default function InfoTab({ caseRecord, commands }) {
           <Detail icon={mdiMapMarkerOutline} label={labels.locationText} value={locationText} />
           <Detail icon={mdiPound} label={labels.externalRef} value={externalRef} />
           <Detail icon={mdiAccountOutline} label={labels.ownerMemberId} value={nameOf(ownerMemberId)} />
-          <Detail icon={mdiCalendarOutline} label="Created" value={`${formatDateTime(createdAt)} by ${nameOf(createdBy)}`} />
-          <Detail icon={mdiUpdate} label="Updated" value={formatDateTime(updatedAt)} />
+          <Text variant="caption" tone="muted">
+            {`Created ${formatDateTime(createdAt)} by ${nameOf(createdBy)} · Updated ${formatDateTime(updatedAt)}`}
+          </Text>
         </Card>
-        <Commands commands={commands} />
+        <Commands commands={[edit, status, restore]} kind="secondary" />
       </Stack>
       <ChecklistSummary caseRecord={caseRecord} />
       <NotesSection caseRecord={caseRecord} />
       <ActivityLog caseId={caseRecord.id} />
+      <Commands commands={[archive, remove]} kind="text" />
     </ScrollBody>
   );
 }
@@ -64,23 +68,14 @@ function Detail({ icon, label, value }) {
   );
 }
 
-function Commands({ commands: { edit, status, restore, archive, remove } }) {
-  const offered = [edit, status, restore, archive, remove].filter(Boolean);
+function Commands({ commands, kind }) {
+  const offered = commands.filter(Boolean);
   if (offered.length === 0) return null;
   return (
     <Inline wrap style={{ rowGap: 4 }}>
-      {offered.map(({ danger, ...command }) => {
-        const quiet = command.label === archive?.label;
-        return (
-          <Button
-            key={command.label}
-            compact
-            kind={danger ? 'dangerText' : quiet ? 'text' : 'secondary'}
-            style={{ flexGrow: 1, flexBasis: 150 }}
-            {...command}
-          />
-        );
-      })}
+      {offered.map(({ danger, ...command }) => (
+        <Button key={command.label} compact kind={danger ? 'dangerText' : kind} style={{ flexGrow: 1, flexBasis: 150 }} {...command} />
+      ))}
     </Inline>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { mdiCameraOutline, mdiImageMultipleOutline, mdiPaperclip } from '@mdi/js';
 import Button from '../../components/Button';
 import { Stack } from '../../components/Layout';
@@ -26,6 +26,8 @@ const SOURCES = [
   { label: 'Choose a file', description: 'Documents and videos up to 50 MB', icon: mdiPaperclip, pick: pickFiles },
 ];
 
+const countNotAdded = (files) => `${formatCount(files.length, 'file was', 'files were')} not added`;
+
 /**
  * `chooseSource(links)` offers the camera, the library and files; `addFiles(files, links)` takes files that are at hand.
  * `links` may name a `folderId`, `taskId` or `checklistItemId`. Render `sheets` once.
@@ -36,10 +38,19 @@ export function useAddMedia(caseRecord) {
   const [menu, setMenu] = useState({ visible: false });
   const [denied, setDenied] = useState(null);
   const [refused, setRefused] = useState([]);
+  const onScreen = useRef(false);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
 
   async function addFiles(files, links) {
     const notTaken = await queue.add(files, caseRecord, links);
-    if (notTaken.length) setRefused((earlier) => [...earlier, ...notTaken]);
+    if (notTaken.length === 0) return;
+    if (onScreen.current) return setRefused((earlier) => [...earlier, ...notTaken]);
+    // Preparing a batch takes a while, and the person has moved on.
+    const [{ fileName, message }] = notTaken;
+    toast(`${countNotAdded(notTaken)} to ${caseRecord.refCode}. ${fileName}: ${message}`, { label: 'OK', onPress() {} });
   }
 
   async function pickFrom(source) {
@@ -88,7 +99,7 @@ function AccessDenied({ title, why, onClose }) {
 }
 
 function NotAdded({ files, onClose }) {
-  const title = `${formatCount(files.length, 'file was', 'files were')} not added`;
+  const title = countNotAdded(files);
   const messages = [...new Set(files.map(({ message }) => message))];
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label="OK" onPress={onClose} />}>

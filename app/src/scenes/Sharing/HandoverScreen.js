@@ -75,9 +75,9 @@ export default function HandoverScreen({ route }) {
               loading={zip.isPending}
               onPress={() => zip.mutate()}
             />
-            {zip.isPending && zip.bytes > 0 && (
+            {zip.isPending && (
               <Inline spread>
-                <Text tone="muted">{`${formatSize(zip.bytes)} received`}</Text>
+                <Text tone="muted">{zip.bytes > 0 ? `${formatSize(zip.bytes)} received` : 'Downloading…'}</Text>
                 <Button label="Cancel" kind="text" compact onPress={zip.cancel} />
               </Inline>
             )}
