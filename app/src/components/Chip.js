@@ -55,5 +55,5 @@ const Pill = styled(Inline)`
   border-radius: ${radii.pill}px;
   border: 1px solid ${({ theme, $selected }) => theme.colors[$selected ? 'primary' : 'line']};
   background-color: ${({ theme, $selected }) => ($selected ? theme.colors.primary : 'transparent')};
-  opacity: ${({ $disabled }) => ($disabled ? 0.6 : 1)};
+  opacity: ${({ $disabled, $selected }) => ($disabled && !$selected ? 0.6 : 1)};
 `;

@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { mdiPlus } from '@mdi/js';
 import styled from 'styled-components/native';
 import { color, sizes } from '../utils/theme';
@@ -6,11 +8,13 @@ import { useBottomInset } from '../utils/useBottomInset';
 import IconButton from './IconButton';
 import { useToastShown } from './Toast';
 
-const ABOVE_TOAST = 88;
+// A toast keeps the same place on every screen, with a tab bar under it or without.
+const ABOVE_TOAST = { withTabBar: 88, without: 144 };
 
 export default function FloatingButton({ icon = mdiPlus, ...props }) {
   const narrow = useWindowDimensions().width < sizes.readable;
-  const lift = useToastShown() && narrow ? ABOVE_TOAST : 16;
+  const aboveToast = useContext(BottomTabBarHeightContext) ? ABOVE_TOAST.withTabBar : ABOVE_TOAST.without;
+  const lift = useToastShown() && narrow ? aboveToast : 16;
   return <Round icon={icon} size={30} tone="onAccent" $bottom={useBottomInset() + lift} {...props} />;
 }
 

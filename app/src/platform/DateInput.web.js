@@ -29,7 +29,7 @@ export default function DateInput({ label, value, onChange, disabled, textStyle,
         style={field}
       />
       {/* 01/05 reads differently from one country to the next. */}
-      <span style={inWords}>{date && dayjs(date).format('ddd D MMM')}</span>
+      <span style={{ ...inWords, paddingRight: disabled ? 14 : 0 }}>{date && dayjs(date).format('ddd D MMM')}</span>
     </div>
   );
 }

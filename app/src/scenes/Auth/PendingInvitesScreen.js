@@ -78,7 +78,7 @@ function JoinSheet({ invite, onClose }) {
   const footer = <SaveButton label="Join" online={online} loading={form.submitting} onPress={form.submit} />;
   return (
     <Sheet title={`Join ${invite.organisationName}`} onClose={onClose} footer={footer}>
-      <NameField {...form.field('displayName')} />
+      <NameField autoFocus {...form.field('displayName')} />
       {form.failure && <Notice tone="danger">{form.failure}</Notice>}
     </Sheet>
   );

@@ -97,11 +97,11 @@ function TaskForm({ caseRecord, task, deleted, onBack, onDone }) {
       readOnly={readOnly}>
       {readOnly && <Notice>You cannot make changes here. {refusal}</Notice>}
       <TextField {...field('title')} limit={120} wraps autoFocus={!task} placeholder="What needs doing?" enterKeyHint="done" />
+      <TextField {...field('notes')} limit={2000} optional multiline style={{ minHeight: 76 }} />
       <SelectField {...field('assigneeMemberId')} options={assignees} />
       <DateField {...field('dueDate')} optional shortcuts={dueShortcuts(today)} />
       <ChoiceField {...field('status')} options={statusOptions} hint={task?.completedAt && `Completed ${formatDateTime(task.completedAt)}`} />
       <SwitchField {...field('urgent')} hint="Flags the task in every list." />
-      <TextField {...field('notes')} limit={2000} optional multiline />
       {task && !deleted && (
         <>
           {task.checklistItemId && <TaskFinding caseRecord={caseRecord} itemId={task.checklistItemId} />}
