@@ -138,6 +138,24 @@ test('saving one of two drafts of the same form keeps the other', async ({ open,
   await expect(second.getByRole('dialog')).toContainText('From the first tab');
 });
 
+test('New case returns to the one that is being written, so no stale copy of it can be saved later', async ({ open, createTeam }) => {
+  const { owner } = await createTeam();
+  await owner.post('/cases', { title: 'Boiler service' });
+  const page = await open(owner, { size: 'desk' });
+  const title = page.getByRole('textbox', { name: 'Title' });
+  await button(page, 'New case').click();
+  await title.fill('Cracked');
+  await button(page, /Boiler service/).click();
+  await button(page, 'New case').click();
+  await expect(title).toHaveValue('Cracked');
+  await title.fill('Cracked window');
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Cracked window')).toBeVisible();
+  await page.getByRole('tab', { name: 'My Tasks' }).click();
+  await expect(heading(page, 'My Tasks')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a covered list keeps its place and its few rows while it changes', async ({ open, createTeam }) => {
   const { owner } = await createTeam();
   for (let number = 1; number <= 45; number += 1) await owner.post('/cases', { title: `Inspection ${number}` });

@@ -56,6 +56,20 @@ test('Acceptance check 4: Photo upload', async ({ open }) => {
   await expectPictures(desk.getByRole('region', { name: 'Case list' }));
 });
 
+test('a refused file is reported, though the person moved on while the batch was prepared', async ({ open }) => {
+  const page = await open(owner, { path });
+  await page.evaluate(() => {
+    const decode = window.createImageBitmap;
+    const released = new Promise((resolve) => (window.release = resolve));
+    window.createImageBitmap = (blob) => released.then(() => decode(blob));
+  });
+  await addFiles(page, [jpeg('valve.jpg', await photo()), { name: 'empty.txt', mimeType: 'text/plain', buffer: Buffer.alloc(0) }]);
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await expect(page.getByText('No tasks yet')).toBeVisible();
+  await page.evaluate(() => window.release());
+  await expect(page.getByText('1 file was not added to C-0001. empty.txt: This file is empty.')).toBeVisible();
+});
+
 test('Acceptance check 5: Offline upload', async ({ open }) => {
   const page = await open(owner, { path });
   await queueOffline(page, await twoPhotos());

@@ -13,8 +13,9 @@ const Stack = createStackNavigator();
 
 const documentTitle = { formatter: (options) => (options?.title ? `${options.title} · Team Case` : 'Team Case') };
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
-// Each record gets a screen of its own, so that what was typed for one never shows up under another.
-const getId = ({ params }) => params && [params.caseId, params.taskId].join('/');
+// Each record gets a screen of its own, so that what was typed for one never shows up under another. It gets only one:
+// a second copy of a form would go stale, and could then be saved over the first.
+const getId = ({ params }) => [params?.caseId, params?.taskId].join('/');
 
 const renderFrame = (props) => <AppFrame {...props} />;
 const renderScreen = (props) => <StackScreen {...props} />;
