@@ -69,3 +69,18 @@ test('quick taps and a lost reply end with the last answer, and no conflict with
   await tap('Not applicable');
   await expectSaved('na');
 });
+
+test('an answer stays chosen from the tap until it is saved', async ({ createTeam, open }) => {
+  const { owner } = await createTeam();
+  const { caseId } = await caseWithChecklist(owner);
+  const page = await open(owner, { path: `/cases/${caseId}/checklist` });
+  const pass = page.getByRole('radio', { name: 'Pass' });
+  const shown = await pass.evaluateHandle((radio) => {
+    const states = [];
+    new MutationObserver(() => states.push(radio.ariaChecked)).observe(radio, { attributeFilter: ['aria-checked'] });
+    return states;
+  });
+  await pass.click();
+  await expect(page.getByText('Answers saved')).toBeVisible();
+  expect(await shown.jsonValue()).toEqual(['true']);
+});
