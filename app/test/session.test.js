@@ -37,7 +37,7 @@ test('someone names their server, signs in with a code, and leaves nothing reada
   await screen.findByText(/No Team Case server answers/);
   backend.restore();
   await press('Use this server');
-  await waitFor(() => expect(screen.queryByLabelText('Server address')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Server address')).not.toBeOnTheScreen());
   expect(getServerUrl()).toBe(backend.appUrl);
 
   const earlier = new Set(backend.mails);
