@@ -3,6 +3,9 @@ import { errors } from './errors.js';
 
 export const PAGE_SIZE = { default: 50, max: 200 };
 
+// Anything but spaces and the zero-width characters that come along when text is pasted.
+const VISIBLE = /[^\s\u200b-\u200f\u2060]/;
+
 const countCharacters = (value) => [...value].length;
 const withThousands = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
 const requiredOr = (label, message) => ({ error: (issue) => (issue.input == null ? `${label} is required.` : message) });
@@ -16,7 +19,10 @@ export function text(label, max) {
     .refine((value) => value.length <= max || countCharacters(value) <= max, `${label} can be at most ${withThousands(max)} characters.`);
 }
 
-export const requiredText = (label, max) => text(label, max).min(1, `${label} is required.`);
+export const requiredText = (label, max) =>
+  text(label, max)
+    .min(1, `${label} is required.`)
+    .refine((value) => VISIBLE.test(value), `${label} is required.`);
 
 /** Blank and null both become null. */
 export const nullableText = (label, max) =>

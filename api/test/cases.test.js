@@ -88,6 +88,14 @@ test('an archived case is read-only, even for the owner, until it is restored to
   await assert.rejects(owner.post(`/cases/${id}/restore`), { status: 422 });
 });
 
+test("a user who reopens a leaver's case does not become its owner", async () => {
+  const { owner, ben, cleo } = await createTeam(server, { ben: 'user', cleo: 'user' });
+  const { id } = await ben.post('/cases', { title: 'Finished', status: 'closed' });
+  await ben.post(`/cases/${id}/tasks`, { title: 'Done', assigneeMemberId: cleo.id, status: 'done' });
+  await owner.delete(`/members/${ben.id}`);
+  assert.equal((await cleo.patch(`/cases/${id}`, { version: 1, status: 'open' })).ownerMemberId, owner.id);
+});
+
 test('deleting a case takes its tasks and its counts with it', async () => {
   const { owner } = await createTeam(server);
   const { id } = await owner.post('/cases', { title: 'Mistake' });
@@ -120,6 +128,7 @@ test('bad input is refused with its cause, and changes nothing', async () => {
   const json = { 'Content-Type': 'application/json' };
   const attempts = [
     [400, /Title is required/, 'POST', '/cases', { title: '   ' }],
+    [400, /Title is required/, 'POST', '/cases', { title: '\u200b \u200b' }],
     [400, /Title is required/, 'POST', '/cases'],
     [400, /at most 120 characters/, 'POST', '/cases', { title: 'x'.repeat(121) }],
     [400, /at most 5,000 characters/, 'PATCH', `/cases/${before.id}`, { version: 1, description: 'x'.repeat(5001) }],

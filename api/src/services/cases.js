@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { diff } from '@teamcase/domain/activity';
 import { caseErrors, formatRefCode, isArchived, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
-import { authorise } from '@teamcase/domain/permissions';
+import { authorise, isAdmin } from '@teamcase/domain/permissions';
 import { caseSearchTexts } from '@teamcase/domain/search';
 import { now } from '../db/scope.js';
 import { Case, lockNextRefNumber, rereadCase, shiftTally } from '../models/case.js';
+import { Organisation } from '../models/organisation.js';
 import { indexForSearch } from '../models/searchEntry.js';
 import { setTasksPending } from '../models/task.js';
 import { recordActivity, recordChanges } from './activity.js';
@@ -58,9 +59,11 @@ export async function changeCase(member, before, values) {
   const after = { ...before, ...values, version: before.version + 1, updatedAt: new Date(Math.max(before.updatedAt, now())) };
 
   if (changes.status) {
-    // A closed case keeps the name of someone who has left. Once reopened, it needs an owner who is here.
+    // A closed case keeps the name of someone who has left. Once reopened, it needs an owner who is here. A user who holds a task
+    // in it must not gain an owner's rights that way.
     if (OPEN_CASE_STATUSES.includes(after.status) && !(await isActiveMember(after.ownerMemberId))) {
-      return changeCase(member, before, { ...values, ownerMemberId: member.id });
+      const ownerMemberId = isAdmin(member) ? member.id : (await Organisation.get(member.orgId)).ownerId;
+      return changeCase(member, before, { ...values, ownerMemberId });
     }
     shiftTally(after, changes.status);
     notifyOfCaseStatus(member, after);
