@@ -48,7 +48,8 @@ test("a task's note typed offline survives a restart, and then shows in its case
   await expect(composer(page)).toBeVisible();
   await server.cut();
   await composer(page).fill('Needs the long spanner');
-  await expect(page.getByRole('button', { name: 'Add note needs a connection' })).toBeDisabled();
+  await expect(page.getByText('Adding a note needs a connection.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add note' })).toBeDisabled();
 
   await server.restore();
   await expect(page.getByRole('button', { name: 'Add note', exact: true })).toBeEnabled();

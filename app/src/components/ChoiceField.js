@@ -25,4 +25,4 @@ export default function ChoiceField({ options, value, onChange, disabled, ...fie
 }
 
 // Two by two on a phone and in a dialog, where a line would leave one over.
-const inColumns = { flexGrow: 1, flexBasis: 158 };
+const inColumns = { flexGrow: 1, flexBasis: 155 };

@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { noteTextSchema } from '@teamcase/domain/notes';
 import Button from '../../components/Button';
 import { fieldFrame } from '../../components/Field';
 import Input from '../../components/Input';
 import { Inline, Stack } from '../../components/Layout';
-import SaveButton from '../../components/SaveButton';
+import SendButton from '../../components/SendButton';
+import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useNoteActions } from '../../queries/notes';
@@ -13,7 +15,7 @@ import FormFeedback from '../Forms/FormFeedback';
 import { useForm } from '../Forms/useForm';
 import { notesRoute } from './noteDrafts';
 
-/** One line until something is typed in it. */
+/** One line, which grows with what is typed. */
 export default function NoteComposer({ caseRecord, taskId }) {
   const theme = useTheme();
   const toast = useToast();
@@ -30,34 +32,44 @@ export default function NoteComposer({ caseRecord, taskId }) {
   useEffect(() => () => warnOnLeaving(), []);
 
   const { value, error, onChange, ref } = form.field('body');
+  // For a browser that cannot size a field by its content.
+  const rows = form.dirty ? 4 : 1;
   return (
     <Stack gap={8}>
-      <Input
-        ref={ref}
-        multiline
-        label="New note"
-        placeholder="Write a note for the team"
-        aria-invalid={!!error}
-        value={value}
-        onChangeText={onChange}
-        style={[fieldFrame(theme, { error }), padded, form.dirty ? open : closed]}
-      />
+      {/* Beside the field, because a button under it would be behind the keyboard. */}
+      <Inline style={{ alignItems: 'flex-end' }}>
+        <Input
+          ref={ref}
+          multiline
+          rows={Platform.OS === 'web' ? rows : undefined}
+          label="New note"
+          placeholder="Write a note for the team"
+          aria-invalid={!!error}
+          value={value}
+          onChangeText={onChange}
+          style={[fieldFrame(theme, { error }), growing]}
+        />
+        {form.saving && <Spinner label="Adding the note" />}
+        {form.dirty && !form.saving && <SendButton label="Add note" disabled={!form.online} onPress={form.submit} />}
+      </Inline>
+      {form.dirty && !form.online && <Text tone="muted">Adding a note needs a connection.</Text>}
       {!!error && (
         <Text role="alert" tone="danger">
           {error}
         </Text>
       )}
       <FormFeedback form={form} labels={{ body: 'Note' }} />
-      {form.dirty && (
-        <Inline wrap style={{ justifyContent: 'flex-end' }}>
-          {form.restored && <Button kind="text" compact label="Discard draft" onPress={form.discard} />}
-          <SaveButton compact label="Add note" online={form.online} loading={form.saving} onPress={form.submit} />
-        </Inline>
-      )}
+      {form.restored && <Button kind="text" compact label="Discard draft" style={{ alignSelf: 'flex-end' }} onPress={form.discard} />}
     </Stack>
   );
 }
 
-const padded = { paddingHorizontal: 14, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' };
-const closed = { maxHeight: 52 };
-const open = { minHeight: 120, maxHeight: 280, fieldSizing: 'content' };
+const growing = {
+  flex: 1,
+  maxHeight: 280,
+  paddingHorizontal: 14,
+  paddingTop: 15,
+  paddingBottom: 15,
+  textAlignVertical: 'top',
+  fieldSizing: 'content',
+};

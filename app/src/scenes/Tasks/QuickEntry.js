@@ -1,10 +1,11 @@
 import { ScrollView } from 'react-native';
-import { mdiArrowUp, mdiClose, mdiPlus } from '@mdi/js';
+import { mdiClose, mdiPlus } from '@mdi/js';
 import styled from 'styled-components/native';
 import IconButton from '../../components/IconButton';
 import Input from '../../components/Input';
 import { Inline, Stack } from '../../components/Layout';
 import Notice from '../../components/Notice';
+import SendButton from '../../components/SendButton';
 import Text from '../../components/Text';
 import { useOnline } from '../../queries/connection';
 import { color, radii } from '../../utils/theme';
@@ -46,9 +47,9 @@ export default function QuickEntry({ caseRecord, onOpenEditor }) {
           enterKeyHint="send"
         />
         {typed ? (
-          <Round icon={mdiArrowUp} label="Add task" tone="onAccent" disabled={!online} onPress={submit} />
+          <SendButton label="Add task" disabled={!online} onPress={submit} />
         ) : (
-          <Round icon={mdiPlus} label="New task" tone="onAccent" size={28} onPress={onOpenEditor} />
+          <SendButton icon={mdiPlus} label="New task" size={28} onPress={onOpenEditor} />
         )}
       </Inline>
       {!!entry.error && (
@@ -65,8 +66,4 @@ const Title = styled(Input)`
   padding: 0 18px;
   border: 1px solid ${color('outline')};
   border-radius: ${radii.pill}px;
-`;
-
-const Round = styled(IconButton)`
-  background-color: ${color('accent')};
 `;
