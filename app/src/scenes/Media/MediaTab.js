@@ -40,7 +40,9 @@ export default function MediaTab({ caseRecord }) {
   const { query, items, unsent } = useCaseEntries(caseId);
   const { data: folders = NO_FOLDERS } = useFolders(caseId);
   const { chooseSource, addFiles, sheets } = useAddMedia(caseRecord);
-  const [view, setView] = useState({ by: 'day' });
+  const [chosenView, setView] = useState({ by: 'day' });
+  // A chip answers the tap, and the grid follows.
+  const view = useDeferredValue(chosenView);
   const [collapsed, setCollapsed] = useState(new Set());
   const [selection, setSelection] = useState(null);
   // The bar answers the tap that starts or ends a selection, and the dozens of tiles follow.
@@ -96,7 +98,7 @@ export default function MediaTab({ caseRecord }) {
   const toolbar = (items.length > 0 || unsent.length > 0 || folders.length > 0 || view.by === 'folder') && (
     <MediaToolbar
       entries={[...items, ...unsent]}
-      view={view}
+      view={chosenView}
       onChange={setView}
       onNewFolder={canFile && !selection && (() => setOverlay({ name: 'newFolder' }))}
       onSelect={!selection && items.some(isMovable) && (() => setSelection(new Set()))}
@@ -144,7 +146,9 @@ export default function MediaTab({ caseRecord }) {
       {canAdd && <DropZone label={`Drop to add to ${caseRecord.refCode}`} onFiles={addFiles} />}
       {sheets}
       <FolderMenu caseId={caseId} folder={overlay.folder} visible={overlay.name === 'folder'} onClose={closeOverlay} />
-      {overlay.name === 'newFolder' && <FolderSheet caseId={caseId} onSaved={() => setView({ ...view, by: 'folder' })} onClose={closeOverlay} />}
+      {overlay.name === 'newFolder' && (
+        <FolderSheet caseId={caseId} onSaved={() => setView({ ...chosenView, by: 'folder' })} onClose={closeOverlay} />
+      )}
       {overlay.name === 'queue' && <UploadQueueSheet onClose={closeOverlay} />}
     </View>
   );
