@@ -2,3 +2,4 @@
 export const inTurnWithTabs = (_name, task) => task();
 export const unlessBusyInAnotherTab = (_name, task) => task();
 export const openTabChannel = () => ({ tell() {}, close() {} });
+export const askBeforeClosing = (task) => task();

@@ -11,3 +11,14 @@ export function openTabChannel(name, onMessage) {
   channel.onmessage = ({ data }) => onMessage(data);
   return { tell: (message) => channel.postMessage(message), close: () => channel.close() };
 }
+
+/** While `task` runs, the browser asks before it closes or reloads the tab. */
+export async function askBeforeClosing(task) {
+  const ask = (event) => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  try {
+    return await task();
+  } finally {
+    window.removeEventListener('beforeunload', ask);
+  }
+}

@@ -1,5 +1,5 @@
 import { useContext, useMemo, useSyncExternalStore } from 'react';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { notifyManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { itemsOf } from '@teamcase/domain/checklists';
 import { openAnswerSheet } from '../services/answerSheet';
 import { http } from '../services/http';
@@ -62,6 +62,8 @@ function findSheet({ drafts, member }, queryClient, { id: caseId, refCode }, che
         queryClient.setQueryData(keyOf(caseId), (checklist) => withNewer(checklist, items));
         // For its count of unanswered items. Refetching every list at each tap would slow the next one, so live updates do that.
         queryClient.invalidateQueries({ queryKey: caseQuery(caseId).queryKey });
+        // Screens hear of new data a moment later. Until then the draft must stay, or the old answer would flash up.
+        return new Promise((resolve) => notifyManager.schedule(resolve));
       },
     });
     sheets.set(checklistId, sheet);

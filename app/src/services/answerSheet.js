@@ -90,7 +90,7 @@ export function openAnswerSheet({ drafts, draft: { key, ...draftOptions }, caseI
     store(Object.fromEntries(batch.map(markSent)));
     const answers = batch.map(({ id, value, answer }) => ({ id, value, version: answer.version }));
     const { saved, refused } = await http.post(`/cases/${caseId}/checklist/answers`, { answers });
-    onSaved([...saved, ...refused.flatMap(({ current }) => current ?? [])]);
+    await onSaved([...saved, ...refused.flatMap(({ current }) => current ?? [])]);
 
     const typedWhenSent = new Map(batch.map(({ id, answer }) => [id, answer.typed]));
     const changes = {};

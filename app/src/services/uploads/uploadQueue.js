@@ -3,7 +3,7 @@ import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import pLimit from 'p-limit';
 import { v4 as uuid } from 'uuid';
 import { discard, fileStore } from '../../platform/files';
-import { inTurnWithTabs, openTabChannel } from '../../platform/tabWork';
+import { askBeforeClosing, inTurnWithTabs, openTabChannel } from '../../platform/tabWork';
 import { createStore } from '../createStore';
 import { deviceStore } from '../deviceStore';
 import { http } from '../http';
@@ -111,8 +111,8 @@ export function openUploadQueue(memberId) {
       const destination = { ...destinationOf(caseRecord), ...NO_LINKS, ...links };
       preparing.set(preparing.get() + Math.min(files.length, MEDIA_LIMITS.batch));
       fileStore.askToPersist();
-      const messages = await Promise.all(
-        files.map((picked, index) => (index < MEDIA_LIMITS.batch ? inPreparingTurn(() => addOne(picked, destination)) : BATCH_FULL))
+      const messages = await askBeforeClosing(() =>
+        Promise.all(files.map((picked, index) => (index < MEDIA_LIMITS.batch ? inPreparingTurn(() => addOne(picked, destination)) : BATCH_FULL)))
       );
       return messages.flatMap((message, index) => (message ? [{ fileName: files[index].fileName ?? 'Unnamed file', message }] : []));
     },
