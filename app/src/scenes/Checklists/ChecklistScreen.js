@@ -38,7 +38,7 @@ export default function ChecklistScreen({ navigation, route }) {
   const gone = query.error?.status === 404;
   if (caseQuery.data && query.data && !gone) {
     return (
-      <Checklist key={query.data.id} caseRecord={caseQuery.data} loaded={query.data} taskFor={taskFor} navigation={navigation} onBack={goBack} />
+      <Checklist key={query.data.id} caseRecord={caseQuery.data} checklist={query.data} taskFor={taskFor} navigation={navigation} onBack={goBack} />
     );
   }
   return (
@@ -54,9 +54,7 @@ export default function ChecklistScreen({ navigation, route }) {
   );
 }
 
-function Checklist({ caseRecord, loaded, taskFor, navigation, onBack }) {
-  // A saved answer leaves the draft a moment before the parent hears of it, and would blink back to the old one.
-  const checklist = useChecklist(caseRecord.id).data ?? loaded;
+function Checklist({ caseRecord, checklist, taskFor, navigation, onBack }) {
   const member = useMember();
   const { sheet, unsaved, sending, failure, items } = useAnswers(caseRecord, checklist);
   const [showingOptions, setShowingOptions] = useState(false);
