@@ -27,15 +27,13 @@ async function estimate(filter, page) {
   const terms = filter.terms.slice(0, MOST_WORDS_SAMPLED);
   const [sample, tally] = await Promise.all([sampleTerms({ ...filter, terms }, page, EFFORT.sample), readTally()]);
   const total = sum(Object.values(tally));
-  const shareOf = (matches) => sample.filter(matches).length / EFFORT.sample;
-  const shares = terms.map((_, index) => shareOf((flags) => flags[index] === '1'));
-  const words = terms.map((term, index) => ({ term, cases: shares[index] * total })).sort((a, b) => a.cases - b.cases);
+  const hitsOf = terms.map((_, index) => sample.filter((flags) => flags[index] === '1').length);
+  const words = terms.map((term, index) => ({ term, cases: (hitsOf[index] / EFFORT.sample) * total })).sort((a, b) => a.cases - b.cases);
 
-  const byChance = shares.reduce((product, share) => product * share);
-  const together = Math.max(
-    byChance,
-    shareOf((flags) => !flags.includes('0'))
-  );
+  // A few hits can be luck, and a walk that counted on them is slow. So each count is taken one standard deviation lower.
+  const shareAtLeast = (hits) => (hits - Math.sqrt(hits)) / EFFORT.sample;
+  const byChance = hitsOf.map(shareAtLeast).reduce((product, share) => product * share);
+  const together = Math.max(byChance, shareAtLeast(sample.filter((flags) => !flags.includes('0')).length));
   return { words, suitsWalk: sample.length < EFFORT.sample || page.limit / together < words[0].cases * EFFORT.walkAdvantage };
 }
 
