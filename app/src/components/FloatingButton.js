@@ -15,7 +15,7 @@ export default function FloatingButton({ icon = mdiPlus, ...props }) {
   const narrow = useWindowDimensions().width < sizes.readable;
   const aboveToast = useContext(BottomTabBarHeightContext) ? ABOVE_TOAST.withTabBar : ABOVE_TOAST.without;
   const lift = useToastShown() && narrow ? aboveToast : 16;
-  return <Round icon={icon} size={30} tone="onAccent" $bottom={useBottomInset() + lift} {...props} />;
+  return <Round heavy icon={icon} size={30} tone="onAccent" $bottom={useBottomInset() + lift} {...props} />;
 }
 
 const Round = styled(IconButton)`

@@ -26,7 +26,7 @@ export default function Screen({ title, subtitle, overline, onBack, actions, hea
       <Stack style={[sides, { paddingTop: top + 8, paddingBottom: header || overline ? 12 : 8 }]}>
         <Column style={{ gap: overline ? 0 : 6 }}>
           <TopRow gap={0}>
-            {onBack && <Back icon={mdiArrowLeft} label="Back" tone="onBand" onPress={onBack} />}
+            {onBack && <Back heavy icon={mdiArrowLeft} label="Back" tone="onBand" onPress={onBack} />}
             <Stack grow gap={0} style={!!subtitle && { paddingVertical: 4 }}>
               {overline ? (
                 <Text variant="large" bold tone="onBandMuted" numberOfLines={1}>

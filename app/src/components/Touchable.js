@@ -1,14 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { sizes } from '../utils/theme';
+import { useHeavyPress } from '../utils/useHeavyPress';
 
-/** The base of every control: a role, a pressed state and room for a gloved thumb. */
-export default function Touchable({ role = 'button', label, style, children, ...props }) {
+/** The base of every control: a role, a pressed state and room for a gloved thumb. Mark it `heavy` when it changes the whole screen. */
+export default function Touchable({ role = 'button', label, heavy, onPress, style, children, ...props }) {
+  const [pressed, press] = useHeavyPress(onPress);
   return (
-    <TouchableRipple borderless role={role} aria-label={label} {...props} style={[styles.target, style]}>
+    <TouchableRipple
+      borderless
+      role={role}
+      aria-label={label}
+      onPress={heavy ? press : onPress}
+      {...props}
+      style={[styles.target, style, pressed && styles.pressed]}>
       <>{children}</>
     </TouchableRipple>
   );
 }
 
-const styles = StyleSheet.create({ target: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center' } });
+const styles = StyleSheet.create({ target: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center' }, pressed: { opacity: 0.6 } });

@@ -8,7 +8,7 @@ import { radii } from '../utils/theme';
 export default function TabButton({ tab, selected, onPress, style }) {
   const tone = selected ? 'primary' : 'muted';
   return (
-    <Frame role="tab" label={tab.title} aria-selected={selected} onPress={onPress} style={style}>
+    <Frame heavy role="tab" label={tab.title} aria-selected={selected} onPress={onPress} style={style}>
       <Pill $selected={selected}>
         <Icon path={tab.icon} tone={tone} />
       </Pill>

@@ -30,7 +30,7 @@ function CaseCard({ caseRecord, ownerName, today, showDue, selected, onOpen }) {
     dueOn && <Badge label={`Due ${dueOn}`} />
   );
   return (
-    <Card selected={selected} aria-current={selected || undefined} onPress={() => onOpen(id)} style={{ gap: 6, paddingVertical: 10 }}>
+    <Card selected={selected} aria-current={selected || undefined} heavy onPress={() => onOpen(id)} style={{ gap: 6, paddingVertical: 10 }}>
       <Inline wrap gap={6}>
         <Text bold tone="primary">
           {refCode}

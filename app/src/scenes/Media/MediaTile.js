@@ -9,6 +9,7 @@ import Icon from '../../icons/Icon';
 import { useThumbnail } from '../../queries/mediaAddresses';
 import { useUploadPercent } from '../../queries/uploads';
 import { radii } from '../../utils/theme';
+import { useHeavyPress } from '../../utils/useHeavyPress';
 import { nameOf, statusOf } from './describeMedia';
 import { ThumbnailFrame } from './Thumbnail';
 
@@ -19,6 +20,7 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
   const percent = useUploadPercent(item.upload?.id);
   const status = item.upload && statusOf(item.upload, percent);
   const choosing = selected !== undefined;
+  const [opening, open] = useHeavyPress(() => onPress(item));
   // A photo speaks for itself, and its file name says nothing.
   const showsPhoto = item.kind === 'image' && uri !== null;
   const labelled = Boolean(item.caption) || !showsPhoto;
@@ -30,9 +32,9 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
       aria-checked={selected}
       aria-label={status ? `${nameOf(item)}, ${status.label}` : nameOf(item)}
       disabled={disabled}
-      onPress={() => onPress(item)}
+      onPress={choosing ? () => onPress(item) : open}
       onLongPress={onLongPress && (() => onLongPress(item))}
-      style={({ pressed }) => [styles.tile, focusRingOutside, pressed && styles.pressed, disabled && styles.disabled]}>
+      style={({ pressed }) => [styles.tile, focusRingOutside, (pressed || opening) && styles.pressed, disabled && styles.disabled]}>
       <ThumbnailFrame uri={uri} mimeType={item.mimeType} size={size} clearBottom={labelled && !status ? 26 : 0} />
       {labelled && (
         <View style={[styles.label, { backgroundColor: colors.mutedSoft }]}>

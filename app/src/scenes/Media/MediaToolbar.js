@@ -33,7 +33,7 @@ export default function MediaToolbar({ entries, view, onChange, onNewFolder, onS
         </Inline>
         <Inline gap={0}>
           {onNewFolder && <IconButton icon={mdiFolderPlusOutline} tone="primary" label="New folder" onPress={onNewFolder} />}
-          {onSelect && <Button kind="text" compact label="Select" style={{ paddingLeft: 6, paddingRight: 10 }} onPress={onSelect} />}
+          {onSelect && <Button kind="text" compact heavy label="Select" style={{ paddingLeft: 6, paddingRight: 10 }} onPress={onSelect} />}
         </Inline>
       </Inline>
       {(kinds.length > 1 || view.kind) && (

@@ -92,7 +92,7 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
       <StatusBar barStyle="light-content" />
       <Stack grow gap={0}>
         <Inline gap={4} style={{ padding: 6, paddingRight: 16 }}>
-          <IconButton icon={mdiArrowLeft} label="Back" tone="onViewer" onPress={onBack} />
+          <IconButton heavy icon={mdiArrowLeft} label="Back" tone="onViewer" onPress={onBack} />
           <Stack grow gap={0}>
             <Text role="heading" aria-level={1} variant="large" bold tone="onViewer" numberOfLines={1}>
               {item.fileName}

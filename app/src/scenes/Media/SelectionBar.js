@@ -41,7 +41,7 @@ export default function SelectionBar({ caseId, mediaIds, folders, canCreateFolde
 
   return (
     <Bar style={{ paddingBottom: useBottomInset() + 10 }}>
-      <IconButton icon={mdiClose} label="Stop selecting" onPress={onDone} />
+      <IconButton heavy icon={mdiClose} label="Stop selecting" onPress={onDone} />
       <Text role="status" variant="large" bold style={{ flexGrow: 1 }}>
         {formatNumber(mediaIds.length)} selected
       </Text>

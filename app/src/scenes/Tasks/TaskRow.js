@@ -31,7 +31,7 @@ function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSe
 
   return (
     <Card selected={marked} style={frame}>
-      <Touchable aria-current={marked || undefined} disabled={unsent} onPress={() => onPress(task)} style={body}>
+      <Touchable heavy={!onSelect} aria-current={marked || undefined} disabled={unsent} onPress={() => onPress(task)} style={body}>
         <Stack grow gap={2}>
           <Text variant="large" bold={open} tone={open ? 'text' : 'muted'} numberOfLines={3} style={!open && struck}>
             {title}
