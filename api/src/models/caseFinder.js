@@ -1,5 +1,6 @@
 // The case list's SQL. A filter is `{ statuses, memberId?, terms? }`, and a page is `{ sort, after?, limit }`.
 import { NO_DUE_DATE } from '@teamcase/domain/cases';
+import { LRUCache } from 'lru-cache';
 import { currentScope, query, queryIds } from '../db/scope.js';
 import { Case } from './case.js';
 
@@ -45,7 +46,8 @@ function newStatement({ statuses, memberId, terms }, { sort = 'created', after }
     /** The next `reach` cases in order, merged from one index range for each status. */
     stretch(reach) {
       const [conditions, most] = [wanted(), bind(reach)];
-      const range = (status) => `(SELECT * FROM cases WHERE "orgId" = $1 AND status = ${bind(status)} AND ${conditions} ${orderBy} LIMIT ${most})`;
+      const range = (status) =>
+        `(SELECT *, xmin FROM cases WHERE "orgId" = $1 AND status = ${bind(status)} AND ${conditions} ${orderBy} LIMIT ${most})`;
       return `(SELECT * FROM (${statuses.map(range).join(' UNION ALL ')}) ranges ${orderBy} LIMIT ${most}) c`;
     },
 
@@ -57,12 +59,33 @@ function newStatement({ statuses, memberId, terms }, { sort = 'created', after }
 }
 
 /** Walks the sort order, and looks at no more than `reach` cases for ones that hold the terms. */
-export async function walkCases(filter, page, reach = page.limit) {
+export async function walkCases(filter, page, reach) {
   const sql = newStatement(filter, page);
   const rows = await sql.run(
     `SELECT ${Case.columnList} FROM ${sql.stretch(reach)} WHERE ${sql.hasTerms()} ${sql.orderBy} LIMIT ${sql.bind(page.limit)}`
   );
   return rows.map(Case.fromRow);
+}
+
+// After any change, every open device asks for the first page again, and reading and unsealing its rows is most of that work. So they
+// are kept by `xmin`, which PostgreSQL changes with every write to a row. The database still decides which rows a request gets.
+const unsealed = new LRUCache({ max: 2000, ttl: 60_000 });
+const ROW_VERSION = `concat("orgId", id, xmin) AS "rowVersion"`;
+
+/** The first page of a list that no search narrows. Call it only in a transaction that has not written to them. */
+export async function firstCases(filter, page) {
+  function select(columns) {
+    const sql = newStatement(filter, page);
+    return sql.run(`SELECT ${columns} FROM ${sql.stretch(page.limit)} ${sql.orderBy}`);
+  }
+  function recall(row) {
+    const record = unsealed.get(row.rowVersion) ?? Case.fromRow(row);
+    unsealed.set(row.rowVersion, record);
+    return record;
+  }
+  const known = (await select(ROW_VERSION)).map(({ rowVersion }) => unsealed.get(rowVersion));
+  const records = known.every(Boolean) ? known : (await select(`${ROW_VERSION}, ${Case.columnList}`)).map(recall);
+  return records.map((record) => ({ ...record }));
 }
 
 /** Whether the sort order goes on for at least `reach` cases. */

@@ -2,7 +2,7 @@
 // until the page is full. A small sample tells which will look at fewer cases.
 import { PAGE_SIZE } from '@teamcase/domain/fields';
 import { readTally } from '../models/case.js';
-import { casesOfMember, countCases, goesOnFor, pickCases, sampleTerms, walkCases } from '../models/caseFinder.js';
+import { casesOfMember, countCases, firstCases, goesOnFor, pickCases, sampleTerms, walkCases } from '../models/caseFinder.js';
 import { casesWithTerm } from '../models/searchEntry.js';
 
 export const EFFORT = {
@@ -66,7 +66,7 @@ export async function findCases(filter, page) {
   if (matchesNothing(filter)) return [];
   const { ids, words } = await plan(filter, page);
   if (ids) return pickCases(ids, filter, page);
-  if (!words) return walkCases(filter, page);
+  if (!words) return page.after ? walkCases(filter, page, page.limit) : firstCases(filter, page);
 
   const reach = page.limit * EFFORT.walkPerResult;
   const terms = distinct([words[0].term, ...filter.terms]);
