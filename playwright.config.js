@@ -2,6 +2,10 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './scripts/chromium.js';
 
+const launchOptions = chromiumLaunchOptions();
+// Without a graphics card Chromium emulates one, which only slows the tests.
+launchOptions.args.push('--disable-gpu', '--disable-software-rasterizer');
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -12,7 +16,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

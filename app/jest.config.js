@@ -1,4 +1,5 @@
 const { readdirSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const nativeFakes = path.join(__dirname, 'test/support/natives');
@@ -23,6 +24,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/test/**/*.test.js'],
   testEnvironment: '<rootDir>/test/support/environment.mjs',
+  // Jest would leave one core unused, which on two cores is half of them.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
   // The config is named so that it also applies to the domain and the packages above this folder.
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.js') }] },
