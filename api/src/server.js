@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { config, SetupError } from './config.js';
 import { listenForBroadcasts } from './db/broadcast.js';
 import { createApp } from './http/app.js';
+import { createHttpServer } from './http/httpServer.js';
 import { serveLiveUpdates } from './http/live.js';
 import { openInstallation } from './installation.js';
 import { startJobs } from './jobRunner.js';
@@ -10,19 +10,8 @@ import { loadFolder } from './loadFolder.js';
 
 const SHUTDOWN_GRACE_MS = 25_000;
 
-// Java's HTTP client and `curl --http2` offer an upgrade to HTTP/2. Node would hand every such request to the WebSocket server, which refuses it.
-class Request extends http.IncomingMessage {
-  get upgrade() {
-    return this.headers.upgrade?.toLowerCase() === 'websocket';
-  }
-  set upgrade(_offered) {}
-}
-
 async function listen(app) {
-  // An upload over a weak signal may take very long, so a request is cut off only when it has gone quiet.
-  // Idle connections outlast a proxy's, which would otherwise reuse one just as it closes.
-  const options = { IncomingMessage: Request, requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: 125_000 };
-  const server = http.createServer(options, app).setTimeout(120_000);
+  const server = createHttpServer(app);
   try {
     await once(server.listen(config.port, config.host), 'listening');
   } catch (error) {
