@@ -21,10 +21,10 @@ const applyScope = ({ transaction, role, orgId }) =>
   transaction.write(`SELECT set_config('role', $1, true), set_config('teamcase.org_id', $2, true)`, [role, orgId ?? '']);
 
 // A scope opened inside another shares its transaction, so that the two commit together and never wait for each other's connection.
-async function enter(describe, work) {
+async function enter(describe, work, options) {
   const outer = storage.getStore();
   const start = async (transaction) => storage.run(await describe(transaction), work);
-  if (!outer || outer.transaction.finished) return runTransaction(start);
+  if (!outer || outer.transaction.finished) return runTransaction(start, options);
   try {
     return await start(outer.transaction);
   } finally {
@@ -63,8 +63,8 @@ const ENTER_MEMBERSHIP = `
   LEFT JOIN organisations o ON o.id = m."orgId"
   WHERE s.id = $1`;
 
-/** Sees the organisation of the caller's membership. `work` gets the member as `{ id, orgId, userId, role }`. */
-export const inMembership = ({ sessionId, memberId }, work) =>
+/** Sees the organisation of the caller's membership. `work` gets the member as `{ id, orgId, userId, role }`. `options` are `runTransaction`'s. */
+export const inMembership = ({ sessionId, memberId }, work, options) =>
   enter(
     async (transaction) => {
       const { rows } = await transaction.query(ENTER_MEMBERSHIP, [sessionId, memberId, requestRole]);
@@ -75,15 +75,18 @@ export const inMembership = ({ sessionId, memberId }, work) =>
       const member = { id, orgId, userId, role };
       return { transaction, role: requestRole, orgId, keyring: organisationKeyring(orgId, wrappedKey), member, sessionId };
     },
-    () => work(currentScope().member)
+    () => work(currentScope().member),
+    options
   );
 
 /** The rows of a prepared statement. `text` must come from a fixed set: values go in `values`. */
 export const query = async (text, values) => (await currentScope().transaction.query(text, values)).rows;
 
-/** The `id` column of a statement. Thousands of ids travel much faster as one value than as a row each. */
-export const queryIds = async (text, values) =>
-  (await query(`SELECT string_agg(id::text, ',') AS ids FROM (${text}) found`, values))[0].ids?.split(',') ?? [];
+/** The one column of a statement, in order, as texts without commas. They travel as one value, which is much faster than a row each. */
+export async function queryColumn(text, values) {
+  const [{ joined }] = await query(`SELECT array_to_string(ARRAY(${text}), ',') AS joined`, values);
+  return joined ? joined.split(',') : [];
+}
 
 /** Like `query`, but does not wait: the statement travels with the next one, or with the commit, which fails if it does. */
 export const write = (text, values) => currentScope().transaction.write(text, values);

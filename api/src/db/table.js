@@ -1,7 +1,8 @@
 import { errors } from '@teamcase/domain/errors';
 import { DataTypes } from 'sequelize';
 import { sequelize } from './connection.js';
-import { currentScope, query, write } from './scope.js';
+import { recall, ROW_VERSION } from './recordCache.js';
+import { currentScope, query, queryColumn, write } from './scope.js';
 
 const quote = (name) => `"${name}"`;
 
@@ -49,6 +50,7 @@ export function defineTable(name, { columns, sealed = [], orgColumn = 'orgId' })
   }
 
   const selectSql = `SELECT ${columnList} FROM ${name} WHERE ${ownRows} AND `;
+  const versionsSql = `SELECT ${ROW_VERSION} FROM ${name} WHERE ${ownRows} AND `;
   const insertSql = `INSERT INTO ${name} (${columnList}) VALUES (${names.map((_, index) => `$${index + 1}`).join(', ')})`;
   const saveSql = `UPDATE ${name} SET ${changeable.map((column, index) => `${quote(column)} = $${index + 3}`).join(', ')} WHERE ${ownRows} AND id = $2`;
 
@@ -60,6 +62,12 @@ export function defineTable(name, { columns, sealed = [], orgColumn = 'orgId' })
 
     /** Prepared: `select('"caseId" = $2 ORDER BY position', [caseId])`. The values start at $2. */
     select: async (condition, values = []) => (await query(selectSql + condition, withOrg(values))).map(fromRow),
+
+    /** Like `select`, for a list that is asked for again and again: see `recordCache.js`. */
+    list: async (condition, values = []) => recall(table, await queryColumn(versionsSql + condition, withOrg(values))),
+
+    /** A Map by id of rows that are still sealed. */
+    rowsOf: async (ids) => new Map((await query(`${selectSql}id = ANY($2)`, withOrg([`{${ids}}`]))).map((row) => [row.id, row])),
 
     /** The record or undefined. `lock` is a row lock such as 'UPDATE'. */
     find: async (id, { lock } = {}) => (await table.select(lock ? `id = $2 FOR ${lock}` : 'id = $2', [id]))[0],

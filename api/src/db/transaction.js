@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { withConnection } from './connection.js';
 
 const DEADLOCK = '40P01';
@@ -23,11 +24,12 @@ class Transaction {
   #firstFailure;
   #corked = false;
 
-  constructor(connection) {
+  constructor(connection, { readOnly = false }) {
     this.connection = connection;
+    this.readOnly = readOnly;
   }
 
-  #send(statement, callback) {
+  #send(text, values, callback) {
     if (this.finished) throw new Error('A query was made after its transaction had ended');
     if (!this.#corked) {
       const { stream } = this.connection.connection;
@@ -38,29 +40,34 @@ class Transaction {
         stream.uncork();
       });
     }
-    this.connection.query(statement, (error, result) => {
+    // Given as an object of options, a statement would first be copied, and slowly.
+    const statement = new pg.Query(text, values, (error, result) => {
       this.#firstFailure ??= error;
       callback?.(result);
     });
+    if (values) statement.name = nameOf(text);
+    this.connection.query(statement);
   }
 
-  #ask(statement) {
-    return new Promise((resolve, reject) => this.#send(statement, (result) => (this.#firstFailure ? reject(this.#firstFailure) : resolve(result))));
+  #ask(text, values) {
+    return new Promise((resolve, reject) =>
+      this.#send(text, values, (result) => (this.#firstFailure ? reject(this.#firstFailure) : resolve(result)))
+    );
   }
 
   /** Runs a prepared statement. */
-  query(text, values) {
-    return this.#ask({ name: nameOf(text), text, values });
+  query(text, values = []) {
+    return this.#ask(text, values);
   }
 
   /** Sends a prepared statement without waiting for it. If it fails, so do the next query and the commit. */
-  write(text, values) {
-    this.#send({ name: nameOf(text), text, values });
+  write(text, values = []) {
+    this.#send(text, values);
   }
 
   async run(work) {
     try {
-      this.#send('BEGIN');
+      this.#send(this.readOnly ? 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY' : 'BEGIN');
       const result = await work(this);
       for (const step of this.beforeCommit.values()) step();
       const committed = this.#ask('COMMIT');
@@ -77,14 +84,17 @@ class Transaction {
   }
 }
 
-/** Runs `work` in a new transaction, again after a deadlock, and resolves once it is committed. */
-export async function runTransaction(work, attempt = 1) {
+/**
+ * Runs `work` in a new transaction, again after a deadlock, and resolves once it is committed. With `readOnly`, all its statements see
+ * the data as it stood at the first.
+ */
+export async function runTransaction(work, options = {}, attempt = 1) {
   let transaction;
   let result;
   try {
-    result = await withConnection((connection) => (transaction = new Transaction(connection)).run(work));
+    result = await withConnection((connection) => (transaction = new Transaction(connection, options)).run(work));
   } catch (error) {
-    if ((error.original ?? error).code === DEADLOCK && attempt < MAX_ATTEMPTS) return runTransaction(work, attempt + 1);
+    if ((error.original ?? error).code === DEADLOCK && attempt < MAX_ATTEMPTS) return runTransaction(work, options, attempt + 1);
     throw error;
   }
   for (const step of transaction.afterCommit) step();

@@ -3,7 +3,7 @@
  *
  * Options:
  * - `access`: 'member' (the default), 'user' (signed in, with or without an organisation), 'signed' (a member, through a signed address)
- *   or 'public'. All but 'public' run their handler in one transaction, which commits before the reply.
+ *   or 'public'. All but 'public' run their handler in one transaction, which commits before the reply. A member's GET can only read.
  * - `body`, `query`: zod schemas. Path parameters named `id` or `…Id` must be UUIDs.
  * - `status`: of success. `paged`: the handler returns `{ data, nextCursor }`. `bodyLimit`: in bytes.
  * - For the OpenAPI file, `reply`: the schema of `data`, or of each record on a page; `produces`: the media type of a reply that is not JSON.

@@ -4,6 +4,7 @@ import express from 'express';
 import * as z from 'zod';
 import { identifyCaller } from '../middleware/identifyCaller.js';
 import { createRateLimits } from '../middleware/rateLimits.js';
+import { successJson } from '../replyJson.js';
 import { asMember, asUser } from '../services/sessions.js';
 
 export const parameterNames = (path) => [...path.matchAll(/:(\w+)/g)].map(([, name]) => name);
@@ -23,13 +24,14 @@ function readBody(schema, { body = {}, headers }) {
   return parse(schema, body);
 }
 
-async function runHandler({ access, streams, handle }, request) {
+async function runHandler({ method, access, streams, handle }, request) {
   const { caller } = request;
   if (access === 'public') return handle(request);
   if (access === 'user') return asUser(caller, () => handle(request));
-  if (!streams) return asMember(caller, (member) => handle({ ...request, member }));
-  const member = await asMember(caller, (found) => found);
-  return handle({ ...request, member, asMember: (work) => asMember({ ...caller, memberId: member.id }, work) });
+  const options = { readOnly: method === 'GET' };
+  if (!streams) return asMember(caller, (member) => handle({ member, ...request }), options);
+  const member = await asMember(caller, (found) => found, options);
+  return handle({ member, asMember: (work) => asMember({ ...caller, memberId: member.id }, work, options), ...request });
 }
 
 function respond(definition) {
@@ -43,18 +45,26 @@ function respond(definition) {
       query: definition.query && parse(definition.query, withoutBlanks(req.query)),
       body: definition.body && readBody(definition.body, req),
     });
-    if (!res.headersSent) res.status(definition.status).json(definition.paged ? { ok: true, ...result } : { ok: true, data: result ?? null });
+    if (res.headersSent) return;
+    res.status(definition.status).setHeader('Content-Type', 'application/json; charset=utf-8');
+    res.end(Buffer.from(successJson(definition.paged ? result : { data: result })));
   };
 }
 
+const firstSegment = (path) => path.split('/', 2)[1]?.toLowerCase();
+
 export function createRouter(definitions) {
-  const router = express.Router();
   const rateLimits = createRateLimits();
+  // Express tries its routes one by one, so each first segment of a path gets a router of its own.
+  const routers = new Map(definitions.map(({ path }) => [firstSegment(path), express.Router()]));
   // Fewer parameters first, so that /cases/counts is not taken for /cases/:id.
   for (const definition of definitions.toSorted((a, b) => parameterNames(a.path).length - parameterNames(b.path).length)) {
     const { method, path, access, body, bodyLimit } = definition;
     const readJson = body ? [express.json({ limit: bodyLimit })] : [];
-    router[method.toLowerCase()](path, identifyCaller[access], rateLimits[access], ...readJson, respond(definition));
+    routers.get(firstSegment(path))[method.toLowerCase()](path, identifyCaller[access], rateLimits[access], ...readJson, respond(definition));
   }
-  return router;
+  return (req, res, next) => {
+    const router = routers.get(firstSegment(req.path));
+    return router ? router(req, res, next) : next();
+  };
 }

@@ -38,17 +38,21 @@ const SUMMARISE_TASKS = `
       FROM tasks WHERE "orgId" = $1 AND "caseId" = $2 AND status <> 'cancelled')
   WHERE "orgId" = $1 AND id = $2`;
 
+const touchKey = (caseId) => `touch ${caseId}`;
+
 /** Moves the case's `updatedAt`, and recounts its tasks if they changed: once, however much the transaction did to the case. */
 export function touchCase(caseId, { tasksChanged = false } = {}) {
   const { orgId, transaction } = currentScope();
-  const key = `touch ${caseId}`;
+  const key = touchKey(caseId);
   if (!tasksChanged && transaction.beforeCommit.has(key)) return;
   beforeCommit(key, () => write(tasksChanged ? SUMMARISE_TASKS : TOUCH, [orgId, caseId, now()]));
 }
 
 /** The case as it will stand after the commit, with what `touchCase` still owes it. */
 export function rereadCase(caseId) {
-  currentScope().transaction.beforeCommit.get(`touch ${caseId}`)?.();
+  const { beforeCommit: owed } = currentScope().transaction;
+  owed.get(touchKey(caseId))?.();
+  owed.delete(touchKey(caseId));
   return Case.get(caseId);
 }
 

@@ -1,5 +1,5 @@
 import { indexTerms, queryTerms } from '@teamcase/domain/search';
-import { currentScope, query, queryIds, write } from '../db/scope.js';
+import { currentScope, query, queryColumn, write } from '../db/scope.js';
 
 const asArray = (terms) => `{${[...terms].map(currentScope().keyring.hashTerm).join(',')}}`;
 
@@ -22,14 +22,14 @@ export const removeFromSearch = (caseId, source, sourceId) =>
 export const hashedQueryTerms = (typed) => queryTerms(typed).map(currentScope().keyring.hashTerm);
 
 /** The cases that hold a term. A case can come more than once. */
-export const casesWithTerm = (term) => queryIds('SELECT id FROM cases_with_term($1) id', [term]);
+export const casesWithTerm = (term) => queryColumn('SELECT id FROM cases_with_term($1) id', [term]);
 
 /** For each of these cases, the sources that hold any of the terms. */
-export async function matchedSources(caseIds, terms) {
+export async function matchedSources(cases, terms) {
   const rows = await query(
     `SELECT "caseId", string_agg(DISTINCT source, ',') AS sources FROM search_entries
      WHERE "orgId" = $1 AND "caseId" = ANY($2) AND terms && $3::bigint[] GROUP BY "caseId"`,
-    [currentScope().orgId, caseIds, terms]
+    [currentScope().orgId, cases.map(({ id }) => id), terms]
   );
   return new Map(rows.map(({ caseId, sources }) => [caseId, sources.split(',')]));
 }

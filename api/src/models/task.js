@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { currentScope, query, queryIds, write } from '../db/scope.js';
+import { currentScope, query, queryColumn, write } from '../db/scope.js';
 import { defineTable } from '../db/table.js';
 
 const { BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
@@ -25,7 +25,10 @@ export const Task = defineTable('tasks', {
 
 const OF_CASE = '"orgId" = $1 AND "caseId" = $2';
 
-export const tasksOfCase = (caseId) => Task.select('"caseId" = $2 ORDER BY position', [caseId]);
+const IN_ORDER = '"caseId" = $2 ORDER BY position';
+
+export const tasksOfCase = (caseId) => Task.select(IN_ORDER, [caseId]);
+export const listTasksOfCase = (caseId) => Task.list(IN_ORDER, [caseId]);
 
 /** How many tasks a case has, and the position of the last. */
 export async function taskExtent(caseId) {
@@ -62,11 +65,11 @@ function pendingInOrder({ assigneeMemberId, urgent, dueBefore, after, limit }) {
 }
 
 /** Open tasks by due date. */
-export const pendingTasks = (filter) => Task.select(...pendingInOrder(filter));
+export const pendingTasks = (filter) => Task.list(...pendingInOrder(filter));
 
 export function pendingTaskIds(filter) {
   const [condition, values] = pendingInOrder(filter);
-  return queryIds(`SELECT id FROM tasks WHERE "orgId" = $1 AND ${condition}`, [currentScope().orgId, ...values]);
+  return queryColumn(`SELECT id FROM tasks WHERE "orgId" = $1 AND ${condition}`, [currentScope().orgId, ...values]);
 }
 
 export const countPendingTasks = (today) =>

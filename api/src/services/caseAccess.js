@@ -4,6 +4,7 @@ import { formatRefCode } from '@teamcase/domain/cases';
 import { errors } from '@teamcase/domain/errors';
 import { currentScope } from '../db/scope.js';
 import { Case } from '../models/case.js';
+import { withExtras } from '../replyJson.js';
 import { signAddress } from './signedAddresses.js';
 
 const LOCK = 'NO KEY UPDATE';
@@ -36,10 +37,9 @@ export function requireVersion(record, version, present = (value) => value) {
   if (record.version !== version) throw errors.versionConflict({ current: present(record) });
 }
 
-/** Adds to the record what a reply shows beside its columns. */
-export function presentCase(caseRecord) {
+/** The case with what a reply shows beside its columns. `matchedIn` is for search results. */
+export function presentCase(caseRecord, matchedIn) {
   const { refNumber, coverMediaId: mediaId } = caseRecord;
-  caseRecord.refCode = formatRefCode(refNumber);
-  caseRecord.cover = mediaId && currentScope().member ? { mediaId, thumbnailUrl: signAddress(`/files/${mediaId}/thumbnail`).url } : null;
-  return caseRecord;
+  const cover = mediaId && currentScope().member ? { mediaId, thumbnailUrl: signAddress(`/files/${mediaId}/thumbnail`).url } : null;
+  return withExtras(caseRecord, { refCode: formatRefCode(refNumber), cover, matchedIn });
 }

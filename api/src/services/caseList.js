@@ -1,6 +1,7 @@
-import { CASE_STATUSES, parseRefCode, UNARCHIVED_STATUSES } from '@teamcase/domain/cases';
+import { CASE_STATUSES, isMine, parseRefCode, UNARCHIVED_STATUSES } from '@teamcase/domain/cases';
+import { recall } from '../db/recordCache.js';
 import { Case, readTally } from '../models/case.js';
-import { CASE_ORDERS, pickCases } from '../models/caseFinder.js';
+import { CASE_ORDERS } from '../models/caseFinder.js';
 import { hashedQueryTerms, matchedSources } from '../models/searchEntry.js';
 import { presentCase } from './caseAccess.js';
 import { countMatches, findCases } from './caseSearch.js';
@@ -19,30 +20,30 @@ const toFilter = (member, { mine, q }, statuses) => ({
 async function findByReference(q, { statuses, memberId }) {
   const refNumber = q ? parseRefCode(q) : null;
   if (!refNumber) return undefined;
-  const found = await Case.select('status = ANY($2) AND "refNumber" = $3', [statuses, refNumber]);
-  return found.length > 0 ? (await pickCases([found[0].id], { statuses, memberId }, { sort: 'created', limit: 1 }))[0] : undefined;
+  const [found] = await Case.select('status = ANY($2) AND "refNumber" = $3', [statuses, refNumber]);
+  return found && (!memberId || isMine({ id: memberId }, found)) ? found : undefined;
 }
 
 // Sorts before every case, for the page that follows one holding nothing but the referenced case.
 const START_KEYS = { updated: ['9999-12-31T00:00:00.000Z', 0], due: ['0001-01-01', 0], created: [2 ** 31 - 1] };
 
-export async function listCases(member, { status, sort, cursor, limit, ...narrowing }) {
+/** A page of case records, with the hashed `terms` that were sought and the case that was `referenced`, if any. */
+export async function findCasePage(member, { status, sort, cursor, limit, mine, q }) {
   const after = readCursor(cursor, CURSOR_PARTS[sort]);
-  const filter = toFilter(member, narrowing, status ? [status] : UNARCHIVED_STATUSES);
-  const referenced = await findByReference(narrowing.q, filter);
-  const found = await findCases(filter, { sort, after, limit: limit + (referenced ? 2 : 1) });
+  const filter = toFilter(member, { mine, q }, status ? [status] : UNARCHIVED_STATUSES);
+  const referenced = await findByReference(q, filter);
+  const found = await recall(Case, await findCases(filter, { sort, after, limit: limit + (referenced ? 2 : 1) }));
 
   const others = referenced ? found.filter(({ id }) => id !== referenced.id) : found;
   const keyOf = (record) => (record === referenced ? START_KEYS[sort] : CASE_ORDERS[sort].keyOf(record));
-  const page = toPage(referenced && !after ? [referenced, ...others] : others, limit, keyOf);
-  page.data = page.data.map(presentCase);
+  return { terms: filter.terms, referenced, ...toPage(referenced && !after ? [referenced, ...others] : others, limit, keyOf) };
+}
 
-  if (filter.terms && page.data.length > 0) {
-    const ids = page.data.map(({ id }) => id);
-    const sources = await matchedSources(ids, filter.terms);
-    for (const record of page.data) record.matchedIn = record.id === referenced?.id ? ['case'] : (sources.get(record.id) ?? []);
-  }
-  return page;
+export async function listCases(member, request) {
+  const { data, nextCursor, terms, referenced } = await findCasePage(member, request);
+  const sources = terms && (await matchedSources(data, terms));
+  const matchedIn = (record) => (record === referenced ? ['case'] : sources?.get(record.id));
+  return { data: data.map((record) => presentCase(record, matchedIn(record))), nextCursor };
 }
 
 /** Counts for the status filters. When a search or "Mine" matches very many cases, they are lower bounds, and `exact` is false. */

@@ -1,86 +1,72 @@
-// A filter that few cases pass is answered by fetching those and sorting them. One that many pass is answered by walking the sort order
-// until the page is full. A small sample tells which will look at fewer cases.
+// A filter that many cases pass is answered by walking the sort order until the page is full. One that few pass is answered by looking
+// its rarest word up and sorting those cases. A short walk comes first, and tells which will be quicker.
 import { PAGE_SIZE } from '@teamcase/domain/fields';
 import { readTally } from '../models/case.js';
-import { casesOfMember, countCases, firstCases, goesOnFor, pickCases, sampleTerms, walkCases } from '../models/caseFinder.js';
+import { casesOfMember, countCases, pickCases, sampleTerms, walkCases } from '../models/caseFinder.js';
 import { casesWithTerm } from '../models/searchEntry.js';
 
 export const EFFORT = {
-  /** Cases in the sample. */
-  sample: 150,
-  /** A walk passes this many cases in the time that fetching one takes, since the start of the list stays in the cache. */
-  walkAdvantage: 2,
-  /** A walk gives up after this many cases for each one that the page holds. */
-  walkPerResult: 200,
-  /** Looking a word up goes through this many cases in the time that checking one candidate for it takes. */
-  lookUpAdvantage: 4,
-  /** Counting stops here. */
+  /** Cases in the short walk. */
+  sample: 800,
+  /** A walk passes this many cases in the time that looking one up and fetching it takes. */
+  walkAdvantage: 8,
+  /** A long walk gives up after this many cases for each one that the page holds. */
+  walkPerResult: 300,
+  /** Counting stops at this many matches. A member with fewer cases has them fetched, not walked to. */
   counted: 600,
+  /** Counting by a walk stops after this many cases. */
+  countedAmong: 3000,
 };
 const MOST_WORDS_SAMPLED = 8;
 
 const distinct = (ids) => [...new Set(ids)];
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+const countAllCases = async () => sum(Object.values(await readTally()));
+const lookUp = async (term) => distinct(await casesWithTerm(term));
 
-/** The words, rarest first, each with the number of `cases` that are likely to hold it; and whether a walk would be quicker. */
-async function estimate(filter, page) {
+/** The word that the fewest cases of the short walk may hold, and their number. */
+async function findRarest(filter, page) {
   const terms = filter.terms.slice(0, MOST_WORDS_SAMPLED);
-  const [sample, tally] = await Promise.all([sampleTerms({ ...filter, terms }, page, EFFORT.sample), readTally()]);
-  const total = sum(Object.values(tally));
-  const hitsOf = terms.map((_, index) => sample.filter((flags) => flags[index] === '1').length);
-  const words = terms.map((term, index) => ({ term, cases: (hitsOf[index] / EFFORT.sample) * total })).sort((a, b) => a.cases - b.cases);
-
-  // A few hits can be luck, and a walk that counted on them is slow. So each count is taken one standard deviation lower.
-  const shareAtLeast = (hits) => (hits - Math.sqrt(hits)) / EFFORT.sample;
-  const byChance = hitsOf.map(shareAtLeast).reduce((product, share) => product * share);
-  const together = Math.max(byChance, shareAtLeast(sample.filter((flags) => !flags.includes('0')).length));
-  return { words, suitsWalk: sample.length < EFFORT.sample || page.limit / together < words[0].cases * EFFORT.walkAdvantage };
+  const hitsOfEach = await sampleTerms({ ...filter, terms }, page, EFFORT.sample);
+  const hits = Math.min(...hitsOfEach);
+  return { rarest: terms[hitsOfEach.indexOf(hits)], hits };
 }
 
-/** Ids among which every match of the words must be. */
-async function lookUp([rarest, ...others]) {
-  let ids = distinct(await casesWithTerm(rarest.term));
-  for (const { term, cases } of others) {
-    if (ids.length * EFFORT.lookUpAdvantage <= cases) break;
-    const holders = new Set(await casesWithTerm(term));
-    ids = ids.filter((id) => holders.has(id));
-  }
-  return ids;
-}
-
-/** `{ ids }` that hold every match; or, when a walk is better, no ids but the `words` to fall back on. */
+/** The page itself, if the short walk `found` it; or `ids` among which every match must be; or the `rarest` word, for a long walk. */
 async function plan(filter, page) {
   if (filter.memberId) {
     const mine = await casesOfMember(filter, EFFORT.counted);
     if (mine.length < EFFORT.counted) return { ids: distinct(mine) };
   }
-  if (!filter.terms) return {};
-  const { words, suitsWalk } = await estimate(filter, page);
-  return suitsWalk ? { words } : { ids: await lookUp(words) };
+  if (!filter.terms) return { found: await walkCases(filter, page, page.limit) };
+  const [found, total] = await Promise.all([walkCases(filter, page, EFFORT.sample), countAllCases()]);
+  if (found.length === page.limit || total <= EFFORT.sample) return { found };
+
+  const { rarest, hits } = filter.terms.length > 1 ? await findRarest(filter, page) : { rarest: filter.terms[0], hits: found.length };
+  // A few matches can be luck, and a walk that counted on them is slow. So their number is taken one standard deviation lower.
+  const toWalk = (page.limit * EFFORT.sample) / (found.length - Math.sqrt(found.length));
+  const toLookUp = (hits / EFFORT.sample) * total;
+  return toWalk < toLookUp * EFFORT.walkAdvantage ? { rarest } : { ids: await lookUp(rarest) };
 }
 
 const matchesNothing = ({ terms }) => terms?.length === 0;
 
-/** One page of the cases that pass a filter. */
+/** The row versions of one page of the cases that pass a filter. */
 export async function findCases(filter, page) {
   if (matchesNothing(filter)) return [];
-  const { ids, words } = await plan(filter, page);
+  const { found, ids, rarest } = await plan(filter, page);
+  if (found) return found;
   if (ids) return pickCases(ids, filter, page);
-  if (!words) return page.after ? walkCases(filter, page, page.limit) : firstCases(filter, page);
-
-  const reach = page.limit * EFFORT.walkPerResult;
-  const terms = distinct([words[0].term, ...filter.terms]);
-  const found = await walkCases({ ...filter, terms }, page, reach);
-  if (found.length === page.limit || !(await goesOnFor(filter, page, reach))) return found;
-  // The sample misled: the words are rare further down the list.
-  return pickCases(await lookUp(words), filter, page);
+  const walked = await walkCases(filter, page, page.limit * EFFORT.walkPerResult);
+  // A short page means that the list ended, or that the words are rarer further down.
+  return walked.length === page.limit ? walked : pickCases(await lookUp(rarest), filter, page);
 }
 
 /** `{ rows: [{ status, count }], exact }`. Counts that are not exact are lower bounds. */
 export async function countMatches(filter, exceptId) {
   if (matchesNothing(filter)) return { rows: [], exact: true };
-  const reach = EFFORT.counted;
-  const { ids } = await plan(filter, { sort: 'created', limit: PAGE_SIZE.default });
-  const rows = await countCases(filter, { ids: ids?.slice(0, reach), reach, exceptId });
-  return { rows, exact: ids ? ids.length <= reach : sum(rows.map(({ seen }) => seen)) < reach };
+  const { counted: most, countedAmong: reach } = EFFORT;
+  const [{ ids }, total] = await Promise.all([plan(filter, { sort: 'created', limit: PAGE_SIZE.default }), countAllCases()]);
+  const rows = await countCases(filter, { ids, reach, most, exceptId });
+  return { rows, exact: sum(rows.map(({ count }) => count)) < most && (Boolean(ids) || total <= reach) };
 }

@@ -13,7 +13,9 @@ export const cursorParts = {
 export function readCursor(cursor, parts) {
   if (!cursor) return undefined;
   try {
-    return z.tuple(parts).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    const key = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+    if (key.length !== parts.length) throw new RangeError();
+    return parts.map((part, index) => part.parse(key[index]));
   } catch {
     throw invalidField('cursor', 'Cursor is not valid. Pass the nextCursor of the previous page, with the same sort.');
   }

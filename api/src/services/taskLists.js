@@ -1,12 +1,13 @@
 import { formatRefCode, NO_DUE_DATE } from '@teamcase/domain/cases';
 import { Case } from '../models/case.js';
 import { Member } from '../models/member.js';
-import { countPendingTasks, pendingTaskIds, pendingTasks, Task, tasksOfCase } from '../models/task.js';
+import { countPendingTasks, listTasksOfCase, pendingTaskIds, pendingTasks, Task } from '../models/task.js';
+import { withExtras } from '../replyJson.js';
 import { cursorParts, readCursor, toPage } from './paging.js';
 
 export const getTask = (taskId) => Task.get(taskId);
 
-export const listCaseTasks = async (caseId) => (await Promise.all([Case.get(caseId), tasksOfCase(caseId)]))[1];
+export const listCaseTasks = async (caseId) => (await Promise.all([Case.get(caseId), listTasksOfCase(caseId)]))[1];
 
 export const teamWorkload = ({ today }) => countPendingTasks(today);
 
@@ -25,11 +26,10 @@ export async function listOpenTasks(member, { assignee, urgent, dueBefore, curso
   const tasks = await pendingTasks({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, dueBefore, after, limit: limit + 1 });
   const page = toPage(tasks, limit, (task) => [task.dueDate ?? NO_DUE_DATE, task.createdAt, task.id]);
 
-  const cases = await Case.select('id = ANY($2)', [page.data.map((task) => task.caseId)]);
+  const cases = await Case.list('id = ANY($2)', [page.data.map((task) => task.caseId)]);
   const summaries = new Map(
     cases.map(({ id, refNumber, title, ownerMemberId, status }) => [id, { id, refCode: formatRefCode(refNumber), title, ownerMemberId, status }])
   );
-  // A case can be deleted between the two reads.
-  page.data = page.data.filter((task) => summaries.has(task.caseId)).map((task) => ({ ...task, case: summaries.get(task.caseId) }));
+  page.data = page.data.map((task) => withExtras(task, { case: summaries.get(task.caseId) }));
   return page;
 }

@@ -117,7 +117,7 @@ test('a record that is edited between two pages is exported exactly once', async
     [openCasesCsv, cases, 'cases', { urgent: true }],
     [openTasksCsv, tasks, 'tasks', { dueDate: '2020-01-01' }],
   ]) {
-    const { chunks } = await open((work) => asMember(readAccessToken(owner.accessToken), work), { assignee: 'any' });
+    const { chunks } = await open((work) => asMember(readAccessToken(owner.accessToken), work, { readOnly: true }), { assignee: 'any' });
     let text = (await chunks.next()).value + (await chunks.next()).value;
     const waiting = records.find(({ title }) => !text.includes(title));
     await owner.patch(`/${path}/${waiting.id}`, { version: 1, ...change });

@@ -4,7 +4,7 @@ import { TASK_FIELD_LABELS, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
 import { stringify } from 'csv-stringify/sync';
 import { Case } from '../../models/case.js';
 import { Task } from '../../models/task.js';
-import { listCases } from '../caseList.js';
+import { findCasePage } from '../caseList.js';
 import { findEach } from '../lookUps.js';
 import { openTaskIds } from '../taskLists.js';
 import { fileNames } from './addresses.js';
@@ -22,7 +22,7 @@ function timeIn(timeZone, moment) {
 }
 
 const caseColumns = ({ nameOf, organisation: { timeZone } }) => [
-  ['Reference', (record) => record.refCode],
+  ['Reference', (record) => formatRefCode(record.refNumber)],
   [CASE_FIELD_LABELS.title, (record) => record.title],
   [CASE_FIELD_LABELS.status, (record) => CASE_STATUS_LABELS[record.status]],
   [CASE_FIELD_LABELS.urgent, (record) => yesOrNo(record.urgent)],
@@ -66,7 +66,7 @@ const csvFile = (list, { organisation }, chunks) => ({
 export async function openCasesCsv(asMember, filter) {
   const team = await asMember(readTeam);
   // Newest first is the one order in which a case cannot move, and so be missed, while the pages are being read.
-  const pages = pagesOf((page) => asMember((member) => listCases(member, { ...filter, ...page, sort: 'created' })));
+  const pages = pagesOf((page) => asMember((member) => findCasePage(member, { ...filter, ...page, sort: 'created' })));
   return csvFile('cases', team, writeCsv(caseColumns(team), pages));
 }
 

@@ -1,0 +1,36 @@
+// After any change, every open device asks for its lists again, and fetching and unsealing their rows is most of that work. So a list
+// asks the database only which rows it holds, in which versions, and the versions that this process has seen come from memory.
+import { LRUCache } from 'lru-cache';
+import { shareRecord } from '../replyJson.js';
+import { currentScope } from './scope.js';
+
+/** A row's id, followed by the number of the transaction that last wrote to it. */
+export const ROW_VERSION = 'concat(id, xmin)';
+
+export const idOfVersion = (version) => version.slice(0, 36);
+
+// A record is held twice, as an object and as JSON, at up to two bytes a letter.
+const bytesOf = (row) => 2000 + 4 * row.sealed.length;
+
+const records = new LRUCache({ maxSize: 32 * 2 ** 20, ttl: 5 * 60_000, ttlResolution: 1000 });
+
+/** The frozen records of these row versions, in their order. */
+export async function recall(table, versions) {
+  const { orgId, transaction } = currentScope();
+  // Otherwise a row could change between the two reads, or change twice and keep its version.
+  if (!transaction.readOnly) throw new Error('Cached records need a read-only transaction');
+
+  const prefix = `${table.name} ${orgId} `;
+  const known = versions.map((version) => records.get(prefix + version));
+  const missing = versions.filter((_, index) => !known[index]).map(idOfVersion);
+  if (missing.length === 0) return known;
+
+  const rows = await table.rowsOf(missing);
+  return versions.map((version, index) => {
+    if (known[index]) return known[index];
+    const row = rows.get(idOfVersion(version));
+    const record = shareRecord(table.fromRow(row));
+    records.set(prefix + version, record, { size: bytesOf(row) });
+    return record;
+  });
+}
