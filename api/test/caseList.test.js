@@ -38,6 +38,17 @@ test('a typed reference finds that case first, and only once', async () => {
   assert.deepEqual(await owner.get('/cases?q=c2&status=closed'), []);
 });
 
+test('"Mine" is counted exactly when many tasks lie in few cases of a large organisation', async (t) => {
+  const usual = { ...EFFORT };
+  t.after(() => Object.assign(EFFORT, usual));
+  Object.assign(EFFORT, { counted: 3, countedAmong: 4 });
+  const { owner, ben } = await createTeam(server, { ben: 'user' });
+  const [{ id }] = await Promise.all(Array.from({ length: 6 }, () => owner.post('/cases', { title: 'Job' })));
+  await Promise.all(Array.from({ length: 4 }, () => owner.post(`/cases/${id}/tasks`, { title: 'Step', assigneeMemberId: ben.id })));
+  const { counts, exact } = await ben.get('/cases/counts?mine=true');
+  assert.deepEqual([counts.open, exact], [1, true]);
+});
+
 test('changes between pages repeat no case and skip none that stayed unchanged', async () => {
   const { owner } = await createTeam(server);
   const made = [];
@@ -81,6 +92,7 @@ test('every filter, sort and page size agrees with plain filtering, whichever wa
   // Small thresholds make this small organisation take the paths of a large one.
   const effort = fc.record({
     sample: fc.constantFrom(4, 128),
+    compared: fc.constantFrom(1, 200),
     walkAdvantage: fc.constantFrom(0, 2, Infinity),
     walkPerResult: fc.constantFrom(1, 200),
     counted: fc.constantFrom(5, 1000),

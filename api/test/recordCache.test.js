@@ -33,6 +33,13 @@ test('a list that was read before shows every later change', async () => {
   assert.deepEqual([await owner.get('/cases'), await owner.get('/tasks?assignee=me')], [[], []]);
 });
 
+test('a reply states its length in bytes, to HEAD as well', async () => {
+  const { owner } = await createTeam(server);
+  await owner.post('/cases', { title: 'Válvula 漏水' });
+  const [got, head] = [await owner.request('GET', '/cases'), await owner.request('HEAD', '/cases')];
+  assert.equal(Number(head.headers.get('Content-Length')), Buffer.byteLength(JSON.stringify(got.body)));
+});
+
 test('what one search added to a case is not shown by the next list', async () => {
   const { owner } = await createTeam(server);
   await owner.post('/cases', { title: 'Pump' });

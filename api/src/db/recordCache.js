@@ -13,6 +13,8 @@ export const idOfVersion = (version) => version.slice(0, 36);
 const bytesOf = (row) => 2000 + 4 * row.sealed.length;
 
 const records = new LRUCache({ maxSize: 32 * 2 ** 20, ttl: 5 * 60_000, ttlResolution: 1000 });
+// Otherwise the text of a deleted record could stay in memory for as long as the server is quiet.
+setInterval(() => records.purgeStale(), 60_000).unref();
 
 /** The frozen records of these row versions, in their order. */
 export async function recall(table, versions) {

@@ -100,12 +100,23 @@ export const takeTurn = (name) => write('SELECT pg_advisory_xact_lock(hashtextex
 /** Runs `step` once the transaction has committed, and never if it fails. */
 export const afterCommit = (step) => currentScope().transaction.afterCommit.push(step);
 
-/** Runs the writes of `step` last in the transaction, once for each `key`, as the present scope. */
+/**
+ * Runs the writes of `step(notes)` last in the transaction, once for each `key`, as the present scope. Returns the `notes`, in which all
+ * callers with that key gather what the step needs.
+ */
 export function beforeCommit(key, step) {
   const scope = currentScope();
-  scope.transaction.beforeCommit.set(key, () => {
+  const { lastSteps } = scope.transaction;
+  const notes = lastSteps.get(key)?.notes ?? {};
+  function run() {
+    lastSteps.delete(key);
     // A member's scope lasts until the commit. Any other may have been left by then.
     if (!scope.member) applyScope(scope);
-    storage.run(scope, step);
-  });
+    storage.run(scope, step, notes);
+  }
+  lastSteps.set(key, { notes, run });
+  return notes;
 }
+
+/** Runs now what `beforeCommit` holds under `key`, if anything. */
+export const runEarly = (key) => currentScope().transaction.lastSteps.get(key)?.run();

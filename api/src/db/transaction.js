@@ -19,7 +19,7 @@ class Transaction {
   /** One moment for every time stamp of this transaction. */
   now = new Date();
   finished = false;
-  beforeCommit = new Map();
+  lastSteps = new Map();
   afterCommit = [];
   #firstFailure;
   #corked = false;
@@ -69,7 +69,7 @@ class Transaction {
     try {
       this.#send(this.readOnly ? 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY' : 'BEGIN');
       const result = await work(this);
-      for (const step of this.beforeCommit.values()) step();
+      for (const step of this.lastSteps.values()) step.run();
       const committed = this.#ask('COMMIT');
       this.finished = true;
       // PostgreSQL answers the COMMIT of a failed transaction with ROLLBACK, not with an error.

@@ -46,8 +46,8 @@ function respond(definition) {
       body: definition.body && readBody(definition.body, req),
     });
     if (res.headersSent) return;
-    res.status(definition.status).setHeader('Content-Type', 'application/json; charset=utf-8');
-    res.end(Buffer.from(successJson(definition.paged ? result : { data: result })));
+    const reply = Buffer.from(successJson(definition.paged ? result : { data: result }));
+    res.writeHead(definition.status, { 'Content-Type': 'application/json; charset=utf-8', 'Content-Length': reply.length }).end(reply);
   };
 }
 

@@ -1,6 +1,6 @@
 import { CASE_STATUSES } from '@teamcase/domain/cases';
 import { DataTypes } from 'sequelize';
-import { beforeCommit, currentScope, now, query, write } from '../db/scope.js';
+import { beforeCommit, currentScope, now, query, runEarly, write } from '../db/scope.js';
 import { defineTable } from '../db/table.js';
 
 const { ARRAY, BOOLEAN, DATE, DATEONLY, INTEGER, TEXT, UUID } = DataTypes;
@@ -27,32 +27,40 @@ export const Case = defineTable('cases', {
   sealed: ['title', 'description', 'locationText', 'externalRef'],
 });
 
-const TOUCH = 'UPDATE cases SET "updatedAt" = $3 WHERE "orgId" = $1 AND id = $2 AND "updatedAt" < $3';
+const TASK_SUMMARY = `
+  ("taskCount", "openTaskCount", "nextDueDate", "assigneeMemberIds", "openAssigneeMemberIds") = (
+    SELECT count(*), count(*) FILTER (WHERE status <> 'done'), min("dueDate") FILTER (WHERE status <> 'done'),
+           coalesce(array_agg(DISTINCT "assigneeMemberId") FILTER (WHERE "assigneeMemberId" IS NOT NULL), '{}'),
+           coalesce(array_agg(DISTINCT "assigneeMemberId") FILTER (WHERE "assigneeMemberId" IS NOT NULL AND status <> 'done'), '{}')
+    FROM tasks WHERE "orgId" = $1 AND "caseId" = $2 AND status <> 'cancelled')`;
+const TOUCH = `UPDATE cases SET "updatedAt" = greatest("updatedAt", $3), "termBits" = "termBits" | term_bits($4)`;
+const THE_CASE = 'WHERE "orgId" = $1 AND id = $2';
+const TOUCH_AND_SUMMARISE = `${TOUCH}, ${TASK_SUMMARY} ${THE_CASE}`;
+const TOUCH_IF_NEEDED = `${TOUCH} ${THE_CASE} AND ("updatedAt" < $3 OR $4::bigint[] <> '{}')`;
 
-const SUMMARISE_TASKS = `
-  UPDATE cases SET "updatedAt" = greatest("updatedAt", $3),
-    ("taskCount", "openTaskCount", "nextDueDate", "assigneeMemberIds", "openAssigneeMemberIds") = (
-      SELECT count(*), count(*) FILTER (WHERE status <> 'done'), min("dueDate") FILTER (WHERE status <> 'done'),
-             coalesce(array_agg(DISTINCT "assigneeMemberId") FILTER (WHERE "assigneeMemberId" IS NOT NULL), '{}'),
-             coalesce(array_agg(DISTINCT "assigneeMemberId") FILTER (WHERE "assigneeMemberId" IS NOT NULL AND status <> 'done'), '{}')
-      FROM tasks WHERE "orgId" = $1 AND "caseId" = $2 AND status <> 'cancelled')
-  WHERE "orgId" = $1 AND id = $2`;
+const owedKey = (caseId) => `case ${caseId}`;
 
-const touchKey = (caseId) => `touch ${caseId}`;
+/** What the transaction owes the case's row. It is paid in one write, however much was done in the case. */
+const owedTo = (caseId) =>
+  beforeCommit(owedKey(caseId), ({ touchedAt = null, tasksChanged, terms = [] }) =>
+    write(tasksChanged ? TOUCH_AND_SUMMARISE : TOUCH_IF_NEEDED, [currentScope().orgId, caseId, touchedAt, `{${terms.flat()}}`])
+  );
 
-/** Moves the case's `updatedAt`, and recounts its tasks if they changed: once, however much the transaction did to the case. */
+/** Moves the case's `updatedAt`, and recounts its tasks if they changed. */
 export function touchCase(caseId, { tasksChanged = false } = {}) {
-  const { orgId, transaction } = currentScope();
-  const key = touchKey(caseId);
-  if (!tasksChanged && transaction.beforeCommit.has(key)) return;
-  beforeCommit(key, () => write(tasksChanged ? SUMMARISE_TASKS : TOUCH, [orgId, caseId, now()]));
+  const owed = owedTo(caseId);
+  owed.touchedAt = now();
+  owed.tasksChanged ||= tasksChanged;
 }
 
-/** The case as it will stand after the commit, with what `touchCase` still owes it. */
+/** Adds hashed search terms to the case's Bloom filter. */
+export function markTerms(caseId, terms) {
+  if (terms.length > 0) (owedTo(caseId).terms ??= []).push(terms);
+}
+
+/** The case as it will stand after the commit. */
 export function rereadCase(caseId) {
-  const { beforeCommit: owed } = currentScope().transaction;
-  owed.get(touchKey(caseId))?.();
-  owed.delete(touchKey(caseId));
+  runEarly(owedKey(caseId));
   return Case.get(caseId);
 }
 

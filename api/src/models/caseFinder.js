@@ -30,7 +30,7 @@ function newStatement({ statuses, memberId, terms }, { sort = 'created', after }
     );
   }
 
-  /** False for most cases that lack one of these terms: see `term_bits` in the migrations. */
+  /** False only for cases that lack one of these terms, and quick: see `term_bits` in the migrations. */
   function mayHold(someTerms) {
     const bits = `(SELECT term_bits(${bind(someTerms)}))`;
     return `"termBits" & ${bits} = ${bits}`;
@@ -40,15 +40,14 @@ function newStatement({ statuses, memberId, terms }, { sort = 'created', after }
   return {
     bind,
     orderBy,
-    mayHold,
     rows: (text) => query(text, values),
     column: (text) => queryColumn(text, values),
 
     // CASE makes the cheap test come first.
-    hasTerms: () =>
-      terms
-        ? `CASE WHEN ${mayHold(terms)} THEN NOT EXISTS (SELECT FROM unnest(${bind(terms)}::bigint[]) term WHERE NOT ${HOLDS_TERM} OFFSET 0) END`
-        : 'true',
+    hasTerms(sought = terms) {
+      if (!sought) return 'true';
+      return `CASE WHEN ${mayHold(sought)} THEN NOT EXISTS (SELECT FROM unnest(${bind(sought)}::bigint[]) term WHERE NOT ${HOLDS_TERM} OFFSET 0) END`;
+    },
 
     /** The next `reach` cases in order, merged from one index range for each status. */
     stretch(reach) {
@@ -79,10 +78,10 @@ export function pickCases(ids, filter, page) {
   return sql.column(`SELECT ${ROW_VERSION} FROM ${sql.among(ids)} WHERE ${sql.hasTerms()} ${sql.orderBy} LIMIT ${sql.bind(page.limit)}`);
 }
 
-/** For each of the terms, how many of the next `reach` cases may hold it. */
+/** For each of the terms, how many of the next `reach` cases hold it. */
 export async function sampleTerms(filter, page, reach) {
   const sql = newStatement(filter, page);
-  const hits = filter.terms.map((term) => `count(*) FILTER (WHERE ${sql.mayHold([term])})`);
+  const hits = filter.terms.map((term) => `count(*) FILTER (WHERE ${sql.hasTerms([term])})`);
   return (await sql.rows(`SELECT ARRAY[${hits}]::int[] AS hits FROM ${sql.stretch(reach)}`))[0].hits;
 }
 
@@ -99,7 +98,7 @@ export function countCases(filter, { ids, reach, most, exceptId = null }) {
 /** At most `most` ids of cases that a member owns or has an open task in. A case can come more than once. */
 export const casesOfMember = ({ memberId, statuses }, most) =>
   queryColumn(
-    `SELECT "caseId" AS id FROM tasks WHERE "orgId" = $1 AND "assigneeMemberId" = $2 AND pending
+    `SELECT "caseId" FROM tasks WHERE "orgId" = $1 AND "assigneeMemberId" = $2 AND pending
      UNION ALL SELECT id FROM cases WHERE "orgId" = $1 AND "ownerMemberId" = $2 AND status = ANY($3)
      UNION ALL SELECT id FROM cases WHERE 'archived' = ANY($3) AND "orgId" = $1 AND status = 'archived' AND "openTaskCount" > 0
                                       AND $2 = ANY("openAssigneeMemberIds")

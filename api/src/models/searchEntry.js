@@ -1,15 +1,18 @@
 import { indexTerms, queryTerms } from '@teamcase/domain/search';
 import { currentScope, query, queryColumn, write } from '../db/scope.js';
-
-const asArray = (terms) => `{${[...terms].map(currentScope().keyring.hashTerm).join(',')}}`;
+import { markTerms } from './case.js';
 
 /** Makes a case findable by the `texts` of one thing in it. `source` is a key of the domain's MATCH_LABELS. */
-export const indexForSearch = (caseId, source, sourceId, texts) =>
+export function indexForSearch(caseId, source, sourceId, texts) {
+  const { orgId, keyring } = currentScope();
+  const terms = [...indexTerms(texts)].map(keyring.hashTerm);
   write(
     `INSERT INTO search_entries ("orgId", "caseId", source, "sourceId", terms) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT ("caseId", "orgId", source, "sourceId") DO UPDATE SET terms = excluded.terms`,
-    [currentScope().orgId, caseId, source, sourceId, asArray(indexTerms(texts))]
+    [orgId, caseId, source, sourceId, `{${terms}}`]
   );
+  markTerms(caseId, terms);
+}
 
 export const removeFromSearch = (caseId, source, sourceId) =>
   write('DELETE FROM search_entries WHERE "orgId" = $1 AND "caseId" = $2 AND source = $3 AND "sourceId" = $4', [

@@ -8,13 +8,15 @@ import { casesWithTerm } from '../models/searchEntry.js';
 export const EFFORT = {
   /** Cases in the short walk. */
   sample: 800,
+  /** Cases in which several words are compared. */
+  compared: 200,
   /** A walk passes this many cases in the time that looking one up and fetching it takes. */
   walkAdvantage: 8,
   /** A long walk gives up after this many cases for each one that the page holds. */
   walkPerResult: 300,
   /** Counting stops at this many matches. A member with fewer cases has them fetched, not walked to. */
   counted: 600,
-  /** Counting by a walk stops after this many cases. */
+  /** Counting also stops after this many cases. */
   countedAmong: 3000,
 };
 const MOST_WORDS_SAMPLED = 8;
@@ -24,12 +26,12 @@ const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const countAllCases = async () => sum(Object.values(await readTally()));
 const lookUp = async (term) => distinct(await casesWithTerm(term));
 
-/** The word that the fewest cases of the short walk may hold, and their number. */
+/** The word that the fewest of the next cases hold, and the `share` that do. */
 async function findRarest(filter, page) {
   const terms = filter.terms.slice(0, MOST_WORDS_SAMPLED);
-  const hitsOfEach = await sampleTerms({ ...filter, terms }, page, EFFORT.sample);
-  const hits = Math.min(...hitsOfEach);
-  return { rarest: terms[hitsOfEach.indexOf(hits)], hits };
+  const hits = await sampleTerms({ ...filter, terms }, page, EFFORT.compared);
+  const fewest = Math.min(...hits);
+  return { rarest: terms[hits.indexOf(fewest)], share: fewest / EFFORT.compared };
 }
 
 /** The page itself, if the short walk `found` it; or `ids` among which every match must be; or the `rarest` word, for a long walk. */
@@ -42,11 +44,11 @@ async function plan(filter, page) {
   const [found, total] = await Promise.all([walkCases(filter, page, EFFORT.sample), countAllCases()]);
   if (found.length === page.limit || total <= EFFORT.sample) return { found };
 
-  const { rarest, hits } = filter.terms.length > 1 ? await findRarest(filter, page) : { rarest: filter.terms[0], hits: found.length };
+  const { rarest, share } =
+    filter.terms.length > 1 ? await findRarest(filter, page) : { rarest: filter.terms[0], share: found.length / EFFORT.sample };
   // A few matches can be luck, and a walk that counted on them is slow. So their number is taken one standard deviation lower.
   const toWalk = (page.limit * EFFORT.sample) / (found.length - Math.sqrt(found.length));
-  const toLookUp = (hits / EFFORT.sample) * total;
-  return toWalk < toLookUp * EFFORT.walkAdvantage ? { rarest } : { ids: await lookUp(rarest) };
+  return toWalk < share * total * EFFORT.walkAdvantage ? { rarest } : { ids: await lookUp(rarest) };
 }
 
 const matchesNothing = ({ terms }) => terms?.length === 0;
@@ -67,6 +69,9 @@ export async function countMatches(filter, exceptId) {
   if (matchesNothing(filter)) return { rows: [], exact: true };
   const { counted: most, countedAmong: reach } = EFFORT;
   const [{ ids }, total] = await Promise.all([plan(filter, { sort: 'created', limit: PAGE_SIZE.default }), countAllCases()]);
-  const rows = await countCases(filter, { ids, reach, most, exceptId });
-  return { rows, exact: sum(rows.map(({ count }) => count)) < most && (Boolean(ids) || total <= reach) };
+  const rows = await countCases(filter, { ids: ids?.slice(0, reach), reach, most, exceptId });
+  // Without terms, every case that a walk meets is a match.
+  const matches = sum(rows.map(({ count }) => count));
+  const candidates = ids?.length ?? (filter.terms ? total : matches + 1);
+  return { rows, exact: matches < most && candidates <= reach };
 }

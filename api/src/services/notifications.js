@@ -62,15 +62,13 @@ export async function listUpcomingReminders(member) {
     [member.id, wallClock(timeZone, now()).date, MOST_SCHEDULED]
   );
   const cases = await findEach(Case, idsIn(tasks, 'caseId'));
-  return tasks
-    .filter(({ caseId }) => cases.has(caseId))
-    .map((task) => ({
-      key: reminderKey({ memberId: member.id, taskId: task.id, dueDate: task.dueDate }),
-      at: reminderMoment(task.dueDate, timeZone),
-      caseId: task.caseId,
-      taskId: task.id,
-      ...describeNotification('task_due', { task, caseName: nameCase(cases.get(task.caseId)) }),
-    }));
+  return tasks.map((task) => ({
+    key: reminderKey({ memberId: member.id, taskId: task.id, dueDate: task.dueDate }),
+    at: reminderMoment(task.dueDate, timeZone),
+    caseId: task.caseId,
+    taskId: task.id,
+    ...describeNotification('task_due', { task, caseName: nameCase(cases.get(task.caseId)) }),
+  }));
 }
 
 export const getPrefs = (member) => readPrefs(member.id);
