@@ -1,4 +1,4 @@
-import { useContext, useMemo, useSyncExternalStore } from 'react';
+import { useContext, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
 import { notifyManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { itemsOf } from '@teamcase/domain/checklists';
 import { openAnswerSheet } from '../services/answerSheet';
@@ -71,9 +71,18 @@ function findSheet({ drafts, member }, queryClient, { id: caseId, refCode }, che
   return sheets.get(checklistId);
 }
 
-/** The actions of services/answerSheet as `sheet`, the `unsaved` answers by item id, and its `sending` ids and last `failure`. */
+/**
+ * The actions of services/answerSheet as `sheet`, the `unsaved` answers by item id, and its `sending` ids and last `failure`. These follow
+ * a moment late, so that a tap does not wait for a whole screen: `useItemAnswer` shows it at once.
+ */
 export function useAnswerSheet(caseRecord, checklistId) {
   const sheet = findSheet(useContext(WorkspaceContext), useQueryClient(), caseRecord, checklistId);
-  const unsaved = useSyncExternalStore(sheet.subscribe, sheet.unsaved);
-  return { sheet, unsaved, ...useStore(sheet.status) };
+  const unsaved = useDeferredValue(useSyncExternalStore(sheet.subscribe, sheet.unsaved));
+  return { sheet, unsaved, ...useDeferredValue(useStore(sheet.status)) };
 }
+
+/** My unsaved `answer` to one item, if any, and whether it is `sending`. */
+export const useItemAnswer = (sheet, itemId) => ({
+  answer: useSyncExternalStore(sheet.subscribe, () => sheet.unsaved()[itemId]),
+  sending: useSyncExternalStore(sheet.status.subscribe, () => sheet.status.get().sending.includes(itemId)),
+});

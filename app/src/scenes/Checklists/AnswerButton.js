@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.input,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, userSelect: 'none' },
 });

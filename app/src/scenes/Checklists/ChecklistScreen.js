@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { mdiCheckAll, mdiClipboardTextOutline, mdiDotsVertical } from '@mdi/js';
 import { caseErrors, isArchived } from '@teamcase/domain/cases';
 import { findingOf, isAnswered, progressOf } from '@teamcase/domain/checklists';
@@ -54,9 +54,14 @@ export default function ChecklistScreen({ navigation, route }) {
   );
 }
 
-function Checklist({ caseRecord, checklist, taskFor, navigation, onBack }) {
+// Two components, so that the second is not drawn again until the answers have caught up.
+function Checklist(props) {
+  return <AnsweredChecklist {...props} {...useAnswers(props.caseRecord, props.checklist)} />;
+}
+
+const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklist, taskFor, navigation, onBack, ...answers }) {
   const member = useMember();
-  const { sheet, unsaved, sending, failure, items } = useAnswers(caseRecord, checklist);
+  const { sheet, unsaved, sending, failure, items, queuedPhotos } = answers;
   const [showingOptions, setShowingOptions] = useState(false);
   const idsUnder = (name) => [...items.keys()].filter((id) => FILTERS[name].matches(items.get(id), unsaved[id]));
   // A filter keeps the items that matched when it was chosen, so that none slips away from under a thumb.
@@ -76,17 +81,17 @@ function Checklist({ caseRecord, checklist, taskFor, navigation, onBack }) {
         if (shown.length === 0) return [];
         const answered = section.items.filter(({ id }) => isAnswered(items.get(id))).length;
         const heading = { id: `section ${index}`, title: section.title, count: `${answered} of ${section.items.length}` };
-        return [heading, ...shown.map((saved) => ({ id: saved.id, saved, item: items.get(saved.id), answer: unsaved[saved.id] }))];
+        return [heading, ...shown.map((saved) => ({ id: saved.id, saved, queuedPhotos: queuedPhotos[saved.id] }))];
       }),
-    [checklist, filter, items, unsaved]
+    [checklist, filter, items, queuedPhotos]
   );
 
   const archived = isArchived(caseRecord);
   const readOnly = !can(member, 'editCase', caseRecord);
   const createTask = useCallback((itemId) => navigation.setParams({ taskFor: itemId }), [navigation]);
-  const renderRow = ({ item: { id, ...row }, index }) =>
+  const renderRow = ({ item: row, index }) =>
     row.saved ? (
-      <ItemCard {...row} sending={sending.includes(id)} sheet={sheet} readOnly={readOnly} onCreateTask={createTask} />
+      <ItemCard saved={row.saved} queuedPhotos={row.queuedPhotos} sheet={sheet} readOnly={readOnly} onCreateTask={createTask} />
     ) : (
       <SectionHeading {...row} first={index === 0} />
     );
@@ -148,7 +153,7 @@ function Checklist({ caseRecord, checklist, taskFor, navigation, onBack }) {
       )}
     </Screen>
   );
-}
+});
 
 const rowType = (row) => row.saved?.type ?? 'heading';
 

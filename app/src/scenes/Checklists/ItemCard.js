@@ -6,18 +6,22 @@ import Card from '../../components/Card';
 import { Inline, Stack } from '../../components/Layout';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
+import { useItemAnswer } from '../../queries/checklists';
 import { useMemberName } from '../../queries/members';
 import { formatDateTime } from '../../utils/format';
 import MediaStrip from '../Media/MediaStrip';
 import AnswerControl from './AnswerControl';
 import FindingBadge from './FindingBadge';
 import FindingTasks from './FindingTasks';
+import { withMine } from './useAnswers';
 
 /** The case changes with every answer. As a prop it would redraw every card each time. */
 export const CaseContext = createContext(null);
 
-/** `saved` is the item as the server has it, `answer` my unsaved answer if there is one, and `item` the two together. */
-function ItemCard({ saved, item, answer, sending, sheet, readOnly, onCreateTask }) {
+/** `saved` is the item as the server has it. */
+function ItemCard({ saved, queuedPhotos, sheet, readOnly, onCreateTask }) {
+  const { answer, sending } = useItemAnswer(sheet, saved.id);
+  const item = withMine(saved, answer, queuedPhotos);
   const { id, label, type } = item;
   const finding = findingOf(item);
   const range = formatRange(item);

@@ -7,21 +7,25 @@ import { useUploads } from '../../queries/uploads';
 export const isTroubled = (answer) => Boolean(answer?.error || answer?.conflict);
 
 /** The item as it will stand once my unsaved answer and queued photos have arrived. */
-function withMine(item, answer, queuedPhotos) {
+export function withMine(item, answer, queuedPhotos) {
   if (!answer && !queuedPhotos) return item;
   const value = answer ? (readAnswer(item, answer.typed).value ?? null) : item.value;
   return { ...item, value, photoCount: item.photoCount + (queuedPhotos ?? 0) };
 }
 
-/** `useAnswerSheet`, and the checklist's `items` by id as this person sees them. */
+/** `useAnswerSheet`, the checklist's `items` by id as this person sees them, and the number of `queuedPhotos` of each. */
 export function useAnswers(caseRecord, checklist) {
   const answers = useAnswerSheet(caseRecord, checklist.id);
   const uploads = useUploads();
   const { unsaved } = answers;
-  const items = useMemo(() => {
+  const queuedPhotos = useMemo(() => {
     const queued = {};
     for (const { checklistItemId: id, kind } of uploads) if (id && kind === 'image') queued[id] = (queued[id] ?? 0) + 1;
-    return new Map(itemsOf(checklist).map((item) => [item.id, withMine(item, unsaved[item.id], queued[item.id])]));
-  }, [checklist, unsaved, uploads]);
-  return { ...answers, items };
+    return queued;
+  }, [uploads]);
+  const items = useMemo(
+    () => new Map(itemsOf(checklist).map((item) => [item.id, withMine(item, unsaved[item.id], queuedPhotos[item.id])])),
+    [checklist, unsaved, queuedPhotos]
+  );
+  return { ...answers, items, queuedPhotos };
 }
