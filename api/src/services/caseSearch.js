@@ -17,7 +17,7 @@ export const EFFORT = {
   /** Counting stops at this many matches. A member with fewer cases has them fetched, not walked to. */
   counted: 600,
   /** Counting also stops after this many cases. */
-  countedAmong: 3000,
+  countedAmong: 1500,
 };
 const MOST_WORDS_SAMPLED = 8;
 

@@ -13,7 +13,7 @@ import { applyTemplate } from './applyTemplate.js';
 import { lockCase, presentCase, requireVersion } from './caseAccess.js';
 import { announce } from './changes.js';
 import { discardCaseFiles } from './media/removal.js';
-import { isActiveMember, requireActiveMember } from './members.js';
+import { isActiveMember, notInTeam, requireActiveMember } from './members.js';
 import { notifyOfCaseStatus } from './notify.js';
 
 const NEW_CASE = {
@@ -39,9 +39,10 @@ const indexCase = (record) => indexForSearch(record.id, 'case', record.id, caseS
 export const getCase = async (caseId) => presentCase(await Case.get(caseId));
 
 export async function createCase(member, { id = randomUUID(), ownerMemberId = member.id, templateId, ...fields }) {
-  const [refNumber, earlier] = await Promise.all([lockNextRefNumber(), Case.find(id)]);
+  // Asked together, since other creators wait for as long as this takes.
+  const [refNumber, earlier, hasValidOwner] = await Promise.all([lockNextRefNumber(), Case.find(id), isActiveMember(ownerMemberId)]);
   if (earlier) return presentCase(earlier);
-  await requireActiveMember('ownerMemberId', ownerMemberId);
+  if (!hasValidOwner) throw notInTeam('ownerMemberId');
 
   const caseRecord = Case.insert({ ...NEW_CASE, ...fields, id, refNumber, ownerMemberId, createdBy: member.id, createdAt: now(), updatedAt: now() });
   shiftTally(caseRecord, { to: caseRecord.status });
