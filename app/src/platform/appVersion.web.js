@@ -1,6 +1,7 @@
+import { ignore } from '../utils/ignore';
+
 // Pages served over plain HTTP have no service worker. They work, but cannot start without a network.
 const workers = navigator.serviceWorker;
-const ignore = () => {};
 
 /** Saves the app's files for offline starts, and calls back once newer ones have replaced them. */
 export function watchForNewVersion(onNewVersion) {

@@ -2,10 +2,10 @@ import { Buffer } from 'buffer';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { v4 as uuid } from 'uuid';
+import { ignore } from '../utils/ignore';
 
 // A "source" is whatever stands for a file's bytes: a path here, a Blob in the browser. Only platform modules look inside one.
 const { fs } = BlobUtil;
-const ignore = () => {};
 
 // Worked out each time, because iOS moves the app's folders when it is updated.
 const root = () => `${fs.dirs.DocumentDir}/files-v1`;

@@ -1,6 +1,7 @@
 import { CASE_COMPARATORS, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
 import { connection } from '../services/connection';
 import { http } from '../services/http';
+import { ignore } from '../utils/ignore';
 import { caseActivityQuery, caseQuery } from './cases';
 import { checklistQuery } from './checklists';
 import { caseFoldersQuery, caseMediaQuery, saveThumbnailsAhead } from './media';
@@ -18,8 +19,6 @@ const DELAY_MS = 3000;
 const CASE_PARTS = [caseTasksQuery, caseNotesQuery, checklistQuery, caseMediaQuery, caseFoldersQuery, caseActivityQuery];
 // The `updatedAt` that each case had when it was last saved in full. It is kept, and wiped, with the reads that it describes.
 const PROGRESS_KEY = ['savedAhead'];
-
-const ignore = () => {};
 
 const myOpenCasesQuery = {
   queryKey: ['myOpenCases'],

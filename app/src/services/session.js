@@ -1,5 +1,6 @@
 import { keepsTokenInCookie } from '../platform/server';
 import { announceAccountChange, onAccountChangeElsewhere } from '../platform/tabs';
+import { ignore } from '../utils/ignore';
 import { forgetAwaitedCode, noteAwaitedCode } from './awaitedCode';
 import { connection } from './connection';
 import { deviceSettings } from './deviceStore';
@@ -14,8 +15,6 @@ import { forgetTokens, keepTokens, loadTokens, mayHoldSession, proveIdentity, re
 import { send } from './transport';
 
 const SESSION_ENDED = 'Your session has ended. Sign in again: your drafts and waiting uploads are kept.';
-
-const ignore = () => {};
 
 export const session = { get: sessionStore.get, subscribe: sessionStore.subscribe };
 

@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
 import { discard, fileStore, releaseUri, sourcesAreInMemory, uriOf } from '../../platform/files';
 import { forgetOpenedFiles } from '../../platform/opener';
+import { ignore } from '../../utils/ignore';
 import { addressOf, forgetAddresses } from './signedAddresses';
 import { download } from './downloads';
 
 export const THUMBNAIL_LIMITS = { onDevice: 5000, inMemory: 1200, savesBetweenTrims: 100 };
 
-const ignore = () => {};
 // Leaves a browser some of its six connections for everything else.
 const inDownloadTurn = pLimit(4);
 const shelves = new Map();

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { v4 as uuid } from 'uuid';
 import { discard, fileStore } from '../../platform/files';
 import { askBeforeClosing, inTurnWithTabs, openTabChannel } from '../../platform/tabWork';
+import { ignore } from '../../utils/ignore';
 import { createStore } from '../createStore';
 import { deviceStore } from '../deviceStore';
 import { http } from '../http';
@@ -18,7 +19,6 @@ const BATCH_FULL = `At most ${MEDIA_LIMITS.batch} files can be added at once. Ad
 const UNREADABLE = 'This file could not be read. If it is stored online, download it first.';
 const NO_ROOM = 'There is not enough free space on this device to keep this file until it is sent.';
 
-const ignore = () => {};
 const destinationOf = ({ id, refCode, title }) => ({ caseId: id, caseLabel: `${refCode} · ${title}` });
 
 /**

@@ -1,10 +1,10 @@
+import { ignore } from '../../utils/ignore';
 import { withoutAddresses } from '../media/signedAddresses';
 import { addToMediaList } from '../media/mediaList';
 import { sessionStore } from '../sessionStore';
 import { startSending } from './sender';
 import { openUploadQueue } from './uploadQueue';
 
-const ignore = () => {};
 const queues = new Map();
 
 export function uploadQueueOf(memberId) {

@@ -1,0 +1,2 @@
+/** For a failure or a callback that needs no answer. */
+export const ignore = () => {};
