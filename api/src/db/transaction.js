@@ -70,10 +70,11 @@ class Transaction {
       this.#send(this.readOnly ? 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY' : 'BEGIN');
       const result = await work(this);
       for (const step of this.lastSteps.values()) step.run();
-      const committed = this.#ask('COMMIT');
+      // A reader has nothing to wait for. On a busy server its COMMIT travels with the start of the connection's next transaction.
+      const committed = this.readOnly ? this.#send('COMMIT') : this.#ask('COMMIT');
       this.finished = true;
       // PostgreSQL answers the COMMIT of a failed transaction with ROLLBACK, not with an error.
-      if ((await committed).command !== 'COMMIT') throw new Error('The transaction was rolled back');
+      if (committed && (await committed).command !== 'COMMIT') throw new Error('The transaction was rolled back');
       return result;
     } catch (error) {
       this.finished = true;
