@@ -16,8 +16,8 @@ const records = new LRUCache({ maxSize: 32 * 2 ** 20, ttl: 5 * 60_000, ttlResolu
 // Otherwise the text of a deleted record could stay in memory for as long as the server is quiet.
 setInterval(() => records.purgeStale(), 60_000).unref();
 
-/** The frozen records of these row versions, in their order. */
-export async function recall(table, versions) {
+/** The frozen records of these row versions, in their order. Without `keep`, those that had to be fetched are not remembered. */
+export async function recall(table, versions, { keep = true } = {}) {
   const { orgId, transaction } = currentScope();
   // Otherwise a row could change between the two reads, or change twice and keep its version.
   if (!transaction.readOnly) throw new Error('Cached records need a read-only transaction');
@@ -32,7 +32,7 @@ export async function recall(table, versions) {
     if (known[index]) return known[index];
     const row = rows.get(idOfVersion(version));
     const record = shareRecord(table.fromRow(row));
-    records.set(prefix + version, record, { size: bytesOf(row) });
+    if (keep) records.set(prefix + version, record, { size: bytesOf(row) });
     return record;
   });
 }

@@ -27,12 +27,12 @@ async function findByReference(q, { statuses, memberId }) {
 // Sorts before every case, for the page that follows one holding nothing but the referenced case.
 const START_KEYS = { updated: ['9999-12-31T00:00:00.000Z', 0], due: ['0001-01-01', 0], created: [2 ** 31 - 1] };
 
-/** A page of case records, with the hashed `terms` that were sought and the case that was `referenced`, if any. */
-export async function findCasePage(member, { status, sort, cursor, limit, mine, q }) {
+/** A page of case records, with the hashed `terms` that were sought and the case that was `referenced`, if any. `options` are `recall`'s. */
+export async function findCasePage(member, { status, sort, cursor, limit, mine, q }, options) {
   const after = readCursor(cursor, CURSOR_PARTS[sort]);
   const filter = toFilter(member, { mine, q }, status ? [status] : UNARCHIVED_STATUSES);
   const referenced = await findByReference(q, filter);
-  const found = await recall(Case, await findCases(filter, { sort, after, limit: limit + (referenced ? 2 : 1) }));
+  const found = await recall(Case, await findCases(filter, { sort, after, limit: limit + (referenced ? 2 : 1) }), options);
 
   const others = referenced ? found.filter(({ id }) => id !== referenced.id) : found;
   const keyOf = (record) => (record === referenced ? START_KEYS[sort] : CASE_ORDERS[sort].keyOf(record));

@@ -14,6 +14,9 @@ import { EXPORT_PAGE, pagesOf } from './pagesOf.js';
 // A spreadsheet runs a cell that starts with "=", "+", "-" or "@", unless an apostrophe comes first. Some split at semicolons and tabs too.
 const FORMAT = { record_delimiter: 'windows', escape_formulas: true, quoted_match: /[\r\n;\t]/ };
 
+// An export reads each case once, and would only push everyone's lists out of the cache.
+const ONCE = { keep: false };
+
 const yesOrNo = (value) => (value ? 'Yes' : 'No');
 
 function timeIn(timeZone, moment) {
@@ -66,7 +69,7 @@ const csvFile = (list, { organisation }, chunks) => ({
 export async function openCasesCsv(asMember, filter) {
   const team = await asMember(readTeam);
   // Newest first is the one order in which a case cannot move, and so be missed, while the pages are being read.
-  const pages = pagesOf((page) => asMember((member) => findCasePage(member, { ...filter, ...page, sort: 'created' })));
+  const pages = pagesOf((page) => asMember((member) => findCasePage(member, { ...filter, ...page, sort: 'created' }, ONCE)));
   return csvFile('cases', team, writeCsv(caseColumns(team), pages));
 }
 
