@@ -7,7 +7,7 @@ import { currentScope } from './scope.js';
 /** A row's id, followed by the number of the transaction that last wrote to it. */
 export const ROW_VERSION = 'concat(id, xmin)';
 
-export const idOfVersion = (version) => version.slice(0, 36);
+const idOfVersion = (version) => version.slice(0, 36);
 
 // A record is held twice, as an object and as JSON, at up to two bytes a letter.
 const bytesOf = (row) => 2000 + 4 * row.sealed.length;

@@ -3,8 +3,9 @@ import { now } from '../db/scope.js';
 import { ActivityEntry, appendActivity } from '../models/activityEntry.js';
 import { Case, touchCase } from '../models/case.js';
 import { announce } from './changes.js';
-import { cursorParts, readCursor, toPage } from './paging.js';
+import { cursorOf, cursorParts, readCursor, toPage } from './paging.js';
 
+const CURSOR = cursorOf(cursorParts.count);
 const BEFORE_ALL = 2 ** 31 - 1;
 
 /** Logs what a member did in a locked case, moves its `updatedAt`, and tells other devices. `domain/activity.js` lists the types. */
@@ -28,7 +29,7 @@ export function recordChanges(member, caseId, changes, { ownTypes, restType, pay
 }
 
 export async function listActivity(caseId, { cursor, limit }) {
-  const [before] = readCursor(cursor, [cursorParts.count]) ?? [BEFORE_ALL];
+  const [before] = readCursor(cursor, CURSOR) ?? [BEFORE_ALL];
   const [, entries] = await Promise.all([
     Case.get(caseId),
     ActivityEntry.select('"caseId" = $2 AND ordinal < $3 ORDER BY ordinal DESC LIMIT $4', [caseId, before, limit + 1]),

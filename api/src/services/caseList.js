@@ -5,10 +5,10 @@ import { CASE_ORDERS } from '../models/caseFinder.js';
 import { hashedQueryTerms, matchedSources } from '../models/searchEntry.js';
 import { presentCase } from './caseAccess.js';
 import { countMatches, findCases } from './caseSearch.js';
-import { cursorParts, readCursor, toPage } from './paging.js';
+import { cursorOf, cursorParts, readCursor, toPage } from './paging.js';
 
 const { time, date, count } = cursorParts;
-const CURSOR_PARTS = { updated: [time, count], due: [date, count], created: [count] };
+const CURSORS = { updated: cursorOf(time, count), due: cursorOf(date, count), created: cursorOf(count) };
 
 const toFilter = (member, { mine, q }, statuses) => ({
   statuses,
@@ -29,7 +29,7 @@ const START_KEYS = { updated: ['9999-12-31T00:00:00.000Z', 0], due: ['0001-01-01
 
 /** A page of case records, with the hashed `terms` that were sought and the case that was `referenced`, if any. `options` are `recall`'s. */
 export async function findCasePage(member, { status, sort, cursor, limit, mine, q }, options) {
-  const after = readCursor(cursor, CURSOR_PARTS[sort]);
+  const after = readCursor(cursor, CURSORS[sort]);
   const filter = toFilter(member, { mine, q }, status ? [status] : UNARCHIVED_STATUSES);
   const referenced = await findByReference(q, filter);
   const found = await recall(Case, await findCases(filter, { sort, after, limit: limit + (referenced ? 2 : 1) }), options);
@@ -41,7 +41,7 @@ export async function findCasePage(member, { status, sort, cursor, limit, mine, 
 
 export async function listCases(member, request) {
   const { data, nextCursor, terms, referenced } = await findCasePage(member, request);
-  const sources = terms && (await matchedSources(data, terms));
+  const sources = terms && data.length > 0 ? await matchedSources(data, terms) : undefined;
   const matchedIn = (record) => (record === referenced ? ['case'] : sources?.get(record.id));
   return { data: data.map((record) => presentCase(record, matchedIn(record))), nextCursor };
 }

@@ -12,8 +12,9 @@ import { recordActivity } from './activity.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
 import { announce } from './changes.js';
 import { requireInCase } from './lookUps.js';
-import { cursorParts, readCursor, toPage } from './paging.js';
+import { cursorOf, cursorParts, readCursor, toPage } from './paging.js';
 
+const CURSOR = cursorOf(z.boolean(), cursorParts.count);
 const NEW_NOTE = { pinned: false, sharedBy: null, editedAt: null, version: 1 };
 
 const presentNote = (note) => ({ ...note, shared: note.sharedBy !== null });
@@ -29,7 +30,7 @@ function logNote(member, { id, caseId }, type, payload) {
 export const allNotes = async (caseId) => (await notesOfCase(caseId)).map(presentNote);
 
 export async function listNotes(caseId, { cursor, limit, taskId }) {
-  const after = readCursor(cursor, [z.boolean(), cursorParts.count]);
+  const after = readCursor(cursor, CURSOR);
   const [, notes] = await Promise.all([Case.get(caseId), notesOfCase(caseId, { taskId, after, limit: limit + 1 })]);
   return toPage(notes.map(presentNote), limit, (note) => [note.pinned, note.ordinal]);
 }

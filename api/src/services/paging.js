@@ -9,13 +9,14 @@ export const cursorParts = {
   id: z.guid(),
 };
 
-/** The sort key inside a cursor, checked against its `parts`; undefined on the first page. */
-export function readCursor(cursor, parts) {
+/** The schema of a cursor with these parts. Make it once, since that takes longer than checking a cursor. */
+export const cursorOf = (...parts) => z.tuple(parts);
+
+/** The sort key inside a cursor, checked against its `schema`; undefined on the first page. */
+export function readCursor(cursor, schema) {
   if (!cursor) return undefined;
   try {
-    const key = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    if (key.length !== parts.length) throw new RangeError();
-    return parts.map((part, index) => part.parse(key[index]));
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
     throw invalidField('cursor', 'Cursor is not valid. Pass the nextCursor of the previous page, with the same sort.');
   }

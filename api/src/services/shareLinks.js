@@ -12,8 +12,9 @@ import { recordActivity } from './activity.js';
 import { lockCase, lockCaseOf, lockCasesOf } from './caseAccess.js';
 import { announce } from './changes.js';
 import { isActiveMember } from './members.js';
-import { cursorParts, readCursor, toPage } from './paging.js';
+import { cursorOf, cursorParts, readCursor, toPage } from './paging.js';
 
+const CURSOR = cursorOf(cursorParts.time, cursorParts.id);
 const HOUR_MS = 3600_000;
 
 const presentLink = ({ tokenHash, ...link }) => link;
@@ -21,7 +22,7 @@ const presentLink = ({ tokenHash, ...link }) => link;
 export const announceLink = ({ id, caseId }) => announce({ type: 'shareLink', id, caseId });
 
 export async function listShareLinks(caseId, { cursor, limit }) {
-  const after = readCursor(cursor, [cursorParts.time, cursorParts.id]);
+  const after = readCursor(cursor, CURSOR);
   const [, links] = await Promise.all([Case.get(caseId), linksOfCase(caseId, { after, limit: limit + 1 })]);
   return toPage(links.map(presentLink), limit, (link) => [link.createdAt, link.id]);
 }

@@ -3,7 +3,9 @@ import { Case } from '../models/case.js';
 import { Member } from '../models/member.js';
 import { countPendingTasks, listTasksOfCase, pendingTaskIds, pendingTasks, Task } from '../models/task.js';
 import { withExtras } from '../replyJson.js';
-import { cursorParts, readCursor, toPage } from './paging.js';
+import { cursorOf, cursorParts, readCursor, toPage } from './paging.js';
+
+const CURSOR = cursorOf(cursorParts.date, cursorParts.time, cursorParts.id);
 
 export const getTask = (taskId) => Task.get(taskId);
 
@@ -22,7 +24,7 @@ export const openTaskIds = async (member, { assignee, urgent, dueBefore }) =>
 
 /** Open tasks across cases, soonest first, each with what a list needs to know of its case. */
 export async function listOpenTasks(member, { assignee, urgent, dueBefore, cursor, limit }) {
-  const after = readCursor(cursor, [cursorParts.date, cursorParts.time, cursorParts.id]);
+  const after = readCursor(cursor, CURSOR);
   const tasks = await pendingTasks({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, dueBefore, after, limit: limit + 1 });
   const page = toPage(tasks, limit, (task) => [task.dueDate ?? NO_DUE_DATE, task.createdAt, task.id]);
 

@@ -11,9 +11,11 @@ import { recordActivity } from '../activity.js';
 import { lockCase, lockCaseOf } from '../caseAccess.js';
 import { announce } from '../changes.js';
 import { requireInCase } from '../lookUps.js';
-import { cursorParts, readCursor, toPage } from '../paging.js';
+import { cursorOf, cursorParts, readCursor, toPage } from '../paging.js';
 import { signVariant } from './downloads.js';
 import { keyOfPart } from './files.js';
+
+const CURSOR = cursorOf(cursorParts.time, cursorParts.id);
 
 export const isReady = (item) => item.state === 'ready';
 export const aboutItem = (item) => ({ mediaId: item.id, subject: item.fileName });
@@ -44,7 +46,7 @@ export function unlessDeleted(error) {
 export const getMedia = async (member, mediaId) => presentMedia(visibleTo(member, await MediaItem.get(mediaId)));
 
 export async function listMedia(caseId, { cursor, limit, ...filter }) {
-  const after = readCursor(cursor, [cursorParts.time, cursorParts.id]);
+  const after = readCursor(cursor, CURSOR);
   const [, items] = await Promise.all([Case.get(caseId), readyMedia(caseId, { ...filter, after, limit: limit + 1 })]);
   const { data, nextCursor } = toPage(items, limit, (item) => [item.capturedAt, item.id]);
   return { data: data.map(presentMedia), nextCursor };
