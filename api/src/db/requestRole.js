@@ -5,6 +5,7 @@ import { runScript } from './migrate.js';
 import { asSystem, inAccounts, query, takeTurn } from './scope.js';
 
 const NO_PRIVILEGE = '42501';
+const MADE_MEANWHILE = ['23505', '42710'];
 const BOOKKEEPING_TABLES = ['migrations', 'installation'];
 
 const dataTables = () =>
@@ -22,10 +23,14 @@ async function ensureRole(role) {
   );
   const script = [!state && `CREATE ROLE ${role} NOLOGIN;`, !state?.usable && `GRANT ${role} TO CURRENT_USER;`].filter(Boolean).join(' ');
   try {
-    if (script) await runScript(script);
+    if (script) await runScript(`SAVEPOINT role; ${script}`);
   } catch (error) {
-    if (error.code !== NO_PRIVILEGE) throw error;
-    throw new SetupError(`The role in DATABASE_URL needs CREATEROLE, or an administrator must run this for it: ${script}`);
+    if (error.code === NO_PRIVILEGE) {
+      throw new SetupError(`The role in DATABASE_URL needs CREATEROLE, or an administrator must run this for it: ${script}`);
+    }
+    // Roles belong to the whole PostgreSQL server and turns to one database, so an installation in another can get there first.
+    if (!MADE_MEANWHILE.includes(error.code)) throw error;
+    await runScript('ROLLBACK TO SAVEPOINT role');
   }
 }
 
