@@ -5,6 +5,7 @@ import { migrate } from './db/migrate.js';
 import { oneServerAtATime } from './db/oneServerAtATime.js';
 import { prepareRequestRole } from './db/requestRole.js';
 import { declareQueues } from './jobRunner.js';
+import { flushChanges } from './services/changes.js';
 import { closeFiles } from './services/media/files.js';
 
 /** Makes the data ready for services, without serving or running jobs. Resolves to a function that closes it. */
@@ -18,7 +19,7 @@ export async function openInstallation(settings) {
     await closeDatabase();
     throw error;
   }
-  const close = () => closeJobQueue().finally(closeFiles).finally(closeDatabase);
+  const close = () => closeJobQueue().finally(closeFiles).finally(flushChanges).finally(closeDatabase);
   try {
     await oneServerAtATime(declareQueues);
     await prepareRequestRole();

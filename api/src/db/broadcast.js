@@ -10,11 +10,11 @@ const RECONNECT_MS = 1000;
 /** Emits `message`, and `gap` when messages may have been missed. */
 export const broadcasts = new EventEmitter();
 
-/** The message's JSON must stay under PostgreSQL's limit of 8,000 bytes. */
+/** The message's JSON must stay under PostgreSQL's limit of 8,000 bytes. It never rejects. */
 export function broadcast(message) {
   if (isEmbedded()) return broadcasts.emit('message', message);
   const notify = (connection) => connection.query('SELECT pg_notify($1, $2)', [CHANNEL, JSON.stringify(message)]);
-  withConnection(notify).catch((error) => logFault('a broadcast', error));
+  return withConnection(notify).catch((error) => logFault('a broadcast', error));
 }
 
 /** Resolves to a function that stops listening. */

@@ -9,7 +9,9 @@ const MOST_CHANGES = 40;
 const gathered = new Map();
 
 function flush(orgId) {
-  const changes = [...gathered.get(orgId).values()];
+  const { byRecord, timer } = gathered.get(orgId);
+  const changes = [...byRecord.values()];
+  clearTimeout(timer);
   gathered.delete(orgId);
   if (changes.length <= MOST_CHANGES) return broadcast({ orgId, changes });
   // Changes to members always travel, since they close the sockets of people who were removed.
@@ -20,13 +22,13 @@ function flush(orgId) {
 export function announce(change) {
   const { orgId } = currentScope();
   afterCommit(() => {
-    if (!gathered.has(orgId)) {
-      gathered.set(orgId, new Map());
-      setTimeout(flush, GATHER_MS, orgId).unref();
-    }
-    gathered.get(orgId).set(`${change.type} ${change.id}`, change);
+    if (!gathered.has(orgId)) gathered.set(orgId, { byRecord: new Map(), timer: setTimeout(flush, GATHER_MS, orgId) });
+    gathered.get(orgId).byRecord.set(`${change.type} ${change.id}`, change);
   });
 }
+
+/** Sends what is gathered now, so that devices on other servers hear of a stopping server's last changes. */
+export const flushChanges = () => Promise.all([...gathered.keys()].map(flush));
 
 /** Makes a user's open devices prove again that their session stands. */
 export const announceSessionsEnded = (userId) => afterCommit(() => broadcast({ userId }));

@@ -55,6 +55,16 @@ test('a change and a removal made on one server reach a device on the other', as
   assert.equal(await device.closed, 4403);
 });
 
+test('the last change made on a server that stops reaches a device on another', async () => {
+  const { owner } = await createTeam(first);
+  const device = await watch(first, owner);
+  const leaving = await startServerProcess({ ...settings, DATA_DIR: newPath() });
+  const { id } = (await through(leaving, owner, 'POST', '/cases', { title: 'Last one' })).body.data;
+  const { output } = await leaving.stop();
+  assert.doesNotMatch(output, /Fault/);
+  await eventually(() => device.changes().some((change) => change.id === id), 'the change');
+});
+
 test('a file uploaded to one server is served by the other', async () => {
   const { owner } = await createTeam(first);
   const bytes = await photo();
