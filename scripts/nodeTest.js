@@ -4,6 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { QUICK_START } from '../api/test/support/quickStart.js';
 
 const [folder, ...options] = process.argv.slice(2);
 const files = readdirSync(folder, { recursive: true })
@@ -11,5 +12,5 @@ const files = readdirSync(folder, { recursive: true })
   .map((file) => join(folder, file));
 if (files.length === 0) throw new Error(`There are no tests in ${folder}.`);
 
-const args = ['--test', '--test-reporter=spec', `--test-concurrency=${availableParallelism()}`, ...options, ...files];
+const args = [...QUICK_START, '--test', '--test-reporter=spec', `--test-concurrency=${availableParallelism()}`, ...options, ...files];
 process.exitCode = spawnSync(process.execPath, args, { stdio: 'inherit' }).status ?? 1;

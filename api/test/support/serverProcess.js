@@ -3,15 +3,16 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import getPort from 'get-port';
 import { createMailbox } from './mailbox.js';
+import { QUICK_START } from './quickStart.js';
 import { startRelay } from './relay.js';
 
 const CLOCK = new URL('./movableClock.js', import.meta.url).href;
 const TEAMCASE = fileURLToPath(new URL('../../../bin/teamcase.js', import.meta.url));
 
 /** Runs the `teamcase` command with only the given settings, so that a developer's own never reach a test. */
-export function spawnTeamcase(args, settings, { program = TEAMCASE } = {}) {
+export function spawnTeamcase(args, settings, { program = TEAMCASE, nodeFlags = process.execArgv } = {}) {
   const { PATH, SystemRoot, TMPDIR } = process.env;
-  const child = spawn(process.execPath, ['--import', CLOCK, program, ...args], {
+  const child = spawn(process.execPath, [...nodeFlags, '--import', CLOCK, program, ...args], {
     env: { PATH, SystemRoot, TMPDIR, MOVABLE_CLOCK: true, ...settings },
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   });
@@ -61,14 +62,8 @@ export async function startServerProcess(settings, options) {
 export async function startServerForApp(settings) {
   const port = await getPort({ host: '127.0.0.1' });
   const { url: appUrl, cut, stall, restore, close } = await startRelay(port);
-  const server = await startServerProcess({
-    IN_MEMORY: true,
-    PORT: port,
-    PUBLIC_URL: appUrl,
-    LOG_FAULT_MESSAGES: true,
-    RATE_LIMIT_PER_MINUTE: 1e6,
-    ...settings,
-  }).catch(async (error) => {
+  const defaults = { IN_MEMORY: true, PORT: port, PUBLIC_URL: appUrl, LOG_FAULT_MESSAGES: true, RATE_LIMIT_PER_MINUTE: 1e6 };
+  const server = await startServerProcess({ ...defaults, ...settings }, { nodeFlags: QUICK_START }).catch(async (error) => {
     await close();
     throw error;
   });
