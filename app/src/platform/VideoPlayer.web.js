@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { ignore } from '../utils/ignore';
 
 export const playsVideos = true;
 
@@ -10,7 +11,7 @@ export default function VideoPlayer({ url, label, onError, onUnplayable }) {
     // The browser can play the sound of some files whose picture it cannot.
     if (!video.videoWidth) return onUnplayable();
     video.currentTime = position.current.seconds;
-    if (position.current.playing) video.play().catch(() => {});
+    if (position.current.playing) video.play().catch(ignore);
   }
 
   function remember({ target: video }) {

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { http } from '../services/http';
 import { reloadSession } from '../services/session';
+import { ignore } from '../utils/ignore';
 import { membersQuery } from './members';
 import { useMember } from './session';
 
@@ -11,7 +12,7 @@ const invitesQuery = {
 };
 
 // A reload that is already under way may predate the write, so this one shares with none. If it fails, the next connection repeats it.
-const reloadAccount = () => reloadSession().catch(() => {});
+const reloadAccount = () => reloadSession().catch(ignore);
 
 export const useInvites = () => useQuery(invitesQuery);
 

@@ -1,5 +1,6 @@
 import { hydrate } from '@tanstack/react-query';
 import { v5 as nameToId } from 'uuid';
+import { ignore } from '../utils/ignore';
 import { deviceStore } from './deviceStore';
 
 // In characters of JSON. A row has room for the most tasks or checklist items that a case can have.
@@ -51,7 +52,7 @@ export function openSavedReads(memberId, queryClient, limits = SAVED_LIMITS) {
   const remember = (key, { queryHash, meta, updatedAt, data }, size) => saved.set(queryHash, { key, queryHash, meta, updatedAt, data, size });
 
   // A full disk costs only offline reading, and the next fetch tries again.
-  const tolerate = (write) => write.catch(() => {});
+  const tolerate = (write) => write.catch(ignore);
 
   function forget(query) {
     changed.delete(query);

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { version } from '../../../package.json';
 import { loadSentry } from '../../platform/sentry';
+import { ignore } from '../../utils/ignore';
 import { onRequestFailure } from '../transport';
 import { scrubEvent, scrubText } from './scrub';
 
@@ -33,7 +34,7 @@ async function startSentry(dsn) {
 export function startCrashReports(dsn = process.env.TEAMCASE_SENTRY_DSN) {
   if (!dsn) return () => {};
   // If the SDK cannot be loaded, the app carries on without it.
-  const started = (starting = startSentry(dsn).catch(() => {}));
+  const started = (starting = startSentry(dsn).catch(ignore));
   const stopListening = onRequestFailure(({ method, path, status, code }) => {
     const route = scrubText(path.replace(/[\da-f-]{36}/g, ':id'));
     started.then((sdk) => sdk?.addBreadcrumb({ category: FAILED_REQUEST, level: 'warning', data: { method, route, status, code } }));
