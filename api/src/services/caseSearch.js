@@ -34,21 +34,25 @@ async function findRarest(filter, page) {
   return { rarest: terms[hits.indexOf(fewest)], share: fewest / EFFORT.compared };
 }
 
-/** The page itself, if the short walk `found` it; or `ids` among which every match must be; or the `rarest` word, for a long walk. */
-async function plan(filter, page) {
-  if (filter.memberId) {
-    const mine = await casesOfMember(filter, EFFORT.counted);
-    if (mine.length < EFFORT.counted) return { ids: distinct(mine) };
-  }
-  if (!filter.terms) return { found: await walkCases(filter, page, page.limit) };
+/** The ids of the member's cases, if the filter names one who has few enough to fetch. */
+async function fewOfMember(filter) {
+  const ids = filter.memberId && (await casesOfMember(filter, EFFORT.counted));
+  return ids?.length < EFFORT.counted ? distinct(ids) : undefined;
+}
+
+/**
+ * For a filter with words: the page itself, if the short walk `found` it; or `ids` among which every match must be; or the `rarest`
+ * word, for a long walk. `total` is the number of all cases.
+ */
+async function planSearch(filter, page) {
   const [found, total] = await Promise.all([walkCases(filter, page, EFFORT.sample), countAllCases()]);
-  if (found.length === page.limit || total <= EFFORT.sample) return { found };
+  if (found.length === page.limit || total <= EFFORT.sample) return { total, found };
 
   const { rarest, share } =
     filter.terms.length > 1 ? await findRarest(filter, page) : { rarest: filter.terms[0], share: found.length / EFFORT.sample };
   // A few matches can be luck, and a walk that counted on them is slow. So their number is taken one standard deviation lower.
   const toWalk = (page.limit * EFFORT.sample) / (found.length - Math.sqrt(found.length));
-  return toWalk < share * total * EFFORT.walkAdvantage ? { rarest } : { ids: await lookUp(rarest) };
+  return toWalk < share * total * EFFORT.walkAdvantage ? { total, rarest } : { total, ids: await lookUp(rarest) };
 }
 
 const matchesNothing = ({ terms }) => terms?.length === 0;
@@ -56,7 +60,11 @@ const matchesNothing = ({ terms }) => terms?.length === 0;
 /** The row versions of one page of the cases that pass a filter. */
 export async function findCases(filter, page) {
   if (matchesNothing(filter)) return [];
-  const { found, ids, rarest } = await plan(filter, page);
+  const mine = await fewOfMember(filter);
+  if (mine) return pickCases(mine, filter, page);
+  if (!filter.terms) return walkCases(filter, page, page.limit);
+
+  const { found, ids, rarest } = await planSearch(filter, page);
   if (found) return found;
   if (ids) return pickCases(ids, filter, page);
   const walked = await walkCases(filter, page, page.limit * EFFORT.walkPerResult);
@@ -68,7 +76,8 @@ export async function findCases(filter, page) {
 export async function countMatches(filter, exceptId) {
   if (matchesNothing(filter)) return { rows: [], exact: true };
   const { counted: most, countedAmong: reach } = EFFORT;
-  const [{ ids }, total] = await Promise.all([plan(filter, { sort: 'created', limit: PAGE_SIZE.default }), countAllCases()]);
+  const mine = await fewOfMember(filter);
+  const { ids, total } = filter.terms && !mine ? await planSearch(filter, { sort: 'created', limit: PAGE_SIZE.default }) : { ids: mine };
   const rows = await countCases(filter, { ids: ids?.slice(0, reach), reach, most, exceptId });
   // Without terms, every case that a walk meets is a match.
   const matches = sum(rows.map(({ count }) => count));
