@@ -53,6 +53,11 @@ export const caseFilterSchema = z.object({
 });
 export const caseListQuerySchema = caseFilterSchema.extend(pageFields);
 
+export const MAX_CASES_PER_CHECK = 1000;
+export const caseCheckSchema = z.object({
+  ids: z.array(uuid('Case'), 'Ids must be a list.').max(MAX_CASES_PER_CHECK, `At most ${MAX_CASES_PER_CHECK} cases can be checked at once.`),
+});
+
 export const formatRefCode = (refNumber) => `C-${String(refNumber).padStart(4, '0')}`;
 
 /** The number in `42`, `c-42`, `#42` or `C-0042`; null for any other text. */

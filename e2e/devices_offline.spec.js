@@ -55,6 +55,29 @@ test('my open cases can be read and searched after a cold start without a networ
   await expect(shownText(page, 'Order a gasket')).toBeVisible();
 });
 
+test('a case that was deleted while the device was away is gone from it once it has reconnected', async ({ open, server, createTeam }) => {
+  const { owner, ben } = await createTeam({ ben: 'user' });
+  const mistake = await owner.post('/cases', { title: 'Wrong customer' });
+  await owner.post(`/cases/${mistake.id}/notes`, { body: 'Door code 4711' });
+  await owner.post('/cases', { title: 'Boiler service' });
+  const page = await open(ben);
+  await appIsSaved(page);
+  await button(page, /Wrong customer/).click();
+  await expect.poll(() => storedText(page)).toContain('Door code 4711');
+
+  server.cut();
+  await owner.delete(`/cases/${mistake.id}`);
+  await page.goto('/app/tasks');
+  await expect(page.getByText(BANNER)).toBeVisible();
+  server.restore();
+  await expect.poll(() => storedText(page), { timeout: 25_000 }).not.toMatch(/Wrong customer|Door code 4711/);
+
+  server.cut();
+  await page.goto('/app/');
+  await expect(button(page, /Boiler service/)).toBeVisible();
+  await expect(button(page, /Wrong customer/)).toBeHidden();
+});
+
 test('a draft typed offline survives a restart, and the app points to it on reconnection', async ({ open, server, createTeam }) => {
   const { owner } = await createTeam();
   const page = await open(owner);

@@ -145,6 +145,7 @@ test('bad input is refused with its cause, and changes nothing', async () => {
     [400, /not a valid id/, 'GET', '/cases/42', undefined, { Accept: 'text/html, */*; q=.2' }],
     [400, /Changes must be/, 'POST', '/tasks/bulk', { tasks: [{ id: before.id, version: 1 }] }],
     [400, /Limit/, 'GET', '/cases?limit=201'],
+    [400, /At most 1000 cases/, 'POST', '/cases/missing', { ids: Array(1001).fill(before.id) }],
     [413, /100 kB/, 'POST', '/cases', { title: 'Big', description: 'x'.repeat(200_000) }],
   ];
   for (const [status, message, ...request] of attempts) {
@@ -154,6 +155,17 @@ test('bad input is refused with its cause, and changes nothing', async () => {
   }
   assert.deepEqual(await owner.get('/cases'), [before]);
   assert.equal((await owner.post('/cases', { title: '🔧'.repeat(120) })).title.length, 240);
+});
+
+test("deleted, unknown and other organisations' cases are all missing, and archived ones are not", async () => {
+  const [{ owner, ben }, strangers] = await Promise.all([createTeam(server, { ben: 'user' }), createTeam(server)]);
+  const [open, archived, deleted] = await times(3, () => owner.post('/cases', { title: 'Ours' }));
+  const foreign = await strangers.owner.post('/cases', { title: 'Theirs' });
+  await owner.patch(`/cases/${archived.id}`, { version: 1, status: 'archived' });
+  await owner.delete(`/cases/${deleted.id}`);
+  const gone = [deleted.id, foreign.id, randomUUID()];
+  assert.deepEqual(await ben.post('/cases/missing', { ids: [open.id, ...gone, archived.id] }), { ids: gone });
+  assert.deepEqual(await ben.post('/cases/missing', { ids: [] }), { ids: [] });
 });
 
 test('a client that offers an upgrade to HTTP/2 is answered in HTTP/1.1', async () => {

@@ -1,10 +1,10 @@
-import { caseFilterSchema, caseListQuerySchema, createCaseSchema, updateCaseSchema } from '@teamcase/domain/cases';
+import { caseCheckSchema, caseFilterSchema, caseListQuerySchema, createCaseSchema, updateCaseSchema } from '@teamcase/domain/cases';
 import { pageQuerySchema } from '@teamcase/domain/fields';
-import { ActivityEntry, Case, CaseCounts } from '../http/records.js';
+import { ActivityEntry, Case, CaseCounts, MissingCases } from '../http/records.js';
 import { route } from '../http/route.js';
 import { listActivity } from '../services/activity.js';
 import { countCasesByStatus, listCases } from '../services/caseList.js';
-import { createCase, deleteCase, getCase, restoreCase, updateCase } from '../services/cases.js';
+import { createCase, deleteCase, findMissingCases, getCase, restoreCase, updateCase } from '../services/cases.js';
 
 export default [
   route('GET /cases', { summary: 'List, filter and search cases', query: caseListQuerySchema, paged: true, reply: Case }, ({ member, query }) =>
@@ -14,6 +14,9 @@ export default [
     'GET /cases/counts',
     { summary: 'Count cases by status', query: caseFilterSchema.pick({ mine: true, q: true }), reply: CaseCounts },
     ({ member, query }) => countCasesByStatus(member, query)
+  ),
+  route('POST /cases/missing', { summary: 'Find which of some cases no longer exist', body: caseCheckSchema, reply: MissingCases }, ({ body }) =>
+    findMissingCases(body.ids)
   ),
   route('POST /cases', { summary: 'Create a case', body: createCaseSchema, status: 201, reply: Case }, ({ member, body }) =>
     createCase(member, body)

@@ -84,6 +84,8 @@ export const Case = record('Case', {
     .describe('Only in a search.'),
 });
 
+export const MissingCases = record('MissingCases', { ids: z.array(id) });
+
 export const CaseCounts = record('CaseCounts', {
   counts: z.record(z.enum(CASE_STATUSES), count),
   exact: flag.describe('False when the counts are lower bounds.'),

@@ -1,6 +1,6 @@
 import { CASE_STATUSES } from '@teamcase/domain/cases';
 import { DataTypes } from 'sequelize';
-import { beforeCommit, currentScope, now, query, runEarly, write } from '../db/scope.js';
+import { beforeCommit, currentScope, now, query, queryColumn, runEarly, write } from '../db/scope.js';
 import { defineTable } from '../db/table.js';
 
 const { ARRAY, BOOLEAN, DATE, DATEONLY, INTEGER, TEXT, UUID } = DataTypes;
@@ -63,6 +63,13 @@ export function rereadCase(caseId) {
   runEarly(owedKey(caseId));
   return Case.get(caseId);
 }
+
+/** Those of `ids` that are no case of this organisation. OFFSET 0 keeps it to one look-up by key for each. */
+export const missingCaseIds = (ids) =>
+  queryColumn('SELECT asked FROM unnest($2::uuid[]) asked WHERE NOT EXISTS (SELECT FROM cases WHERE "orgId" = $1 AND id = asked OFFSET 0)', [
+    currentScope().orgId,
+    ids,
+  ]);
 
 /** The number of cases in each status. */
 export const readTally = async () =>

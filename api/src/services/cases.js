@@ -4,7 +4,7 @@ import { caseErrors, formatRefCode, isArchived, OPEN_CASE_STATUSES } from '@team
 import { authorise, isAdmin } from '@teamcase/domain/permissions';
 import { caseSearchTexts } from '@teamcase/domain/search';
 import { now } from '../db/scope.js';
-import { Case, lockNextRefNumber, rereadCase, shiftTally } from '../models/case.js';
+import { Case, lockNextRefNumber, missingCaseIds, rereadCase, shiftTally } from '../models/case.js';
 import { Organisation } from '../models/organisation.js';
 import { indexForSearch } from '../models/searchEntry.js';
 import { setTasksPending } from '../models/task.js';
@@ -37,6 +37,8 @@ const ACTIVITY = { ownTypes: { ownerMemberId: 'owner_changed', status: 'status_c
 const indexCase = (record) => indexForSearch(record.id, 'case', record.id, caseSearchTexts({ ...record, refCode: formatRefCode(record.refNumber) }));
 
 export const getCase = async (caseId) => presentCase(await Case.get(caseId));
+
+export const findMissingCases = async (ids) => ({ ids: await missingCaseIds(ids) });
 
 export async function createCase(member, { id = randomUUID(), ownerMemberId = member.id, templateId, ...fields }) {
   // Asked together, since other creators wait for as long as this takes.

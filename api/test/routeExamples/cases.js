@@ -14,6 +14,7 @@ export default async function ({ owner, colleague, caseRecord }) {
   return {
     'GET /cases': { query: 'q=pump&sort=due' },
     'GET /cases/counts': { query: 'mine=true' },
+    'POST /cases/missing': { body: { ids: [caseRecord.id, task.id] } },
     'POST /cases': { body: caseFields },
     'GET /cases/:id': ofCase,
     'PATCH /cases/:id': { ...ofCase, body: { version: 1, ...caseFields } },

@@ -6,7 +6,7 @@ import { joinPages, pagedQuery, updateLists } from './paging';
 import { createRecord, showResult } from './records';
 import { useListedCase, useSavedCases } from './savedCases';
 
-const LISTS = ['cases', 'list'];
+export const CASE_LISTS = ['cases', 'list'];
 const ACTIVITY_PAGE = 15;
 
 // Each pause in typing is a query of its own, and not worth keeping.
@@ -14,7 +14,7 @@ const listLifetime = (q) => (q ? { meta: { watches: ['case'], saved: false }, gc
 
 export const caseListQuery = ({ status, mine, q, sort }) => {
   const filters = { status, mine: mine || undefined, q: q || undefined, sort };
-  return { queryKey: [...LISTS, filters], ...pagedQuery('/cases', filters), ...listLifetime(q) };
+  return { queryKey: [...CASE_LISTS, filters], ...pagedQuery('/cases', filters), ...listLifetime(q) };
 };
 
 export const caseQuery = (caseId) => ({
@@ -66,7 +66,7 @@ export function useCaseActions() {
   return useMemo(() => {
     const show = (record) => {
       queryClient.setQueryData(caseQuery(record.id).queryKey, record);
-      updateLists(queryClient, LISTS, (cases) => cases.map((listed) => (listed.id === record.id ? { ...listed, ...record } : listed)));
+      updateLists(queryClient, CASE_LISTS, (cases) => cases.map((listed) => (listed.id === record.id ? { ...listed, ...record } : listed)));
       refreshCase(queryClient, record.id);
     };
     return {
@@ -75,7 +75,7 @@ export function useCaseActions() {
       restore: ({ id }) => showResult(http.post(`/cases/${id}/restore`), show),
       async remove({ id }) {
         await http.delete(`/cases/${id}`);
-        updateLists(queryClient, LISTS, (cases) => cases.filter((listed) => listed.id !== id));
+        updateLists(queryClient, CASE_LISTS, (cases) => cases.filter((listed) => listed.id !== id));
         queryClient.removeQueries({ predicate: ({ meta }) => meta?.caseId === id });
         refreshCase(queryClient, id);
       },

@@ -4,10 +4,10 @@ import { http } from '../services/http';
 import { ignore } from '../utils/ignore';
 import { caseActivityQuery, caseQuery } from './cases';
 import { checklistQuery } from './checklists';
+import { forgetCases, forgetDeletedCases } from './deletedCases';
 import { caseFoldersQuery, caseMediaQuery, saveThumbnailsAhead } from './media';
 import { membersQuery } from './members';
 import { caseNotesQuery } from './notes';
-import { updateLists } from './paging';
 import { savedCaseCopies } from './savedCases';
 import { caseTasksQuery, myTasksQuery } from './tasks';
 import { templatesQuery } from './templates';
@@ -34,6 +34,7 @@ export function startSavingAhead({ member, queryClient, savedReads, onLiveChange
   const stopping = new AbortController();
   const { signal } = stopping;
   const changedAt = new Map();
+  let missedChanges = true;
   let timer = null;
   let round = savedReads.allRestored;
 
@@ -64,10 +65,17 @@ export function startSavingAhead({ member, queryClient, savedReads, onLiveChange
     const copies = savedCaseCopies(queryClient);
     const unchecked = [...changedAt].filter(([id, at]) => copies.get(id)?.fetchedAt <= at);
     changedAt.clear();
-    for (const [id] of unchecked) await fetchRead(caseQuery(id)).catch((error) => error.status === 404 && forgetCase(queryClient, id));
+    for (const [id] of unchecked) await fetchRead(caseQuery(id)).catch((error) => error.status === 404 && forgetCases(queryClient, [id]));
+  }
+
+  // A device that was away has not heard of deletions, and may never fetch those lists and cases again.
+  async function checkAllCases() {
+    missedChanges = false;
+    await forgetDeletedCases(queryClient, signal).catch(() => (missedChanges = true));
   }
 
   async function saveAll() {
+    if (missedChanges) await checkAllCases();
     const [cases] = await Promise.all([myOpenCasesQuery, membersQuery, myTasksQuery, templatesQuery].map(fetchRead));
     const ids = cases.map(({ id }) => id);
     savedReads.keepCases(ids);
@@ -90,6 +98,7 @@ export function startSavingAhead({ member, queryClient, savedReads, onLiveChange
 
   const stopListening = onLiveChanges((changes) => {
     for (const { type, id, caseId } of changes) {
+      if (type === 'resync') missedChanges = true;
       if (type === 'case') changedAt.set(id, Date.now());
       // Not every change moves `updatedAt`: a thumbnail that becomes ready does not.
       if (queryClient.getQueryData(PROGRESS_KEY)?.[caseId]) noteProgress((progress) => ({ ...progress, [caseId]: null }));
@@ -105,9 +114,4 @@ export function startSavingAhead({ member, queryClient, savedReads, onLiveChange
     stopListening();
     stopFollowing();
   };
-}
-
-function forgetCase(queryClient, caseId) {
-  updateLists(queryClient, ['cases', 'list'], (cases) => cases.filter(({ id }) => id !== caseId));
-  queryClient.removeQueries({ predicate: (query) => query.meta?.caseId === caseId && query.getObserversCount() === 0 });
 }
