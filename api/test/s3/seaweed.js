@@ -5,7 +5,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CreateBucketCommand, DeleteObjectCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
-import getPort from 'get-port';
+import { freePort } from '../support/freePort.js';
 
 const KEYS = { accessKeyId: 'test-key', secretAccessKey: 'test-secret' };
 
@@ -18,8 +18,8 @@ export async function startSeaweed() {
   const flags = { dir: '.', ip: '127.0.0.1', 'master.telemetry': false, 'master.volumeSizeLimitMB': 256, 'volume.max': 32 };
   Object.assign(flags, { 'volume.minFreeSpace': '100MiB', s3: true, 's3.config': 's3.json', 's3.port.iceberg': 0 });
   for (const part of ['master', 'volume', 'filer', 's3']) {
-    flags[`${part}.port`] = await getPort({ host: flags.ip });
-    flags[`${part}.port.grpc`] = await getPort({ host: flags.ip });
+    flags[`${part}.port`] = await freePort();
+    flags[`${part}.port.grpc`] = await freePort();
   }
   const args = ['server', ...Object.entries(flags).map(([name, value]) => `-${name}=${value}`)];
   const weed = spawn(process.env.WEED ?? 'weed', args, { cwd: directory, stdio: 'ignore' });

@@ -4,8 +4,8 @@ import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
-import getPort from 'get-port';
 import pg from 'pg';
+import { freePort } from './freePort.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -41,7 +41,7 @@ export async function startPostgres() {
   const account = serverAccount();
   const folder = mkdtempSync(join(tmpdir(), 'teamcase-postgres-'));
   chownSync(folder, account.uid, account.gid);
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await freePort();
   const urlOf = (role, database) => `postgres://${role}@127.0.0.1:${port}/${database}`;
 
   const run = (program, ...args) => promisify(execFile)(join(programs, program), ['-D', folder, ...args], { ...account, cwd: folder });

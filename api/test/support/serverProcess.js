@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import getPort from 'get-port';
+import { freePort } from './freePort.js';
 import { createMailbox } from './mailbox.js';
 import { QUICK_START } from './quickStart.js';
 import { startRelay } from './relay.js';
@@ -23,7 +23,7 @@ export function spawnTeamcase(args, settings, { program = TEAMCASE, nodeFlags = 
 
 /** Starts `teamcase serve` on a free port. If it ends instead, this rejects with what it printed. */
 export async function startServerProcess(settings, options) {
-  const port = settings.PORT ?? (await getPort({ host: '127.0.0.1' }));
+  const port = settings.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${port}`;
   const { child, output, finished } = spawnTeamcase(['serve'], { PORT: port, PUBLIC_URL: url, TRUST_PROXY: 1, ...settings }, options);
   const { read, ...mailbox } = createMailbox();
@@ -60,7 +60,7 @@ export async function startServerProcess(settings, options) {
 
 /** An in-memory server for the app's tests. The app reaches it at `appUrl`, through a relay that can be cut; API clients use `url`. */
 export async function startServerForApp(settings) {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await freePort();
   const { url: appUrl, cut, stall, restore, close } = await startRelay(port);
   const defaults = { IN_MEMORY: true, PORT: port, PUBLIC_URL: appUrl, LOG_FAULT_MESSAGES: true, RATE_LIMIT_PER_MINUTE: 1e6 };
   const server = await startServerProcess({ ...defaults, ...settings }, { nodeFlags: QUICK_START }).catch(async (error) => {

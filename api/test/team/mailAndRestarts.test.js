@@ -9,14 +9,14 @@ import { text as readText } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { addDays, wallClock } from '@teamcase/domain/dates';
 import { reminderMoment } from '@teamcase/domain/notifications';
-import getPort from 'get-port';
 import { SMTPServer } from 'smtp-server';
 import { eventually } from '../support/eventually.js';
+import { freePort } from '../support/freePort.js';
 import { createMailbox } from '../support/mailbox.js';
 import { createTeam, newEmail, send } from '../support/people.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
-const smtpPort = await getPort({ host: '127.0.0.1' });
+const smtpPort = await freePort();
 const { mails, waitForMail } = createMailbox();
 
 async function startMailServer() {
@@ -47,7 +47,7 @@ async function startMailServer() {
 const settings = {
   DATA_DIR: mkdtempSync(path.join(tmpdir(), 'teamcase-')),
   MASTER_KEY: randomBytes(32).toString('base64'),
-  PORT: await getPort({ host: '127.0.0.1' }),
+  PORT: await freePort(),
   SMTP_URL: `smtp://teamcase:${encodeURIComponent('p@ss word')}@127.0.0.1:${smtpPort}`,
   MAIL_FROM: 'Team Case <cases@example.com>',
 };
