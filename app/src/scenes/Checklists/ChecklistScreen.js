@@ -30,6 +30,8 @@ const FILTERS = {
   findings: { matches: findingOf, empty: 'Nothing failed or is out of range' },
 };
 
+const idsUnder = (name, items, unsaved) => [...items.keys()].filter((id) => FILTERS[name].matches(items.get(id), unsaved[id]));
+
 export default function ChecklistScreen({ navigation, route }) {
   const { caseId, taskFor } = route.params;
   const caseQuery = useCase(caseId);
@@ -61,16 +63,15 @@ function Checklist(props) {
 
 const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklist, taskFor, navigation, onBack, ...answers }) {
   const member = useMember();
-  const { sheet, unsaved, sending, failure, items, queuedPhotos } = answers;
+  const { sheet, unsaved, sending, failure, items, latestItems, queuedPhotos } = answers;
   const [showingOptions, setShowingOptions] = useState(false);
-  const idsUnder = (name) => [...items.keys()].filter((id) => FILTERS[name].matches(items.get(id), unsaved[id]));
   // A filter keeps the items that matched when it was chosen, so that none slips away from under a thumb.
   const [chosen, setChosen] = useState({ name: 'all' });
   // The tab answers the tap, and its items follow.
   const filter = useDeferredValue(chosen);
   const chooseFilter = (name) => {
     sheet.finishTyping();
-    setChosen({ name, ids: new Set(idsUnder(name)) });
+    setChosen({ name, ids: new Set(idsUnder(name, latestItems(), sheet.unsaved())) });
   };
   useEffect(() => sheet.finishTyping, [sheet]);
 
@@ -99,7 +100,7 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
   const progress = progressOf([...items.values()]);
   const tabs = [
     { value: 'all', label: 'All' },
-    { value: 'todo', label: 'To do', count: idsUnder('todo').length },
+    { value: 'todo', label: 'To do', count: idsUnder('todo', items, unsaved).length },
     { value: 'findings', label: 'Findings', count: progress.findings },
   ];
   const actions = (
@@ -149,7 +150,7 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
         />
       )}
       {items.has(taskFor) && (
-        <FindingTaskSheet key={taskFor} caseRecord={caseRecord} item={items.get(taskFor)} onClose={() => createTask(undefined)} />
+        <FindingTaskSheet key={taskFor} caseRecord={caseRecord} item={latestItems().get(taskFor)} onClose={() => createTask(undefined)} />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { itemsOf, readAnswer } from '@teamcase/domain/checklists';
 import { useAnswerSheet } from '../../queries/checklists';
 import { useUploads } from '../../queries/uploads';
@@ -13,19 +13,23 @@ export function withMine(item, answer, queuedPhotos) {
   return { ...item, value, photoCount: item.photoCount + (queuedPhotos ?? 0) };
 }
 
-/** `useAnswerSheet`, the checklist's `items` by id as this person sees them, and the number of `queuedPhotos` of each. */
+const itemsWithMine = (checklist, unsaved, queuedPhotos) =>
+  new Map(itemsOf(checklist).map((item) => [item.id, withMine(item, unsaved[item.id], queuedPhotos[item.id])]));
+
+/**
+ * `useAnswerSheet`, the checklist's `items` by id as this person sees them, and the number of `queuedPhotos` of each. `items` follows a
+ * tap a moment later, so whatever keeps a copy must take it from `latestItems()`.
+ */
 export function useAnswers(caseRecord, checklist) {
   const answers = useAnswerSheet(caseRecord, checklist.id);
   const uploads = useUploads();
-  const { unsaved } = answers;
+  const { sheet, unsaved } = answers;
   const queuedPhotos = useMemo(() => {
     const queued = {};
     for (const { checklistItemId: id, kind } of uploads) if (id && kind === 'image') queued[id] = (queued[id] ?? 0) + 1;
     return queued;
   }, [uploads]);
-  const items = useMemo(
-    () => new Map(itemsOf(checklist).map((item) => [item.id, withMine(item, unsaved[item.id], queuedPhotos[item.id])])),
-    [checklist, unsaved, queuedPhotos]
-  );
-  return { ...answers, items, queuedPhotos };
+  const items = useMemo(() => itemsWithMine(checklist, unsaved, queuedPhotos), [checklist, unsaved, queuedPhotos]);
+  const latestItems = useCallback(() => itemsWithMine(checklist, sheet.unsaved(), queuedPhotos), [checklist, sheet, queuedPhotos]);
+  return { ...answers, items, latestItems, queuedPhotos };
 }
