@@ -59,23 +59,38 @@ test('a case that was deleted while the device was away is gone from it once it 
   const { owner, ben } = await createTeam({ ben: 'user' });
   const mistake = await owner.post('/cases', { title: 'Wrong customer' });
   await owner.post(`/cases/${mistake.id}/notes`, { body: 'Door code 4711' });
+  const picture = await withThumbnail(owner, await upload(owner, mistake.id, 'door.jpg', await photo()));
   await owner.post('/cases', { title: 'Boiler service' });
   const page = await open(ben);
   await appIsSaved(page);
   await button(page, /Wrong customer/).click();
   await expect.poll(() => storedText(page)).toContain('Door code 4711');
+  await openSection(page, 'Media');
+  for (const saved of ['hasThumbnail', `${picture.id}.jpg`]) await expect.poll(() => storedText(page)).toContain(saved);
 
   server.cut();
   await owner.delete(`/cases/${mistake.id}`);
   await page.goto('/app/tasks');
   await expect(page.getByText(BANNER)).toBeVisible();
   server.restore();
-  await expect.poll(() => storedText(page), { timeout: 25_000 }).not.toMatch(/Wrong customer|Door code 4711/);
+  await expect.poll(() => storedText(page), { timeout: 25_000 }).not.toMatch(new RegExp(`Wrong customer|Door code 4711|${picture.id}`));
 
   server.cut();
   await page.goto('/app/');
   await expect(button(page, /Boiler service/)).toBeVisible();
   await expect(button(page, /Wrong customer/)).toBeHidden();
+});
+
+test("a deleted case's tasks leave the saved lists that are not on screen", async ({ open, createTeam }) => {
+  const { owner, ben } = await createTeam({ ben: 'user' });
+  const { id } = await owner.post('/cases', { title: 'Wrong customer' });
+  await owner.post(`/cases/${id}/tasks`, { title: 'Order a gasket', assigneeMemberId: ben.id });
+  const page = await open(owner, { path: '/tasks/team/any' });
+  await expect.poll(() => storedText(page)).toContain('Order a gasket');
+  await page.goto('/app/settings');
+  await page.waitForResponse('**/cases/missing');
+  await owner.delete(`/cases/${id}`);
+  await expect.poll(() => storedText(page), { timeout: 25_000 }).not.toContain('Order a gasket');
 });
 
 test('a draft typed offline survives a restart, and the app points to it on reconnection', async ({ open, server, createTeam }) => {

@@ -2,11 +2,12 @@ import { useMemo } from 'react';
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { http } from '../services/http';
 import { useOnline } from './connection';
+import { forgetCases } from './deletedCases';
 import { joinPages, pagedQuery, updateLists } from './paging';
 import { createRecord, showResult } from './records';
-import { useListedCase, useSavedCases } from './savedCases';
+import { CASE_LISTS, useListedCase, useSavedCases } from './savedCases';
+import { useMember } from './session';
 
-export const CASE_LISTS = ['cases', 'list'];
 const ACTIVITY_PAGE = 15;
 
 // Each pause in typing is a query of its own, and not worth keeping.
@@ -63,6 +64,7 @@ export function refreshCase(queryClient, caseId) {
 
 export function useCaseActions() {
   const queryClient = useQueryClient();
+  const memberId = useMember().id;
   return useMemo(() => {
     const show = (record) => {
       queryClient.setQueryData(caseQuery(record.id).queryKey, record);
@@ -75,10 +77,10 @@ export function useCaseActions() {
       restore: ({ id }) => showResult(http.post(`/cases/${id}/restore`), show),
       async remove({ id }) {
         await http.delete(`/cases/${id}`);
-        updateLists(queryClient, CASE_LISTS, (cases) => cases.filter((listed) => listed.id !== id));
+        forgetCases(queryClient, memberId, [id]);
         queryClient.removeQueries({ predicate: ({ meta }) => meta?.caseId === id });
         refreshCase(queryClient, id);
       },
     };
-  }, [queryClient]);
+  }, [queryClient, memberId]);
 }

@@ -1,7 +1,10 @@
 import { MAX_CASES_PER_CHECK } from '@teamcase/domain/cases';
 import { http } from '../services/http';
-import { CASE_LISTS } from './cases';
+import { mediaListKey } from '../services/media/mediaList';
+import { thumbnailsOf } from '../services/media/thumbnails';
+import { ignore } from '../utils/ignore';
 import { joinPages, updateLists } from './paging';
+import { CASE_LISTS, savedCaseCopies } from './savedCases';
 import { OPEN_TASK_LISTS } from './tasks';
 
 // Each kind of list that spans cases, with the field by which a row names its case.
@@ -10,10 +13,19 @@ const LISTS = [
   [OPEN_TASK_LISTS, 'caseId'],
 ];
 
-/** Takes cases out of every list, and drops their other reads. A screen that is showing one learns of it from its own refetch. */
-export function forgetCases(queryClient, caseIds) {
+const rowsOf = (list) => (list ? joinPages(list) : []);
+
+function mediaIdsOf(queryClient, caseIds) {
+  const copies = savedCaseCopies(queryClient);
+  const covers = caseIds.flatMap((caseId) => copies.get(caseId)?.record.coverMediaId ?? []);
+  return [...covers, ...caseIds.flatMap((caseId) => rowsOf(queryClient.getQueryData(mediaListKey(caseId))).map(({ id }) => id))];
+}
+
+/** Takes cases out of every list, and drops their thumbnails and other reads. A screen that shows one learns of it by its own refetch. */
+export function forgetCases(queryClient, memberId, caseIds) {
   const gone = new Set(caseIds);
   if (gone.size === 0) return;
+  for (const id of mediaIdsOf(queryClient, caseIds)) thumbnailsOf(memberId).remove(id).catch(ignore);
   for (const [queryKey, field] of LISTS) {
     updateLists(queryClient, queryKey, (rows) => rows.filter((row) => !gone.has(row[field])));
     // Writing to a list clears its mark as outdated.
@@ -23,16 +35,35 @@ export function forgetCases(queryClient, caseIds) {
 }
 
 function heldCaseIds(queryClient) {
-  const fetched = (filter) => queryClient.getQueryCache().findAll({ ...filter, predicate: ({ state }) => state.data !== undefined });
-  const listed = LISTS.flatMap(([queryKey, field]) => fetched({ queryKey }).flatMap(({ state }) => joinPages(state.data).map((row) => row[field])));
-  return [...new Set([...listed, ...fetched().flatMap(({ meta }) => meta?.caseId ?? [])])];
+  const listed = LISTS.flatMap(([queryKey, field]) =>
+    queryClient.getQueriesData({ queryKey }).flatMap(([, list]) => rowsOf(list).map((row) => row[field]))
+  );
+  const opened = queryClient.getQueryCache().findAll({ predicate: ({ meta, state }) => meta?.caseId && state.data !== undefined });
+  return [...new Set([...listed, ...opened.map(({ meta }) => meta.caseId)])];
 }
 
-/** Asks the server about every case that the device holds something of, and forgets those that no longer exist. */
-export async function forgetDeletedCases(queryClient, signal) {
-  const ids = heldCaseIds(queryClient);
-  while (ids.length > 0) {
-    const missing = await http.post('/cases/missing', { ids: ids.splice(0, MAX_CASES_PER_CHECK) }, { signal });
-    forgetCases(queryClient, missing.ids);
-  }
+/**
+ * A live change does not say whether it was a deletion, and a device that was away has heard none. So `check` asks the server about the
+ * held cases that changed, or after a gap about all of them, and forgets those that no longer exist.
+ */
+export function trackDeletions(queryClient, memberId) {
+  const changedIds = new Set();
+  let hadGap = true;
+  return {
+    noteChange: (caseId) => changedIds.add(caseId),
+    noteGap: () => (hadGap = true),
+    async check(signal) {
+      const ids = heldCaseIds(queryClient).filter((id) => hadGap || changedIds.has(id));
+      hadGap = false;
+      changedIds.clear();
+      try {
+        while (ids.length > 0) {
+          const missing = await http.post('/cases/missing', { ids: ids.splice(0, MAX_CASES_PER_CHECK) }, { signal });
+          forgetCases(queryClient, memberId, missing.ids);
+        }
+      } catch {
+        hadGap = true;
+      }
+    },
+  };
 }

@@ -4,7 +4,7 @@ import { http } from '../services/http';
 import { ignore } from '../utils/ignore';
 import { caseActivityQuery, caseQuery } from './cases';
 import { checklistQuery } from './checklists';
-import { forgetCases, forgetDeletedCases } from './deletedCases';
+import { trackDeletions } from './deletedCases';
 import { caseFoldersQuery, caseMediaQuery, saveThumbnailsAhead } from './media';
 import { membersQuery } from './members';
 import { caseNotesQuery } from './notes';
@@ -34,7 +34,7 @@ export function startSavingAhead({ member, queryClient, savedReads, onLiveChange
   const stopping = new AbortController();
   const { signal } = stopping;
   const changedAt = new Map();
-  let missedChanges = true;
+  const deletions = trackDeletions(queryClient, member.id);
   let timer = null;
   let round = savedReads.allRestored;
 
@@ -60,31 +60,25 @@ export function startSavingAhead({ member, queryClient, savedReads, onLiveChange
     if (!signal.aborted) noteProgress((progress) => ({ ...progress, [record.id]: record.updatedAt }));
   }
 
-  // A change does not say whether it was a deletion, so a saved case that no list has brought since is asked for.
-  async function checkChangedCases() {
+  // Offline lists filter by a case's newest copy, so one that changed and that no list has brought since is asked for.
+  async function renewChangedCases() {
     const copies = savedCaseCopies(queryClient);
-    const unchecked = [...changedAt].filter(([id, at]) => copies.get(id)?.fetchedAt <= at);
+    const outdated = [...changedAt].filter(([id, at]) => copies.get(id)?.fetchedAt <= at);
     changedAt.clear();
-    for (const [id] of unchecked) await fetchRead(caseQuery(id)).catch((error) => error.status === 404 && forgetCases(queryClient, [id]));
-  }
-
-  // A device that was away has not heard of deletions, and may never fetch those lists and cases again.
-  async function checkAllCases() {
-    missedChanges = false;
-    await forgetDeletedCases(queryClient, signal).catch(() => (missedChanges = true));
+    for (const [id] of outdated) await fetchRead(caseQuery(id)).catch(ignore);
   }
 
   async function saveAll() {
-    if (missedChanges) await checkAllCases();
+    await deletions.check(signal);
     const [cases] = await Promise.all([myOpenCasesQuery, membersQuery, myTasksQuery, templatesQuery].map(fetchRead));
     const ids = cases.map(({ id }) => id);
     savedReads.keepCases(ids);
-    // These were closed, handed over or deleted, perhaps while the device was away.
+    // These were closed or handed over, perhaps while the device was away.
     for (const id of Object.keys(queryClient.getQueryData(PROGRESS_KEY) ?? {})) if (!ids.includes(id)) changedAt.set(id, Date.now());
     noteProgress((progress) => Object.fromEntries(Object.entries(progress).filter(([id]) => ids.includes(id))));
     // One case that fails must not keep the rest from being saved. The next round tries it again.
     for (const record of cases) if (!signal.aborted && !isSaved(record)) await saveCase(record).catch(ignore);
-    await checkChangedCases();
+    await renewChangedCases();
   }
 
   function schedule() {
@@ -98,14 +92,17 @@ export function startSavingAhead({ member, queryClient, savedReads, onLiveChange
 
   const stopListening = onLiveChanges((changes) => {
     for (const { type, id, caseId } of changes) {
-      if (type === 'resync') missedChanges = true;
-      if (type === 'case') changedAt.set(id, Date.now());
+      if (type === 'resync') deletions.noteGap();
+      if (type === 'case') {
+        changedAt.set(id, Date.now());
+        deletions.noteChange(id);
+      }
       // Not every change moves `updatedAt`: a thumbnail that becomes ready does not.
       if (queryClient.getQueryData(PROGRESS_KEY)?.[caseId]) noteProgress((progress) => ({ ...progress, [caseId]: null }));
     }
     schedule();
   });
-  const stopFollowing = connection.subscribe((online) => online && schedule());
+  const stopFollowing = connection.subscribe((online) => (online ? schedule() : deletions.noteGap()));
   schedule();
 
   return () => {

@@ -5,6 +5,8 @@ import { answerSearchTexts, itemsOf } from '@teamcase/domain/checklists';
 import { caseSearchTexts, indexTerms, matchCase, taskSearchTexts } from '@teamcase/domain/search';
 import { useMember } from './session';
 
+export const CASE_LISTS = ['cases', 'list'];
+
 // By the first type of change that a case's query watches.
 const SEARCH_TEXTS = {
   task: taskSearchTexts,
