@@ -3,7 +3,7 @@ import { http } from '../services/http';
 import { mediaListKey } from '../services/media/mediaList';
 import { thumbnailsOf } from '../services/media/thumbnails';
 import { ignore } from '../utils/ignore';
-import { joinPages, updateLists } from './paging';
+import { recordsOf, updateLists } from './paging';
 import { CASE_LISTS, savedCaseCopies } from './savedCases';
 import { OPEN_TASK_LISTS } from './tasks';
 
@@ -13,12 +13,10 @@ const LISTS = [
   [OPEN_TASK_LISTS, 'caseId'],
 ];
 
-const rowsOf = (list) => (list ? joinPages(list) : []);
-
 function mediaIdsOf(queryClient, caseIds) {
   const copies = savedCaseCopies(queryClient);
   const covers = caseIds.flatMap((caseId) => copies.get(caseId)?.record.coverMediaId ?? []);
-  return [...covers, ...caseIds.flatMap((caseId) => rowsOf(queryClient.getQueryData(mediaListKey(caseId))).map(({ id }) => id))];
+  return [...covers, ...caseIds.flatMap((caseId) => recordsOf(queryClient.getQueryData(mediaListKey(caseId))).map(({ id }) => id))];
 }
 
 /** Takes cases out of every list, and drops their thumbnails and other reads. A screen that shows one learns of it by its own refetch. */
@@ -26,17 +24,13 @@ export function forgetCases(queryClient, memberId, caseIds) {
   const gone = new Set(caseIds);
   if (gone.size === 0) return;
   for (const id of mediaIdsOf(queryClient, caseIds)) thumbnailsOf(memberId).remove(id).catch(ignore);
-  for (const [queryKey, field] of LISTS) {
-    updateLists(queryClient, queryKey, (rows) => rows.filter((row) => !gone.has(row[field])));
-    // Writing to a list clears its mark as outdated.
-    queryClient.invalidateQueries({ queryKey });
-  }
+  for (const [queryKey, field] of LISTS) updateLists(queryClient, queryKey, (rows) => rows.filter((row) => !gone.has(row[field])));
   queryClient.removeQueries({ predicate: (query) => gone.has(query.meta?.caseId) && query.getObserversCount() === 0 });
 }
 
 function heldCaseIds(queryClient) {
   const listed = LISTS.flatMap(([queryKey, field]) =>
-    queryClient.getQueriesData({ queryKey }).flatMap(([, list]) => rowsOf(list).map((row) => row[field]))
+    queryClient.getQueriesData({ queryKey }).flatMap(([, list]) => recordsOf(list).map((row) => row[field]))
   );
   const opened = queryClient.getQueryCache().findAll({ predicate: ({ meta, state }) => meta?.caseId && state.data !== undefined });
   return [...new Set([...listed, ...opened.map(({ meta }) => meta.caseId)])];

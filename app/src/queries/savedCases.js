@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { CASE_COMPARATORS, CASE_STATUSES, isArchived, isMine, parseRefCode } from '@teamcase/domain/cases';
 import { answerSearchTexts, itemsOf } from '@teamcase/domain/checklists';
 import { caseSearchTexts, indexTerms, matchCase, taskSearchTexts } from '@teamcase/domain/search';
+import { recordsOf } from './paging';
 import { useMember } from './session';
 
 export const CASE_LISTS = ['cases', 'list'];
@@ -14,8 +15,6 @@ const SEARCH_TEXTS = {
   media: (item) => [item.caption, item.fileName],
   checklist: (checklist) => itemsOf(checklist).flatMap(answerSearchTexts),
 };
-
-const recordsOf = (data) => (data?.pages ? data.pages.flatMap((page) => page.data) : [data ?? []].flat());
 
 /** The newest copy on the device of each case, from whichever list or screen fetched it: `{ record, fetchedAt }` by id. */
 export function savedCaseCopies(queryClient) {
