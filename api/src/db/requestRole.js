@@ -28,7 +28,7 @@ async function ensureRole(role) {
     if (error.code === NO_PRIVILEGE) {
       throw new SetupError(`The role in DATABASE_URL needs CREATEROLE, or an administrator must run this for it: ${script}`);
     }
-    // Roles belong to the whole PostgreSQL server and turns to one database, so an installation in another can get there first.
+    // Roles belong to the whole PostgreSQL server, while `takeTurn` locks one database. An installation in another can get there first.
     if (!MADE_MEANWHILE.includes(error.code)) throw error;
     await runScript('ROLLBACK TO SAVEPOINT role');
   }
