@@ -21,7 +21,7 @@ const zones = [
   forbid('app/src', ['services'], ['scenes', 'navigation', 'components', 'queries'], appDirection),
   forbid('app/src', ['platform'], ['scenes', 'navigation', 'queries', 'services'], appDirection),
   forbid('app/src', ['components', 'icons', 'utils'], ['scenes', 'navigation', 'queries', 'services'], 'Shared views take props only.'),
-  forbid('app/src', ['scenes', 'navigation'], ['services/http.js'], 'Scenes call the API through a hook in queries/.'),
+  forbid('app/src', ['scenes', 'navigation'], ['services/network/http.js'], 'Scenes call the API through a hook in queries/.'),
   forbid('api/src', ['controllers'], ['models', 'db', 'gateways'], 'A controller parses, calls one service and replies.'),
   forbid('api/src', ['jobs'], ['controllers', 'middleware'], apiDirection),
   forbid('api/src', ['services'], ['controllers', 'middleware', 'jobs'], apiDirection),

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
 import { parameterNames } from '../api/src/http/router.js';
-import { loadFolder } from '../api/src/loadFolder.js';
+import { loadFolder } from '../api/src/support/loadFolder.js';
 
 const json = (schema) => ({ 'application/json': { schema } });
 const component = (kind, name) => ({ $ref: `#/components/${kind}/${name}` });

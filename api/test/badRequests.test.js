@@ -2,9 +2,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { loadFolder } from '../src/loadFolder.js';
-import { asMember, readAccessToken } from '../src/services/sessions.js';
-import { signAddress } from '../src/services/signedAddresses.js';
+import { loadFolder } from '../src/support/loadFolder.js';
+import { asMember, readAccessToken } from '../src/services/accounts/sessions.js';
+import { signAddress } from '../src/services/common/signedAddresses.js';
 import { createTeam, send } from './support/people.js';
 import { examplesIn, pathOf } from './support/routeExamples.js';
 import { spoilersOf } from './support/spoiledRequests.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CASE_COMPARATORS, isMine } from '@teamcase/domain/cases';
 import fc from 'fast-check';
-import { EFFORT } from '../src/services/caseSearch.js';
+import { EFFORT } from '../src/services/cases/caseSearch.js';
 import { createTeam, readAll } from './support/people.js';
 import { startTestServer } from './support/testServer.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { asSystem, inAccounts, inOrganisation, query } from '../src/db/scope.js';
-import { loadFolder } from '../src/loadFolder.js';
+import { loadFolder } from '../src/support/loadFolder.js';
 import { createTeam, send } from './support/people.js';
 import { examplesIn, pathOf } from './support/routeExamples.js';
 import { startTestServer } from './support/testServer.js';

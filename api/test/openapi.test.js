@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { describeApi, OPENAPI_FILE } from '../../scripts/describeApi.js';
-import { loadFolder } from '../src/loadFolder.js';
+import { loadFolder } from '../src/support/loadFolder.js';
 import { createTeam } from './support/people.js';
 import { examplesIn, pathOf } from './support/routeExamples.js';
 import { startTestServer } from './support/testServer.js';

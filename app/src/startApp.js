@@ -2,13 +2,13 @@ import { watchForNewVersion } from './platform/appVersion';
 import { startShortcuts } from './platform/keyboard';
 import { followLinksToOtherOrganisations } from './queries/otherOrganisations';
 import { startSavingAhead } from './queries/saveAhead';
-import { newVersionReady } from './services/appVersion';
+import { newVersionReady } from './services/device/appVersion';
 import { startCrashReports } from './services/crashReports/crashReports';
-import { startLinks } from './services/links';
+import { startLinks } from './services/device/links';
 import { followNotifications, startNotifications } from './services/notifications/notifications';
-import { startSession } from './services/session';
+import { startSession } from './services/session/session';
 import { startUploads } from './services/uploads/uploads';
-import { followMemberships, startFailure } from './services/workspace';
+import { followMemberships, startFailure } from './services/session/workspace';
 
 /** Each starts with `{ member, queryClient, savedReads, onLiveChanges }` when a membership becomes active, and returns its stop function. */
 const membershipServices = [startUploads, startSavingAhead, followNotifications, followLinksToOtherOrganisations];

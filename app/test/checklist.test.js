@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { answer, BOILER_ITEMS, caseWithChecklist } from '../../api/test/support/checklists';
-import { connection } from '../src/services/connection';
+import { connection } from '../src/services/network/connection';
 import { renderApp } from './support/renderApp';
 
 const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));

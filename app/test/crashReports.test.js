@@ -4,8 +4,8 @@ import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 import { waitFor } from '@testing-library/react-native';
 import { reportError, startCrashReports } from '../src/services/crashReports/crashReports';
-import { http } from '../src/services/http';
-import { signIn } from '../src/services/session';
+import { http } from '../src/services/network/http';
+import { signIn } from '../src/services/session/session';
 
 // The real SDK, which sends to a listener on loopback in place of Sentry.
 let mockIsLoaded = false;

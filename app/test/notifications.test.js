@@ -3,8 +3,8 @@ import { act, cleanupAsync, screen, userEvent, waitFor } from '@testing-library/
 import { addDays, wallClock } from '@teamcase/domain/dates';
 import { reminderMoment } from '@teamcase/domain/notifications';
 import { pushGateway } from '../src/platform/pushGateway';
-import { http } from '../src/services/http';
-import { signOut } from '../src/services/session';
+import { http } from '../src/services/network/http';
+import { signOut } from '../src/services/session/session';
 import { notificationCentre as centre } from './support/device/notifications';
 import { renderApp } from './support/renderApp';
 

@@ -2,10 +2,10 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { storage } from '../src/platform/storage';
-import { deviceStore } from '../src/services/deviceStore';
-import { createQueryClient } from '../src/services/queryClient';
-import { createRefetcher } from '../src/services/refetcher';
-import { openSavedReads, SAVED_LIMITS } from '../src/services/savedReads';
+import { deviceStore } from '../src/services/device/deviceStore';
+import { createQueryClient } from '../src/services/sync/queryClient';
+import { createRefetcher } from '../src/services/sync/refetcher';
+import { openSavedReads, SAVED_LIMITS } from '../src/services/sync/savedReads';
 
 afterEach(async () => {
   jest.useRealTimers();

@@ -2,10 +2,10 @@ import { Linking } from 'react-native';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { secureStore } from '../src/platform/secureStore';
 import { storage } from '../src/platform/storage';
-import { deviceStore } from '../src/services/deviceStore';
-import { http } from '../src/services/http';
-import { getServerUrl, saveServerUrl, serverAddressSchema } from '../src/services/serverAddress';
-import { session, signOut } from '../src/services/session';
+import { deviceStore } from '../src/services/device/deviceStore';
+import { http } from '../src/services/network/http';
+import { getServerUrl, saveServerUrl, serverAddressSchema } from '../src/services/network/serverAddress';
+import { session, signOut } from '../src/services/session/session';
 import { renderApp } from './support/renderApp';
 
 const MINUTE = 60_000;

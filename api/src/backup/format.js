@@ -12,7 +12,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import * as z from 'zod';
 import { SetupError } from '../config.js';
-import { syncPath } from '../syncPath.js';
+import { syncPath } from '../support/syncPath.js';
 
 const FORMAT_VERSION = 1;
 const BATCH_LINES = 500;

@@ -1,11 +1,11 @@
 import { refreshSchema, requestCodeSchema, verifySchema } from '@teamcase/domain/accounts';
 import { parse as parseCookies } from 'cookie';
 import { config } from '../config.js';
-import { Tokens } from '../http/records.js';
+import { Tokens } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
 import { clientNetwork } from '../middleware/rateLimits.js';
-import { endOtherSessions, endSession, refreshSession, SESSION_IDLE_MS } from '../services/sessions.js';
-import { requestCode, verify } from '../services/signIn.js';
+import { endOtherSessions, endSession, refreshSession, SESSION_IDLE_MS } from '../services/accounts/sessions.js';
+import { requestCode, verify } from '../services/accounts/signIn.js';
 
 const COOKIE = 'teamcase_refresh';
 const cookieOptions = () => ({ httpOnly: true, sameSite: 'strict', path: '/auth', secure: config.publicUrl.startsWith('https:') });

@@ -1,10 +1,10 @@
 import { caseCheckSchema, caseFilterSchema, caseListQuerySchema, createCaseSchema, updateCaseSchema } from '@teamcase/domain/cases';
 import { pageQuerySchema } from '@teamcase/domain/fields';
-import { ActivityEntry, Case, CaseCounts, MissingCases } from '../http/records.js';
+import { ActivityEntry, Case, CaseCounts, MissingCases } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
-import { listActivity } from '../services/activity.js';
-import { countCasesByStatus, listCases } from '../services/caseList.js';
-import { createCase, deleteCase, findMissingCases, getCase, restoreCase, updateCase } from '../services/cases.js';
+import { listActivity } from '../services/cases/activity.js';
+import { countCasesByStatus, listCases } from '../services/cases/caseList.js';
+import { createCase, deleteCase, findMissingCases, getCase, restoreCase, updateCase } from '../services/cases/cases.js';
 
 export default [
   route('GET /cases', { summary: 'List, filter and search cases', query: caseListQuerySchema, paged: true, reply: Case }, ({ member, query }) =>

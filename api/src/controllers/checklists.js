@@ -1,8 +1,8 @@
 import { addChecklistSchema, answerSchema, answersSchema, updateChecklistSchema } from '@teamcase/domain/checklists';
-import { Checklist, ChecklistItem } from '../http/records.js';
+import { Checklist, ChecklistItem } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
-import { answerItem, answerItems } from '../services/answers.js';
-import { addChecklist, getChecklist, removeChecklist, shareChecklist } from '../services/checklists.js';
+import { answerItem, answerItems } from '../services/checklists/answers.js';
+import { addChecklist, getChecklist, removeChecklist, shareChecklist } from '../services/checklists/checklists.js';
 
 // Holds a full request of the longest answers, in any script.
 const bodyLimit = 1024 * 1024;

@@ -1,7 +1,7 @@
 import { folderSchema, newFolderSchema } from '@teamcase/domain/media';
-import { Folder } from '../http/records.js';
+import { Folder } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
-import { createFolder, deleteFolder, listFolders, renameFolder } from '../services/folders.js';
+import { createFolder, deleteFolder, listFolders, renameFolder } from '../services/media/folders.js';
 
 export default [
   route('GET /cases/:id/folders', { summary: "A case's folders", reply: Folder.array() }, ({ params }) => listFolders(params.id)),

@@ -2,7 +2,7 @@ import { caseFilterSchema } from '@teamcase/domain/cases';
 import { audienceSchema } from '@teamcase/domain/sharing';
 import { taskFilterSchema } from '@teamcase/domain/tasks';
 import { REPORT_HEADERS } from '../http/pages.js';
-import { SignedAddress } from '../http/records.js';
+import { SignedAddress } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
 import { sendChunks, sendDownload } from '../http/streaming.js';
 import { signCsv, signReport, signZip } from '../services/handover/addresses.js';

@@ -1,4 +1,4 @@
 import { route } from '../http/route.js';
-import { checkHealth } from '../services/health.js';
+import { checkHealth } from '../services/upkeep/health.js';
 
 export default [route('GET /healthz', { summary: 'Answers 200 when the database does', access: 'public' }, checkHealth)];

@@ -1,8 +1,8 @@
 import { acceptInviteSchema, createInviteSchema } from '@teamcase/domain/members';
-import { Invite, Membership } from '../http/records.js';
+import { Invite, Membership } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
-import { cancelInvite, createInvite, listInvites, resendInvite } from '../services/invites.js';
-import { acceptInvite, declineInvite } from '../services/joining.js';
+import { cancelInvite, createInvite, listInvites, resendInvite } from '../services/team/invites.js';
+import { acceptInvite, declineInvite } from '../services/team/joining.js';
 
 export default [
   route('GET /invites', { summary: "My organisation's unanswered invites", reply: Invite.array() }, listInvites),

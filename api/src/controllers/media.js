@@ -1,6 +1,6 @@
 import { mediaChangesSchema, mediaQuerySchema, mediaVariantSchema, moveMediaSchema, newMediaSchema } from '@teamcase/domain/media';
 import { readUpload, sendFile } from '../http/fileTransfer.js';
-import { MediaItem, SignedAddress } from '../http/records.js';
+import { MediaItem, SignedAddress } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
 import { openMedia, signDownload } from '../services/media/downloads.js';
 import { getMedia, listMedia, moveMedia, updateMedia } from '../services/media/items.js';

@@ -1,8 +1,8 @@
 import { changeRoleSchema, profileSchema, removeMemberQuerySchema } from '@teamcase/domain/members';
-import { Member } from '../http/records.js';
+import { Member } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
-import { listMembers } from '../services/members.js';
-import { changeRole, getOpenWork, removeMember, updateProfile } from '../services/team.js';
+import { listMembers } from '../services/team/members.js';
+import { changeRole, getOpenWork, removeMember, updateProfile } from '../services/team/team.js';
 
 export default [
   route('GET /members', { summary: 'The team, former members included', reply: Member.array() }, listMembers),

@@ -1,7 +1,7 @@
 import { createNoteSchema, noteQuerySchema, updateNoteSchema } from '@teamcase/domain/notes';
-import { Note } from '../http/records.js';
+import { Note } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
-import { createNote, deleteNote, listNotes, updateNote } from '../services/notes.js';
+import { createNote, deleteNote, listNotes, updateNote } from '../services/cases/notes.js';
 
 export default [
   route(

@@ -1,7 +1,7 @@
 import { deviceTokenSchema, notificationPrefsSchema } from '@teamcase/domain/notifications';
 import { route } from '../http/route.js';
-import { registerDevice, unregisterDevice } from '../services/devices.js';
-import { getPrefs, listNotifications, listUpcomingReminders, updatePrefs } from '../services/notifications.js';
+import { registerDevice, unregisterDevice } from '../services/notifications/devices.js';
+import { getPrefs, listNotifications, listUpcomingReminders, updatePrefs } from '../services/notifications/inbox.js';
 
 export default [
   route('GET /notifications', { summary: 'My newest notifications since this session began' }, ({ member, caller }) =>

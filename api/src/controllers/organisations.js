@@ -1,7 +1,7 @@
 import { createOrganisationSchema, updateOrganisationSchema } from '@teamcase/domain/members';
-import { Account, Membership, Organisation } from '../http/records.js';
+import { Account, Membership, Organisation } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
-import { createOrganisation, describeAccount, updateOrganisation } from '../services/organisations.js';
+import { createOrganisation, describeAccount, updateOrganisation } from '../services/accounts/organisations.js';
 
 export default [
   route('GET /me', { summary: 'My account, memberships and invites', access: 'user', reply: Account }, ({ caller }) =>

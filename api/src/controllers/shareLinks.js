@@ -2,10 +2,10 @@ import { pageQuerySchema } from '@teamcase/domain/fields';
 import { newShareLinkSchema } from '@teamcase/domain/sharing';
 import { sendFile } from '../http/fileTransfer.js';
 import { PAGE_HEADERS, sendNotice, UNLISTED } from '../http/pages.js';
-import { ShareLink } from '../http/records.js';
+import { ShareLink } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
 import { openSharedFile, renderSharedPage } from '../services/handover/sharedPages.js';
-import { createShareLink, listShareLinks, revokeShareLink } from '../services/shareLinks.js';
+import { createShareLink, listShareLinks, revokeShareLink } from '../services/handover/shareLinks.js';
 
 /** Expired, revoked and unknown links all get the same page. */
 const forVisitors = (handle) => (request) =>

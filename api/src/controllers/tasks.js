@@ -6,10 +6,10 @@ import {
   updateTaskSchema,
   workloadQuerySchema,
 } from '@teamcase/domain/tasks';
-import { OpenTask, Task } from '../http/records.js';
+import { OpenTask, Task } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
-import { getTask, listCaseTasks, listOpenTasks, teamWorkload } from '../services/taskLists.js';
-import { createTask, deleteTask, moveTask, updateTask, updateTasks } from '../services/tasks.js';
+import { getTask, listCaseTasks, listOpenTasks, teamWorkload } from '../services/tasks/taskLists.js';
+import { createTask, deleteTask, moveTask, updateTask, updateTasks } from '../services/tasks/tasks.js';
 
 export default [
   route('GET /cases/:id/tasks', { summary: "A case's tasks, in order", reply: Task.array() }, ({ params }) => listCaseTasks(params.id)),

@@ -1,7 +1,7 @@
 import { createTemplateSchema, TEMPLATE_LIMITS, updateTemplateSchema } from '@teamcase/domain/templates';
-import { Template, TemplateSummary } from '../http/records.js';
+import { Template, TemplateSummary } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
-import { createTemplate, deleteTemplate, getTemplate, listTemplates, updateTemplate } from '../services/templates.js';
+import { createTemplate, deleteTemplate, getTemplate, listTemplates, updateTemplate } from '../services/checklists/templates.js';
 
 const bodyLimit = TEMPLATE_LIMITS.bytes;
 

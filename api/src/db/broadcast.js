@@ -1,7 +1,7 @@
 // Carries small messages to every server process, through LISTEN and NOTIFY. The embedded database has one process, and needs neither.
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
-import { logFault } from '../log.js';
+import { logFault } from '../support/log.js';
 import { clientOptions, isEmbedded, withConnection } from './connection.js';
 
 const CHANNEL = 'teamcase';

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
-import { logFault } from '../log.js';
+import { logFault } from '../support/log.js';
 import { isEmbedded, withConnection } from './connection.js';
 import { afterCommit, currentScope } from './scope.js';
 

@@ -1,7 +1,7 @@
 // After any change, every open device asks for its lists again, and fetching and unsealing their rows is most of that work. So a list
 // asks the database only which rows it holds, in which versions, and the versions that this process has seen come from memory.
 import { LRUCache } from 'lru-cache';
-import { shareRecord } from '../replyJson.js';
+import { shareRecord } from '../http/replyJson.js';
 import { currentScope } from './scope.js';
 
 /** A row's id, followed by the number of the transaction that last wrote to it. */

@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { errors, Refusal } from '@teamcase/domain/errors';
 import { mediaErrors } from '@teamcase/domain/media';
 import contentDisposition from 'content-disposition';
-import { logFault } from '../log.js';
+import { logFault } from '../support/log.js';
 
 /** What a PUT says about its body: `{ body, contentLength?, range?: { start, length, total } }`. */
 export function readUpload(req) {

@@ -3,7 +3,7 @@ import { uuid } from '@teamcase/domain/fields';
 import { WebSocketServer } from 'ws';
 import * as z from 'zod';
 import { broadcasts } from '../db/broadcast.js';
-import { asMember, readAccessToken } from '../services/sessions.js';
+import { asMember, readAccessToken } from '../services/accounts/sessions.js';
 
 const GREETING_WAIT_MS = 10_000;
 const PING_MS = 25_000;

@@ -4,8 +4,8 @@ import express from 'express';
 import * as z from 'zod';
 import { identifyCaller } from '../middleware/identifyCaller.js';
 import { createRateLimits } from '../middleware/rateLimits.js';
-import { successJson } from '../replyJson.js';
-import { asMember, asUser } from '../services/sessions.js';
+import { successJson } from './replyJson.js';
+import { asMember, asUser } from '../services/accounts/sessions.js';
 
 export const parameterNames = (path) => [...path.matchAll(/:(\w+)/g)].map(([, name]) => name);
 

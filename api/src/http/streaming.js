@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import { logFault } from '../log.js';
+import { logFault } from '../support/log.js';
 import { describeRequest } from '../middleware/replyWithError.js';
 import { dispositionOf } from './fileTransfer.js';
 

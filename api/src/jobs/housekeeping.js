@@ -1,6 +1,6 @@
-import { tidyStorage } from '../services/housekeeping.js';
-import { forgetIdleSessions } from '../services/sessions.js';
-import { forgetOldCodes } from '../services/signIn.js';
+import { tidyStorage } from '../services/upkeep/housekeeping.js';
+import { forgetIdleSessions } from '../services/accounts/sessions.js';
+import { forgetOldCodes } from '../services/accounts/signIn.js';
 
 export default [
   { name: 'tidy-storage', everySeconds: 60, run: tidyStorage },

@@ -1,4 +1,4 @@
-import { forgetInviteMails, INVITE_MAIL_JOB, sendInviteMail } from '../services/inviteMail.js';
+import { forgetInviteMails, INVITE_MAIL_JOB, sendInviteMail } from '../services/team/inviteMail.js';
 
 export default [
   // The pause doubles from about 2 seconds, so the last try comes after more than a day.

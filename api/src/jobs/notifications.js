@@ -1,6 +1,6 @@
-import { wakeDevices } from '../services/devices.js';
-import { forgetOldNotifications } from '../services/notifications.js';
-import { sendDueReminders } from '../services/reminders.js';
+import { wakeDevices } from '../services/notifications/devices.js';
+import { forgetOldNotifications } from '../services/notifications/inbox.js';
+import { sendDueReminders } from '../services/notifications/reminders.js';
 
 export default [
   { name: 'send-due-reminders', everySeconds: 30, run: sendDueReminders },

@@ -1,7 +1,7 @@
 import { parse, uuid } from '@teamcase/domain/fields';
 import * as z from 'zod';
-import { readAccessToken } from '../services/sessions.js';
-import { readSignedAddress } from '../services/signedAddresses.js';
+import { readAccessToken } from '../services/accounts/sessions.js';
+import { readSignedAddress } from '../services/common/signedAddresses.js';
 
 const memberHeader = z.object({ 'x-member-id': uuid('X-Member-Id').optional() });
 

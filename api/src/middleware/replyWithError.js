@@ -1,7 +1,7 @@
 import { errors, Refusal } from '@teamcase/domain/errors';
 import { ConnectionError } from 'sequelize';
 import { sendNotice } from '../http/pages.js';
-import { logFault } from '../log.js';
+import { logFault } from '../support/log.js';
 
 const UNIQUE_VIOLATION = '23505';
 const DISK_FULL = ['53100', 'ENOSPC', 'EDQUOT'];

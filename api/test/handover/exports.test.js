@@ -6,7 +6,7 @@ import { MediaItem } from '../../src/models/mediaItem.js';
 import { openCasesCsv, openTasksCsv } from '../../src/services/handover/csv.js';
 import { EXPORT_PAGE } from '../../src/services/handover/pagesOf.js';
 import { fileStore, keyOfPart } from '../../src/services/media/files.js';
-import { asMember, readAccessToken } from '../../src/services/sessions.js';
+import { asMember, readAccessToken } from '../../src/services/accounts/sessions.js';
 import { photo, quarters, video } from '../media/samples.js';
 import { setUp } from '../media/setUp.js';
 import { startTestServer } from '../support/testServer.js';

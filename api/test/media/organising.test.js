@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { describeActivity } from '@teamcase/domain/activity';
 import { inOrganisation } from '../../src/db/scope.js';
-import { addFoldersByName } from '../../src/services/folders.js';
+import { addFoldersByName } from '../../src/services/media/folders.js';
 import { eventually } from '../support/eventually.js';
 import { readAll, send } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';

@@ -6,7 +6,7 @@ import { gunzipSync } from 'node:zlib';
 import { loadConfig } from '../../src/config.js';
 import { asSystem } from '../../src/db/scope.js';
 import { openStorage } from '../../src/gateways/storage/index.js';
-import { openInstallation } from '../../src/installation.js';
+import { openInstallation } from '../../src/startup/installation.js';
 import { discardFiles } from '../../src/services/media/removal.js';
 import { eventually } from '../support/eventually.js';
 import { startServerProcess } from '../support/serverProcess.js';

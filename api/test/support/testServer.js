@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, mock } from 'node:test';
 import { loadConfig } from '../../src/config.js';
-import { startServer } from '../../src/server.js';
+import { startServer } from '../../src/startup/server.js';
 import { createMailbox } from './mailbox.js';
 import { runSql } from './postgresServer.js';
 import { shiftClock } from './shiftClock.js';

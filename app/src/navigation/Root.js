@@ -8,8 +8,8 @@ import ConfirmLinkScreen from '../scenes/Auth/ConfirmLinkScreen';
 import FirstOrganisation from '../scenes/Auth/FirstOrganisation';
 import SignInScreen from '../scenes/Auth/SignInScreen';
 import StartFailureScreen from '../scenes/Auth/StartFailureScreen';
-import { signInLink } from '../services/links';
-import { startFailure, workspaceStore } from '../services/workspace';
+import { signInLink } from '../services/device/links';
+import { startFailure, workspaceStore } from '../services/session/workspace';
 import { color } from '../utils/theme';
 import AppNavigator from './AppNavigator';
 

@@ -11,7 +11,7 @@ import MyTasksScreen from '../scenes/Tasks/MyTasksScreen';
 import taskScreens from '../scenes/Tasks/screens';
 import teamScreens from '../scenes/Team/screens';
 import TeamScreen from '../scenes/Team/TeamScreen';
-import { appLinks } from '../services/links';
+import { appLinks } from '../services/device/links';
 import CasesTab from './CasesTab';
 
 export const tabs = [

@@ -5,10 +5,10 @@ import { useOnline } from '../queries/connection';
 import { useDraftCount } from '../queries/drafts';
 import { useSession } from '../queries/session';
 import { useStore } from '../queries/useStore';
-import { newVersionReady } from '../services/appVersion';
-import { connection } from '../services/connection';
-import { draftsFailing } from '../services/drafts';
-import { dismissNotice } from '../services/session';
+import { newVersionReady } from '../services/device/appVersion';
+import { connection } from '../services/network/connection';
+import { draftsFailing } from '../services/outbox/drafts';
+import { dismissNotice } from '../services/session/session';
 import { formatCount } from '../utils/format';
 
 const leadsTo = ({ name, params }, shown) =>

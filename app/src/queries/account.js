@@ -1,6 +1,6 @@
 // These run before there is a membership, and so before there is a QueryClient.
-import { http } from '../services/http';
-import { reloadSession } from '../services/session';
+import { http } from '../services/network/http';
+import { reloadSession } from '../services/session/session';
 
 const asPerson = { memberId: null };
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 import { useOnline } from './connection';
 import { forgetCases } from './deletedCases';
 import { joinPages, pagedQuery, updateLists } from './paging';

@@ -1,8 +1,8 @@
 import { useContext, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
 import { notifyManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { itemsOf } from '@teamcase/domain/checklists';
-import { openAnswerSheet } from '../services/answerSheet';
-import { http } from '../services/http';
+import { openAnswerSheet } from '../services/outbox/answerSheet';
+import { http } from '../services/network/http';
 import { caseQuery, refreshCase } from './cases';
 import { WorkspaceContext } from './session';
 import { useStore } from './useStore';

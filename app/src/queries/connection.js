@@ -1,4 +1,4 @@
 import { useSyncExternalStore } from 'react';
-import { connection } from '../services/connection';
+import { connection } from '../services/network/connection';
 
 export const useOnline = () => useSyncExternalStore(connection.subscribe, connection.isOnline);

@@ -1,5 +1,5 @@
 import { MAX_CASES_PER_CHECK } from '@teamcase/domain/cases';
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 import { mediaListKey } from '../services/media/mediaList';
 import { thumbnailsOf } from '../services/media/thumbnails';
 import { ignore } from '../utils/ignore';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useMutation } from '@tanstack/react-query';
-import { openReport, saveCsv, saveZip } from '../services/handover';
+import { openReport, saveCsv, saveZip } from '../services/media/handover';
 
 /** A mutation over `start(transfer)`, with the `bytes` received so far. Leaving the screen cancels it. */
 function useDownload(start) {

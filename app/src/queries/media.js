@@ -1,6 +1,6 @@
 import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 import { fetchMediaPage, withoutAddresses } from '../services/media/signedAddresses';
 import { openOriginal } from '../services/media/downloads';
 import { changeMediaList, mediaListKey } from '../services/media/mediaList';

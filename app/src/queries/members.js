@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 
 export const membersQuery = {
   queryKey: ['members'],

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { PAGE_SIZE } from '@teamcase/domain/fields';
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 import { refreshCase } from './cases';
 import { joinPages, pagedQuery, updateLists } from './paging';
 import { createRecord, showResult } from './records';

@@ -1,6 +1,6 @@
-import { http } from '../services/http';
-import { openOnceSwitched } from '../services/links';
-import { session, switchMembership } from '../services/session';
+import { http } from '../services/network/http';
+import { openOnceSwitched } from '../services/device/links';
+import { session, switchMembership } from '../services/session/session';
 import { caseQuery } from './cases';
 
 /** A link does not say which organisation its case is in. When it is in another of mine, the app goes there. Returns stop. */

@@ -1,4 +1,4 @@
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 
 /** The options that every paged list of the API shares. */
 export const pagedQuery = (path, query) => ({

@@ -1,5 +1,5 @@
 import { diff } from '@teamcase/domain/activity';
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 
 const FIRST_VERSION = 1;
 

@@ -1,6 +1,6 @@
 import { CASE_COMPARATORS, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
-import { connection } from '../services/connection';
-import { http } from '../services/http';
+import { connection } from '../services/network/connection';
+import { http } from '../services/network/http';
 import { ignore } from '../utils/ignore';
 import { caseActivityQuery, caseQuery } from './cases';
 import { checklistQuery } from './checklists';

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { session } from '../services/session';
+import { session } from '../services/session/session';
 import { useStore } from './useStore';
 
 /** `{ member, drafts }` of the membership that the screens below belong to. */

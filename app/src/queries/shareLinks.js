@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 import { refreshCase } from './cases';
 import { joinPages, pagedQuery, updateLists } from './paging';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { MutationObserver, useQueryClient } from '@tanstack/react-query';
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 import { refreshCase } from './cases';
 import { updateLists } from './paging';
 import { createRecord, showResult } from './records';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { keepPreviousData, useInfiniteQuery, useMutationState, useQuery } from '@tanstack/react-query';
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 import { joinPages, pagedQuery } from './paging';
 
 export const TASK_WRITES = ['taskWrite'];

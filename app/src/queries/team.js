@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { http } from '../services/http';
-import { reloadSession } from '../services/session';
+import { http } from '../services/network/http';
+import { reloadSession } from '../services/session/session';
 import { ignore } from '../utils/ignore';
 import { membersQuery } from './members';
 import { useMember } from './session';

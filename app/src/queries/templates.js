@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { http } from '../services/http';
+import { http } from '../services/network/http';
 import { showResult } from './records';
 
 const meta = { watches: ['template'] };

@@ -1,7 +1,7 @@
 import { cleanupAsync, configure, renderAsync } from '@testing-library/react-native';
 import App from '../../src/App';
 import { storage } from '../../src/platform/storage';
-import { signIn, signOut } from '../../src/services/session';
+import { signIn, signOut } from '../../src/services/session/session';
 
 // The app talks to a real server, on a machine that may be busy.
 configure({ asyncUtilTimeout: 15_000 });

@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { Worker } from 'node:worker_threads';
 import { tryLock } from 'fs-native-extensions';
-import { syncPath } from '../../syncPath.js';
+import { syncPath } from '../../support/syncPath.js';
 import { EmbeddedSocket } from './socket.js';
 
 const DRAFT = 'unfinished-';

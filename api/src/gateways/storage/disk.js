@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { mediaErrors } from '@teamcase/domain/media';
-import { syncPath } from '../../syncPath.js';
+import { syncPath } from '../../support/syncPath.js';
 
 const DRAFT = '.draft';
 

@@ -4,7 +4,7 @@ import { wallClock } from '@teamcase/domain/dates';
 import { currentScope } from '../../db/scope.js';
 import { Case } from '../../models/case.js';
 import { Organisation } from '../../models/organisation.js';
-import { signAddress } from '../signedAddresses.js';
+import { signAddress } from '../common/signedAddresses.js';
 
 export const fileNames = {
   zip: (refCode, audience) => `${refCode}${audience === 'team' ? '-internal' : ''}.zip`,

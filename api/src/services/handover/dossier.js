@@ -7,10 +7,10 @@ import { foldersOfCase } from '../../models/folder.js';
 import { readyMedia } from '../../models/mediaItem.js';
 import { Organisation } from '../../models/organisation.js';
 import { tasksOfCase } from '../../models/task.js';
-import { getChecklist } from '../checklists.js';
+import { getChecklist } from '../checklists/checklists.js';
 import { openVariant, openVariantForOutsiders } from '../media/downloads.js';
-import { listMembers } from '../members.js';
-import { allNotes } from '../notes.js';
+import { listMembers } from '../team/members.js';
+import { allNotes } from '../cases/notes.js';
 
 const FORMAT_VERSION = 1;
 

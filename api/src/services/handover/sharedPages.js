@@ -7,7 +7,7 @@ import { MediaItem } from '../../models/mediaItem.js';
 import { countView, locateLink } from '../../models/shareLink.js';
 import { renderCasePage } from '../../views/casePage.js';
 import { openVariantForOutsiders } from '../media/downloads.js';
-import { announceLink } from '../shareLinks.js';
+import { announceLink } from './shareLinks.js';
 import { readDossier } from './dossier.js';
 
 const throughLink = (token, work) =>

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
-import { listActivity } from '../activity.js';
+import { listActivity } from '../cases/activity.js';
 import { readDossier, readTeam } from './dossier.js';
 import { fileNames } from './addresses.js';
 import { pagesOf } from './pagesOf.js';

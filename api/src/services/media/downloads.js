@@ -2,7 +2,7 @@ import { errors } from '@teamcase/domain/errors';
 import { mediaErrors } from '@teamcase/domain/media';
 import { currentScope } from '../../db/scope.js';
 import { MediaItem } from '../../models/mediaItem.js';
-import { signAddress } from '../signedAddresses.js';
+import { signAddress } from '../common/signedAddresses.js';
 import { readVariant, sizeOf } from './files.js';
 import { withoutVideoTags } from './videoTags.js';
 

@@ -7,11 +7,11 @@ import { Folder } from '../../models/folder.js';
 import { MediaItem, readyMedia, readyMediaAmong, setFolder } from '../../models/mediaItem.js';
 import { indexForSearch } from '../../models/searchEntry.js';
 import { Task } from '../../models/task.js';
-import { recordActivity } from '../activity.js';
-import { lockCase, lockCaseOf } from '../caseAccess.js';
-import { announce } from '../changes.js';
-import { requireInCase } from '../lookUps.js';
-import { cursorOf, cursorParts, readCursor, toPage } from '../paging.js';
+import { recordActivity } from '../cases/activity.js';
+import { lockCase, lockCaseOf } from '../cases/caseAccess.js';
+import { announce } from '../common/changes.js';
+import { requireInCase } from '../common/lookUps.js';
+import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 import { signVariant } from './downloads.js';
 import { keyOfPart } from './files.js';
 

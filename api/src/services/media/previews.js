@@ -7,8 +7,8 @@ import { currentScope, inOrganisation, now } from '../../db/scope.js';
 import { laneFor } from '../../gateways/renderer/index.js';
 import { chooseCover, MediaItem } from '../../models/mediaItem.js';
 import { Organisation } from '../../models/organisation.js';
-import { lockCaseOf } from '../caseAccess.js';
-import { announce } from '../changes.js';
+import { lockCaseOf } from '../cases/caseAccess.js';
+import { announce } from '../common/changes.js';
 import { readVariant, recordParts, renderers, storePart } from './files.js';
 import { announceMedia, unlessDeleted } from './items.js';
 

@@ -6,9 +6,9 @@ import { enqueue } from '../../db/jobQueue.js';
 import { asSystem, inOrganisation } from '../../db/scope.js';
 import { chooseCover, MediaItem, storageKeysOfCase, uploadsIdleSince } from '../../models/mediaItem.js';
 import { removeFromSearch } from '../../models/searchEntry.js';
-import { recordActivity } from '../activity.js';
-import { recountItemPhotos } from '../answers.js';
-import { lockCaseOf } from '../caseAccess.js';
+import { recordActivity } from '../cases/activity.js';
+import { recountItemPhotos } from '../checklists/answers.js';
+import { lockCaseOf } from '../cases/caseAccess.js';
 import { fileStore } from './files.js';
 import { aboutItem, announceMedia, isReady, presentMedia, unlessDeleted, visibleTo } from './items.js';
 

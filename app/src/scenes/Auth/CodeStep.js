@@ -4,7 +4,7 @@ import { Stack } from '../../components/Layout';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
 import { useToast } from '../../components/Toast';
-import { requestCode, signIn } from '../../services/session';
+import { requestCode, signIn } from '../../services/session/session';
 import { useAccountForm } from './useAccountForm';
 import Welcome from './Welcome';
 

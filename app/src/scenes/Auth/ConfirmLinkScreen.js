@@ -4,8 +4,8 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { phoneAppLink } from '../../platform/addresses';
 import { useSession } from '../../queries/session';
-import { signInLink } from '../../services/links';
-import { signIn } from '../../services/session';
+import { signInLink } from '../../services/device/links';
+import { signIn } from '../../services/session/session';
 import { useAccountForm } from './useAccountForm';
 import Welcome from './Welcome';
 

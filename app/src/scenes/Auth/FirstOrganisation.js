@@ -4,7 +4,7 @@ import { Stack } from '../../components/Layout';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { useSession } from '../../queries/session';
-import { reloadSessionQuietly, signOut } from '../../services/session';
+import { reloadSessionQuietly, signOut } from '../../services/session/session';
 import CreateOrganisationScreen from './CreateOrganisationScreen';
 import PendingInvitesScreen from './PendingInvitesScreen';
 

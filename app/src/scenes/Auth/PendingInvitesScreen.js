@@ -15,7 +15,7 @@ import Text from '../../components/Text';
 import { acceptInvite, declineInvite } from '../../queries/account';
 import { useOnline } from '../../queries/connection';
 import { useSession } from '../../queries/session';
-import { reloadSessionQuietly } from '../../services/session';
+import { reloadSessionQuietly } from '../../services/session/session';
 import { formatDate } from '../../utils/format';
 import NameField from './NameField';
 import { useAccountForm } from './useAccountForm';

@@ -4,8 +4,8 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
-import { getServerUrl, serverAddressSchema } from '../../services/serverAddress';
-import { changeServer } from '../../services/session';
+import { getServerUrl, serverAddressSchema } from '../../services/network/serverAddress';
+import { changeServer } from '../../services/session/session';
 import { useAccountForm } from './useAccountForm';
 
 export default function ServerSetting() {

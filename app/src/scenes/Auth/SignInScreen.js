@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { forgetAwaitedCode, readAwaitedCode } from '../../services/awaitedCode';
+import { forgetAwaitedCode, readAwaitedCode } from '../../services/session/awaitedCode';
 import CodeStep from './CodeStep';
 import EmailStep from './EmailStep';
 

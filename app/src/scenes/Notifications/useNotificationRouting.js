@@ -5,7 +5,7 @@ import { useMember } from '../../queries/session';
 import { useStore } from '../../queries/useStore';
 import { inAppNotice } from '../../services/notifications/delivery';
 import { tappedNotification } from '../../services/notifications/notifications';
-import { session, switchMembership } from '../../services/session';
+import { session, switchMembership } from '../../services/session/session';
 
 /** Shows the notifications that the system may not, and opens the case of one that is tapped. */
 export function useNotificationRouting(navigation) {

@@ -10,7 +10,7 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Section from '../../components/Section';
 import { useMember, useSession } from '../../queries/session';
-import { reloadSessionQuietly, switchMembership } from '../../services/session';
+import { reloadSessionQuietly, switchMembership } from '../../services/session/session';
 import { formatCount } from '../../utils/format';
 import UploadBadge from '../Media/UploadBadge';
 import { formatTimeZone } from './formatTimeZone';

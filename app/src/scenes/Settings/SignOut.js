@@ -5,7 +5,7 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import { useToast } from '../../components/Toast';
 import { signOutElsewhere } from '../../queries/team';
-import { signOut } from '../../services/session';
+import { signOut } from '../../services/session/session';
 import UnsentWorkNotice from './UnsentWorkNotice';
 
 export default function SignOut() {

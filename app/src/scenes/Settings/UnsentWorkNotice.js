@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import Notice from '../../components/Notice';
-import { countUnsentWork } from '../../services/unsentWork';
+import { countUnsentWork } from '../../services/outbox/unsentWork';
 import { formatCount } from '../../utils/format';
 
 /** Warns of drafts and uploads that are only on this device: those of one membership, or without `memberId` of all. */

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { version } from '../../../package.json';
 import { loadSentry } from '../../platform/sentry';
 import { ignore } from '../../utils/ignore';
-import { onRequestFailure } from '../transport';
+import { onRequestFailure } from '../network/transport';
 import { scrubEvent, scrubText } from './scrub';
 
 const FAILED_REQUEST = 'failed request';

@@ -1,7 +1,7 @@
 import { discard } from '../../platform/files';
 import { openFile } from '../../platform/opener';
 import { fetchBytes } from '../../platform/transfers';
-import { RequestError } from '../transport';
+import { RequestError } from '../network/transport';
 import { newAddress } from './signedAddresses';
 import { whileMoving } from './stallGuard';
 

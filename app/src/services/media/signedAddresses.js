@@ -1,4 +1,4 @@
-import { http } from '../http';
+import { http } from '../network/http';
 
 const PAGE_SIZE = 200;
 // Addresses last five minutes. Their age is counted here, because the device's clock may not agree with the server's.

@@ -1,4 +1,4 @@
-import { noAnswer } from '../transport';
+import { noAnswer } from '../network/transport';
 
 const STALL_MS = 15_000;
 // The last bytes are reported as sent while they still wait in the system's buffers, which a slow link takes a while to empty.

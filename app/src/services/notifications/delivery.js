@@ -1,8 +1,8 @@
 // Shows each notification once on this device, and keeps a phone's own schedule of reminders in step with the server's.
 import { AppState } from 'react-native';
 import { pushGateway } from '../../platform/pushGateway';
-import { createStore } from '../createStore';
-import { deviceSettings } from '../deviceStore';
+import { createStore } from '../common/createStore';
+import { deviceSettings } from '../device/deviceStore';
 
 const MOST_REMEMBERED = 1000;
 const MOST_POSTED_AT_ONCE = 5;

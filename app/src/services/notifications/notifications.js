@@ -3,9 +3,9 @@ import { AppState, Platform } from 'react-native';
 import { pushGateway } from '../../platform/pushGateway';
 import { inTurnWithTabs } from '../../platform/tabWork';
 import { reportError } from '../crashReports/crashReports';
-import { createStore } from '../createStore';
-import { http, RequestError } from '../http';
-import { session } from '../session';
+import { createStore } from '../common/createStore';
+import { http, RequestError } from '../network/http';
+import { session } from '../session/session';
 import { deliver, withdrawAll } from './delivery';
 
 // In a busy team tasks change all the time, and few of the changes move my reminders.

@@ -1,7 +1,7 @@
 import { sendBytes } from '../../platform/transfers';
-import { http } from '../http';
+import { http } from '../network/http';
 import { whileMoving } from '../media/stallGuard';
-import { noAnswer, RequestError } from '../transport';
+import { noAnswer, RequestError } from '../network/transport';
 
 // A phone holds a part in memory, and a proxy that buffers requests loses at most one when the link drops.
 const PART_BYTES = 4 * 1024 * 1024;

@@ -1,6 +1,6 @@
 import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import { unlessBusyInAnotherTab } from '../../platform/tabWork';
-import { connection } from '../connection';
+import { connection } from '../network/connection';
 import { sendFile } from './sendFile';
 
 // Two, so that a long video does not hold up the photos behind it.

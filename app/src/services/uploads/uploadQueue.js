@@ -5,9 +5,9 @@ import { v4 as uuid } from 'uuid';
 import { discard, fileStore } from '../../platform/files';
 import { askBeforeClosing, inTurnWithTabs, openTabChannel } from '../../platform/tabWork';
 import { ignore } from '../../utils/ignore';
-import { createStore } from '../createStore';
-import { deviceStore } from '../deviceStore';
-import { http } from '../http';
+import { createStore } from '../common/createStore';
+import { deviceStore } from '../device/deviceStore';
+import { http } from '../network/http';
 import { thumbnailsOf } from '../media/thumbnails';
 import { prepareFile } from './prepareFile';
 

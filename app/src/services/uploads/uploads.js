@@ -1,7 +1,7 @@
 import { ignore } from '../../utils/ignore';
 import { withoutAddresses } from '../media/signedAddresses';
 import { addToMediaList } from '../media/mediaList';
-import { sessionStore } from '../sessionStore';
+import { sessionStore } from '../session/sessionStore';
 import { startSending } from './sender';
 import { openUploadQueue } from './uploadQueue';
 

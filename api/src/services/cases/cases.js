@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { diff } from '@teamcase/domain/activity';
+import { caseErrors, formatRefCode, isArchived, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
+import { authorise, isAdmin } from '@teamcase/domain/permissions';
+import { caseSearchTexts } from '@teamcase/domain/search';
+import { now } from '../../db/scope.js';
+import { Case, lockNextRefNumber, missingCaseIds, rereadCase, shiftTally } from '../../models/case.js';
+import { Organisation } from '../../models/organisation.js';
+import { indexForSearch } from '../../models/searchEntry.js';
+import { setTasksPending } from '../../models/task.js';
+import { recordActivity, recordChanges } from './activity.js';
+import { applyTemplate } from '../checklists/applyTemplate.js';
+import { lockCase, presentCase, requireVersion } from './caseAccess.js';
+import { announce } from '../common/changes.js';
+import { discardCaseFiles } from '../media/removal.js';
+import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.js';
+import { notifyOfCaseStatus } from '../notifications/occasions.js';
+
+const NEW_CASE = {
+  description: '',
+  locationText: null,
+  externalRef: null,
+  status: 'open',
+  statusBeforeArchive: null,
+  urgent: false,
+  version: 1,
+  taskCount: 0,
+  openTaskCount: 0,
+  nextDueDate: null,
+  assigneeMemberIds: [],
+  openAssigneeMemberIds: [],
+  coverMediaId: null,
+  unansweredRequiredCount: 0,
+};
+const ACTIVITY = { ownTypes: { ownerMemberId: 'owner_changed', status: 'status_changed' }, restType: 'case_updated' };
+
+const indexCase = (record) => indexForSearch(record.id, 'case', record.id, caseSearchTexts({ ...record, refCode: formatRefCode(record.refNumber) }));
+
+export const getCase = async (caseId) => presentCase(await Case.get(caseId));
+
+export const findMissingCases = async (ids) => ({ ids: await missingCaseIds(ids) });
+
+export async function createCase(member, { id = randomUUID(), ownerMemberId = member.id, templateId, ...fields }) {
+  // Asked together, since other creators wait for as long as this takes.
+  const [refNumber, earlier, hasValidOwner] = await Promise.all([lockNextRefNumber(), Case.find(id), isActiveMember(ownerMemberId)]);
+  if (earlier) return presentCase(earlier);
+  if (!hasValidOwner) throw notInTeam('ownerMemberId');
+
+  const caseRecord = Case.insert({ ...NEW_CASE, ...fields, id, refNumber, ownerMemberId, createdBy: member.id, createdAt: now(), updatedAt: now() });
+  shiftTally(caseRecord, { to: caseRecord.status });
+  indexCase(caseRecord);
+  recordActivity(member, id, 'case_created', { subject: caseRecord.title });
+  if (!templateId) return presentCase(caseRecord);
+  await applyTemplate(member, caseRecord, templateId);
+  return presentCase(await rereadCase(id));
+}
+
+/** Stores an edit to a locked case, with all that follows from it. The caller has checked permission and version. */
+export async function changeCase(member, before, values) {
+  const changes = diff(before, values);
+  if (changes.ownerMemberId) await requireActiveMember('ownerMemberId', values.ownerMemberId);
+  const after = { ...before, ...values, version: before.version + 1, updatedAt: new Date(Math.max(before.updatedAt, now())) };
+
+  if (changes.status) {
+    // A closed case keeps the name of someone who has left. Once reopened, it needs an owner who is here. A user who holds a task
+    // in it must not gain an owner's rights that way.
+    if (OPEN_CASE_STATUSES.includes(after.status) && !(await isActiveMember(after.ownerMemberId))) {
+      const ownerMemberId = isAdmin(member) ? member.id : (await Organisation.get(member.orgId)).ownerId;
+      return changeCase(member, before, { ...values, ownerMemberId });
+    }
+    shiftTally(after, changes.status);
+    notifyOfCaseStatus(member, after);
+    after.statusBeforeArchive = isArchived(after) ? before.status : null;
+    if (isArchived(before) || isArchived(after)) {
+      setTasksPending(after.id, !isArchived(after));
+      announce({ type: 'task', id: after.id, caseId: after.id });
+    }
+  }
+  Case.save(after);
+  if (changes.title || changes.description || changes.locationText || changes.externalRef) indexCase(after);
+  recordChanges(member, after.id, changes, ACTIVITY);
+  announce({ type: 'case', id: after.id, caseId: after.id });
+  return after;
+}
+
+export async function updateCase(member, caseId, { version, ...values }) {
+  const before = await lockCase(caseId);
+  authorise(member, 'editCase', before);
+  requireVersion(before, version, presentCase);
+  if (values.ownerMemberId && values.ownerMemberId !== before.ownerMemberId) authorise(member, 'changeCaseOwner', before);
+  if (isArchived(values)) authorise(member, 'archiveCase', before);
+  return presentCase(await changeCase(member, before, values));
+}
+
+export async function restoreCase(member, caseId) {
+  const before = await lockCase(caseId);
+  authorise(member, 'restoreCase', before);
+  if (!isArchived(before)) throw caseErrors.caseNotArchived();
+  return presentCase(await changeCase(member, before, { status: before.statusBeforeArchive }));
+}
+
+export async function deleteCase(member, caseId) {
+  const caseRecord = await lockCase(caseId);
+  authorise(member, 'deleteCase', caseRecord);
+  const deleted = presentCase(caseRecord);
+  await discardCaseFiles(caseId);
+  Case.remove(caseId);
+  shiftTally(caseRecord, { from: caseRecord.status });
+  for (const type of ['case', 'task']) announce({ type, id: caseId, caseId });
+  return deleted;
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { diff } from '@teamcase/domain/activity';
+import { NOTE_ACTIONS, NOTE_LIMITS, noteErrors } from '@teamcase/domain/notes';
+import { authorise, can } from '@teamcase/domain/permissions';
+import * as z from 'zod';
+import { now } from '../../db/scope.js';
+import { Case } from '../../models/case.js';
+import { Note, noteExtent, notesOfCase, unpinNotes } from '../../models/note.js';
+import { indexForSearch, removeFromSearch } from '../../models/searchEntry.js';
+import { Task } from '../../models/task.js';
+import { recordActivity } from './activity.js';
+import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
+import { announce } from '../common/changes.js';
+import { requireInCase } from '../common/lookUps.js';
+import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
+
+const CURSOR = cursorOf(z.boolean(), cursorParts.count);
+const NEW_NOTE = { pinned: false, sharedBy: null, editedAt: null, version: 1 };
+
+const presentNote = (note) => ({ ...note, shared: note.sharedBy !== null });
+const indexNote = (note) => indexForSearch(note.caseId, 'note', note.id, [note.body]);
+
+// The log never quotes a note, so that deleting one leaves none of its text behind.
+function logNote(member, { id, caseId }, type, payload) {
+  recordActivity(member, caseId, type, { noteId: id, ...payload });
+  announce({ type: 'note', id, caseId });
+}
+
+/** Every note of a case, the pinned one first and then from the newest. */
+export const allNotes = async (caseId) => (await notesOfCase(caseId)).map(presentNote);
+
+export async function listNotes(caseId, { cursor, limit, taskId }) {
+  const after = readCursor(cursor, CURSOR);
+  const [, notes] = await Promise.all([Case.get(caseId), notesOfCase(caseId, { taskId, after, limit: limit + 1 })]);
+  return toPage(notes.map(presentNote), limit, (note) => [note.pinned, note.ordinal]);
+}
+
+export async function createNote(member, caseId, { id = randomUUID(), taskId = null, body }) {
+  const [caseRecord, earlier, { count, lastOrdinal }] = await Promise.all([lockCase(caseId), findRepeat(Note, id, caseId), noteExtent(caseId)]);
+  if (earlier) return presentNote(earlier);
+  authorise(member, 'addToCase', caseRecord);
+  const task = await requireInCase(Task, 'taskId', taskId, caseId);
+  if (count >= NOTE_LIMITS.perCase) throw noteErrors.tooManyNotes();
+
+  const note = Note.insert({ ...NEW_NOTE, id, caseId, taskId, body, ordinal: lastOrdinal + 1, createdBy: member.id, createdAt: now() });
+  indexNote(note);
+  logNote(member, note, 'note_added', task && { taskId, subject: task.title });
+  return presentNote(note);
+}
+
+/** Outsiders only ever read words that were chosen for them, so anyone else's edit takes a note off the shared pages. */
+function sharerAfter(member, caseRecord, note, { body, shared }) {
+  if (shared === false) return null;
+  if (shared) return member.id;
+  const stillVouchedFor = body === note.body || (note.sharedBy === member.id && can(member, 'shareCase', caseRecord));
+  return stillVouchedFor ? note.sharedBy : null;
+}
+
+/** The version counts changes to the text alone: pinning or sharing a note does not get in the way of its author's edit. */
+export async function updateNote(member, noteId, { version, ...values }) {
+  const [caseRecord, before] = await lockCaseOf(Note, noteId);
+  for (const field of Object.keys(values)) authorise(member, NOTE_ACTIONS[field], caseRecord, before);
+  requireVersion(before, version, presentNote);
+
+  const { body = before.body, pinned = before.pinned, shared } = values;
+  const after = { ...before, body, pinned, sharedBy: sharerAfter(member, caseRecord, before, { body, shared }) };
+  const changes = diff(presentNote(before), presentNote(after));
+  if (changes.body) {
+    Object.assign(after, { editedAt: now(), version: before.version + 1 });
+    indexNote(after);
+    logNote(member, after, 'note_edited');
+  }
+  if (changes.pinned) {
+    unpinNotes(after.caseId);
+    logNote(member, after, pinned ? 'note_pinned' : 'note_unpinned');
+  }
+  if (changes.shared) logNote(member, after, changes.shared.to ? 'note_shared' : 'note_unshared');
+  return presentNote(Note.save(after));
+}
+
+export async function deleteNote(member, noteId) {
+  const [caseRecord, note] = await lockCaseOf(Note, noteId);
+  authorise(member, 'editNote', caseRecord, note);
+  Note.remove(noteId);
+  removeFromSearch(note.caseId, 'note', noteId);
+  logNote(member, note, 'note_deleted');
+  return presentNote(note);
+}

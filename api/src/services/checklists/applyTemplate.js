@@ -1,0 +1,20 @@
+import { addDays, wallClock } from '@teamcase/domain/dates';
+import { Organisation } from '../../models/organisation.js';
+import { copyChecklist } from './checklists.js';
+import { addFoldersByName } from '../media/folders.js';
+import { addTasks } from '../tasks/tasks.js';
+import { chosenTemplate } from './templates.js';
+
+/** Gives a new case copies of a template's folders, tasks and checklist. */
+export async function applyTemplate(member, caseRecord, templateId) {
+  const [template, { timeZone }] = await Promise.all([chosenTemplate(templateId), Organisation.get(member.orgId)]);
+  const today = wallClock(timeZone, caseRecord.createdAt).date;
+  const tasks = template.tasks.map(({ title, dueInDays, forOwner }) => ({
+    title,
+    dueDate: dueInDays === null ? null : addDays(today, dueInDays),
+    assigneeMemberId: forOwner ? caseRecord.ownerMemberId : null,
+  }));
+  await addFoldersByName(caseRecord.id, template.folders);
+  await addTasks(member, caseRecord, tasks);
+  if (template.itemCount > 0) copyChecklist(member, caseRecord.id, template);
+}

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { invalidField } from '@teamcase/domain/errors';
+import { authorise } from '@teamcase/domain/permissions';
+import { fold } from '@teamcase/domain/search';
+import { EMPTY_TEMPLATE, TEMPLATE_LIMITS, templateCounts, templateErrors } from '@teamcase/domain/templates';
+import { now, takeTurn } from '../../db/scope.js';
+import { Template, TemplateContent } from '../../models/template.js';
+import { requireVersion } from '../cases/caseAccess.js';
+import { announce } from '../common/changes.js';
+
+/** Names, descriptions and counts, in alphabetical order. */
+export const listTemplates = async () => (await Template.select('true')).sort((a, b) => a.name.localeCompare(b.name));
+
+export async function getTemplate(templateId) {
+  const [template, content] = await Promise.all([Template.get(templateId), TemplateContent.get(templateId)]);
+  return { ...template, ...content };
+}
+
+/** The template that a request names in its `templateId` field. */
+export async function chosenTemplate(templateId) {
+  if (!(await Template.find(templateId))) throw invalidField('templateId', 'This template no longer exists. Choose another.');
+  return getTemplate(templateId);
+}
+
+/** One change to an organisation's templates at a time, so that the checks of names, number and version hold. */
+function beginChange(member) {
+  authorise(member, 'manageTemplates');
+  takeTurn(`templates ${member.orgId}`);
+  return listTemplates();
+}
+
+function store(method, templates, fields) {
+  if (templates.some(({ id, name }) => id !== fields.id && fold(name) === fold(fields.name))) {
+    throw invalidField('name', 'Another template already has this name.');
+  }
+  const template = Template[method]({ ...fields, ...templateCounts(fields), updatedAt: now() });
+  TemplateContent[method](template);
+  announce({ type: 'template', id: template.id });
+  return template;
+}
+
+export async function createTemplate(member, { id = randomUUID(), ...fields }) {
+  const templates = await beginChange(member);
+  if (templates.some((template) => template.id === id)) return getTemplate(id);
+  if (templates.length >= TEMPLATE_LIMITS.perOrganisation) throw templateErrors.tooManyTemplates();
+  return store('insert', templates, { ...EMPTY_TEMPLATE, ...fields, id, version: 1 });
+}
+
+export async function updateTemplate(member, templateId, { version, ...values }) {
+  const templates = await beginChange(member);
+  const before = await getTemplate(templateId);
+  requireVersion(before, version);
+  return store('save', templates, { ...before, ...values, version: version + 1 });
+}
+
+export async function deleteTemplate(member, templateId) {
+  await beginChange(member);
+  const template = await Template.get(templateId);
+  Template.remove(templateId);
+  announce({ type: 'template', id: templateId });
+  return template;
+}

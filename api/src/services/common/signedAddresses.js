@@ -1,0 +1,29 @@
+import { timingSafeEqual } from 'node:crypto';
+import { accountErrors } from '@teamcase/domain/accounts';
+import { config } from '../../config.js';
+import { masterKeyring } from '../../crypto/masterKey.js';
+import { currentScope, now } from '../../db/scope.js';
+
+const LIFETIME_MS = 5 * 60_000;
+const SIGNED = /^(.+[?&]grant=([\w-]+)\.([\w-]+)\.(\d+))&signature=([\w-]{43})$/;
+
+const sign = (text) => masterKeyring.hash('signed address', text);
+
+/**
+ * An address for a route with `access: 'signed'`, which a browser can open without a token. For five minutes it stands for the present
+ * member, on this path and query alone, and only while their session and membership last.
+ */
+export function signAddress(pathAndQuery) {
+  const { sessionId, member } = currentScope();
+  const expires = now().getTime() + LIFETIME_MS;
+  const granted = `${pathAndQuery}${pathAndQuery.includes('?') ? '&' : '?'}grant=${sessionId}.${member.id}.${expires}`;
+  return { url: `${config.publicUrl}${granted}&signature=${sign(granted)}`, expiresAt: new Date(expires) };
+}
+
+/** Who a signed path and query stands for. */
+export function readSignedAddress(pathAndQuery) {
+  const [, granted, sessionId, memberId, expires, signature] = SIGNED.exec(pathAndQuery) ?? [];
+  const valid = granted && timingSafeEqual(Buffer.from(signature), Buffer.from(sign(granted))) && Date.now() < Number(expires);
+  if (!valid) throw accountErrors.addressExpired();
+  return { sessionId, memberId };
+}

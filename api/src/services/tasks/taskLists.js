@@ -1,0 +1,37 @@
+import { formatRefCode, NO_DUE_DATE } from '@teamcase/domain/cases';
+import { Case } from '../../models/case.js';
+import { Member } from '../../models/member.js';
+import { countPendingTasks, listTasksOfCase, pendingTaskIds, pendingTasks, Task } from '../../models/task.js';
+import { withExtras } from '../../http/replyJson.js';
+import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
+
+const CURSOR = cursorOf(cursorParts.date, cursorParts.time, cursorParts.id);
+
+export const getTask = (taskId) => Task.get(taskId);
+
+export const listCaseTasks = async (caseId) => (await Promise.all([Case.get(caseId), listTasksOfCase(caseId)]))[1];
+
+export const teamWorkload = ({ today }) => countPendingTasks(today);
+
+async function resolveAssignee(member, assignee) {
+  const named = { me: member.id, none: null, any: undefined };
+  return assignee in named ? named[assignee] : (await Member.get(assignee)).id;
+}
+
+/** The ids of all that `listOpenTasks` would page through, as they stand now. */
+export const openTaskIds = async (member, { assignee, urgent, dueBefore }) =>
+  pendingTaskIds({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, dueBefore });
+
+/** Open tasks across cases, soonest first, each with what a list needs to know of its case. */
+export async function listOpenTasks(member, { assignee, urgent, dueBefore, cursor, limit }) {
+  const after = readCursor(cursor, CURSOR);
+  const tasks = await pendingTasks({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, dueBefore, after, limit: limit + 1 });
+  const page = toPage(tasks, limit, (task) => [task.dueDate ?? NO_DUE_DATE, task.createdAt, task.id]);
+
+  const cases = await Case.list('id = ANY($2)', [page.data.map((task) => task.caseId)]);
+  const summaries = new Map(
+    cases.map(({ id, refNumber, title, ownerMemberId, status }) => [id, { id, refCode: formatRefCode(refNumber), title, ownerMemberId, status }])
+  );
+  page.data = page.data.map((task) => withExtras(task, { case: summaries.get(task.caseId) }));
+  return page;
+}

@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { diff } from '@teamcase/domain/activity';
+import { isArchived } from '@teamcase/domain/cases';
+import { invalidField, Refusal } from '@teamcase/domain/errors';
+import { authorise } from '@teamcase/domain/permissions';
+import { taskSearchTexts } from '@teamcase/domain/search';
+import { completionTime, isOpenTask, MAX_TASKS_PER_CASE, taskErrors } from '@teamcase/domain/tasks';
+import { now } from '../../db/scope.js';
+import { touchCase } from '../../models/case.js';
+import { indexForSearch, removeFromSearch } from '../../models/searchEntry.js';
+import { renumberTasks, Task, taskExtent, taskPositions } from '../../models/task.js';
+import { recordActivity, recordChanges } from '../cases/activity.js';
+import { linkableItemId } from '../checklists/answers.js';
+import { findRepeat, lockCase, lockCaseOf, lockCasesOf, requireVersion } from '../cases/caseAccess.js';
+import { announce } from '../common/changes.js';
+import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.js';
+import { notifyOfAssignment } from '../notifications/occasions.js';
+
+const NEW_TASK = { notes: '', assigneeMemberId: null, dueDate: null, status: 'todo', urgent: false, checklistItemId: null, version: 1 };
+const ACTIVITY = { ownTypes: { assigneeMemberId: 'task_assigned', status: 'task_status_changed' }, restType: 'task_updated' };
+const SUMMARISED_FIELDS = ['status', 'dueDate', 'assigneeMemberId'];
+
+const withDerivedFields = (task, caseRecord) => ({
+  ...task,
+  completedAt: completionTime(task, now()),
+  pending: isOpenTask(task) && !isArchived(caseRecord),
+  updatedAt: now(),
+});
+const announceTask = ({ id, caseId }) => announce({ type: 'task', id, caseId });
+const indexTask = (task) => indexForSearch(task.caseId, 'task', task.id, taskSearchTexts(task));
+const aboutTask = (task) => ({ taskId: task.id, subject: task.title });
+
+function recordTaskChanges(member, task, changes) {
+  recordChanges(member, task.caseId, changes, { ...ACTIVITY, payload: aboutTask(task) });
+}
+
+function appendTasks(member, caseRecord, { count, lastPosition }, fieldsOfEach) {
+  if (count + fieldsOfEach.length > MAX_TASKS_PER_CASE) throw taskErrors.tooManyTasks();
+
+  touchCase(caseRecord.id, { tasksChanged: true });
+  return fieldsOfEach.map(({ id = randomUUID(), ...fields }, index) => {
+    const placed = { id, caseId: caseRecord.id, position: lastPosition + index + 1, createdBy: member.id, createdAt: now() };
+    const task = Task.insert(withDerivedFields({ ...NEW_TASK, ...fields, ...placed }, caseRecord));
+    indexTask(task);
+    recordActivity(member, task.caseId, 'task_created', aboutTask(task));
+    recordTaskChanges(member, task, diff(NEW_TASK, { assigneeMemberId: task.assigneeMemberId }));
+    announceTask(task);
+    notifyOfAssignment(member, task);
+    return task;
+  });
+}
+
+/** Adds tasks at the end of a locked case. The caller has checked permission, and that the assignees are in the team. */
+export const addTasks = async (member, caseRecord, fieldsOfEach) => appendTasks(member, caseRecord, await taskExtent(caseRecord.id), fieldsOfEach);
+
+export async function createTask(member, caseId, fields) {
+  // Asked together, so that they share one round trip.
+  const [caseRecord, earlier, extent, hasValidAssignee] = await Promise.all([
+    lockCase(caseId),
+    findRepeat(Task, fields.id, caseId),
+    taskExtent(caseId),
+    !fields.assigneeMemberId || isActiveMember(fields.assigneeMemberId),
+  ]);
+  if (earlier) return earlier;
+  authorise(member, 'editCase', caseRecord);
+  if (!hasValidAssignee) throw notInTeam('assigneeMemberId');
+  if (fields.checklistItemId && !(await linkableItemId(member, caseRecord, fields.checklistItemId))) {
+    throw invalidField('checklistItemId', 'This case has no such checklist item.');
+  }
+  return appendTasks(member, caseRecord, extent, [fields])[0];
+}
+
+/** Stores an edit to a task of a locked case, with all that follows from it. The caller has checked permission and version. */
+export async function changeTask(member, caseRecord, before, values) {
+  const changes = diff(before, values);
+  if (changes.assigneeMemberId) await requireActiveMember('assigneeMemberId', values.assigneeMemberId);
+  const after = withDerivedFields({ ...before, ...values, version: before.version + 1 }, caseRecord);
+  // A finished task keeps the name of someone who has left. Once reopened, it must not wait on them.
+  if (isOpenTask(after) && !isOpenTask(before) && after.assigneeMemberId && !(await isActiveMember(after.assigneeMemberId))) {
+    return changeTask(member, caseRecord, before, { ...values, assigneeMemberId: null });
+  }
+
+  Task.save(after);
+  if (changes.title || changes.notes) indexTask(after);
+  touchCase(after.caseId, { tasksChanged: SUMMARISED_FIELDS.some((field) => changes[field]) });
+  recordTaskChanges(member, after, changes);
+  announceTask(after);
+  if (changes.assigneeMemberId) notifyOfAssignment(member, after);
+  return after;
+}
+
+export async function updateTask(member, taskId, { version, ...values }) {
+  const [caseRecord, task] = await lockCaseOf(Task, taskId);
+  authorise(member, 'editTask', caseRecord, task);
+  requireVersion(task, version);
+  return changeTask(member, caseRecord, task, values);
+}
+
+/** Each task is changed or refused by itself. A refusal comes before any write, so it leaves nothing behind. */
+export async function updateTasks(member, { tasks, changes }) {
+  const ids = tasks.map(({ id }) => id);
+  await lockCasesOf(Task, ids);
+  await requireActiveMember('assigneeMemberId', changes.assigneeMemberId);
+  const result = { updated: [], refused: [] };
+  for (const { id, version } of tasks) {
+    try {
+      result.updated.push(await updateTask(member, id, { ...changes, version }));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      result.refused.push({ id, code: error.code, message: error.message });
+    }
+  }
+  return result;
+}
+
+export async function moveTask(member, taskId, { afterTaskId }) {
+  const [caseRecord, task] = await lockCaseOf(Task, taskId);
+  authorise(member, 'editCase', caseRecord);
+  const others = (await taskPositions(task.caseId)).filter(({ id }) => id !== taskId);
+  const place = others.findIndex(({ id }) => id === afterTaskId) + 1;
+  if (afterTaskId && place === 0) throw invalidField('afterTaskId', 'The task to follow must be another task of the same case.');
+
+  const lower = others[place - 1]?.position ?? (others[0]?.position ?? 0) - 2;
+  const upper = others[place]?.position ?? lower + 2;
+  const position = (lower + upper) / 2;
+  // Halving runs out of digits after some fifty moves into one gap.
+  if (lower < position && position < upper) Task.save({ ...task, position });
+  else renumberTasks(others.map(({ id }) => id).toSpliced(place, 0, taskId));
+  announceTask(task);
+  return Task.get(taskId);
+}
+
+export async function deleteTask(member, taskId) {
+  const [caseRecord, task] = await lockCaseOf(Task, taskId);
+  authorise(member, 'deleteTask', caseRecord, task);
+  Task.remove(taskId);
+  removeFromSearch(task.caseId, 'task', taskId);
+  touchCase(task.caseId, { tasksChanged: true });
+  recordActivity(member, task.caseId, 'task_deleted', aboutTask(task));
+  announceTask(task);
+  // What was attached to the task now belongs to its case.
+  for (const type of ['media', 'note']) announce({ type, id: taskId, caseId: task.caseId });
+  return task;
+}

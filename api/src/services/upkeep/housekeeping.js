@@ -1,0 +1,7 @@
+import { tidyEmbeddedDatabase } from '../../db/upkeep.js';
+import { emptyOldOutboxMail } from '../../gateways/mail.js';
+
+export async function tidyStorage() {
+  await emptyOldOutboxMail();
+  await tidyEmbeddedDatabase();
+}

@@ -1,3 +1,0 @@
-import { createStore } from './createStore';
-
-export const newVersionReady = createStore(false);

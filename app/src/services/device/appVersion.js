@@ -1,0 +1,3 @@
+import { createStore } from '../common/createStore';
+
+export const newVersionReady = createStore(false);

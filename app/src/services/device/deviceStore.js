@@ -1,0 +1,42 @@
+import pLimit from 'p-limit';
+import { seal, unseal } from '../../platform/sealing';
+import { draftStorage, storage } from '../../platform/storage';
+
+const FORMAT = 1;
+
+// Sealing takes time, so without a queue for each shelf an earlier write could land after a later one, or after a wipe.
+const queues = new Map();
+
+async function decode(row, stored) {
+  const text = stored && (await unseal(row, stored));
+  const envelope = text ? JSON.parse(text) : null;
+  return envelope?.format === FORMAT ? envelope.value : null;
+}
+
+function openShelf(backing, prefix) {
+  if (!queues.has(prefix)) queues.set(prefix, pLimit(1));
+  const inTurn = queues.get(prefix);
+  const listRows = async () => (await backing.getAllKeys()).filter((row) => row.startsWith(prefix));
+  const keyOf = (row) => row.slice(prefix.length);
+
+  async function readRows(rows) {
+    const stored = rows.length ? await backing.getMany(rows) : {};
+    const entries = await Promise.all(rows.map(async (row) => [keyOf(row), await decode(row, stored[row])]));
+    return entries.filter(([, value]) => value !== null);
+  }
+
+  return {
+    get: (key) => inTurn(async () => decode(prefix + key, await backing.getItem(prefix + key))),
+    set: (key, value) => inTurn(async () => backing.setItem(prefix + key, await seal(prefix + key, JSON.stringify({ format: FORMAT, value })))),
+    remove: (key) => inTurn(() => backing.removeItem(prefix + key)),
+    keys: () => inTurn(async () => (await listRows()).map(keyOf)),
+    entries: (keys) => inTurn(async () => readRows(keys ? keys.map((key) => prefix + key) : await listRows())),
+    clear: () => inTurn(async () => backing.removeMany(await listRows())),
+  };
+}
+
+/** JSON values of one membership, under a name such as 'drafts'. On phones values are sealed; keys are not, so they hold ids only. */
+export const deviceStore = (memberId, name) => openShelf(name === 'drafts' ? draftStorage : storage, `member/${memberId}/${name}/`);
+
+/** Values that belong to the device and to no membership. */
+export const deviceSettings = openShelf(storage, 'device/');

@@ -1,0 +1,17 @@
+import { openFile } from '../../platform/opener';
+import { openPage } from '../../platform/sharing';
+import { http } from '../network/http';
+import { download } from './downloads';
+
+export const openReport = (caseId, audience) => openPage(async () => (await http.get(`/cases/${caseId}/report-url`, { audience })).url);
+
+async function save(addressPath, query, mimeType, transfer) {
+  const { url, fileName } = await http.get(addressPath, query, { signal: transfer.signal });
+  await openFile({ url, fileName, mimeType, download: () => download(url, transfer) });
+}
+
+/** `transfer` is `{ signal, onProgress(bytes) }`. A browser downloads by itself, and reports no progress. */
+export const saveZip = (caseId, audience, transfer) => save(`/cases/${caseId}/zip-url`, { audience }, 'application/zip', transfer);
+
+/** `list` is 'cases' or 'tasks'. */
+export const saveCsv = (list, filters, transfer) => save(`/${list}/csv-url`, filters, 'text/csv', transfer);

@@ -1,0 +1,79 @@
+import { checkForNewVersion } from '../../platform/appVersion';
+import { createStore } from '../common/createStore';
+import { openDrafts } from '../outbox/drafts';
+import { startLive } from '../sync/live';
+import { createQueryClient } from '../sync/queryClient';
+import { createRefetcher } from '../sync/refetcher';
+import { openSavedReads } from '../sync/savedReads';
+import { reloadSessionQuietly, session } from './session';
+
+/** All that the app holds for the active membership, once it can be shown: `{ memberId, queryClient, drafts }`, or null. */
+export const workspaceStore = createStore(null);
+
+/** The error that kept the app from reading its own storage, if one did. */
+export const startFailure = createStore(null);
+
+function followChanges(member, queryClient, latestChanges) {
+  const refetcher = createRefetcher(queryClient);
+  const concernsMe = ({ type, id }) => type === 'organisation' || (type === 'member' && id === member.id);
+  const stopLive = startLive(member.id, {
+    onChanges(changes) {
+      refetcher.applyChanges(changes);
+      latestChanges.set(changes);
+      if (changes.some(concernsMe)) reloadSessionQuietly();
+    },
+    onResync() {
+      refetcher.refetchAll();
+      latestChanges.set([{ type: 'resync' }]);
+      reloadSessionQuietly();
+      // Updating the server drops every socket.
+      checkForNewVersion();
+    },
+    onMembershipEnded: reloadSessionQuietly,
+  });
+  return () => {
+    stopLive();
+    refetcher.stop();
+  };
+}
+
+function openWorkspace(member, services) {
+  const queryClient = createQueryClient();
+  const savedReads = openSavedReads(member.id, queryClient);
+  const stops = [savedReads.close];
+  let open = true;
+
+  Promise.all([openDrafts(member.id), savedReads.firstRestored]).then(([drafts]) => {
+    if (!open) return;
+    const latestChanges = createStore([]);
+    const context = { member, queryClient, savedReads, onLiveChanges: latestChanges.subscribe };
+    stops.push(followChanges(member, queryClient, latestChanges), ...services.map((start) => start(context)));
+    workspaceStore.set({ memberId: member.id, queryClient, drafts });
+  }, startFailure.set);
+
+  return () => {
+    open = false;
+    workspaceStore.set(null);
+    stops.forEach((stop) => stop());
+    queryClient.clear();
+  };
+}
+
+/**
+ * Opens a workspace for each membership that becomes active, and closes the last one in the same instant, so that
+ * nothing fetched for one is kept under another. Each of `services` starts with it and returns its own stop function.
+ */
+export function followMemberships(services) {
+  let memberId;
+  let close;
+  const stopFollowing = session.subscribe(({ member }) => {
+    if (member?.id === memberId) return;
+    memberId = member?.id;
+    close?.();
+    close = member && openWorkspace(member, services);
+  });
+  return () => {
+    stopFollowing();
+    close?.();
+  };
+}
