@@ -45,6 +45,15 @@ describe('the device store', () => {
     expect(await rows.getAllKeys()).toEqual([]);
   });
 
+  test('upgrades each kind of value by itself, and leaves alone what a later release wrote', async () => {
+    await Promise.all(['drafts', 'uploads'].map((name) => deviceStore('ada', name).set('one', note)));
+    const drafts = deviceStore('ada', 'drafts', { upgrades: [({ text }, key) => ({ key, body: text })] });
+    await drafts.set('two', { body: 'new' });
+    expect(Object.fromEntries(await drafts.entries())).toEqual({ one: { key: 'one', body: note.text }, two: { body: 'new' } });
+    expect(await deviceStore('ada', 'uploads').get('one')).toEqual(note);
+    expect(await deviceStore('ada', 'drafts').get('two')).toBeNull();
+  });
+
   test('applies writes and wipes in the order they were asked for', async () => {
     const shelf = deviceStore('ada', 'reads');
     await Promise.all([shelf.set('old', note), shelf.clear(), shelf.set('new', 1), shelf.set('new', 2)]);

@@ -2,22 +2,23 @@ import pLimit from 'p-limit';
 import { seal, unseal } from '../../platform/sealing';
 import { draftStorage, storage } from '../../platform/storage';
 
-const FORMAT = 1;
-
 // Sealing takes time, so without a queue for each shelf an earlier write could land after a later one, or after a wipe.
 const queues = new Map();
 
-async function decode(row, stored) {
-  const text = stored && (await unseal(row, stored));
-  const envelope = text ? JSON.parse(text) : null;
-  return envelope?.format === FORMAT ? envelope.value : null;
-}
-
-function openShelf(backing, prefix) {
+function openShelf(backing, prefix, upgrades = []) {
+  const format = upgrades.length + 1;
   if (!queues.has(prefix)) queues.set(prefix, pLimit(1));
   const inTurn = queues.get(prefix);
   const listRows = async () => (await backing.getAllKeys()).filter((row) => row.startsWith(prefix));
   const keyOf = (row) => row.slice(prefix.length);
+
+  async function decode(row, stored) {
+    const text = stored && (await unseal(row, stored));
+    const envelope = text ? JSON.parse(text) : null;
+    // What a later release wrote is left alone.
+    if (!envelope || envelope.format > format) return null;
+    return upgrades.slice(envelope.format - 1).reduce((value, upgrade) => upgrade(value, keyOf(row)), envelope.value);
+  }
 
   async function readRows(rows) {
     const stored = rows.length ? await backing.getMany(rows) : {};
@@ -27,7 +28,7 @@ function openShelf(backing, prefix) {
 
   return {
     get: (key) => inTurn(async () => decode(prefix + key, await backing.getItem(prefix + key))),
-    set: (key, value) => inTurn(async () => backing.setItem(prefix + key, await seal(prefix + key, JSON.stringify({ format: FORMAT, value })))),
+    set: (key, value) => inTurn(async () => backing.setItem(prefix + key, await seal(prefix + key, JSON.stringify({ format, value })))),
     remove: (key) => inTurn(() => backing.removeItem(prefix + key)),
     keys: () => inTurn(async () => (await listRows()).map(keyOf)),
     entries: (keys) => inTurn(async () => readRows(keys ? keys.map((key) => prefix + key) : await listRows())),
@@ -35,8 +36,13 @@ function openShelf(backing, prefix) {
   };
 }
 
-/** JSON values of one membership, under a name such as 'drafts'. On phones values are sealed; keys are not, so they hold ids only. */
-export const deviceStore = (memberId, name) => openShelf(name === 'drafts' ? draftStorage : storage, `member/${memberId}/${name}/`);
+/**
+ * JSON values of one membership, under a name such as 'drafts'. On phones values are sealed; keys are not, so they hold ids only.
+ * Each name has its own format. To change one, append a `(value, key) => newValue` to its `upgrades`: the first turns format 1 into 2.
+ * A `keystrokeSafe` shelf is written before the next key is pressed, but a browser gives those only a few megabytes in all.
+ */
+export const deviceStore = (memberId, name, { upgrades, keystrokeSafe = name === 'drafts' } = {}) =>
+  openShelf(keystrokeSafe ? draftStorage : storage, `member/${memberId}/${name}/`, upgrades);
 
 /** Values that belong to the device and to no membership. */
 export const deviceSettings = openShelf(storage, 'device/');
