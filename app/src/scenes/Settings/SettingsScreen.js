@@ -28,7 +28,6 @@ export default function SettingsScreen({ navigation }) {
     <Screen title="Settings" actions={<UploadBadge />}>
       <ScrollBody gap={24}>
         <Section title="Profile">
-          {' '}
           <Row left={<Avatar name={me.displayName} size={48} />} title={me.displayName} subtitle={me.email} onPress={opens('Profile')} />
         </Section>
         <NotificationSettings />
