@@ -25,7 +25,7 @@ test('Acceptance check 1: Fresh start', async ({ open, server }) => {
   await expect(page.getByText('Owner', { exact: true }).filter({ visible: true })).toHaveCount(1);
 });
 
-test('a wrong address or code is explained, and the code step survives a restart', async ({ open, server }) => {
+test('a wrong address or code is explained, and the code step survives a restart @long', async ({ open, server }) => {
   const email = newEmail();
   const page = await open(null);
   await page.getByLabel('E-mail').fill('nora.example.com');
@@ -46,7 +46,7 @@ test('a wrong address or code is explained, and the code step survives a restart
   await expect(heading(page, 'Create organisation')).toBeVisible();
 });
 
-test('Field scenario 11: a mail scanner opens the magic link twice before the person does', async ({ open, server, createTeam }) => {
+test('Field scenario 11: a mail scanner opens the magic link twice before the person does @long', async ({ open, server, createTeam }) => {
   const { owner } = await createTeam();
   const { link } = await requestCode(server, owner.email);
   for (let scan = 0; scan < 2; scan += 1) await expect(heading(await open(null, { path: link }), 'Confirm sign-in')).toBeVisible();
@@ -63,7 +63,7 @@ test('Field scenario 11: a mail scanner opens the magic link twice before the pe
   await expect(latecomer.getByRole('alert')).toContainText('expired or was already used');
 });
 
-test('Field scenario 12: five requests get 401 together, and the refresh reply is lost', async ({ open, server, createTeam }) => {
+test('Field scenario 12: five requests get 401 together, and the refresh reply is lost @long', async ({ open, server, createTeam }) => {
   const { owner } = await createTeam();
   const leak = await owner.post('/cases', { title: 'Pump room leak' });
   // My Tasks, the list, its counts, the case and its activity all follow one change.
@@ -94,7 +94,7 @@ test('Field scenario 12: five requests get 401 together, and the refresh reply i
   await expect(heading(page, 'Pump room flood')).toBeVisible();
 });
 
-test('an invited person declines one invite and joins through another', async ({ open, createTeam }) => {
+test('an invited person declines one invite and joins through another @long', async ({ open, createTeam }) => {
   const email = newEmail();
   const [north, south] = await Promise.all([createTeam(), createTeam({}, { name: 'South Crew' })]);
   await Promise.all([north, south].map(({ owner }) => owner.post('/invites', { email, role: 'admin' })));
@@ -114,7 +114,7 @@ test('an invited person declines one invite and joins through another', async ({
   expect(await north.owner.get('/members')).toContainEqual(expect.objectContaining({ displayName: 'Nora Field', role: 'admin' }));
 });
 
-test('a second organisation starts empty, and each tab keeps its own until a link leads to the other', async ({ open, createTeam }) => {
+test('a second organisation starts empty, and each tab keeps its own until a link leads to the other @long', async ({ open, createTeam }) => {
   const { owner } = await createTeam();
   await owner.post('/cases', { title: 'Pump room leak' });
   const first = await open(owner);
@@ -134,7 +134,7 @@ test('a second organisation starts empty, and each tab keeps its own until a lin
   await expect(heading(second, 'Boiler service')).toBeVisible();
 });
 
-test('when the server ends a session, saved cases are erased and drafts wait for the same person', async ({ open, server, createTeam }) => {
+test('when the server ends a session, saved cases are erased and drafts wait for the same person @long', async ({ open, server, createTeam }) => {
   const { owner, ben } = await createTeam({ ben: 'user' });
   await owner.post('/cases', { title: 'Pump room leak' });
   const page = await open(owner);

@@ -23,7 +23,7 @@ test('Acceptance check 9: Isolation', async ({ createTeam, open }) => {
   expect((await a.owner.request('GET', `/cases/${id}`)).status).toBe(404);
 });
 
-test('a case is closed over its open tasks, archived, restored and deleted', async ({ createTeam, open }) => {
+test('a case is closed over its open tasks, archived, restored and deleted @long', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const { id } = await owner.post('/cases', { title: 'Pump room leak' });
   await owner.post(`/cases/${id}/tasks`, { title: 'Replace the seal' });

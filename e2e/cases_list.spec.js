@@ -43,7 +43,7 @@ test('cases are filtered and sorted, and each card sums up its tasks', async ({ 
   await expect(cards(page)).toHaveText([/Old job/]);
 });
 
-test('the list scrolls past its first page, and a case opens from it before the server answers', async ({ createTeam, open, server }) => {
+test('the list scrolls past its first page, and a case opens from it before the server answers @long', async ({ createTeam, open, server }) => {
   const { owner } = await createTeam();
   await owner.post('/cases', { title: 'The oldest', description: 'Known to the list' });
   await Promise.all(Array.from({ length: 60 }, (_, index) => owner.post('/cases', { title: `Job ${index}` })));

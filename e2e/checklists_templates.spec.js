@@ -2,7 +2,7 @@ import { caseWithChecklist } from '../api/test/support/checklists.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button, field } from './support/locators.js';
 
-test('an admin writes a template on a phone, and an existing case adds its checklist', async ({ createTeam, open }) => {
+test('an admin writes a template on a phone, and an existing case adds its checklist @long', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const { id } = await owner.post('/cases', { title: 'Pump room leak' });
   const page = await open(owner, { path: '/templates' });
@@ -50,7 +50,7 @@ test('an admin writes a template on a phone, and an existing case adds its check
   expect((await owner.get(`/cases/${id}/checklist`)).sections[0].items.map(({ label }) => label)).toEqual(['Pressure', 'Flue is clear']);
 });
 
-test('quick taps and a lost reply end with the last answer, and no conflict with oneself', async ({ createTeam, open }) => {
+test('quick taps and a lost reply end with the last answer, and no conflict with oneself @long', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const { caseId, read } = await caseWithChecklist(owner);
   const page = await open(owner, { path: `/cases/${caseId}/checklist` });

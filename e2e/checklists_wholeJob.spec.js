@@ -35,7 +35,7 @@ async function askToClose(page) {
   await choose(sheetOf(page), 'Closed');
 }
 
-test('a whole job, from the template to the report', async ({ createTeam, open, server }) => {
+test('a whole job, from the template to the report @long', async ({ createTeam, open, server }) => {
   test.slow();
   const { ada, ben, cleo } = await createTeam({ ada: 'admin', ben: 'user', cleo: 'user' });
   const desk = await open(ada, { size: 'desk', path: '/settings' });

@@ -2,7 +2,7 @@ import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button, heading } from './support/locators.js';
 
 // Each journey checks the screens that it passes. These are the ones that none does.
-test('the remaining screens and sheets have no serious accessibility fault, on a tablet', async ({ createTeam, open }) => {
+test('the remaining screens and sheets have no serious accessibility fault, on a tablet @long', async ({ createTeam, open }) => {
   const { owner } = await createTeam({ ben: 'user' });
   const { id } = await owner.post('/cases', { title: 'Pump room leak' });
   const page = await open(owner, { size: 'tablet', path: '/settings' });

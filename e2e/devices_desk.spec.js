@@ -34,7 +34,7 @@ test('the list stays beside the open case, and each case has an address that rel
   await expect(page.getByRole('searchbox')).toHaveValue('pump');
 });
 
-test('a pasted link leads to its case through sign-in, by code or by magic link', async ({ open, server, createTeam }) => {
+test('a pasted link leads to its case through sign-in, by code or by magic link @long', async ({ open, server, createTeam }) => {
   const { owner, leak } = await teamWithCases(createTeam);
   const byCode = await open(null, { path: `/cases/${leak.id}` });
   await signInWithCode(byCode, server, owner.email);
@@ -54,7 +54,7 @@ test('a pasted link leads to its case through sign-in, by code or by magic link'
   for (const tab of [fromMail, waiting]) await expect(heading(tab, 'Pump room leak')).toBeVisible();
 });
 
-test('a case can be found, opened and edited by keyboard alone, with the focus always in view', async ({ open, createTeam }) => {
+test('a case can be found, opened and edited by keyboard alone, with the focus always in view @long', async ({ open, createTeam }) => {
   const { owner } = await teamWithCases(createTeam);
   const page = await open(owner, { size: 'desk' });
   await expect(button(page, /Pump room leak/)).toBeVisible();
@@ -100,7 +100,7 @@ test('what is typed stays when the window narrows to a phone and widens again', 
   await expect(page.getByLabel('Title')).toHaveValue('Cracked window');
 });
 
-test('tabs keep their own drafts of the same form, and none signs another out', async ({ open, server, createTeam }) => {
+test('tabs keep their own drafts of the same form, and none signs another out @long', async ({ open, server, createTeam }) => {
   const { owner } = await createTeam();
   const first = await open(owner, { path: '/case-editor' });
   await first.getByLabel('Title').fill('From the first tab');
@@ -122,7 +122,7 @@ test('tabs keep their own drafts of the same form, and none signs another out', 
   await expect(second.getByRole('dialog')).toContainText('From the first tab');
 });
 
-test('saving one of two drafts of the same form keeps the other', async ({ open, createTeam }) => {
+test('saving one of two drafts of the same form keeps the other @long', async ({ open, createTeam }) => {
   const { owner } = await createTeam();
   const first = await open(owner, { path: '/case-editor' });
   await first.getByLabel('Title').fill('From the first tab');
@@ -138,7 +138,7 @@ test('saving one of two drafts of the same form keeps the other', async ({ open,
   await expect(second.getByRole('dialog')).toContainText('From the first tab');
 });
 
-test('New case returns to the one that is being written, so no stale copy of it can be saved later', async ({ open, createTeam }) => {
+test('New case returns to the one that is being written, so no stale copy of it can be saved later @long', async ({ open, createTeam }) => {
   const { owner } = await createTeam();
   await owner.post('/cases', { title: 'Boiler service' });
   const page = await open(owner, { size: 'desk' });
@@ -156,7 +156,7 @@ test('New case returns to the one that is being written, so no stale copy of it 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('a covered list keeps its place and its few rows while it changes', async ({ open, createTeam }) => {
+test('a covered list keeps its place and its few rows while it changes @long', async ({ open, createTeam }) => {
   const { owner } = await createTeam();
   for (let number = 1; number <= 45; number += 1) await owner.post('/cases', { title: `Inspection ${number}` });
   const page = await open(owner);

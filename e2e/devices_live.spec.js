@@ -5,7 +5,7 @@ import { button, heading } from './support/locators.js';
 import { expectPictures } from './support/media.js';
 import { openSection, shownText, storedText } from './support/steps.js';
 
-test('what the field does on a phone shows at the desk, and the other way round', async ({ open, createTeam }) => {
+test('what the field does on a phone shows at the desk, and the other way round @long', async ({ open, createTeam }) => {
   const { owner, ben } = await createTeam({ ben: 'user' });
   const [desk, phone] = await Promise.all([open(owner, { size: 'desk' }), open(ben)]);
   await expect(desk.getByText('No cases yet')).toBeVisible();
@@ -31,7 +31,7 @@ test('what the field does on a phone shows at the desk, and the other way round'
   await expectPictures(button(desk, /Pump room leak/));
 });
 
-test('a case that is deleted leaves the devices that had saved it', async ({ open, createTeam }) => {
+test('a case that is deleted leaves the devices that had saved it @long', async ({ open, createTeam }) => {
   const { owner, ben } = await createTeam({ ben: 'user' });
   const leak = await ben.post('/cases', { title: 'Pump room leak' });
   await ben.post(`/cases/${leak.id}/notes`, { body: 'The key is at reception' });
@@ -43,7 +43,7 @@ test('a case that is deleted leaves the devices that had saved it', async ({ ope
   await expect.poll(() => storedText(phone), { timeout: 20_000 }).not.toMatch(/Pump room leak|The key is at reception/);
 });
 
-test('an open editor keeps what is typed, and a device that was away catches up', async ({ open, server, createTeam }) => {
+test('an open editor keeps what is typed, and a device that was away catches up @long', async ({ open, server, createTeam }) => {
   const { owner } = await createTeam();
   const leak = await owner.post('/cases', { title: 'Pump room leak' });
   const desk = await open(owner, { size: 'desk', path: `/case-editor/${leak.id}` });

@@ -27,7 +27,7 @@ test.beforeEach(async ({ createTeam }) => {
   path = `/cases/${caseRecord.id}?tab=media`;
 });
 
-test('items are filtered by kind, and moved into folders several at once', async ({ open }) => {
+test('items are filtered by kind, and moved into folders several at once @long', async ({ open }) => {
   await upload(owner, caseRecord.id, 'permit.pdf', pdf());
   await uploadPhotos(3);
   const page = await open(owner, { path });
@@ -63,7 +63,7 @@ test('items are filtered by kind, and moved into folders several at once', async
   await expect(page.getByRole('button', { name: /^Not in a folder.*5/ })).toBeVisible();
 });
 
-test('the viewer steps, zooms, captions, links to a task and deletes', async ({ open }) => {
+test('the viewer steps, zooms, captions, links to a task and deletes @long', async ({ open }) => {
   const task = await owner.post(`/cases/${caseRecord.id}/tasks`, { title: 'Replace the valve' });
   const [, second] = await uploadPhotos(3);
   const page = await open(owner, { size: 'desk', path });
@@ -95,7 +95,7 @@ test('the viewer steps, zooms, captions, links to a task and deletes', async ({ 
   await expect(page.getByRole('button', { name: /\.jpg$/ })).toHaveCount(2);
 });
 
-test("on a phone the viewer swipes and pinches, and offers no changes to someone else's upload", async ({ open }) => {
+test("on a phone the viewer swipes and pinches, and offers no changes to someone else's upload @long", async ({ open }) => {
   const [first] = await uploadPhotos(2);
   const page = await open(ben, { path: `/cases/${caseRecord.id}/media/${first.id}` });
   await expectPictures(page.getByRole('img', { name: '1.jpg' }), 2);
@@ -131,7 +131,7 @@ test('a photo is added from its task, and shows there', async ({ open }) => {
   expect(await stored()).toMatchObject([{ fileName: 'valve.jpg', taskId: task.id }, { taskId: null }]);
 });
 
-test('expired addresses renew with one request, and thumbnails then show offline', async ({ open, server }) => {
+test('expired addresses renew with one request, and thumbnails then show offline @long', async ({ open, server }) => {
   await uploadPhotos(45);
   const page = await open(ben, { path });
   await expectPictures(tile(page, '12.jpg'));

@@ -40,7 +40,7 @@ test('notes reach a colleague at once, and are pinned, shared, edited and delete
   await expect(phone.getByRole('article')).toHaveCount(1);
 });
 
-test("a task's note typed offline survives a restart, and then shows in its case", async ({ createTeam, open, server }) => {
+test("a task's note typed offline survives a restart, and then shows in its case @long", async ({ createTeam, open, server }) => {
   const { owner } = await createTeam();
   const { id } = await owner.post('/cases', { title: 'Pump room leak' });
   const task = await owner.post(`/cases/${id}/tasks`, { title: 'Close the valve' });

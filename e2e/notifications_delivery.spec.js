@@ -41,7 +41,7 @@ test('Acceptance check 6: Task assignment', async ({ createTeam, open }) => {
   await expect(bensPage.getByRole('heading', { name: 'Pump room leak' })).toBeVisible();
 });
 
-test('a closed app collects what it missed, and no tab or reload shows it twice', async ({ createTeam, open }) => {
+test('a closed app collects what it missed, and no tab or reload shows it twice @long', async ({ createTeam, open }) => {
   const { owner, ben } = await createTeam({ ben: 'user' });
   const { id } = await owner.post('/cases', { title: 'Pump room leak' });
   const assign = (title) => owner.post(`/cases/${id}/tasks`, { title, assigneeMemberId: ben.id });
@@ -63,7 +63,7 @@ test('a closed app collects what it missed, and no tab or reload shows it twice'
   expect(new Set(await inBothTabs()).size).toBe(3);
 });
 
-test('without permission the app shows it itself, and it opens a case in another organisation', async ({ createTeam, open }) => {
+test('without permission the app shows it itself, and it opens a case in another organisation @long', async ({ createTeam, open }) => {
   const { ben } = await createTeam({ ben: 'user' });
   const { owner } = await createTeam({}, { name: 'South Crew' });
   const invite = await owner.post('/invites', { email: ben.email, role: 'user' });

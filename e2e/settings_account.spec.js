@@ -1,7 +1,7 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button } from './support/locators.js';
 
-test('the owner changes their name, the toggles and the organisation, and their other device follows', async ({ createTeam, open, server }) => {
+test('the owner changes their name, the toggles and the organisation, and their other device follows @long', async ({ createTeam, open, server }) => {
   const { owner } = await createTeam();
   const page = await open(owner, { path: '/settings' });
   const desk = await open(owner, { path: '/settings', size: 'desk' });
@@ -50,7 +50,7 @@ test('someone joins a second organisation from Settings, and switches back', asy
   await expect(page.getByText('Southern roof')).toHaveCount(0);
 });
 
-test('signing out ends other devices on request, and warns of unsent work', async ({ createTeam, open, server }) => {
+test('signing out ends other devices on request, and warns of unsent work @long', async ({ createTeam, open, server }) => {
   const { owner } = await createTeam();
   const lostPhone = await open(owner);
   await expect(lostPhone.getByText('No cases yet')).toBeVisible();

@@ -61,7 +61,7 @@ test('Acceptance check 10: Share link expiry', async ({ createTeam, open, server
   await expect(unavailable).toBeVisible();
 });
 
-test('a case is handed over as a report and a ZIP', async ({ createTeam, open, server }) => {
+test('a case is handed over as a report and a ZIP @long', async ({ createTeam, open, server }) => {
   const { owner } = await createTeam();
   const page = await open(owner, { path: `/cases/${await caseWithPhoto(owner)}` });
   await chooseAction(page, 'Report and export');

@@ -1,7 +1,7 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button } from './support/locators.js';
 
-test('the Team view shows who holds what, and changes several tasks at once', async ({ createTeam, open }) => {
+test('the Team view shows who holds what, and changes several tasks at once @long', async ({ createTeam, open }) => {
   const { owner, ben, cat } = await createTeam({ ben: 'user', cat: 'user' });
   const { id } = await ben.post('/cases', { title: 'Pump room leak' });
   await ben.post(`/cases/${id}/tasks`, { title: 'Drain' });

@@ -24,7 +24,7 @@ test('Acceptance check 11: Last admin guard', async ({ createTeam, open }) => {
   expect((await owner.get('/members'))[0].role).toBe('owner');
 });
 
-test('an invite is sent, resent and cancelled, and another is accepted from its mail', async ({ createTeam, open, server }) => {
+test('an invite is sent, resent and cancelled, and another is accepted from its mail @long', async ({ createTeam, open, server }) => {
   const { owner } = await createTeam();
   const sam = await signIn(server, newEmail('sam'));
   const page = await open(owner, { path: '/team' });
@@ -54,7 +54,7 @@ test('an invite is sent, resent and cancelled, and another is accepted from its 
   await expect(button(page, /^sam\./)).toBeHidden();
 });
 
-test('removing a member hands their work over and locks their open app out', async ({ createTeam, open }) => {
+test('removing a member hands their work over and locks their open app out @long', async ({ createTeam, open }) => {
   const { owner, ada, ben, cleo } = await createTeam({ ada: 'admin', ben: 'user', cleo: 'user' });
   const { id } = await ben.post('/cases', { title: 'Pump room leak' });
   await ben.post(`/cases/${id}/tasks`, { title: 'Close the valve', assigneeMemberId: ben.id });
@@ -73,7 +73,7 @@ test('removing a member hands their work over and locks their open app out', asy
   expect(await cleo.get('/tasks?assignee=me')).toHaveLength(1);
 });
 
-test('the owner promotes someone, hands over ownership, and can then leave', async ({ createTeam, open }) => {
+test('the owner promotes someone, hands over ownership, and can then leave @long', async ({ createTeam, open }) => {
   const { owner, ben } = await createTeam({ ben: 'user' });
   const page = await open(owner, { path: '/team' });
   await choose(page, /^Ben User/, 'Change role');
