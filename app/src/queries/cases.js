@@ -1,12 +1,9 @@
-import { useMemo } from 'react';
-import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { http } from '../services/network/http';
+import { keys } from '../services/sync/keys';
 import { useOnline } from './connection';
-import { forgetCases } from './deletedCases';
-import { joinPages, pagedQuery, updateLists } from './paging';
-import { createRecord, showResult } from './records';
-import { CASE_LISTS, useListedCase, useSavedCases } from './savedCases';
-import { useMember } from './session';
+import { joinPages, pagedQuery } from './paging';
+import { useListedCase, useSavedCases } from './savedCases';
 
 const ACTIVITY_PAGE = 15;
 
@@ -15,17 +12,17 @@ const listLifetime = (q) => (q ? { meta: { watches: ['case'], saved: false }, gc
 
 export const caseListQuery = ({ status, mine, q, sort }) => {
   const filters = { status, mine: mine || undefined, q: q || undefined, sort };
-  return { queryKey: [...CASE_LISTS, filters], ...pagedQuery('/cases', filters), ...listLifetime(q) };
+  return { queryKey: keys.caseList(filters), ...pagedQuery('/cases', filters), ...listLifetime(q) };
 };
 
 export const caseQuery = (caseId) => ({
-  queryKey: ['case', caseId],
+  queryKey: keys.case(caseId),
   queryFn: ({ signal }) => http.get(`/cases/${caseId}`, undefined, { signal }),
   meta: { watches: ['case'], caseId },
 });
 
 export const caseActivityQuery = (caseId) => ({
-  queryKey: ['activity', caseId],
+  queryKey: keys.activity(caseId),
   ...pagedQuery(`/cases/${caseId}/activity`, { limit: ACTIVITY_PAGE }),
   meta: { watches: ['activity'], caseId },
 });
@@ -37,7 +34,7 @@ export function useCaseList(filters) {
   const query = useInfiniteQuery({ ...caseListQuery(filters), select: joinPages, placeholderData: keepPreviousData });
   const counted = { mine: filters.mine || undefined, q: filters.q || undefined };
   const { data: totals } = useQuery({
-    queryKey: ['cases', 'counts', counted],
+    queryKey: keys.caseCounts(counted),
     queryFn: ({ signal }) => http.get('/cases/counts', counted, { signal }),
     placeholderData: keepPreviousData,
     ...listLifetime(filters.q),
@@ -56,31 +53,3 @@ export function useCase(caseId) {
 }
 
 export const useCaseActivity = (caseId) => useInfiniteQuery({ ...caseActivityQuery(caseId), select: joinPages });
-
-/** Marks as stale all that sums up a case. Live updates do the same, but a network may block them. */
-export function refreshCase(queryClient, caseId) {
-  for (const queryKey of [['cases'], ['case', caseId], ['activity', caseId], ['tasks']]) queryClient.invalidateQueries({ queryKey });
-}
-
-export function useCaseActions() {
-  const queryClient = useQueryClient();
-  const memberId = useMember().id;
-  return useMemo(() => {
-    const show = (record) => {
-      queryClient.setQueryData(caseQuery(record.id).queryKey, record);
-      updateLists(queryClient, CASE_LISTS, (cases) => cases.map((listed) => (listed.id === record.id ? { ...listed, ...record } : listed)));
-      refreshCase(queryClient, record.id);
-    };
-    return {
-      create: (id, { templateId, ...values }) => showResult(createRecord('/cases', `/cases/${id}`, { id, values, extra: { templateId } }), show),
-      update: ({ id, version }, changes) => showResult(http.patch(`/cases/${id}`, { ...changes, version }), show),
-      restore: ({ id }) => showResult(http.post(`/cases/${id}/restore`), show),
-      async remove({ id }) {
-        await http.delete(`/cases/${id}`);
-        forgetCases(queryClient, memberId, [id]);
-        queryClient.removeQueries({ predicate: ({ meta }) => meta?.caseId === id });
-        refreshCase(queryClient, id);
-      },
-    };
-  }, [queryClient, memberId]);
-}

@@ -1,26 +1,25 @@
 import { MAX_CASES_PER_CHECK } from '@teamcase/domain/cases';
 import { http } from '../services/network/http';
-import { mediaListKey } from '../services/media/mediaList';
 import { thumbnailsOf } from '../services/media/thumbnails';
 import { ignore } from '../utils/ignore';
-import { recordsOf, updateLists } from './paging';
-import { CASE_LISTS, savedCaseCopies } from './savedCases';
-import { OPEN_TASK_LISTS } from './tasks';
+import { keys } from '../services/sync/keys';
+import { recordsOf, updateLists } from '../services/sync/lists';
+import { savedCaseCopies } from './savedCases';
 
 // Each kind of list that spans cases, with the field by which a row names its case.
 const LISTS = [
-  [CASE_LISTS, 'id'],
-  [OPEN_TASK_LISTS, 'caseId'],
+  [keys.caseList(), 'id'],
+  [keys.openTasks(), 'caseId'],
 ];
 
 function mediaIdsOf(queryClient, caseIds) {
   const copies = savedCaseCopies(queryClient);
   const covers = caseIds.flatMap((caseId) => copies.get(caseId)?.record.coverMediaId ?? []);
-  return [...covers, ...caseIds.flatMap((caseId) => recordsOf(queryClient.getQueryData(mediaListKey(caseId))).map(({ id }) => id))];
+  return [...covers, ...caseIds.flatMap((caseId) => recordsOf(queryClient.getQueryData(keys.media(caseId))).map(({ id }) => id))];
 }
 
 /** Takes cases out of every list, and drops their thumbnails and other reads. A screen that shows one learns of it by its own refetch. */
-export function forgetCases(queryClient, memberId, caseIds) {
+function forgetCases(queryClient, memberId, caseIds) {
   const gone = new Set(caseIds);
   if (gone.size === 0) return;
   for (const id of mediaIdsOf(queryClient, caseIds)) thumbnailsOf(memberId).remove(id).catch(ignore);

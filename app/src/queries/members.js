@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { http } from '../services/network/http';
+import { keys } from '../services/sync/keys';
 
 export const membersQuery = {
-  queryKey: ['members'],
+  queryKey: keys.members(),
   queryFn: ({ signal }) => http.get('/members', undefined, { signal }),
   meta: { watches: ['member'] },
 };

@@ -3,10 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { CASE_COMPARATORS, CASE_STATUSES, isArchived, isMine, parseRefCode } from '@teamcase/domain/cases';
 import { answerSearchTexts, itemsOf } from '@teamcase/domain/checklists';
 import { caseSearchTexts, indexTerms, matchCase, taskSearchTexts } from '@teamcase/domain/search';
-import { recordsOf } from './paging';
+import { recordsOf } from '../services/sync/lists';
 import { useMember } from './session';
-
-export const CASE_LISTS = ['cases', 'list'];
 
 // By the first type of change that a case's query watches.
 const SEARCH_TEXTS = {

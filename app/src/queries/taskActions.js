@@ -1,21 +1,13 @@
 import { useMemo } from 'react';
 import { MutationObserver, useQueryClient } from '@tanstack/react-query';
 import { http } from '../services/network/http';
-import { refreshCase } from './cases';
-import { updateLists } from './paging';
+import { placeAfter } from '../services/sync/confirmed';
+import { useConfirmed } from './confirmed';
 import { createRecord, showResult } from './records';
-import { caseTasksQuery, OPEN_TASK_LISTS, TASK_WRITES } from './tasks';
+import { TASK_WRITES } from './tasks';
 
 const merge = (tasks, changed) => tasks.map((task) => (task.id === changed.id ? { ...task, ...changed } : task));
 const holds = (tasks, { id }) => tasks.some((task) => task.id === id);
-
-function placeAfter(tasks, taskId, afterTaskId) {
-  const moved = tasks.find(({ id }) => id === taskId);
-  if (!moved) return tasks;
-  const others = tasks.filter((task) => task !== moved);
-  others.splice(others.findIndex(({ id }) => id === afterTaskId) + 1, 0, moved);
-  return others;
-}
 
 // Quick taps must arrive in the order that they were made: those on one task, and the adds and moves in one case.
 const lastInLine = new Map();
@@ -29,19 +21,8 @@ function inTurn(key, send) {
   return write;
 }
 
-function taskActions(queryClient) {
-  function updateCaseTasks(caseId, update) {
-    const { queryKey } = caseTasksQuery(caseId);
-    queryClient.setQueryData(queryKey, (tasks) => tasks && update(tasks));
-    // A read that set out before the write would bring the old tasks back.
-    queryClient.invalidateQueries({ queryKey, refetchType: queryClient.isFetching({ queryKey }) ? 'all' : 'none' });
-  }
-
-  function show(task) {
-    updateCaseTasks(task.caseId, (tasks) => (holds(tasks, task) ? merge(tasks, task) : [...tasks, task]));
-    updateLists(queryClient, OPEN_TASK_LISTS, (tasks) => merge(tasks, task));
-    refreshCase(queryClient, task.caseId);
-  }
+function taskActions(queryClient, confirmed) {
+  const show = confirmed.put.task;
 
   /** `preview(tasks, caseId)` shows the write in a list until `send` has settled. */
   function withPreview(preview, send) {
@@ -70,22 +51,18 @@ function taskActions(queryClient) {
 
     move({ id, caseId }, afterTaskId) {
       const reorder = (tasks) => placeAfter(tasks, id, afterTaskId);
-      const send = () => http.post(`/tasks/${id}/move`, { afterTaskId }).then(() => updateCaseTasks(caseId, reorder));
+      const send = () => http.post(`/tasks/${id}/move`, { afterTaskId }).then(() => confirmed.put.taskOrder({ id, caseId, afterTaskId }));
       return withPreview(reorder, () => inTurn(caseId, send));
     },
 
     async remove({ id, caseId }) {
       await http.delete(`/tasks/${id}`);
-      updateCaseTasks(caseId, (tasks) => tasks.filter((task) => task.id !== id));
-      refreshCase(queryClient, caseId);
+      confirmed.remove.task({ id, caseId });
     },
 
     async changeMany(tasks, changes) {
       const result = await http.post('/tasks/bulk', { tasks: tasks.map(({ id, version }) => ({ id, version })), changes });
-      const touched = new Set(tasks.map((task) => task.caseId));
-      queryClient.invalidateQueries({ predicate: ({ meta }) => touched.has(meta?.caseId) });
-      queryClient.invalidateQueries({ queryKey: ['cases'] });
-      await queryClient.invalidateQueries({ queryKey: ['tasks'] });
+      await confirmed.refresh.cases(tasks.map((task) => task.caseId));
       return result;
     },
   };
@@ -93,5 +70,6 @@ function taskActions(queryClient) {
 
 export function useTaskActions() {
   const queryClient = useQueryClient();
-  return useMemo(() => taskActions(queryClient), [queryClient]);
+  const confirmed = useConfirmed();
+  return useMemo(() => taskActions(queryClient, confirmed), [queryClient, confirmed]);
 }

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { keepPreviousData, useInfiniteQuery, useMutationState, useQuery } from '@tanstack/react-query';
 import { http } from '../services/network/http';
+import { keys } from '../services/sync/keys';
 import { joinPages, pagedQuery } from './paging';
 
 export const TASK_WRITES = ['taskWrite'];
-export const OPEN_TASK_LISTS = ['tasks', 'list'];
 
 export const caseTasksQuery = (caseId) => ({
-  queryKey: ['caseTasks', caseId],
+  queryKey: keys.caseTasks(caseId),
   queryFn: ({ signal }) => http.get(`/cases/${caseId}/tasks`, undefined, { signal }),
   meta: { watches: ['task'], caseId },
 });
@@ -15,7 +15,7 @@ export const caseTasksQuery = (caseId) => ({
 // Rows name their case, and archiving one takes its tasks out.
 const acrossCases = { watches: ['task', 'case'] };
 
-const openTasksQuery = (filters) => ({ queryKey: [...OPEN_TASK_LISTS, filters], ...pagedQuery('/tasks', filters), meta: acrossCases });
+const openTasksQuery = (filters) => ({ queryKey: keys.openTasks(filters), ...pagedQuery('/tasks', filters), meta: acrossCases });
 
 export const myTasksQuery = openTasksQuery({ assignee: 'me' });
 
@@ -35,7 +35,7 @@ export const useOpenTasks = (filters) => useWithWrites(useInfiniteQuery({ ...ope
 
 export const useWorkload = (today) =>
   useQuery({
-    queryKey: ['tasks', 'workload', today],
+    queryKey: keys.workload(today),
     queryFn: ({ signal }) => http.get('/tasks/workload', { today }, { signal }),
     placeholderData: keepPreviousData,
     meta: acrossCases,

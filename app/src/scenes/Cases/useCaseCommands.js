@@ -13,7 +13,7 @@ import { can } from '@teamcase/domain/permissions';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Menu from '../../components/Menu';
 import { useToast } from '../../components/Toast';
-import { useCaseActions } from '../../queries/cases';
+import { useCaseActions } from '../../queries/caseActions';
 import { useMember } from '../../queries/session';
 import { caseStatusOptions, hasUnfinishedWork } from './caseStatus';
 import CloseCaseDialog from './CloseCaseDialog';

@@ -6,7 +6,7 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import SwitchField from '../../components/SwitchField';
-import { useChecklistActions } from '../../queries/checklists';
+import { useChecklistActions } from '../../queries/checklistActions';
 import { useOnline } from '../../queries/connection';
 import { useMember } from '../../queries/session';
 

@@ -6,7 +6,7 @@ import Card from '../../components/Card';
 import { Inline, Stack } from '../../components/Layout';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { useItemAnswer } from '../../queries/checklists';
+import { useItemAnswer } from '../../queries/checklistActions';
 import { useMemberName } from '../../queries/members';
 import { formatDateTime } from '../../utils/format';
 import MediaStrip from '../Media/MediaStrip';

@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { itemsOf, readAnswer } from '@teamcase/domain/checklists';
-import { useAnswerSheet } from '../../queries/checklists';
+import { useAnswerSheet } from '../../queries/checklistActions';
 import { useUploads } from '../../queries/uploads';
 
 /** Whether an unsaved answer waits for the person to correct it or to settle its conflict. */

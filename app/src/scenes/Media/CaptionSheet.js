@@ -1,6 +1,6 @@
 import { MEDIA_LIMITS, mediaChangesSchema } from '@teamcase/domain/media';
 import TextField from '../../components/TextField';
-import { useUpdateMedia } from '../../queries/media';
+import { useUpdateMedia } from '../../queries/mediaActions';
 import { useForm } from '../Forms/useForm';
 import SheetForm from './SheetForm';
 

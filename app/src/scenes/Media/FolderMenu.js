@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { mdiDeleteOutline, mdiPencilOutline } from '@mdi/js';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Menu from '../../components/Menu';
-import { useDeleteFolder } from '../../queries/media';
+import { useDeleteFolder } from '../../queries/mediaActions';
 import FolderSheet from './FolderSheet';
 
 export default function FolderMenu({ caseId, folder, visible, onClose }) {

@@ -2,7 +2,8 @@ import { folderSchema, isSameFolderName, MEDIA_LIMITS } from '@teamcase/domain/m
 import Chip from '../../components/Chip';
 import { Inline } from '../../components/Layout';
 import TextField from '../../components/TextField';
-import { useFolders, useSaveFolder } from '../../queries/media';
+import { useFolders } from '../../queries/media';
+import { useSaveFolder } from '../../queries/mediaActions';
 import { useForm } from '../Forms/useForm';
 import SheetForm from './SheetForm';
 

@@ -15,7 +15,7 @@ import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { OPEN_LABEL } from '../../platform/opener';
 import { useCase } from '../../queries/cases';
-import { useDeleteMedia, useOpenOriginal } from '../../queries/media';
+import { useDeleteMedia, useOpenOriginal } from '../../queries/mediaActions';
 import { useMemberName } from '../../queries/members';
 import { useMember } from '../../queries/session';
 import { formatNumber } from '../../utils/format';

@@ -8,7 +8,7 @@ import SaveButton from '../../components/SaveButton';
 import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useOnline } from '../../queries/connection';
-import { useMoveMedia } from '../../queries/media';
+import { useMoveMedia } from '../../queries/mediaActions';
 import { formatCount, formatNumber } from '../../utils/format';
 import { color } from '../../utils/theme';
 import { useBottomInset } from '../../utils/useBottomInset';

@@ -10,7 +10,7 @@ import SendButton from '../../components/SendButton';
 import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
-import { useNoteActions } from '../../queries/notes';
+import { useNoteActions } from '../../queries/noteActions';
 import FormFeedback from '../Forms/FormFeedback';
 import { useForm } from '../Forms/useForm';
 import { notesRoute } from './noteDrafts';

@@ -3,7 +3,7 @@ import Button from '../../components/Button';
 import SaveButton from '../../components/SaveButton';
 import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
-import { useNoteActions } from '../../queries/notes';
+import { useNoteActions } from '../../queries/noteActions';
 import { useMember } from '../../queries/session';
 import FormFeedback from '../Forms/FormFeedback';
 import { useForm } from '../Forms/useForm';

@@ -8,7 +8,7 @@ import Notice from '../../components/Notice';
 import { useToast } from '../../components/Toast';
 import { useOnline } from '../../queries/connection';
 import { useDrafts } from '../../queries/drafts';
-import { useNoteActions } from '../../queries/notes';
+import { useNoteActions } from '../../queries/noteActions';
 import { useMember } from '../../queries/session';
 import { editDraftKey } from './noteDrafts';
 import NoteEditor from './NoteEditor';

@@ -1,8 +1,8 @@
-export const mediaListKey = (caseId) => ['media', caseId];
+import { keys } from '../sync/keys';
 
 /** Shows a change at once, by passing the items of each cached page, and the page's number, through `change`. */
 export function changeMediaList(queryClient, caseId, change) {
-  const queryKey = mediaListKey(caseId);
+  const queryKey = keys.media(caseId);
   queryClient.setQueryData(queryKey, (list) => list && { ...list, pages: list.pages.map((page, at) => ({ ...page, data: change(page.data, at) })) });
   // A read that is under way began before the change, and would undo it.
   if (queryClient.isFetching({ queryKey })) queryClient.invalidateQueries({ queryKey });
