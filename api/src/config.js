@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { email } from '@teamcase/domain/fields';
 import envPaths from 'env-paths';
 import * as z from 'zod';
 
@@ -12,6 +13,18 @@ const wholeNumber = (min, max) => {
 const onOff = z.stringbool('must be true or false');
 const address = (protocol, example) => z.url({ protocol, error: `must be an address such as ${example}` });
 const isOrigin = (value) => !URL.canParse(value) || new URL(value).href === `${new URL(value).origin}/`;
+
+// A domain is read as the end of an address, so that both are spelt as sign-in spells them.
+const readFounder = (entry) => (entry.startsWith('@') ? email.safeParse(`x${entry}`).data?.slice(1) : email.safeParse(entry).data);
+const signUp = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .transform((value) => (['open', 'invited'].includes(value) ? value : (value.match(/[^\s,;]+/g) ?? ['']).map(readFounder)))
+  .refine((value) => !value.includes(undefined), 'must be open, invited, or a list such as ada@example.com,@example.org');
+
+// What one organisation gets where anyone can found one.
+const OPEN_SERVER = { storageMb: 1024, mailsPerDay: 100 };
 
 const settings = z.object({
   PORT: wholeNumber(0, 65535).default(3000),
@@ -36,12 +49,20 @@ const settings = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
+  SMTP_REQUIRE_TLS: onOff.optional(),
+  SIGN_UP: signUp.optional(),
+  ORGANISATIONS_PER_PERSON: wholeNumber(1, 1000).default(10),
+  ORGANISATION_STORAGE_MB: wholeNumber(1, 1e9).optional(),
+  ORGANISATION_MAILS_PER_DAY: wholeNumber(1, 1e9).optional(),
   TRUST_PROXY: z.preprocess((value) => (['off', 'false'].includes(value) ? 0 : value), wholeNumber(0, 10)).default(0),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(3000),
   LOG_REQUESTS: onOff.default(false),
 });
 
-const isLoopback = (url) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
+const isThisMachine = (host) => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(host);
+const isLoopback = (url) => isThisMachine(new URL(url).hostname);
+// Without a mail server, only someone who can read this machine's outbox can sign in.
+const othersCanSignIn = (env) => Boolean(env.SMTP_URL) && !(isThisMachine(env.HOST) && (!env.PUBLIC_URL || isLoopback(env.PUBLIC_URL)));
 const isInside = (folder, file) => `${file}${path.sep}`.startsWith(`${folder}${path.sep}`);
 
 function* conflicts(env, { dataDir, masterKeyFile }) {
@@ -61,6 +82,7 @@ export function loadConfig(variables = process.env) {
   const result = settings.safeParse(Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== '')));
   if (!result.success) throw new SetupError(result.error.issues.map((issue) => `${issue.path[0]} ${issue.message}.`).join('\n'));
   const env = result.data;
+  const bounds = env.SIGN_UP === 'open' ? OPEN_SERVER : { storageMb: Infinity, mailsPerDay: Infinity };
   const loaded = {
     port: env.PORT,
     host: env.HOST,
@@ -83,6 +105,11 @@ export function loadConfig(variables = process.env) {
       : null,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? 'Team Case <teamcase@localhost>',
+    smtpRequireTls: env.SMTP_REQUIRE_TLS ?? (Boolean(env.SMTP_URL) && !isLoopback(env.SMTP_URL)),
+    signUp: env.SIGN_UP ?? (othersCanSignIn(env) ? 'invited' : 'open'),
+    organisationsPerPerson: env.ORGANISATIONS_PER_PERSON,
+    organisationStorageMb: env.ORGANISATION_STORAGE_MB ?? bounds.storageMb,
+    organisationMailsPerDay: env.ORGANISATION_MAILS_PER_DAY ?? bounds.mailsPerDay,
     trustProxy: env.TRUST_PROXY,
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
     logRequests: env.LOG_REQUESTS,

@@ -24,19 +24,30 @@ async function putInOutbox(mail) {
   console.log(`Mail to ${mail.to}: ${mail.subject}\n${mail.text}\n-- end of mail --`);
 }
 
+/** Whether the mail server turned this very mail down for good, so that trying again would not help. */
+export const wasRefused = ({ cause }) => ['RCPT TO', 'DATA'].includes(cause?.command) && cause.responseCode >= 500;
+
+function explain(cause) {
+  // 5.1.x blames the address. Other refusals, such as a denied relay, are the operator's to fix.
+  if (cause.command === 'RCPT TO' && /^5\d\d[ -]5\.1\.[0-3]\b/.test(cause.response)) {
+    return invalidField('email', 'The mail server does not know this address. Check its spelling.');
+  }
+  if (cause.code === 'ETLS') console.error('The mail server at SMTP_URL did not set up TLS. See SMTP_REQUIRE_TLS in docs/operations.md.');
+  return mailErrors.mailUnavailable();
+}
+
 async function sendBySmtp(mail) {
   try {
-    await nodemailer.createTransport({ ...PATIENCE, url: config.smtpUrl }).sendMail(mail);
+    await nodemailer.createTransport({ ...PATIENCE, ...(config.smtpRequireTls && { requireTLS: true }), url: config.smtpUrl }).sendMail(mail);
   } catch (cause) {
-    // 5.1.x blames the address. Other refusals, such as a denied relay, are the operator's to fix.
-    if (cause.command === 'RCPT TO' && /^5\d\d[ -]5\.1\.[0-3]\b/.test(cause.response)) {
-      throw invalidField('email', 'The mail server does not know this address. Check its spelling.');
-    }
-    throw Object.assign(mailErrors.mailUnavailable(), { cause });
+    throw Object.assign(explain(cause), { cause });
   }
 }
 
-/** Sends `{ to, subject, text }` through SMTP_URL, or without one to the trial outbox. Never call it inside a transaction. */
+/**
+ * Sends `{ to, subject, text }` through SMTP_URL, or without one to the trial outbox. Never call it inside a transaction. Mail that an
+ * organisation causes is first counted with `allowMail`.
+ */
 export async function sendMail(content) {
   const mail = { ...content, from: config.mailFrom };
   await (config.smtpUrl ? sendBySmtp(mail) : putInOutbox(mail));
