@@ -10,6 +10,9 @@
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
+    <!-- notifee declares it, but reminders use an inexact alarm, which needs none. -->
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+
     <!-- Android 11 and later hide the camera and the file viewers from an app that does not ask for them. -->
     <queries>
       <intent><action android:name="android.media.action.IMAGE_CAPTURE" /></intent>
