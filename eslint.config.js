@@ -63,6 +63,15 @@ const phoneGlobals = readonly(`__DEV__ AbortController AbortSignal Blob File Fil
 const colour = String.raw`/#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\b|\b(rgb|hsl)a?\(|(^|color: *)(white|black|red|green|blue|gr[ae]y)(;|$)/i`;
 const colourMessage = 'Colours come from the theme (utils/theme.js).';
 
+// A phone refuses text in any other element, and a browser shows it.
+const notText = 'JSXElement[openingElement.name.name!=/(Text|Notice)$/]';
+const textValue = ':matches(Literal[raw=/^[\'"\\d]/], TemplateLiteral)';
+const strayText = [
+  String.raw`${notText} > JSXText[value=/\S|^ +$/]`,
+  `${notText} > JSXExpressionContainer > ${textValue}`,
+  `${notText} > JSXExpressionContainer > :matches(ConditionalExpression, LogicalExpression) > ${textValue}`,
+].map((selector) => ({ selector, message: 'Text belongs inside <Text>.' }));
+
 export default [
   { ignores: ['data/', 'app/android/', 'app/ios/', 'app/web/dist/', 'test-results/', 'playwright-report/'] },
   js.configs.recommended,
@@ -139,6 +148,7 @@ export default [
         'error',
         { selector: `Literal[value=${colour}]`, message: colourMessage },
         { selector: `TemplateElement[value.raw=${colour}]`, message: colourMessage },
+        ...strayText,
       ],
     },
   },
@@ -149,6 +159,6 @@ export default [
   },
   {
     files: ['app/test/**'],
-    languageOptions: { globals: { ...globals.jest, backend: 'readonly' } },
+    languageOptions: { globals: { ...globals.jest, ...readonly('backend setDeviceTimeZone') } },
   },
 ];

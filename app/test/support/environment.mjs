@@ -13,12 +13,16 @@ class PhoneWebSocket extends WebSocket {
   }
 }
 
+const { TZ: ownTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone } = process.env;
+
 export default class AppEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     const server = (this.server = await startServerForApp());
     this.global.WebSocket = PhoneWebSocket;
     this.global.process.env.TEAMCASE_SERVER_URL = server.appUrl;
+    // A test's own `process.env` is a copy, which Node does not watch.
+    this.global.setDeviceTimeZone = (name = ownTimeZone) => (process.env.TZ = name);
     this.global.backend = {
       ...server,
       createTeam: (...options) => people.createTeam(server, ...options),

@@ -1,3 +1,4 @@
+import { Profiler } from 'react';
 import { cleanupAsync, configure, renderAsync } from '@testing-library/react-native';
 import App from '../../src/App';
 import { storage } from '../../src/platform/storage';
@@ -11,15 +12,34 @@ beforeEach(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+const strayTexts = new Set();
+
+// A phone refuses text outside Text. The test renderer and the browser both show it.
+function findStrayTexts(node, parent) {
+  if (typeof node === 'string') strayTexts.add(`${JSON.stringify(node)} in ${parent}`);
+  else if (node && !['Text', 'TextInput'].includes(node.type)) node.children?.forEach((child) => findStrayTexts(child, node.type));
+}
+
 afterEach(async () => {
   await cleanupAsync();
   await backend.reset();
   await signOut();
   await storage.removeMany(await storage.getAllKeys());
+  const textsOutsideText = [...strayTexts];
+  strayTexts.clear();
+  expect({ textsOutsideText }).toEqual({ textsOutsideText: [] });
 });
 
 /** Starts the whole app as on a phone where `person` has signed in. Without a person it starts with whatever the phone holds. */
 export async function renderApp(person) {
   if (person) await signIn({ email: person.email, code: (await backend.requestCode(person.email)).code });
-  return renderAsync(<App />);
+  let app = null;
+  const checkTexts = () => [app?.toJSON()].flat().forEach((root) => findStrayTexts(root, 'the root'));
+  app = await renderAsync(
+    <Profiler id="app" onRender={checkTexts}>
+      <App />
+    </Profiler>
+  );
+  checkTexts();
+  return app;
 }

@@ -4,7 +4,7 @@ import { person } from './device/pickers';
 
 afterEach(() => {
   Object.assign(link, { beforePiece: null, onReply: null, requests: [] });
-  Object.assign(person, { files: [], allowsCamera: true, allowsPhotos: true });
+  Object.assign(person, { files: [], allowsCamera: true, staysInCamera: false });
 });
 
 export const textFile = (name, size = 100) => ({ name, type: 'text/plain', bytes: Buffer.from(randomBytes(size).toString('hex').slice(0, size)) });

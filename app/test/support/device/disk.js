@@ -9,8 +9,8 @@ function getFolders() {
   if (folders) return folders;
   // The space catches paths that are not decoded from, or encoded into, a URI.
   const root = fs.mkdtempSync(path.join(tmpdir(), 'teamcase phone '));
-  folders = { root, DocumentDir: path.join(root, 'documents'), CacheDir: path.join(root, 'cache') };
-  [folders.DocumentDir, folders.CacheDir].forEach((folder) => fs.mkdirSync(folder));
+  folders = { root, DocumentDir: path.join(root, 'Documents'), CacheDir: path.join(root, 'Caches'), tmp: path.join(root, 'tmp') };
+  [folders.DocumentDir, folders.CacheDir, folders.tmp].forEach((folder) => fs.mkdirSync(folder));
   return folders;
 }
 
@@ -29,8 +29,9 @@ function withCallback(action) {
 }
 
 function describeFile(file) {
-  const { size, mtimeMs } = fs.statSync(file);
-  return { filename: path.basename(file), size: String(size), lastModified: String(Math.floor(mtimeMs)) };
+  const stats = fs.statSync(file);
+  const type = stats.isDirectory() ? 'directory' : 'file';
+  return { filename: path.basename(file), type, size: String(stats.size), lastModified: String(Math.floor(stats.mtimeMs)) };
 }
 
 const disk = {
@@ -48,19 +49,30 @@ const disk = {
   readFile: async (file, encoding) => fs.readFileSync(file, encoding),
   slice: async (from, to, start, end) => fs.writeFileSync(to, fs.readFileSync(from).subarray(start, end)),
   excludeFromBackupKey: jest.fn(async () => {}),
+  actionViewIntent: jest.fn(async () => true),
   presentPreview: jest.fn(async () => {}),
 };
 
-/** Writes a file where the system puts what it may purge, and returns its path. */
-function writeTemporaryFile(name, bytes) {
-  const file = path.join(fs.mkdtempSync(path.join(getFolders().CacheDir, 'temporary-')), name);
+/** Writes a file where the system puts what it may purge, `CacheDir` or iOS's `tmp`, and returns its path. */
+function writeTemporaryFile(name, bytes, folder = 'CacheDir') {
+  const file = path.join(getFolders()[folder], name);
+  fs.mkdirSync(path.dirname(file), { recursive: true });
   fs.writeFileSync(file, bytes);
   return file;
 }
 
+const temporaryFolders = () => [getFolders().CacheDir, getFolders().tmp];
+
+const listTemporaryFiles = () =>
+  temporaryFolders()
+    .flatMap((folder) => fs.readdirSync(folder, { recursive: true, withFileTypes: true }))
+    .flatMap((entry) => (entry.isFile() ? path.join(entry.parentPath, entry.name) : []));
+
 function purgeTemporaryFiles() {
-  fs.rmSync(getFolders().CacheDir, { recursive: true });
-  fs.mkdirSync(getFolders().CacheDir);
+  for (const folder of temporaryFolders()) {
+    fs.rmSync(folder, { recursive: true });
+    fs.mkdirSync(folder);
+  }
 }
 
-module.exports = { disk, purgeTemporaryFiles, writeTemporaryFile };
+module.exports = { disk, listTemporaryFiles, purgeTemporaryFiles, writeTemporaryFile };
