@@ -26,6 +26,8 @@ export const createInviteSchema = z.object({ id: clientId, email, role: oneOf('R
 export const acceptInviteSchema = z.object({ displayName });
 export const profileSchema = z.object({ displayName });
 export const updateOrganisationSchema = z.object({ name: organisationName, timeZone }).partial();
+/** For the app, which leaves the time zone to the server: Hermes refuses valid ones, such as America/Buenos_Aires. */
+export const organisationFormSchema = updateOrganisationSchema.extend({ timeZone: requiredText('Time zone', 64).optional() });
 export const changeRoleSchema = z.object({ role: oneOf('Role', ROLES) });
 export const removeMemberQuerySchema = z.object({ reassignTo: uuid('The person who takes over').optional() });
 

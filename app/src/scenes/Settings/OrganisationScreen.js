@@ -1,4 +1,4 @@
-import { updateOrganisationSchema } from '@teamcase/domain/members';
+import { organisationFormSchema } from '@teamcase/domain/members';
 import { REMINDER_TIME } from '@teamcase/domain/notifications';
 import { can } from '@teamcase/domain/permissions';
 import Notice from '../../components/Notice';
@@ -17,7 +17,7 @@ export default function OrganisationScreen() {
   const { updateOrganisation } = useTeamActions();
   const { data: allZones = [] } = useTimeZones();
   const form = useForm({
-    schema: updateOrganisationSchema,
+    schema: organisationFormSchema,
     defaults: { name: '', timeZone: '' },
     record: me.organisation,
     draft: { key: 'organisation', label: 'Organisation', route: { name: 'Organisation' } },
