@@ -1,11 +1,11 @@
-import { Platform } from 'react-native';
 import { act, cleanupAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addDays, wallClock } from '@teamcase/domain/dates';
 import { reminderMoment } from '@teamcase/domain/notifications';
 import { pushGateway } from '../src/platform/pushGateway';
 import { http } from '../src/services/network/http';
-import { signOut } from '../src/services/session/session';
+import { session, signOut, switchMembership } from '../src/services/session/session';
 import { notificationCentre as centre } from './support/device/notifications';
+import { runOnAndroid, setAppState } from './support/device/system';
 import { renderApp } from './support/renderApp';
 
 const DUE = addDays(wallClock('Europe/Paris').date, 3);
@@ -15,7 +15,7 @@ beforeEach(() => centre.reset());
 
 const until = (check) => waitFor(async () => expect(await check()).toBeTruthy());
 const shownTitles = () => centre.shown.map(({ title }) => title);
-const schedule = () => [...centre.scheduled.values()].map(({ notification, trigger }) => [notification.title, trigger.timestamp]).sort();
+const schedule = () => [...centre.scheduled.values()].map(({ notification, firesAt }) => [notification.title, firesAt()]).sort();
 const expectSchedule = (expected) => waitFor(() => expect(schedule()).toEqual(expected));
 
 async function setUp() {
@@ -109,6 +109,45 @@ test('without permission the app shows it itself, and Settings offers to allow i
   expect(centre.shown).toEqual([]);
 });
 
+test("a reminder keeps the organisation's hour when an iPhone moves to another time zone", async () => {
+  setDeviceTimeZone('Europe/Paris');
+  const { ben, addTask } = await setUp();
+  await addTask(ben, 'Check', { dueDate: DUE });
+  await openApp(ben);
+  await expectSchedule([['Due tomorrow: Check', NINE]]);
+
+  await setAppState('background');
+  setDeviceTimeZone('America/Los_Angeles');
+  await setAppState('active');
+  await expectSchedule([['Due tomorrow: Check', NINE]]);
+});
+
+test('on Android a reminder wakes a dozing phone, and is set again after a forced stop', async () => {
+  runOnAndroid();
+  const { ben, addTask } = await setUp();
+  await addTask(ben, 'Check', { dueDate: DUE });
+  await openApp(ben);
+  await expectSchedule([['Due tomorrow: Check', NINE]]);
+
+  await cleanupAsync();
+  centre.forceStop();
+  await openApp();
+  await expectSchedule([['Due tomorrow: Check', NINE]]);
+});
+
+test('on Android the tap that started the app is followed once, so another organisation can be opened', async () => {
+  runOnAndroid();
+  const { ben, caseId } = await setUp();
+  const other = await ben.post('/organisations', { name: 'South Crew', displayName: 'Ben', timeZone: 'UTC' });
+  centre.launchedBy = { data: { memberId: ben.id, caseId } };
+  await renderApp(ben);
+  await screen.findByRole('heading', { name: 'Pump room leak' });
+
+  await act(async () => switchMembership(other.id));
+  await screen.findByText('No cases yet — create your first case.');
+  expect(session.get().member.id).toBe(other.id);
+});
+
 describe('PushGateway', () => {
   test('the local one registers nothing remotely, and a token from a vendor would be recorded', async () => {
     const { ben } = await setUp();
@@ -123,16 +162,9 @@ describe('PushGateway', () => {
     expect(await put.mock.results[0].value).toMatchObject({ memberId: ben.id, pushToken: 'from a vendor', platform: 'ios' });
   });
 
-  test('on Android, text stays text and the tap that started the app is not lost', async () => {
-    const system = jest.replaceProperty(Platform, 'OS', 'android');
+  test('on Android, text stays text', async () => {
+    runOnAndroid();
     await pushGateway.post({ key: 'a', title: '<b>Nuts & bolts</b>', body: 'Plain', memberId: 'member', caseId: 'case' });
-    system.restore();
     expect(shownTitles()).toEqual(['&#60;b&#62;Nuts &#38; bolts&#60;/b&#62;']);
-
-    [centre.launchedBy] = centre.shown;
-    await pushGateway.register(null, 'android');
-    const handler = jest.fn();
-    pushGateway.onMessage(handler)();
-    expect(handler.mock.calls).toEqual([[{ memberId: 'member', caseId: 'case', opened: true }]]);
   });
 });

@@ -1,7 +1,8 @@
 // The PushGateway: `register`, `onMessage` and `unregister`, plus what it takes to post notifications locally. No vendor is used, so it
 // has no token and registers nothing remotely. See docs/notifications.md.
-import notifee, { AndroidImportance, AuthorizationStatus, EventType, TriggerType } from '@notifee/react-native';
+import notifee, { AlarmType, AndroidImportance, AuthorizationStatus, EventType, TriggerType } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
+import { ignore } from '../utils/ignore';
 
 const CHANNEL = { id: 'work', name: 'Tasks and cases', importance: AndroidImportance.HIGH };
 
@@ -32,17 +33,21 @@ const toNotifee = ({ key, title, body, memberId, caseId, taskId }) => ({
   ios: { sound: 'default' },
 });
 
+const toTrigger = ({ at }) => ({
+  type: TriggerType.TIMESTAMP,
+  timestamp: Date.parse(at),
+  // Android's Doze holds back notifee's default for hours, and the exact kinds need a permission.
+  alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+});
+
 const toPermission = ({ authorizationStatus: status }) => (status >= AuthorizationStatus.AUTHORIZED ? 'granted' : 'denied');
 
 export const pushGateway = {
   /** A vendor's address for this device. */
   getToken: async () => null,
 
-  async register(_token, platform) {
+  async register() {
     await notifee.createChannel(CHANNEL);
-    // iOS reports the tap that started the app as an event.
-    const initial = platform === 'android' && (await notifee.getInitialNotification());
-    if (initial) onTap(initial.notification);
     await notifee.requestPermission();
   },
 
@@ -51,6 +56,8 @@ export const pushGateway = {
     handleMessage = handler;
     if (waitingMessage) handler(waitingMessage);
     waitingMessage = null;
+    // iOS reports the tap that started the app as an event. Android must be asked, and only once: it would keep answering.
+    if (Platform.OS === 'android') notifee.getInitialNotification().then((initial) => initial && onTap(initial.notification), ignore);
     return () => (handleMessage = null);
   },
 
@@ -70,6 +77,6 @@ export const pushGateway = {
   /** The keys of what is scheduled and has not been shown yet. */
   getScheduled: () => notifee.getTriggerNotificationIds(),
   /** Replaces what was scheduled under the same key. `at` must lie in the future. */
-  schedule: (reminder) => notifee.createTriggerNotification(toNotifee(reminder), { type: TriggerType.TIMESTAMP, timestamp: Date.parse(reminder.at) }),
+  schedule: (reminder) => notifee.createTriggerNotification(toNotifee(reminder), toTrigger(reminder)),
   cancel: (key) => notifee.cancelTriggerNotification(key),
 };

@@ -35,7 +35,13 @@ async function show(notifications, isAllowed) {
   return true;
 }
 
-const fingerprint = ({ at, title, body }) => JSON.stringify([at, title, body]);
+let renewedAt = 0;
+
+/** Has the next delivery set every reminder again. Android forgets the alarms of an app that is stopped by force, and still lists them. */
+export const renewSchedule = () => void (renewedAt = Date.now());
+
+// iOS fires by the phone's clock, so a reminder is also set again when the phone's time zone has changed.
+const fingerprint = ({ at, title, body }) => JSON.stringify([at, title, body, new Date(at).getTimezoneOffset(), renewedAt]);
 
 /** `notifications` are all that the server lists, newest first, and `reminders` all that are to come, soonest first. */
 export async function deliver({ notifications, reminders }) {

@@ -6,7 +6,7 @@ import { reportError } from '../crashReports/crashReports';
 import { createStore } from '../common/createStore';
 import { http, RequestError } from '../network/http';
 import { session } from '../session/session';
-import { deliver, withdrawAll } from './delivery';
+import { deliver, renewSchedule, withdrawAll } from './delivery';
 
 // In a busy team tasks change all the time, and few of the changes move my reminders.
 const RESCHEDULE_PAUSE_MS = 2000;
@@ -89,6 +89,7 @@ export function followNotifications({ member, onLiveChanges }) {
 
 /** Runs as long as the app does. Start it before the session, so that it also cleans up after one that ended while the app was closed. */
 export function startNotifications() {
+  renewSchedule();
   let last = null;
   const stopFollowing = session.subscribe(({ status, user, memberships }) => {
     if (status === 'starting') return;
