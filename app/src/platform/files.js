@@ -11,6 +11,10 @@ const { fs } = BlobUtil;
 const root = () => `${fs.dirs.DocumentDir}/files-v1`;
 const pathOf = (folder, name) => `${root()}/${folder}/${name}`;
 
+/** Where iOS's pickers write. react-native-blob-util has no name for it. */
+const iosTemporaryFolder = () => fs.dirs.DocumentDir.replace(/Documents$/, 'tmp');
+const temporaryFolders = () => (Platform.OS === 'ios' ? [fs.dirs.CacheDir, iosTemporaryFolder()] : [fs.dirs.CacheDir]);
+
 const unlink = async (path) => (await fs.exists(path)) && fs.unlink(path);
 
 async function makeFolder(folder) {
@@ -34,9 +38,9 @@ export const sourcesAreInMemory = false;
 
 export const sizeOf = async (path) => (await fs.stat(path)).size;
 
-/** Frees a picker's or the resizer's copy. Anything outside the cache may be the person's own file, and stays. */
+/** Frees a picker's or the resizer's copy. Anything outside the temporary folders may be the person's own file, and stays. */
 export async function discard(path) {
-  if (path.startsWith(fs.dirs.CacheDir)) await unlink(path).catch(ignore);
+  if (temporaryFolders().some((folder) => path?.startsWith(`${folder}/`))) await unlink(path).catch(ignore);
 }
 
 export async function readStart(path, length) {

@@ -1,15 +1,16 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-import { discard, fileStore, uriOf } from './files';
+import { discard, uriOf } from './files';
 
-const FOLDER = 'opened';
+// In the cache, which is the only one of the app's folders that react-native-share can hand to another Android app.
+const folder = () => `${BlobUtil.fs.dirs.CacheDir}/opened`;
 // A file system takes 255 bytes, and a letter takes up to four.
 const LONGEST_NAME = 60;
 
 export const OPEN_LABEL = 'Open';
 
-export const forgetOpenedFiles = () => fileStore.clear(FOLDER);
+export const forgetOpenedFiles = () => discard(folder());
 
 /** Hands a file to the system's viewer, from which it can also be saved or shared. `download()` fetches it from `url`. */
 export async function openFile({ fileName, mimeType, download }) {
@@ -17,7 +18,13 @@ export async function openFile({ fileName, mimeType, download }) {
   await forgetOpenedFiles();
   // iOS reads the path as an address, which a question mark would end.
   const name = [...fileName.replace(/[/\\?]|^\.+/g, '_')].slice(-LONGEST_NAME).join('');
-  const path = await fileStore.keep(FOLDER, name, source).finally(() => discard(source));
+  const path = `${folder()}/${name}`;
+  try {
+    await BlobUtil.fs.mkdir(folder());
+    await BlobUtil.fs.mv(source, path);
+  } finally {
+    await discard(source);
+  }
   const viewing = Platform.OS === 'ios' ? BlobUtil.ios.presentPreview(path) : BlobUtil.android.actionViewIntent(path, mimeType);
   // No app on the phone shows this type, but one may still take it.
   await viewing.catch(() => Share.open({ url: uriOf(path), type: mimeType, failOnCancel: false }));

@@ -14,7 +14,8 @@ function fromImagePicker({ assets = [], errorCode, errorMessage }, { named }) {
   if (errorCode === 'permission') return { denied: true };
   if (errorCode) throw new Error(errorCode === 'camera_unavailable' ? NO_CAMERA : (errorMessage ?? 'The photos could not be read. Try again.'));
   const files = assets.map(({ uri, fileName, type, timestamp }) => ({
-    source: sourceOfUri(uri),
+    // iCloud did not deliver a photo that has no address.
+    source: uri ? sourceOfUri(uri) : null,
     fileName: named ? fileName : null,
     mimeType: type,
     // The picker writes the zone as +0200, which is not the form that Date must understand.
@@ -32,7 +33,9 @@ export async function takePhoto() {
 }
 
 export async function pickFromLibrary() {
-  const options = { mediaType: 'mixed', selectionLimit: MEDIA_LIMITS.batch, includeExtra: true, assetRepresentationMode: 'compatible' };
+  // It adds each item's date, for which iOS would ask for access to the whole library. A photo holds its date itself.
+  const includeExtra = Platform.OS === 'android';
+  const options = { mediaType: 'mixed', selectionLimit: MEDIA_LIMITS.batch, includeExtra, assetRepresentationMode: 'compatible' };
   return fromImagePicker(await launchImageLibrary(options), { named: Platform.OS === 'android' });
 }
 
