@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { defineErrors } from './errors.js';
-import { clientId, flag, longText, nullableText, oneOf, pageFields, queryFlag, requiredText, text, uuid, version } from './fields.js';
+import { clientId, flag, oneOf, pageFields, queryFlag, text, uuid, version } from './fields.js';
+import { changesSchema, clearField, labelsOf, longTextField, optionalTextField, requiredTextField } from './recordFields.js';
 
 export const CASE_STATUS_LABELS = { open: 'Open', in_progress: 'In progress', on_hold: 'On hold', closed: 'Closed', archived: 'Archived' };
 export const CASE_STATUSES = Object.keys(CASE_STATUS_LABELS);
@@ -13,33 +14,23 @@ export const CASE_SORT_LABELS = { updated: 'Last updated', due: 'Next due', crea
 /** Stands in for the date of undated work, so that it sorts last. */
 export const NO_DUE_DATE = '9999-12-31';
 
-export const CASE_FIELD_LABELS = {
-  title: 'Title',
-  description: 'Description',
-  locationText: 'Location',
-  externalRef: 'Customer or site reference',
-  ownerMemberId: 'Owner',
-  status: 'Status',
-  urgent: 'Urgent',
+export const CASE_FIELDS = {
+  title: requiredTextField('Title', 120, { search: 'name' }),
+  description: longTextField('Description', 5000, { search: 'prose' }),
+  locationText: optionalTextField('Location', 200, { search: 'name' }),
+  externalRef: optionalTextField('Customer or site reference', 200, { search: 'name' }),
+  ownerMemberId: clearField('Owner', uuid),
+  status: clearField('Status', (label) => oneOf(label, CASE_STATUSES), 'open'),
+  urgent: clearField('Urgent', flag, false),
 };
+export const CASE_FIELD_LABELS = labelsOf(CASE_FIELDS);
 const labels = CASE_FIELD_LABELS;
 
-const title = requiredText(labels.title, 120);
-const editableFields = z
-  .object({
-    title,
-    description: longText(labels.description, 5000),
-    locationText: nullableText(labels.locationText, 200),
-    externalRef: nullableText(labels.externalRef, 200),
-    ownerMemberId: uuid(labels.ownerMemberId),
-    status: oneOf(labels.status, CASE_STATUSES),
-    urgent: flag(labels.urgent),
-  })
-  .partial();
+const editableFields = changesSchema(CASE_FIELDS);
 
 export const createCaseSchema = editableFields.extend({
   id: clientId,
-  title,
+  title: CASE_FIELDS.title.schema,
   status: oneOf(labels.status, UNARCHIVED_STATUSES).optional(),
   templateId: uuid('Template').nullish(),
 });

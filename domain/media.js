@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { defineErrors } from './errors.js';
-import { clientId, nullableText, oneOf, pageFields, requiredText, text, uuid } from './fields.js';
+import { clientId, oneOf, pageFields, requiredText, text, uuid } from './fields.js';
 import { acceptedFileType } from './fileTypes.js';
 import { can } from './permissions.js';
+import { changesSchema, clearField, optionalTextField, requiredTextField } from './recordFields.js';
 
 export const MEDIA_LIMITS = {
   fileBytes: 50 * 1024 * 1024,
@@ -54,26 +55,30 @@ export function checkFile({ fileName, mimeType, sizeBytes }) {
 /** Filing is part of managing a case's folders, so its editors may move other people's uploads too. */
 export const canMoveMedia = (member, caseRecord, item) => can(member, 'editCase', caseRecord) || can(member, 'editMedia', caseRecord, item);
 
-const caption = nullableText('Caption', MEDIA_LIMITS.caption);
-const link = (label) => uuid(label).nullable().optional();
+const link = (label) => uuid(label).nullable();
+
+export const MEDIA_FIELDS = {
+  fileName: requiredTextField('File name', MEDIA_LIMITS.fileName, { search: 'name' }),
+  caption: optionalTextField('Caption', MEDIA_LIMITS.caption, { search: 'name' }),
+  folderId: clearField('Folder', link),
+  taskId: clearField('Task', link),
+  checklistItemId: clearField('Checklist item', link),
+};
+
 const capturedAtMessage = 'Capture time must be a date and time with its zone, such as 2026-07-20T09:30:00Z.';
 
-export const newMediaSchema = z.object({
+export const newMediaSchema = changesSchema(MEDIA_FIELDS).extend({
   id: clientId,
-  fileName: requiredText('File name', MEDIA_LIMITS.fileName),
+  fileName: MEDIA_FIELDS.fileName.schema,
   mimeType: text('Type', 255).nullish(),
   sizeBytes: z.int('Size must be a whole number of bytes.').min(1, 'This file is empty.'),
-  caption: caption.optional(),
   capturedAt: z.iso
     .datetime({ offset: true, error: capturedAtMessage })
     .refine((value) => value >= '1900' && value < '3000', 'Capture time must be between the years 1900 and 2999.')
     .nullish(),
-  folderId: link('Folder'),
-  taskId: link('Task'),
-  checklistItemId: link('Checklist item'),
 });
 
-export const mediaChangesSchema = z.object({ caption: caption.optional(), folderId: link('Folder'), taskId: link('Task') });
+export const mediaChangesSchema = changesSchema(MEDIA_FIELDS).omit({ fileName: true, checklistItemId: true });
 
 export const mediaQuerySchema = z.object({
   ...pageFields,

@@ -1,17 +1,20 @@
 import * as z from 'zod';
 import { defineErrors } from './errors.js';
-import { clientId, flag, pageFields, requiredText, uuid, version } from './fields.js';
+import { clientId, flag, pageFields, uuid, version } from './fields.js';
+import { changesSchema, clearField, requiredTextField } from './recordFields.js';
 
 export const NOTE_LIMITS = { body: 5000, perCase: 2000 };
 
 export const SHARED_LABEL = 'Show on shared pages';
 
-export const noteTextSchema = z.object({ body: requiredText('Note', NOTE_LIMITS.body) });
+export const NOTE_FIELDS = {
+  body: requiredTextField('Note', NOTE_LIMITS.body, { search: 'prose' }),
+  pinned: clearField('Pinned', flag, false),
+};
+
+export const noteTextSchema = z.object({ body: NOTE_FIELDS.body.schema });
 export const createNoteSchema = noteTextSchema.extend({ id: clientId, taskId: uuid('Task').nullish() });
-export const updateNoteSchema = noteTextSchema
-  .extend({ pinned: flag('Pinned'), shared: flag(SHARED_LABEL) })
-  .partial()
-  .extend({ version });
+export const updateNoteSchema = changesSchema(NOTE_FIELDS).extend({ shared: flag(SHARED_LABEL).optional(), version });
 export const noteQuerySchema = z.object({ ...pageFields, taskId: uuid('Task').optional() });
 
 /** The permission that changing each field takes. */

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { defineErrors } from './errors.js';
-import { clientId, flag, longText, oneOf, pageFields, plainDate, queryFlag, requiredText, uuid, version } from './fields.js';
+import { clientId, flag, oneOf, pageFields, plainDate, queryFlag, uuid, version } from './fields.js';
+import { changesSchema, clearField, labelsOf, longTextField, requiredTextField } from './recordFields.js';
 
 export const TASK_STATUS_LABELS = { todo: 'To do', in_progress: 'In progress', done: 'Done', cancelled: 'Cancelled' };
 export const TASK_STATUSES = Object.keys(TASK_STATUS_LABELS);
@@ -8,29 +9,19 @@ export const OPEN_TASK_STATUSES = ['todo', 'in_progress'];
 export const MAX_TASKS_PER_CASE = 5000;
 export const MAX_TASKS_PER_BULK_CHANGE = 200;
 
-export const TASK_FIELD_LABELS = {
-  title: 'Title',
-  notes: 'Notes',
-  assigneeMemberId: 'Assignee',
-  dueDate: 'Due date',
-  status: 'Status',
-  urgent: 'Urgent',
+export const TASK_FIELDS = {
+  title: requiredTextField('Title', 120, { search: 'name' }),
+  notes: longTextField('Notes', 2000, { search: 'prose' }),
+  assigneeMemberId: clearField('Assignee', (label) => uuid(label).nullable()),
+  dueDate: clearField('Due date', (label) => plainDate(label).nullable()),
+  status: clearField('Status', (label) => oneOf(label, TASK_STATUSES), 'todo'),
+  urgent: clearField('Urgent', flag, false),
 };
-const labels = TASK_FIELD_LABELS;
+export const TASK_FIELD_LABELS = labelsOf(TASK_FIELDS);
 
-export const taskTitle = requiredText(labels.title, 120);
-export const taskNotes = longText(labels.notes, 2000);
+export const taskTitle = TASK_FIELDS.title.schema;
 
-const editableFields = z
-  .object({
-    title: taskTitle,
-    notes: taskNotes,
-    assigneeMemberId: uuid(labels.assigneeMemberId).nullable(),
-    dueDate: plainDate(labels.dueDate).nullable(),
-    status: oneOf(labels.status, TASK_STATUSES),
-    urgent: flag(labels.urgent),
-  })
-  .partial();
+const editableFields = changesSchema(TASK_FIELDS);
 
 export const createTaskSchema = editableFields.extend({ id: clientId, title: taskTitle, checklistItemId: uuid('Checklist item').nullish() });
 export const updateTaskSchema = editableFields.extend({ version });

@@ -48,7 +48,7 @@ const wake = (name) => workersByQueue.get(name)?.forEach((id) => boss.notifyWork
 /** Adds a job that commits or rolls back with the current scope. `data` is stored in the clear, so it holds only ids. */
 export async function enqueue(name, data, options) {
   const { transaction } = currentScope();
-  const id = await boss.send(name, data, { ...options, db: { executeSql: (text, values) => transaction.query(text, values) } });
+  const id = await boss.send(name, data, { ...options, db: { executeSql: (text, values) => transaction.query({ text, values }) } });
   if (!id && !options?.singletonKey) throw new Error(`There is no job named ${name}`);
   afterCommit(() => wake(name));
 }

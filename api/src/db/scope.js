@@ -4,6 +4,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { accountErrors } from '@teamcase/domain/accounts';
 import { errors } from '@teamcase/domain/errors';
 import { memberErrors } from '@teamcase/domain/members';
+import sql from 'sql-template-tag';
 import { masterKeyring, organisationKeyring } from '../crypto/masterKey.js';
 import { requestRole } from './connection.js';
 import { runTransaction } from './transaction.js';
@@ -18,7 +19,7 @@ export function currentScope() {
 }
 
 const applyScope = ({ transaction, role, orgId }) =>
-  transaction.write(`SELECT set_config('role', $1, true), set_config('teamcase.org_id', $2, true)`, [role, orgId ?? '']);
+  transaction.write(sql`SELECT set_config('role', ${role}, true), set_config('teamcase.org_id', ${orgId ?? ''}, true)`);
 
 // A scope opened inside another shares its transaction, so that the two commit together and never wait for each other's connection.
 async function enter(describe, work, options) {
@@ -49,25 +50,25 @@ export const inOrganisation = (orgId, work) =>
   enter(async (transaction) => {
     const scope = { transaction, role: requestRole, orgId };
     applyScope(scope);
-    const { rows } = await transaction.query('SELECT "wrappedKey" FROM organisations WHERE id = $1', [orgId]);
+    const { rows } = await transaction.query(sql`SELECT "wrappedKey" FROM organisations WHERE id = ${orgId}`);
     if (rows.length === 0) throw errors.notFound();
     return { ...scope, keyring: organisationKeyring(orgId, rows[0].wrappedKey) };
   }, work);
 
 // Checks the session, finds the membership, and drops to the request role (as SET LOCAL ROLE does) in that organisation.
-const ENTER_MEMBERSHIP = `
+const enterMembership = (sessionId, memberId) => sql`
   SELECT m.id, m."orgId", m."userId", m.role, o."wrappedKey",
-         set_config('role', $3, true) AS "databaseRole", set_config('teamcase.org_id', m."orgId"::text, true)
+         set_config('role', ${requestRole}, true) AS "databaseRole", set_config('teamcase.org_id', m."orgId"::text, true)
   FROM sessions s
-  LEFT JOIN members m ON m."userId" = s."userId" AND m.active AND m.id = coalesce($2, m.id)
+  LEFT JOIN members m ON m."userId" = s."userId" AND m.active AND m.id = coalesce(${memberId}, m.id)
   LEFT JOIN organisations o ON o.id = m."orgId"
-  WHERE s.id = $1`;
+  WHERE s.id = ${sessionId}`;
 
 /** Sees the organisation of the caller's membership. `work` gets the member as `{ id, orgId, userId, role }`. `options` are `runTransaction`'s. */
 export const inMembership = ({ sessionId, memberId }, work, options) =>
   enter(
     async (transaction) => {
-      const { rows } = await transaction.query(ENTER_MEMBERSHIP, [sessionId, memberId, requestRole]);
+      const { rows } = await transaction.query(enterMembership(sessionId, memberId));
       if (rows.length === 0) throw accountErrors.sessionEnded();
       if (rows.length > 1) throw memberErrors.membershipAmbiguous();
       const [{ id, orgId, userId, role, wrappedKey }] = rows;
@@ -79,23 +80,30 @@ export const inMembership = ({ sessionId, memberId }, work, options) =>
     options
   );
 
-/** The rows of a prepared statement. `text` must come from a fixed set: values go in `values`. */
-export const query = async (text, values) => (await currentScope().transaction.query(text, values)).rows;
+// Text with numbered parameters is still taken from the files that are being converted.
+const statementOf = (statement, values = []) => (typeof statement === 'string' ? { text: statement, values } : statement);
+
+/** The rows of a statement, which is written with the `sql` tag and prepared. */
+export const query = async (statement, values) => (await currentScope().transaction.query(statementOf(statement, values))).rows;
 
 /** The one column of a statement, in order, as texts without commas. They travel as one value, which is much faster than a row each. */
-export async function queryColumn(text, values) {
-  const [{ joined }] = await query(`SELECT array_to_string(ARRAY(${text}), ',') AS joined`, values);
+export async function queryColumn(statement, values) {
+  const inner = statementOf(statement, values);
+  const [{ joined }] = await query({ text: `SELECT array_to_string(ARRAY(${inner.text}), ',') AS joined`, values: inner.values });
   return joined ? joined.split(',') : [];
 }
 
 /** Like `query`, but does not wait: the statement travels with the next one, or with the commit, which fails if it does. */
-export const write = (text, values) => currentScope().transaction.write(text, values);
+export const write = (statement, values) => currentScope().transaction.write(statementOf(statement, values));
+
+/** Resolves once the database has answered. */
+export const ping = () => query(sql`SELECT 1`);
 
 /** The time of the current transaction, from JavaScript's clock. */
 export const now = () => currentScope().transaction.now;
 
 /** Makes other transactions that ask for the same name wait until this one ends, across server processes. */
-export const takeTurn = (name) => write('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
+export const takeTurn = (name) => write(sql`SELECT pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 
 /** Runs `step` once the transaction has committed, and never if it fails. */
 export const afterCommit = (step) => currentScope().transaction.afterCommit.push(step);

@@ -1,27 +1,42 @@
+import { isDeepStrictEqual } from 'node:util';
 import { errors } from '@teamcase/domain/errors';
+import { initialValues, sealedNames } from '@teamcase/domain/recordFields';
 import { DataTypes } from 'sequelize';
 import { sequelize } from './connection.js';
 import { recall, ROW_VERSION } from './recordCache.js';
 import { currentScope, query, queryColumn, write } from './scope.js';
+import { currentOrg, empty, join, raw, sql } from './sql.js';
 
 const quote = (name) => `"${name}"`;
 
+const withoutUndefined = (values) => Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
+
 /**
- * A table whose rows come and go as plain records. `columns` are stored in the clear; the `sealed` fields are stored together in one
- * encrypted column that is bound to the row. Every method is limited to the scope's organisation, through `orgColumn` (null for
- * account tables). Look-ups and writes by id are prepared statements; the rest take Sequelize's options.
+ * A table whose rows come and go as plain records. Every method is limited to the scope's organisation, through `orgColumn` (null for
+ * account tables).
+ *
+ * - `fields`: the record's declaration in `domain`, which gives the sealed texts and the values that a new record starts with.
+ * - `columns` are stored in the clear. The `sealed` fields are stored together in one encrypted column that is bound to the row.
+ * - `defaults`: for what only the server sets. Anything else starts as null, whatever its SQL default.
  */
-export function defineTable(name, { columns, sealed = [], orgColumn = 'orgId' }) {
+export function defineTable(name, { fields = {}, columns, sealed: alsoSealed = [], defaults, orgColumn = 'orgId' }) {
+  const sealed = [...sealedNames(fields), ...alsoSealed];
   const clear = { id: { type: DataTypes.UUID, primaryKey: true }, ...(orgColumn === 'orgId' && { orgId: DataTypes.UUID }), ...columns };
   const attributes = sealed.length > 0 ? { ...clear, sealed: DataTypes.BLOB } : clear;
   const clearNames = Object.keys(clear);
   const names = Object.keys(attributes);
-  const jsonNames = new Set(clearNames.filter((column) => clear[column] === DataTypes.JSONB));
-  const columnList = names.map(quote).join(', ');
-  // $1 is always the organisation, so that statements are numbered alike on both kinds of table.
-  const ownRows = orgColumn ? `${quote(orgColumn)} = $1` : '$1::uuid IS NULL';
-  const withOrg = (values) => [currentScope().orgId, ...values];
-  const changeable = names.filter((column) => !['id', 'orgId'].includes(column));
+  const tableName = raw(name);
+  const columnList = raw(names.map(quote).join(', '));
+  const ownRows = () => (orgColumn ? sql`${raw(quote(orgColumn))} = ${currentOrg()}` : sql`true`);
+
+  // Also what a row shows for a field that was declared after it was sealed.
+  const blank = { ...Object.fromEntries([...clearNames, ...sealed].map((field) => [field, null])), ...defaults };
+
+  function requireKnown(values) {
+    for (const field of Object.keys(values)) if (!Object.hasOwn(blank, field)) throw new Error(`The table ${name} stores no field "${field}"`);
+    return values;
+  }
+  Object.assign(blank, requireKnown(initialValues(fields)));
 
   const model = () => sequelize.models[name] ?? sequelize.define(name, attributes);
 
@@ -30,9 +45,6 @@ export function defineTable(name, { columns, sealed = [], orgColumn = 'orgId' })
     return { ...options, transaction, where: [orgColumn ? { [orgColumn]: orgId } : {}, options.where ?? {}] };
   }
 
-  // Copying a whole shape is several times faster than growing an object one key at a time.
-  const blank = Object.fromEntries([...clearNames, ...sealed].map((field) => [field, null]));
-
   function fromRow(row) {
     const record = { ...blank };
     for (const column of clearNames) record[column] = row[column];
@@ -40,19 +52,16 @@ export function defineTable(name, { columns, sealed = [], orgColumn = 'orgId' })
   }
 
   function seal(record) {
-    const fields = Object.fromEntries(sealed.map((field) => [field, record[field]]));
-    return currentScope().keyring.seal(JSON.stringify(fields), `${name} ${record.id}`);
+    const texts = Object.fromEntries(sealed.map((field) => [field, record[field]]));
+    return currentScope().keyring.seal(JSON.stringify(texts), `${name} ${record.id}`);
   }
 
   function storedValue(record, column) {
     if (column === 'sealed') return seal(record);
-    return jsonNames.has(column) ? JSON.stringify(record[column]) : record[column];
+    return clear[column] === DataTypes.JSONB ? JSON.stringify(record[column]) : record[column];
   }
 
-  const selectSql = `SELECT ${columnList} FROM ${name} WHERE ${ownRows} AND `;
-  const versionsSql = `SELECT ${ROW_VERSION} FROM ${name} WHERE ${ownRows} AND `;
-  const insertSql = `INSERT INTO ${name} (${columnList}) VALUES (${names.map((_, index) => `$${index + 1}`).join(', ')})`;
-  const saveSql = `UPDATE ${name} SET ${changeable.map((column, index) => `${quote(column)} = $${index + 3}`).join(', ')} WHERE ${ownRows} AND id = $2`;
+  const rowsWhere = (condition) => query(sql`SELECT ${columnList} FROM ${tableName} WHERE ${ownRows()} AND ${condition}`);
 
   const table = {
     name,
@@ -60,17 +69,18 @@ export function defineTable(name, { columns, sealed = [], orgColumn = 'orgId' })
     fromRow,
     seal,
 
-    /** Prepared: `select('"caseId" = $2 ORDER BY position', [caseId])`. The values start at $2. */
-    select: async (condition, values = []) => (await query(selectSql + condition, withOrg(values))).map(fromRow),
+    /** For `models/`: the records that meet a piece of `sql`, which may go on with ORDER BY and LIMIT. */
+    where: async (condition) => (await rowsWhere(condition)).map(fromRow),
 
-    /** Like `select`, for a list that is asked for again and again: see `recordCache.js`. */
-    list: async (condition, values = []) => recall(table, await queryColumn(versionsSql + condition, withOrg(values))),
+    /** Like `where`, for a list that is asked for again and again: see `recordCache.js`. */
+    cachedWhere: async (condition) =>
+      recall(table, await queryColumn(sql`SELECT ${raw(ROW_VERSION)} FROM ${tableName} WHERE ${ownRows()} AND ${condition}`)),
 
     /** A Map by id of rows that are still sealed. */
-    rowsOf: async (ids) => new Map((await query(`${selectSql}id = ANY($2)`, withOrg([`{${ids}}`]))).map((row) => [row.id, row])),
+    rowsOf: async (ids) => new Map((await rowsWhere(sql`id = ANY(${`{${ids}}`})`)).map((row) => [row.id, row])),
 
     /** The record or undefined. `lock` is a row lock such as 'UPDATE'. */
-    find: async (id, { lock } = {}) => (await table.select(lock ? `id = $2 FOR ${lock}` : 'id = $2', [id]))[0],
+    find: async (id, { lock } = {}) => (await table.where(sql`id = ${id} ${lock ? raw(`FOR ${lock}`) : empty}`))[0],
 
     /** The record, or the refusal that an unknown id and another organisation's id share. */
     async get(id, options) {
@@ -79,28 +89,49 @@ export function defineTable(name, { columns, sealed = [], orgColumn = 'orgId' })
       return record;
     },
 
-    // `insert`, `save` and `remove` do not wait: see `write`. A missing column is stored as null, whatever its SQL default.
+    /** A Map by id of those records that exist. `ids` may repeat, and may hold nulls. */
+    async findEach(ids) {
+      const wanted = [...new Set(ids)].filter(Boolean);
+      const found = wanted.length > 0 ? await table.where(sql`id = ANY(${wanted})`) : [];
+      return new Map(found.map((record) => [record.id, record]));
+    },
+
+    // `insert`, `update` and `remove` do not wait: see `write`.
+
+    /** Returns the whole record. */
     insert(values) {
-      const record = orgColumn === 'orgId' ? { ...values, orgId: currentScope().orgId } : values;
-      const stored = names.map((column) => storedValue(record, column));
-      write(insertSql, stored);
+      const record = { ...blank, ...withoutUndefined(requireKnown(values)), ...(orgColumn === 'orgId' && { orgId: currentOrg() }) };
+      write(sql`INSERT INTO ${tableName} (${columnList}) VALUES (${join(names.map((column) => storedValue(record, column)))})`);
       return record;
     },
 
-    /** Writes the whole record, so read it under a lock first. */
-    save(record) {
-      write(saveSql, withOrg([record.id, ...changeable.map((column) => storedValue(record, column))]));
-      return record;
+    /**
+     * Writes those `values` that differ from `before`, and returns the changed record. The sealed fields share one column, so changing
+     * one of them needs a `before` that was read under a lock.
+     */
+    update(before, values) {
+      const after = { ...before, ...withoutUndefined(requireKnown(values)) };
+      const differs = (field) => !isDeepStrictEqual(before[field], after[field]);
+      if (differs('id') || differs('orgId')) throw new Error(`A record of ${name} cannot change its id or organisation`);
+      const changed = names.filter((column) => (column === 'sealed' ? sealed.some(differs) : differs(column)));
+      const assignments = changed.map((column) => sql`${raw(quote(column))} = ${storedValue(after, column)}`);
+      if (changed.length > 0) write(sql`UPDATE ${tableName} SET ${join(assignments)} WHERE ${ownRows()} AND id = ${before.id}`);
+      return after;
     },
 
-    remove: (id) => write(`DELETE FROM ${name} WHERE ${ownRows} AND id = $2`, withOrg([id])),
+    remove: (id) => write(sql`DELETE FROM ${tableName} WHERE ${ownRows()} AND id = ${id}`),
 
+    // Plain queries, with Sequelize's options.
     findAll: async (options) => (await model().findAll({ ...scoped(options), raw: true })).map(fromRow),
     findOne: async (options) => (await table.findAll({ ...options, limit: 1 }))[0],
     count: (options) => model().count(scoped(options)),
-    /** Changes clear columns, and resolves to the number of rows. */
-    update: async (values, options) => (await model().update(values, scoped(options)))[0],
     destroy: (options) => model().destroy(scoped(options)),
+
+    /** Changes clear columns, and resolves to the number of rows. */
+    async updateWhere(values, options) {
+      for (const field of Object.keys(values)) if (!Object.hasOwn(clear, field)) throw new Error(`The table ${name} has no clear column "${field}"`);
+      return (await model().update(values, scoped(options)))[0];
+    },
   };
   return table;
 }

@@ -56,12 +56,12 @@ class Transaction {
   }
 
   /** Runs a prepared statement. */
-  query(text, values = []) {
+  query({ text, values }) {
     return this.#ask(text, values);
   }
 
   /** Sends a prepared statement without waiting for it. If it fails, so do the next query and the commit. */
-  write(text, values = []) {
+  write({ text, values }) {
     this.#send(text, values);
   }
 

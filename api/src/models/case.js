@@ -1,11 +1,14 @@
-import { CASE_STATUSES } from '@teamcase/domain/cases';
+import { CASE_FIELDS, CASE_STATUSES } from '@teamcase/domain/cases';
+import { OPEN_TASK_STATUSES } from '@teamcase/domain/tasks';
 import { DataTypes } from 'sequelize';
-import { beforeCommit, currentScope, now, query, queryColumn, runEarly, write } from '../db/scope.js';
+import { beforeCommit, now, query, queryColumn, runEarly, write } from '../db/scope.js';
+import { empty, join, ofCase, ownRows, raw, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
 const { ARRAY, BOOLEAN, DATE, DATEONLY, INTEGER, TEXT, UUID } = DataTypes;
 
 export const Case = defineTable('cases', {
+  fields: CASE_FIELDS,
   columns: {
     refNumber: INTEGER,
     status: TEXT,
@@ -24,27 +27,29 @@ export const Case = defineTable('cases', {
     coverMediaId: UUID,
     unansweredRequiredCount: INTEGER,
   },
-  sealed: ['title', 'description', 'locationText', 'externalRef'],
+  defaults: { version: 1, taskCount: 0, openTaskCount: 0, assigneeMemberIds: [], openAssigneeMemberIds: [], unansweredRequiredCount: 0 },
 });
 
-const TASK_SUMMARY = `
+const taskSummary = (caseId) => sql`
   ("taskCount", "openTaskCount", "nextDueDate", "assigneeMemberIds", "openAssigneeMemberIds") = (
-    SELECT count(*), count(*) FILTER (WHERE status <> 'done'), min("dueDate") FILTER (WHERE status <> 'done'),
+    SELECT count(*), count(*) FILTER (WHERE open), min("dueDate") FILTER (WHERE open),
            coalesce(array_agg(DISTINCT "assigneeMemberId") FILTER (WHERE "assigneeMemberId" IS NOT NULL), '{}'),
-           coalesce(array_agg(DISTINCT "assigneeMemberId") FILTER (WHERE "assigneeMemberId" IS NOT NULL AND status <> 'done'), '{}')
-    FROM tasks WHERE "orgId" = $1 AND "caseId" = $2 AND status <> 'cancelled')`;
-const TOUCH = `UPDATE cases SET "updatedAt" = greatest("updatedAt", $3), "termBits" = "termBits" | term_bits($4)`;
-const THE_CASE = 'WHERE "orgId" = $1 AND id = $2';
-const TOUCH_AND_SUMMARISE = `${TOUCH}, ${TASK_SUMMARY} ${THE_CASE}`;
-const TOUCH_IF_NEEDED = `${TOUCH} ${THE_CASE} AND ("updatedAt" < $3 OR $4::bigint[] <> '{}')`;
+           coalesce(array_agg(DISTINCT "assigneeMemberId") FILTER (WHERE "assigneeMemberId" IS NOT NULL AND open), '{}')
+    FROM (SELECT "assigneeMemberId", "dueDate", status = ANY(${OPEN_TASK_STATUSES}) AS open
+          FROM tasks WHERE ${ofCase(caseId)} AND status <> 'cancelled') counted)`;
+
+function settle(caseId, { touchedAt = null, tasksChanged, terms = [] }) {
+  const isNeeded = tasksChanged || terms.length > 0;
+  write(sql`
+    UPDATE cases SET "updatedAt" = greatest("updatedAt", ${touchedAt}), "termBits" = "termBits" | term_bits(${`{${terms.flat()}}`})
+      ${tasksChanged ? sql`, ${taskSummary(caseId)}` : empty}
+    WHERE ${ownRows()} AND id = ${caseId} ${isNeeded ? empty : sql`AND "updatedAt" < ${touchedAt}`}`);
+}
 
 const owedKey = (caseId) => `case ${caseId}`;
 
 /** What the transaction owes the case's row. It is paid in one write, however much was done in the case. */
-const owedTo = (caseId) =>
-  beforeCommit(owedKey(caseId), ({ touchedAt = null, tasksChanged, terms = [] }) =>
-    write(tasksChanged ? TOUCH_AND_SUMMARISE : TOUCH_IF_NEEDED, [currentScope().orgId, caseId, touchedAt, `{${terms.flat()}}`])
-  );
+const owedTo = (caseId) => beforeCommit(owedKey(caseId), (owed) => settle(caseId, owed));
 
 /** Moves the case's `updatedAt`, and recounts its tasks if they changed. */
 export function touchCase(caseId, { tasksChanged = false } = {}) {
@@ -64,27 +69,35 @@ export function rereadCase(caseId) {
   return Case.get(caseId);
 }
 
+export const CASE_LOCK = 'NO KEY UPDATE';
+
+/** Locks the case that a row of `table` belongs to. */
+export const lockParentCase = async (table, id) =>
+  (await Case.where(sql`id = (SELECT "caseId" FROM ${raw(table.name)} WHERE ${ownRows()} AND id = ${id}) FOR ${raw(CASE_LOCK)}`))[0];
+
+/** Locks the cases of several rows. Everyone does so in the same order, so that two who want the same cases cannot deadlock. */
+export const lockParentCases = (table, ids) =>
+  Case.where(sql`id = ANY(ARRAY(SELECT "caseId" FROM ${raw(table.name)} WHERE ${ownRows()} AND id = ANY(${ids}))) ORDER BY id FOR ${raw(CASE_LOCK)}`);
+
+export const cachedCases = (ids) => Case.cachedWhere(sql`id = ANY(${ids})`);
+
+export const caseByReference = async (refNumber, statuses) => (await Case.where(sql`status = ANY(${statuses}) AND "refNumber" = ${refNumber}`))[0];
+
 /** Those of `ids` that are no case of this organisation. OFFSET 0 keeps it to one look-up by key for each. */
 export const missingCaseIds = (ids) =>
-  queryColumn('SELECT asked FROM unnest($2::uuid[]) asked WHERE NOT EXISTS (SELECT FROM cases WHERE "orgId" = $1 AND id = asked OFFSET 0)', [
-    currentScope().orgId,
-    ids,
-  ]);
+  queryColumn(sql`SELECT asked FROM unnest(${ids}::uuid[]) asked WHERE NOT EXISTS (SELECT FROM cases WHERE ${ownRows()} AND id = asked OFFSET 0)`);
 
 /** The number of cases in each status. */
-export const readTally = async () =>
-  (await query(`SELECT ${CASE_STATUSES.join(', ')} FROM case_tallies WHERE "orgId" = $1`, [currentScope().orgId]))[0];
+export const readTally = async () => (await query(sql`SELECT ${raw(CASE_STATUSES.join(', '))} FROM case_tallies WHERE ${ownRows()}`))[0];
 
 /** Other creators wait from here until the commit, so a reference is never skipped or given twice. */
 export async function lockNextRefNumber() {
-  const [tally] = await query('SELECT "lastRefNumber" FROM case_tallies WHERE "orgId" = $1 FOR UPDATE', [currentScope().orgId]);
+  const [tally] = await query(sql`SELECT "lastRefNumber" FROM case_tallies WHERE ${ownRows()} FOR UPDATE`);
   return tally.lastRefNumber + 1;
 }
 
-const SHIFT_TALLY = `
-  UPDATE case_tallies SET "lastRefNumber" = greatest("lastRefNumber", $2),
-    ${CASE_STATUSES.map((status) => `${status} = ${status} - ($3 = '${status}')::int + ($4 = '${status}')::int`).join(', ')}
-  WHERE "orgId" = $1`;
-
 /** Counts a case out of one status and into another. A new case has no `from`, and a deleted one no `to`. */
-export const shiftTally = ({ orgId, refNumber }, { from = '', to = '' }) => write(SHIFT_TALLY, [orgId, refNumber, from, to]);
+export function shiftTally({ refNumber }, { from, to }) {
+  const counts = CASE_STATUSES.map((status) => sql`${raw(status)} = ${raw(status)} + ${Number(status === to) - Number(status === from)}`);
+  write(sql`UPDATE case_tallies SET "lastRefNumber" = greatest("lastRefNumber", ${refNumber}), ${join(counts)} WHERE ${ownRows()}`);
+}

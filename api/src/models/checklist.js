@@ -1,5 +1,6 @@
 import { DataTypes } from 'sequelize';
-import { currentScope, query, write } from '../db/scope.js';
+import { query, write } from '../db/scope.js';
+import { ofCase, ownRows, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
 const { BOOLEAN, DATE, INTEGER, TEXT, UUID } = DataTypes;
@@ -19,25 +20,22 @@ export const ChecklistItem = defineTable('checklist_items', {
     version: INTEGER,
   },
   sealed: ['label', 'unit', 'min', 'max', 'options', 'value'],
+  defaults: { photoCount: 0, version: 1 },
 });
 
-export const checklistOfCase = async (caseId) => (await Checklist.select('"caseId" = $2', [caseId]))[0];
+export const checklistOfCase = async (caseId) => (await Checklist.where(sql`"caseId" = ${caseId}`))[0];
 
-export const itemsOfCase = (caseId) => ChecklistItem.select('"caseId" = $2 ORDER BY position', [caseId]);
+export const itemsOfCase = (caseId) => ChecklistItem.where(sql`"caseId" = ${caseId} ORDER BY position`);
 
-export const itemsAmong = (caseId, ids) => ChecklistItem.select('"caseId" = $2 AND id = ANY($3)', [caseId, ids]);
+export const itemsAmong = (caseId, ids) => ChecklistItem.where(sql`"caseId" = ${caseId} AND id = ANY(${ids})`);
 
 /** `{ uploadedBy, uploadedAt }` of an item's finished photos, latest first. */
 export const photosOfItem = ({ id, caseId }) =>
-  query(
-    `SELECT "uploadedBy", "uploadedAt" FROM media_items
-     WHERE "orgId" = $1 AND "caseId" = $2 AND "checklistItemId" = $3 AND state = 'ready' AND kind = 'image' ORDER BY "uploadedAt" DESC`,
-    [currentScope().orgId, caseId, id]
-  );
+  query(sql`
+    SELECT "uploadedBy", "uploadedAt" FROM media_items
+    WHERE ${ofCase(caseId)} AND "checklistItemId" = ${id} AND state = 'ready' AND kind = 'image' ORDER BY "uploadedAt" DESC`);
 
-const RECOUNT = `
-  UPDATE cases SET "unansweredRequiredCount" = (
-    SELECT count(*) FROM checklist_items WHERE "orgId" = $1 AND "caseId" = $2 AND required AND "answeredAt" IS NULL)
-  WHERE "orgId" = $1 AND id = $2`;
-
-export const recountUnanswered = (caseId) => write(RECOUNT, [currentScope().orgId, caseId]);
+export const recountUnanswered = (caseId) =>
+  write(sql`
+    UPDATE cases SET "unansweredRequiredCount" = (SELECT count(*) FROM checklist_items WHERE ${ofCase(caseId)} AND required AND "answeredAt" IS NULL)
+    WHERE ${ownRows()} AND id = ${caseId}`);

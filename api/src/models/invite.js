@@ -1,5 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { asSystem, now, query, write } from '../db/scope.js';
+import { sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
 const { DATE, TEXT, UUID } = DataTypes;
@@ -14,14 +15,14 @@ export const inviteStatus = ({ status, expiresAt }) => (status === 'pending' && 
 
 /** `{ id, orgId, status, expiresAt }` of the invites to one address, from every organisation. */
 export const locateInvites = (emailHash) =>
-  asSystem(() => query('SELECT id, "orgId", status, "expiresAt" FROM invites WHERE "emailHash" = $1 ORDER BY "createdAt"', [emailHash]));
+  asSystem(() => query(sql`SELECT id, "orgId", status, "expiresAt" FROM invites WHERE "emailHash" = ${emailHash} ORDER BY "createdAt"`));
 
 export const InviteMail = defineTable('invite_mails', { columns: { senderUserId: UUID, emailHash: TEXT, createdAt: DATE } });
 
 /** `{ emailHash, createdAt }` of the invitation mails that one person sent after a moment, from any organisation, oldest first. */
 export const inviteMailsFrom = (userId, moment) =>
   asSystem(() =>
-    query('SELECT "emailHash", "createdAt" FROM invite_mails WHERE "senderUserId" = $1 AND "createdAt" > $2 ORDER BY "createdAt"', [userId, moment])
+    query(sql`SELECT "emailHash", "createdAt" FROM invite_mails WHERE "senderUserId" = ${userId} AND "createdAt" > ${moment} ORDER BY "createdAt"`)
   );
 
-export const deleteInviteMailsBefore = (moment) => asSystem(() => write('DELETE FROM invite_mails WHERE "createdAt" < $1', [moment]));
+export const deleteInviteMailsBefore = (moment) => asSystem(() => write(sql`DELETE FROM invite_mails WHERE "createdAt" < ${moment}`));

@@ -1,10 +1,13 @@
+import { MEDIA_FIELDS } from '@teamcase/domain/media';
 import { DataTypes } from 'sequelize';
-import { currentScope, query, write } from '../db/scope.js';
+import { query, write } from '../db/scope.js';
+import { all, join, ofCase, ownRows, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
 const { BOOLEAN, DATE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 export const MediaItem = defineTable('media_items', {
+  fields: MEDIA_FIELDS,
   columns: {
     caseId: UUID,
     folderId: UUID,
@@ -23,45 +26,38 @@ export const MediaItem = defineTable('media_items', {
     uploadedBy: UUID,
     uploadedAt: DATE,
   },
-  sealed: ['fileName', 'mimeType', 'caption'],
+  sealed: ['mimeType'],
+  defaults: { state: 'queued' },
 });
 
-const READY_IN_CASE = `"caseId" = $2 AND state = 'ready'`;
+const readyInCase = (caseId) => sql`"caseId" = ${caseId} AND state = 'ready'`;
 
 /** A case's finished uploads, newest capture first. `folderId` may be 'none'; `after` is `[capturedAt, id]`. */
 export function readyMedia(caseId, { kind, folderId, taskId, checklistItemId, after, limit = null } = {}) {
-  const values = [caseId];
-  const bind = (value) => `$${values.push(value) + 1}`;
-  const conditions = [
-    READY_IN_CASE,
-    kind && `kind = ${bind(kind)}`,
-    folderId && (folderId === 'none' ? '"folderId" IS NULL' : `"folderId" = ${bind(folderId)}`),
-    taskId && `"taskId" = ${bind(taskId)}`,
-    checklistItemId && `"checklistItemId" = ${bind(checklistItemId)}`,
-    after && `("capturedAt", id) < (${after.map(bind).join(', ')})`,
-  ];
-  return MediaItem.select(`${conditions.filter(Boolean).join(' AND ')} ORDER BY "capturedAt" DESC, id DESC LIMIT ${bind(limit)}`, values);
+  const wanted = all(
+    readyInCase(caseId),
+    kind && sql`kind = ${kind}`,
+    folderId && (folderId === 'none' ? sql`"folderId" IS NULL` : sql`"folderId" = ${folderId}`),
+    taskId && sql`"taskId" = ${taskId}`,
+    checklistItemId && sql`"checklistItemId" = ${checklistItemId}`,
+    after && sql`("capturedAt", id) < (${join(after)})`
+  );
+  return MediaItem.where(sql`${wanted} ORDER BY "capturedAt" DESC, id DESC LIMIT ${limit}`);
 }
 
-export const readyMediaAmong = (caseId, ids) => MediaItem.select(`${READY_IN_CASE} AND id = ANY($3)`, [caseId, ids]);
-
-export const setFolder = (ids, folderId) =>
-  write('UPDATE media_items SET "folderId" = $3 WHERE "orgId" = $1 AND id = ANY($2)', [currentScope().orgId, ids, folderId]);
+export const readyMediaAmong = (caseId, ids) => MediaItem.where(sql`${readyInCase(caseId)} AND id = ANY(${ids})`);
 
 /** Gives a case's card its first photo, or failing that the first document that has a thumbnail. */
 export const chooseCover = (caseId) =>
-  write(
-    `UPDATE cases SET "coverMediaId" = (
-       SELECT id FROM media_items WHERE "orgId" = $1 AND "caseId" = $2 AND parts ? 'thumbnail' ORDER BY kind <> 'image', "uploadedAt", id LIMIT 1)
-     WHERE "orgId" = $1 AND id = $2`,
-    [currentScope().orgId, caseId]
-  );
+  write(sql`UPDATE cases SET "coverMediaId" = (
+       SELECT id FROM media_items WHERE ${ofCase(caseId)} AND parts ? 'thumbnail' ORDER BY kind <> 'image', "uploadedAt", id LIMIT 1)
+     WHERE ${ownRows()} AND id = ${caseId}`);
 
 export async function storageKeysOfCase(caseId) {
-  const rows = await query('SELECT "storageKey" FROM media_items WHERE "orgId" = $1 AND "caseId" = $2', [currentScope().orgId, caseId]);
+  const rows = await query(sql`SELECT "storageKey" FROM media_items WHERE ${ofCase(caseId)}`);
   return rows.map(({ storageKey }) => storageKey);
 }
 
 /** `{ id, orgId }` of unfinished uploads in every organisation, so it needs the system's scope. */
 export const uploadsIdleSince = (time) =>
-  query(`SELECT id, "orgId" FROM media_items WHERE state <> 'ready' AND "uploadedAt" < $1 LIMIT 1000`, [time]);
+  query(sql`SELECT id, "orgId" FROM media_items WHERE state <> 'ready' AND "uploadedAt" < ${time} LIMIT 1000`);

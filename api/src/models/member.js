@@ -1,5 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { asSystem, query } from '../db/scope.js';
+import { sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
 const { BOOLEAN, DATE, TEXT, UUID } = DataTypes;
@@ -11,4 +12,4 @@ export const Member = defineTable('members', {
 
 /** `{ id, orgId }` of a user's active memberships, in every organisation. */
 export const locateMemberships = (userId) =>
-  asSystem(() => query('SELECT id, "orgId" FROM members WHERE "userId" = $1 AND active ORDER BY "joinedAt"', [userId]));
+  asSystem(() => query(sql`SELECT id, "orgId" FROM members WHERE "userId" = ${userId} AND active ORDER BY "joinedAt"`));

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { newWrappedKey } from '../crypto/masterKey.js';
 import { asSystem, write } from '../db/scope.js';
+import { sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
 const { DATE, TEXT, UUID } = DataTypes;
@@ -14,7 +15,8 @@ export const Organisation = defineTable('organisations', {
 /** Makes the row and its key, which must exist before anything can be sealed inside the organisation, its own name included. */
 export const foundOrganisation = ({ id, ownerId, timeZone, createdAt }) =>
   asSystem(() => {
-    const values = [id, ownerId, timeZone, createdAt, newWrappedKey(id)];
-    write('INSERT INTO organisations (id, "ownerId", "timeZone", "createdAt", "wrappedKey") VALUES ($1, $2, $3, $4, $5)', values);
-    write('INSERT INTO case_tallies ("orgId") VALUES ($1)', [id]);
+    write(
+      sql`INSERT INTO organisations (id, "ownerId", "timeZone", "createdAt", "wrappedKey") VALUES (${id}, ${ownerId}, ${timeZone}, ${createdAt}, ${newWrappedKey(id)})`
+    );
+    write(sql`INSERT INTO case_tallies ("orgId") VALUES (${id})`);
   });

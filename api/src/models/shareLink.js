@@ -1,5 +1,6 @@
-import { DataTypes } from 'sequelize';
-import { asSystem, currentScope, now, query, write } from '../db/scope.js';
+import { DataTypes, Op } from 'sequelize';
+import { asSystem, now, query, write } from '../db/scope.js';
+import { all, join, ownRows, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
 const { BOOLEAN, DATE, INTEGER, TEXT, UUID } = DataTypes;
@@ -15,23 +16,21 @@ export const ShareLink = defineTable('share_links', {
     revokedAt: DATE,
     viewCount: INTEGER,
   },
+  defaults: { viewCount: 0 },
 });
 
 /** Newest first. `after` is `[createdAt, id]`. */
-export function linksOfCase(caseId, { after = [], limit }) {
-  const isAfter = after.length > 0 ? 'AND ("createdAt", id) < ($4, $5)' : '';
-  return ShareLink.select(`"caseId" = $2 ${isAfter} ORDER BY "createdAt" DESC, id DESC LIMIT $3`, [caseId, limit, ...after]);
+export function linksOfCase(caseId, { after, limit }) {
+  const wanted = all(sql`"caseId" = ${caseId}`, after && sql`("createdAt", id) < (${join(after)})`);
+  return ShareLink.where(sql`${wanted} ORDER BY "createdAt" DESC, id DESC LIMIT ${limit}`);
 }
 
 export const activeLinksBy = (memberId) =>
-  ShareLink.select('"createdBy" = $2 AND "expiresAt" > $3 AND "revokedAt" IS NULL ORDER BY "caseId"', [memberId, now()]);
+  ShareLink.findAll({ where: { createdBy: memberId, expiresAt: { [Op.gt]: now() }, revokedAt: null }, order: ['caseId'] });
 
 /** The link with this hash, in whichever organisation. */
 export const locateLink = (tokenHash) =>
-  asSystem(async () => (await query(`SELECT ${ShareLink.columnList} FROM share_links WHERE "tokenHash" = $1`, [tokenHash]))[0]);
+  asSystem(async () => (await query(sql`SELECT ${ShareLink.columnList} FROM share_links WHERE "tokenHash" = ${tokenHash}`))[0]);
 
-// Views are counted without the case's lock, so these two change one column each and never save the whole record.
-export const countView = (id) =>
-  write('UPDATE share_links SET "viewCount" = "viewCount" + 1 WHERE "orgId" = $1 AND id = $2', [currentScope().orgId, id]);
-
-export const markRevoked = (id) => write('UPDATE share_links SET "revokedAt" = $3 WHERE "orgId" = $1 AND id = $2', [currentScope().orgId, id, now()]);
+/** Views are counted without the case's lock. */
+export const countView = (id) => write(sql`UPDATE share_links SET "viewCount" = "viewCount" + 1 WHERE ${ownRows()} AND id = ${id}`);

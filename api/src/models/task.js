@@ -1,10 +1,13 @@
+import { OPEN_TASK_STATUSES, TASK_FIELDS } from '@teamcase/domain/tasks';
 import { DataTypes } from 'sequelize';
-import { currentScope, query, queryColumn, write } from '../db/scope.js';
+import { query, queryColumn, write } from '../db/scope.js';
+import { all, empty, join, ofCase, ownRows, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
 const { BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
 
 export const Task = defineTable('tasks', {
+  fields: TASK_FIELDS,
   columns: {
     caseId: UUID,
     assigneeMemberId: UUID,
@@ -20,62 +23,51 @@ export const Task = defineTable('tasks', {
     updatedAt: DATE,
     version: INTEGER,
   },
-  sealed: ['title', 'notes'],
+  defaults: { version: 1 },
 });
 
-const OF_CASE = '"orgId" = $1 AND "caseId" = $2';
+const inOrder = (caseId) => sql`"caseId" = ${caseId} ORDER BY position`;
 
-const IN_ORDER = '"caseId" = $2 ORDER BY position';
-
-export const tasksOfCase = (caseId) => Task.select(IN_ORDER, [caseId]);
-export const listTasksOfCase = (caseId) => Task.list(IN_ORDER, [caseId]);
+export const tasksOfCase = (caseId) => Task.where(inOrder(caseId));
+export const cachedTasksOfCase = (caseId) => Task.cachedWhere(inOrder(caseId));
 
 /** How many tasks a case has, and the position of the last. */
-export async function taskExtent(caseId) {
-  const sql = `SELECT count(*)::int AS count, coalesce(max(position), 0) AS "lastPosition" FROM tasks WHERE ${OF_CASE}`;
-  return (await query(sql, [currentScope().orgId, caseId]))[0];
-}
+export const taskExtent = async (caseId) =>
+  (await query(sql`SELECT count(*)::int AS count, coalesce(max(position), 0) AS "lastPosition" FROM tasks WHERE ${ofCase(caseId)}`))[0];
 
 /** `{ id, position }` of a case's tasks, in order. */
-export const taskPositions = (caseId) => query(`SELECT id, position FROM tasks WHERE ${OF_CASE} ORDER BY position`, [currentScope().orgId, caseId]);
+export const taskPositions = (caseId) => query(sql`SELECT id, position FROM tasks WHERE ${ofCase(caseId)} ORDER BY position`);
 
 /** Numbers these tasks 1, 2, 3… */
 export const renumberTasks = (ids) =>
-  write('UPDATE tasks SET position = array_position($2::uuid[], id) WHERE "orgId" = $1 AND id = ANY($2)', [currentScope().orgId, ids]);
+  write(sql`UPDATE tasks SET position = array_position(${ids}::uuid[], id) WHERE ${ownRows()} AND id = ANY(${ids})`);
 
 /** Takes a case's open tasks out of My Tasks and the reminders, or puts them back. */
 export const setTasksPending = (caseId, pending) =>
-  write(`UPDATE tasks SET pending = $3 WHERE ${OF_CASE} AND status IN ('todo', 'in_progress')`, [currentScope().orgId, caseId, pending]);
+  write(sql`UPDATE tasks SET pending = ${pending} WHERE ${ofCase(caseId)} AND status = ANY(${OPEN_TASK_STATUSES})`);
 
 // `assigneeMemberId` is an id, null for unassigned, or undefined for all; `after` is `[dueOrder, createdAt, id]`.
-function pendingInOrder({ assigneeMemberId, urgent, dueBefore, after, limit }) {
-  const values = [];
-  const bind = (value) => `$${values.push(value) + 1}`;
-  const conditions = [
-    'pending',
-    assigneeMemberId === null && '"assigneeMemberId" IS NULL',
-    assigneeMemberId && `"assigneeMemberId" = ${bind(assigneeMemberId)}`,
-    urgent && 'urgent',
-    dueBefore && `"dueOrder" < ${bind(dueBefore)}`,
-    after && `("dueOrder", "createdAt", id) > (${after.map(bind).join(', ')})`,
-  ];
+function pendingInOrder({ assigneeMemberId, urgent, dueAfter, dueBefore, after, limit = null }) {
+  const wanted = all(
+    sql`pending`,
+    assigneeMemberId === null && sql`"assigneeMemberId" IS NULL`,
+    assigneeMemberId && sql`"assigneeMemberId" = ${assigneeMemberId}`,
+    urgent && sql`urgent`,
+    dueAfter && sql`"dueOrder" > ${dueAfter}`,
+    dueBefore && sql`"dueOrder" < ${dueBefore}`,
+    after && sql`("dueOrder", "createdAt", id) > (${join(after)})`
+  );
   // The planner does not take IS NULL as fixing a column of the index, so the order has to name it.
-  const order = `${assigneeMemberId === null ? '"assigneeMemberId", ' : ''}"dueOrder", "createdAt", id`;
-  return [`${conditions.filter(Boolean).join(' AND ')} ORDER BY ${order} LIMIT ${bind(limit)}`, values];
+  return sql`${wanted} ORDER BY ${assigneeMemberId === null ? sql`"assigneeMemberId",` : empty} "dueOrder", "createdAt", id LIMIT ${limit}`;
 }
 
 /** Open tasks by due date. */
-export const pendingTasks = (filter) => Task.list(...pendingInOrder(filter));
+export const pendingTasks = (filter) => Task.cachedWhere(pendingInOrder(filter));
 
-export function pendingTaskIds(filter) {
-  const [condition, values] = pendingInOrder(filter);
-  return queryColumn(`SELECT id FROM tasks WHERE "orgId" = $1 AND ${condition}`, [currentScope().orgId, ...values]);
-}
+export const pendingTaskIds = (filter) => queryColumn(sql`SELECT id FROM tasks WHERE ${ownRows()} AND ${pendingInOrder(filter)}`);
 
 export const countPendingTasks = (today) =>
-  query(
-    `SELECT "assigneeMemberId", count(*)::int AS open, count(*) FILTER (WHERE "dueOrder" < $2)::int AS overdue,
-            count(*) FILTER (WHERE urgent)::int AS urgent
-     FROM tasks WHERE "orgId" = $1 AND pending GROUP BY "assigneeMemberId"`,
-    [currentScope().orgId, today]
-  );
+  query(sql`
+    SELECT "assigneeMemberId", count(*)::int AS open, count(*) FILTER (WHERE "dueOrder" < ${today})::int AS overdue,
+           count(*) FILTER (WHERE urgent)::int AS urgent
+    FROM tasks WHERE ${ownRows()} AND pending GROUP BY "assigneeMemberId"`);

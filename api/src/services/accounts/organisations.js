@@ -25,8 +25,8 @@ export async function createOrganisation(userId, { id = randomUUID(), name, disp
   const { email } = await User.get(userId);
   const organisation = { id, name, timeZone, ownerId: randomUUID(), createdAt: now() };
   await foundOrganisation(organisation);
-  return inOrganisation(id, () => {
-    Organisation.save(organisation);
+  return inOrganisation(id, async () => {
+    Organisation.update(await Organisation.get(id), { name });
     return withOrganisation(Member.insert({ id: organisation.ownerId, userId, email, displayName, role: 'owner', active: true, joinedAt: now() }));
   });
 }
@@ -34,5 +34,5 @@ export async function createOrganisation(userId, { id = randomUUID(), name, disp
 export async function updateOrganisation(caller, changes) {
   authorise(await lockTeamAs(caller), 'manageOrganisation');
   announce({ type: 'organisation', id: caller.orgId });
-  return Organisation.save({ ...(await Organisation.get(caller.orgId)), ...changes });
+  return Organisation.update(await Organisation.get(caller.orgId), changes);
 }

@@ -64,7 +64,7 @@ function isAcceptable(token, session) {
 
 export async function refreshSession(refreshToken = '') {
   const tokens = await inAccounts(async () => {
-    const [found] = await RefreshToken.select('"tokenHash" = $2', [hashToken(refreshToken)]);
+    const found = await RefreshToken.findOne({ where: { tokenHash: hashToken(refreshToken) } });
     if (!found) return null;
     const [session, token] = await Promise.all([Session.find(found.sessionId, { lock: 'UPDATE' }), RefreshToken.find(found.id)]);
     if (!session || !token) return null;
@@ -72,8 +72,8 @@ export async function refreshSession(refreshToken = '') {
       endSession({ userId: session.userId, sessionId: session.id });
       return null;
     }
-    RefreshToken.save({ ...token, usedAt: token.usedAt ?? now() });
-    Session.save({ ...session, usedGeneration: Math.max(session.usedGeneration, token.generation), lastUsedAt: now() });
+    RefreshToken.update(token, { usedAt: token.usedAt ?? now() });
+    Session.update(session, { usedGeneration: Math.max(session.usedGeneration, token.generation), lastUsedAt: now() });
     return issueTokens(session, token.generation + 1);
   });
   // Thrown out here, so that ending the session is committed.

@@ -76,7 +76,7 @@ export async function signInAs(email) {
   return startSession(user.id);
 }
 
-const signInWith = (request) => signInAs(SignInCode.save({ ...request, usedAt: now() }).email);
+const signInWith = (request) => signInAs(SignInCode.update(request, { usedAt: now() }).email);
 
 const verifyLink = (token) =>
   inAccounts(async () => {
@@ -97,7 +97,7 @@ async function verifyCode(email, code) {
     const [newest] = requests;
     if (!isLive(newest) || newest.wrongAttempts >= ATTEMPTS_PER_CODE) return null;
     if (newest.codeHash === hashCode(newest.id, code)) return signInWith(newest);
-    SignInCode.save({ ...newest, wrongAttempts: newest.wrongAttempts + 1 });
+    SignInCode.update(newest, { wrongAttempts: newest.wrongAttempts + 1 });
     return null;
   });
   // Thrown out here, so that the wrong attempt is committed.

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { now } from '../../db/scope.js';
-import { ActivityEntry, appendActivity } from '../../models/activityEntry.js';
+import { activityOfCase, appendActivity } from '../../models/activityEntry.js';
 import { Case, touchCase } from '../../models/case.js';
 import { announce } from '../common/changes.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 
 const CURSOR = cursorOf(cursorParts.count);
-const BEFORE_ALL = 2 ** 31 - 1;
 
 /** Logs what a member did in a locked case, moves its `updatedAt`, and tells other devices. `domain/activity.js` lists the types. */
 export function recordActivity(member, caseId, type, payload = {}) {
@@ -29,10 +28,7 @@ export function recordChanges(member, caseId, changes, { ownTypes, restType, pay
 }
 
 export async function listActivity(caseId, { cursor, limit }) {
-  const [before] = readCursor(cursor, CURSOR) ?? [BEFORE_ALL];
-  const [, entries] = await Promise.all([
-    Case.get(caseId),
-    ActivityEntry.select('"caseId" = $2 AND ordinal < $3 ORDER BY ordinal DESC LIMIT $4', [caseId, before, limit + 1]),
-  ]);
+  const [before] = readCursor(cursor, CURSOR) ?? [];
+  const [, entries] = await Promise.all([Case.get(caseId), activityOfCase(caseId, { before, limit: limit + 1 })]);
   return toPage(entries, limit, (entry) => [entry.ordinal]);
 }

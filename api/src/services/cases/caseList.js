@@ -1,6 +1,6 @@
 import { CASE_STATUSES, isMine, parseRefCode, UNARCHIVED_STATUSES } from '@teamcase/domain/cases';
 import { recall } from '../../db/recordCache.js';
-import { Case, readTally } from '../../models/case.js';
+import { Case, caseByReference, readTally } from '../../models/case.js';
 import { CASE_ORDERS } from '../../models/caseFinder.js';
 import { hashedQueryTerms, matchedSources } from '../../models/searchEntry.js';
 import { presentCase } from './caseAccess.js';
@@ -20,7 +20,7 @@ const toFilter = (member, { mine, q }, statuses) => ({
 async function findByReference(q, { statuses, memberId }) {
   const refNumber = q ? parseRefCode(q) : null;
   if (!refNumber) return undefined;
-  const [found] = await Case.select('status = ANY($2) AND "refNumber" = $3', [statuses, refNumber]);
+  const found = await caseByReference(refNumber, statuses);
   return found && (!memberId || isMine({ id: memberId }, found)) ? found : undefined;
 }
 

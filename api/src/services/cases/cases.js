@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { diff } from '@teamcase/domain/activity';
-import { caseErrors, formatRefCode, isArchived, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
+import { CASE_FIELDS, caseErrors, formatRefCode, isArchived, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
 import { authorise, isAdmin } from '@teamcase/domain/permissions';
+import { changesSearch } from '@teamcase/domain/recordFields';
 import { caseSearchTexts } from '@teamcase/domain/search';
 import { now } from '../../db/scope.js';
 import { Case, lockNextRefNumber, missingCaseIds, rereadCase, shiftTally } from '../../models/case.js';
@@ -16,22 +17,6 @@ import { discardCaseFiles } from '../media/removal.js';
 import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.js';
 import { notifyOfCaseStatus } from '../notifications/occasions.js';
 
-const NEW_CASE = {
-  description: '',
-  locationText: null,
-  externalRef: null,
-  status: 'open',
-  statusBeforeArchive: null,
-  urgent: false,
-  version: 1,
-  taskCount: 0,
-  openTaskCount: 0,
-  nextDueDate: null,
-  assigneeMemberIds: [],
-  openAssigneeMemberIds: [],
-  coverMediaId: null,
-  unansweredRequiredCount: 0,
-};
 const ACTIVITY = { ownTypes: { ownerMemberId: 'owner_changed', status: 'status_changed' }, restType: 'case_updated' };
 
 const indexCase = (record) => indexForSearch(record.id, 'case', record.id, caseSearchTexts({ ...record, refCode: formatRefCode(record.refNumber) }));
@@ -46,7 +31,7 @@ export async function createCase(member, { id = randomUUID(), ownerMemberId = me
   if (earlier) return presentCase(earlier);
   if (!hasValidOwner) throw notInTeam('ownerMemberId');
 
-  const caseRecord = Case.insert({ ...NEW_CASE, ...fields, id, refNumber, ownerMemberId, createdBy: member.id, createdAt: now(), updatedAt: now() });
+  const caseRecord = Case.insert({ ...fields, id, refNumber, ownerMemberId, createdBy: member.id, createdAt: now(), updatedAt: now() });
   shiftTally(caseRecord, { to: caseRecord.status });
   indexCase(caseRecord);
   recordActivity(member, id, 'case_created', { subject: caseRecord.title });
@@ -55,29 +40,35 @@ export async function createCase(member, { id = randomUUID(), ownerMemberId = me
   return presentCase(await rereadCase(id));
 }
 
+/** A closed case keeps the name of someone who has left. Once open again, it needs an owner who is here. */
+async function standInOwner(member, { status, ownerMemberId }) {
+  if (!OPEN_CASE_STATUSES.includes(status) || (await isActiveMember(ownerMemberId))) return undefined;
+  // A user who holds a task in it must not gain an owner's rights that way.
+  return isAdmin(member) ? member.id : (await Organisation.get(member.orgId)).ownerId;
+}
+
 /** Stores an edit to a locked case, with all that follows from it. The caller has checked permission and version. */
 export async function changeCase(member, before, values) {
   const changes = diff(before, values);
   if (changes.ownerMemberId) await requireActiveMember('ownerMemberId', values.ownerMemberId);
-  const after = { ...before, ...values, version: before.version + 1, updatedAt: new Date(Math.max(before.updatedAt, now())) };
+  const ownerMemberId = changes.status && (await standInOwner(member, { ...before, ...values }));
+  if (ownerMemberId) return changeCase(member, before, { ...values, ownerMemberId });
 
+  const after = Case.update(before, {
+    ...values,
+    ...(changes.status && { statusBeforeArchive: isArchived(values) ? before.status : null }),
+    version: before.version + 1,
+    updatedAt: new Date(Math.max(before.updatedAt, now())),
+  });
   if (changes.status) {
-    // A closed case keeps the name of someone who has left. Once reopened, it needs an owner who is here. A user who holds a task
-    // in it must not gain an owner's rights that way.
-    if (OPEN_CASE_STATUSES.includes(after.status) && !(await isActiveMember(after.ownerMemberId))) {
-      const ownerMemberId = isAdmin(member) ? member.id : (await Organisation.get(member.orgId)).ownerId;
-      return changeCase(member, before, { ...values, ownerMemberId });
-    }
     shiftTally(after, changes.status);
     notifyOfCaseStatus(member, after);
-    after.statusBeforeArchive = isArchived(after) ? before.status : null;
     if (isArchived(before) || isArchived(after)) {
       setTasksPending(after.id, !isArchived(after));
       announce({ type: 'task', id: after.id, caseId: after.id });
     }
   }
-  Case.save(after);
-  if (changes.title || changes.description || changes.locationText || changes.externalRef) indexCase(after);
+  if (changesSearch(CASE_FIELDS, changes)) indexCase(after);
   recordChanges(member, after.id, changes, ACTIVITY);
   announce({ type: 'case', id: after.id, caseId: after.id });
   return after;

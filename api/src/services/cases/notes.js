@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { diff } from '@teamcase/domain/activity';
-import { NOTE_ACTIONS, NOTE_LIMITS, noteErrors } from '@teamcase/domain/notes';
+import { NOTE_ACTIONS, NOTE_FIELDS, NOTE_LIMITS, noteErrors } from '@teamcase/domain/notes';
 import { authorise, can } from '@teamcase/domain/permissions';
+import { changesSearch } from '@teamcase/domain/recordFields';
 import * as z from 'zod';
 import { now } from '../../db/scope.js';
 import { Case } from '../../models/case.js';
-import { Note, noteExtent, notesOfCase, unpinNotes } from '../../models/note.js';
+import { Note, noteExtent, notesOfCase } from '../../models/note.js';
 import { indexForSearch, removeFromSearch } from '../../models/searchEntry.js';
 import { Task } from '../../models/task.js';
 import { recordActivity } from './activity.js';
@@ -15,7 +16,6 @@ import { requireInCase } from '../common/lookUps.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 
 const CURSOR = cursorOf(z.boolean(), cursorParts.count);
-const NEW_NOTE = { pinned: false, sharedBy: null, editedAt: null, version: 1 };
 
 const presentNote = (note) => ({ ...note, shared: note.sharedBy !== null });
 const indexNote = (note) => indexForSearch(note.caseId, 'note', note.id, [note.body]);
@@ -42,7 +42,7 @@ export async function createNote(member, caseId, { id = randomUUID(), taskId = n
   const task = await requireInCase(Task, 'taskId', taskId, caseId);
   if (count >= NOTE_LIMITS.perCase) throw noteErrors.tooManyNotes();
 
-  const note = Note.insert({ ...NEW_NOTE, id, caseId, taskId, body, ordinal: lastOrdinal + 1, createdBy: member.id, createdAt: now() });
+  const note = Note.insert({ id, caseId, taskId, body, ordinal: lastOrdinal + 1, createdBy: member.id, createdAt: now() });
   indexNote(note);
   logNote(member, note, 'note_added', task && { taskId, subject: task.title });
   return presentNote(note);
@@ -57,25 +57,27 @@ function sharerAfter(member, caseRecord, note, { body, shared }) {
 }
 
 /** The version counts changes to the text alone: pinning or sharing a note does not get in the way of its author's edit. */
-export async function updateNote(member, noteId, { version, ...values }) {
+export async function updateNote(member, noteId, { version, ...asked }) {
   const [caseRecord, before] = await lockCaseOf(Note, noteId);
-  for (const field of Object.keys(values)) authorise(member, NOTE_ACTIONS[field], caseRecord, before);
+  for (const field of Object.keys(asked)) authorise(member, NOTE_ACTIONS[field], caseRecord, before);
   requireVersion(before, version, presentNote);
 
-  const { body = before.body, pinned = before.pinned, shared } = values;
-  const after = { ...before, body, pinned, sharedBy: sharerAfter(member, caseRecord, before, { body, shared }) };
-  const changes = diff(presentNote(before), presentNote(after));
-  if (changes.body) {
-    Object.assign(after, { editedAt: now(), version: before.version + 1 });
-    indexNote(after);
-    logNote(member, after, 'note_edited');
-  }
-  if (changes.pinned) {
-    unpinNotes(after.caseId);
-    logNote(member, after, pinned ? 'note_pinned' : 'note_unpinned');
-  }
-  if (changes.shared) logNote(member, after, changes.shared.to ? 'note_shared' : 'note_unshared');
-  return presentNote(Note.save(after));
+  const { shared, ...values } = asked;
+  const { body = before.body } = values;
+  const changes = diff(before, values);
+  if (changes.pinned) await Note.updateWhere({ pinned: false }, { where: { caseId: before.caseId, pinned: true } });
+  const note = presentNote(
+    Note.update(before, {
+      ...values,
+      ...(changes.body && { editedAt: now(), version: before.version + 1 }),
+      sharedBy: sharerAfter(member, caseRecord, before, { body, shared }),
+    })
+  );
+  if (changesSearch(NOTE_FIELDS, changes)) indexNote(note);
+  if (changes.body) logNote(member, note, 'note_edited');
+  if (changes.pinned) logNote(member, note, note.pinned ? 'note_pinned' : 'note_unpinned');
+  if (note.shared !== presentNote(before).shared) logNote(member, note, note.shared ? 'note_shared' : 'note_unshared');
+  return note;
 }
 
 export async function deleteNote(member, noteId) {

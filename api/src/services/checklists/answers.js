@@ -9,9 +9,9 @@ import { lockCase, lockCaseOf, requireVersion } from '../cases/caseAccess.js';
 import { announceChecklist, presentItem } from './checklists.js';
 import { findInCase } from '../common/lookUps.js';
 
-function saveItem(item) {
+function changeItem(item, values) {
   announceChecklist(item.caseId);
-  return ChecklistItem.save(item);
+  return ChecklistItem.update(item, values);
 }
 
 function indexAnswer(before, after) {
@@ -29,7 +29,7 @@ function storeAnswer(member, before, { version, value: typed }) {
   requireVersion(before, version, presentItem);
 
   const author = value === null ? { answeredBy: null, answeredAt: null } : { answeredBy: member.id, answeredAt: now() };
-  const after = saveItem({ ...before, ...author, value, version: version + 1 });
+  const after = changeItem(before, { ...author, value, version: version + 1 });
   indexAnswer(before, after);
   const changes = { answer: { from: formatAnswer(before), to: formatAnswer(after) } };
   recordActivity(member, after.caseId, 'checklist_answered', { checklistItemId: after.id, subject: after.label, changes });
@@ -77,6 +77,6 @@ export async function recountItemPhotos({ checklistItemId, caseId }) {
   if (!item) return;
   const photos = await photosOfItem(item);
   const author = item.type === 'photo' && { answeredBy: photos[0]?.uploadedBy ?? null, answeredAt: photos[0]?.uploadedAt ?? null };
-  saveItem({ ...item, ...author, photoCount: photos.length });
+  changeItem(item, { ...author, photoCount: photos.length });
   if (item.required) recountUnanswered(caseId);
 }

@@ -9,9 +9,6 @@ import { findRepeat, lockCase } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
 import { chosenTemplate } from './templates.js';
 
-const NO_DETAILS = { unit: null, min: null, max: null, options: null };
-const UNANSWERED = { value: null, photoCount: 0, answeredBy: null, answeredAt: null, version: 1 };
-
 export const announceChecklist = (caseId) => announce({ type: 'checklist', id: caseId, caseId });
 
 export const presentItem = ({ orgId, caseId, section, position, ...item }) => item;
@@ -39,7 +36,7 @@ export function copyChecklist(member, caseId, template, id = randomUUID()) {
   const checklist = Checklist.insert({ id, caseId, name: template.name, sectionTitles: sections.map(({ title }) => title), shared: false });
   const items = sections
     .flatMap((section, index) => section.items.map((item) => ({ ...item, section: index })))
-    .map((item, position) => ChecklistItem.insert({ ...NO_DETAILS, ...item, ...UNANSWERED, id: randomUUID(), caseId, position }));
+    .map((item, position) => ChecklistItem.insert({ ...item, id: randomUUID(), caseId, position }));
   recountUnanswered(caseId);
   logChecklist(member, checklist, 'checklist_added');
   return presentChecklist(checklist, items);
@@ -64,7 +61,7 @@ async function lockChecklist(member, action, caseId) {
 
 export async function shareChecklist(member, caseId, { shared }) {
   const checklist = await lockChecklist(member, 'shareCase', caseId);
-  if (shared !== checklist.shared) logChecklist(member, Checklist.save({ ...checklist, shared }), shared ? 'checklist_shared' : 'checklist_unshared');
+  if (shared !== checklist.shared) logChecklist(member, Checklist.update(checklist, { shared }), shared ? 'checklist_shared' : 'checklist_unshared');
   return getChecklist(caseId);
 }
 

@@ -9,7 +9,7 @@ import { requireVersion } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
 
 /** Names, descriptions and counts, in alphabetical order. */
-export const listTemplates = async () => (await Template.select('true')).sort((a, b) => a.name.localeCompare(b.name));
+export const listTemplates = async () => (await Template.findAll()).sort((a, b) => a.name.localeCompare(b.name));
 
 export async function getTemplate(templateId) {
   const [template, content] = await Promise.all([Template.get(templateId), TemplateContent.get(templateId)]);
@@ -29,28 +29,31 @@ function beginChange(member) {
   return listTemplates();
 }
 
-function store(method, templates, fields) {
-  if (templates.some(({ id, name }) => id !== fields.id && fold(name) === fold(fields.name))) {
+/** Stores a new template, or the changes to the one that stood `before`. */
+function store(templates, template, before) {
+  if (templates.some(({ id, name }) => id !== template.id && fold(name) === fold(template.name))) {
     throw invalidField('name', 'Another template already has this name.');
   }
-  const template = Template[method]({ ...fields, ...templateCounts(fields), updatedAt: now() });
-  TemplateContent[method](template);
+  const { folders, tasks, sections, ...summary } = template;
+  const put = (table, values) => (before ? table.update(before, values) : table.insert(values));
+  const stored = put(Template, { ...summary, ...templateCounts(template), updatedAt: now() });
+  put(TemplateContent, { id: template.id, folders, tasks, sections });
   announce({ type: 'template', id: template.id });
-  return template;
+  return { ...stored, folders, tasks, sections };
 }
 
 export async function createTemplate(member, { id = randomUUID(), ...fields }) {
   const templates = await beginChange(member);
   if (templates.some((template) => template.id === id)) return getTemplate(id);
   if (templates.length >= TEMPLATE_LIMITS.perOrganisation) throw templateErrors.tooManyTemplates();
-  return store('insert', templates, { ...EMPTY_TEMPLATE, ...fields, id, version: 1 });
+  return store(templates, { ...EMPTY_TEMPLATE, ...fields, id, version: 1 });
 }
 
 export async function updateTemplate(member, templateId, { version, ...values }) {
   const templates = await beginChange(member);
   const before = await getTemplate(templateId);
   requireVersion(before, version);
-  return store('save', templates, { ...before, ...values, version: version + 1 });
+  return store(templates, { ...before, ...values, version: version + 1 }, before);
 }
 
 export async function deleteTemplate(member, templateId) {

@@ -1,12 +1,5 @@
 import { invalidField } from '@teamcase/domain/errors';
 
-/** A Map by id of those records that exist. `ids` may repeat, and may hold nulls. */
-export async function findEach(table, ids) {
-  const wanted = [...new Set(ids)].filter(Boolean);
-  const found = wanted.length > 0 ? await table.select('id = ANY($2)', [wanted]) : [];
-  return new Map(found.map((record) => [record.id, record]));
-}
-
 /** The record with this id if it belongs to the case, or null. */
 export async function findInCase(table, id, caseId) {
   const record = id && (await table.find(id));

@@ -5,7 +5,6 @@ import { stringify } from 'csv-stringify/sync';
 import { Case } from '../../models/case.js';
 import { Task } from '../../models/task.js';
 import { findCasePage } from '../cases/caseList.js';
-import { findEach } from '../common/lookUps.js';
 import { openTaskIds } from '../tasks/taskLists.js';
 import { fileNames } from './addresses.js';
 import { readTeam } from './dossier.js';
@@ -75,9 +74,9 @@ export async function openCasesCsv(asMember, filter) {
 
 /** In the order of `ids`, without those that have been deleted. */
 async function tasksWithCases(ids) {
-  const tasks = await findEach(Task, ids);
+  const tasks = await Task.findEach(ids);
   const caseIds = [...tasks.values()].map((task) => task.caseId);
-  const cases = await findEach(Case, caseIds);
+  const cases = await Case.findEach(caseIds);
   return ids.map((id) => ({ ...tasks.get(id), case: cases.get(tasks.get(id)?.caseId) })).filter((task) => task.case);
 }
 

@@ -6,10 +6,10 @@ import { config } from '../../config.js';
 import { newToken } from '../../crypto/keyring.js';
 import { hashToken } from '../../crypto/masterKey.js';
 import { now } from '../../db/scope.js';
-import { Case } from '../../models/case.js';
-import { activeLinksBy, linksOfCase, markRevoked, ShareLink } from '../../models/shareLink.js';
+import { Case, lockParentCases } from '../../models/case.js';
+import { activeLinksBy, linksOfCase, ShareLink } from '../../models/shareLink.js';
 import { recordActivity } from '../cases/activity.js';
-import { lockCase, lockCaseOf, lockCasesOf } from '../cases/caseAccess.js';
+import { lockCase, lockCaseOf } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
 import { isActiveMember } from '../team/members.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
@@ -41,8 +41,6 @@ export async function createShareLink(member, caseId, { lifetime, includeMedia }
     createdBy: member.id,
     createdAt: now(),
     expiresAt: new Date(now().getTime() + LINK_LIFETIMES[lifetime].hours * HOUR_MS),
-    revokedAt: null,
-    viewCount: 0,
   });
   recordActivity(member, caseId, 'link_created', { linkId: link.id, lifetime, includeMedia });
   announceLink(link);
@@ -51,10 +49,9 @@ export async function createShareLink(member, caseId, { lifetime, includeMedia }
 
 function revoke(member, link) {
   if (linkState(link, now()) !== 'active') return link;
-  markRevoked(link.id);
   recordActivity(member, link.caseId, 'link_revoked', { linkId: link.id });
   announceLink(link);
-  return { ...link, revokedAt: now() };
+  return ShareLink.update(link, { revokedAt: now() });
 }
 
 export async function revokeShareLink(member, linkId) {
@@ -67,6 +64,6 @@ export async function revokeShareLink(member, linkId) {
 export async function revokeLinksOf(member, leaverId) {
   const ids = (await activeLinksBy(leaverId)).map(({ id }) => id);
   // Read again once the cases are locked, since one may have been deleted, or a link revoked, meanwhile.
-  await lockCasesOf(ShareLink, ids);
+  await lockParentCases(ShareLink, ids);
   for (const link of await activeLinksBy(leaverId)) revoke(member, link);
 }

@@ -53,7 +53,7 @@ export async function renameFolder(member, folderId, { name }) {
   if (name === before.name) return presentFolder(before);
   const others = (await foldersOfCase(before.caseId)).filter(({ id }) => id !== folderId);
   requireFreeName(others, name);
-  const after = Folder.save({ ...before, name });
+  const after = Folder.update(before, { name });
   recordActivity(member, after.caseId, 'folder_renamed', { subject: name, changes: diff(before, { name }) });
   announceFolder(after);
   return presentFolder(after);

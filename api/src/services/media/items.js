@@ -1,10 +1,11 @@
 import { diff } from '@teamcase/domain/activity';
 import { errors } from '@teamcase/domain/errors';
-import { canMoveMedia } from '@teamcase/domain/media';
+import { canMoveMedia, MEDIA_FIELDS } from '@teamcase/domain/media';
 import { authorise } from '@teamcase/domain/permissions';
+import { changesSearch } from '@teamcase/domain/recordFields';
 import { Case } from '../../models/case.js';
 import { Folder } from '../../models/folder.js';
-import { MediaItem, readyMedia, readyMediaAmong, setFolder } from '../../models/mediaItem.js';
+import { MediaItem, readyMedia, readyMediaAmong } from '../../models/mediaItem.js';
 import { indexForSearch } from '../../models/searchEntry.js';
 import { Task } from '../../models/task.js';
 import { recordActivity } from '../cases/activity.js';
@@ -63,10 +64,11 @@ export async function updateMedia(member, mediaId, values) {
     requireInCase(Task, 'taskId', values.taskId, caseId),
   ]);
 
-  const after = MediaItem.save({ ...before, ...values });
+  const after = MediaItem.update(before, values);
   if (isReady(after)) {
-    const { caption, folderId, taskId } = diff(before, values);
-    if (caption) indexMedia(after);
+    const changes = diff(before, values);
+    const { caption, folderId, taskId } = changes;
+    if (changesSearch(MEDIA_FIELDS, changes)) indexMedia(after);
     if (caption || taskId) recordActivity(member, caseId, 'media_updated', { ...aboutItem(after), changes: caption && { caption } });
     if (folderId) recordMove(member, caseId, folder, 1);
     announceMedia(after);
@@ -83,7 +85,7 @@ export async function moveMedia(member, caseId, { mediaIds, folderId }) {
 
   const movedIds = items.filter((item) => item.folderId !== folderId).map((item) => item.id);
   if (movedIds.length > 0) {
-    setFolder(movedIds, folderId);
+    await MediaItem.updateWhere({ folderId }, { where: { id: movedIds } });
     recordMove(member, caseId, folder, movedIds.length);
     announceMedia({ id: caseId, caseId });
   }

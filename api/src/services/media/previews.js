@@ -39,8 +39,7 @@ export async function makePreviews({ orgId, mediaId }) {
     const [caseRecord, stored] = await lockCaseOf(MediaItem, mediaId);
     if (stored.storageKey !== item.storageKey || stored.parts.thumbnail) return stored;
     const capturedAt = !stored.captureTimeKnown && (await momentOf(pictures.taken));
-    const saved = MediaItem.save({
-      ...stored,
+    const saved = MediaItem.update(stored, {
       ...(capturedAt && { capturedAt, captureTimeKnown: true }),
       width: pictures.width,
       height: pictures.height,

@@ -19,8 +19,6 @@ import { aboutItem, announceMedia, indexMedia, isReady, presentMedia, visibleTo 
 import { expectPreviews, requestPreviews } from './previews.js';
 import { discardFiles } from './removal.js';
 
-const NEW_ITEM = { state: 'queued', caption: null, width: null, height: null };
-
 const withoutContent = () => ({ receivedBytes: 0, storageKey: newStorageKey(currentScope().orgId), parts: { original: [] } });
 
 /** Announces a file. Repeating the call tells a client how many bytes have arrived. */
@@ -49,7 +47,7 @@ export async function startUpload(member, caseId, { id = randomUUID(), capturedA
     capturedAt: capturedAt ? new Date(capturedAt) : now(),
     captureTimeKnown: Boolean(capturedAt),
   };
-  return presentMedia(MediaItem.insert({ ...NEW_ITEM, ...fields, ...checkFile(fields), ...place, ...origin, ...withoutContent() }));
+  return presentMedia(MediaItem.insert({ ...fields, ...checkFile(fields), ...place, ...origin, ...withoutContent() }));
 }
 
 /**
@@ -112,9 +110,9 @@ async function storeBytes(asMember, keyring, item, position, bytes) {
       const stored = await lockUpload(member, item.id);
       overtaken = stored.storageKey !== item.storageKey || stored.receivedBytes !== item.receivedBytes;
       if (overtaken) return stored;
-      const next = { ...stored, state: 'uploading', receivedBytes: grown.receivedBytes, parts: grown.parts, uploadedAt: now() };
-      if (!isWhole) return MediaItem.save(next);
-      return mimeType ? publish(member, { ...next, mimeType }) : reject(next);
+      const next = { state: 'uploading', receivedBytes: grown.receivedBytes, parts: grown.parts, uploadedAt: now() };
+      if (!isWhole) return MediaItem.update(stored, next);
+      return mimeType ? publish(member, stored, { ...next, mimeType }) : reject(stored);
     })
   );
   // A new key means that the content was refused, or that the item was deleted and its id used again.
@@ -125,8 +123,8 @@ async function storeBytes(asMember, keyring, item, position, bytes) {
 const readOriginal = (keyring, item, start, length) =>
   buffer(readVariant(keyring, item, 'original', { start, end: Math.min(start + length, item.sizeBytes) - 1 }));
 
-async function publish(member, whole) {
-  const item = MediaItem.save({ ...whole, state: 'ready', kind: kindOf(whole.mimeType) });
+async function publish(member, stored, whole) {
+  const item = MediaItem.update(stored, { ...whole, state: 'ready', kind: kindOf(whole.mimeType) });
   indexMedia(item);
   recordActivity(member, item.caseId, 'media_added', aboutItem(item));
   announceMedia(item);
@@ -135,7 +133,7 @@ async function publish(member, whole) {
   return item;
 }
 
-async function reject(whole) {
-  await discardFiles([whole.storageKey]);
-  return MediaItem.save({ ...whole, ...withoutContent(), state: 'failed' });
+async function reject(stored) {
+  await discardFiles([stored.storageKey]);
+  return MediaItem.update(stored, { ...withoutContent(), state: 'failed', uploadedAt: now() });
 }

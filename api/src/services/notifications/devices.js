@@ -9,9 +9,10 @@ import { readPrefs } from '../../models/notificationPrefs.js';
 /** A session has one token for each membership. The toggles belong to the member, so that all their devices agree. */
 export async function registerDevice(member, sessionId, { pushToken, platform }) {
   takeTurn(`device ${sessionId}`);
-  const [earlier] = await DeviceToken.select('"sessionId" = $2 AND "memberId" = $3', [sessionId, member.id]);
+  const earlier = await DeviceToken.findOne({ where: { sessionId, memberId: member.id } });
   const device = { id: earlier?.id ?? randomUUID(), memberId: member.id, pushToken, platform };
-  DeviceToken[earlier ? 'save' : 'insert']({ ...device, sessionId });
+  if (earlier) DeviceToken.update(earlier, device);
+  else DeviceToken.insert({ ...device, sessionId });
   return { ...device, prefs: await readPrefs(member.id) };
 }
 
@@ -24,7 +25,7 @@ export async function wakeDevices() {
   for (const { orgId } of await locateUnpushed()) {
     const devices = await inOrganisation(orgId, async () => {
       const memberIds = new Set((await claimUnpushed()).map(({ memberId }) => memberId));
-      return DeviceToken.select('"memberId" = ANY($2)', [[...memberIds]]);
+      return DeviceToken.findAll({ where: { memberId: [...memberIds] } });
     });
     for (const { pushToken, platform, memberId } of devices) {
       await pushGateway.wake({ pushToken, platform, memberId }).catch((error) => logFault('a push', error));

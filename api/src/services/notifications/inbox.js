@@ -5,11 +5,10 @@ import { inAccounts, now } from '../../db/scope.js';
 import { Session } from '../../models/accounts.js';
 import { Case } from '../../models/case.js';
 import { Member } from '../../models/member.js';
-import { deleteNotificationsOlderThan, Notification } from '../../models/notification.js';
+import { deleteNotificationsOlderThan, notificationsSince } from '../../models/notification.js';
 import { readPrefs, writePref } from '../../models/notificationPrefs.js';
 import { Organisation } from '../../models/organisation.js';
-import { Task } from '../../models/task.js';
-import { findEach } from '../common/lookUps.js';
+import { pendingTasks, Task } from '../../models/task.js';
 import { announceNotifications } from './occasions.js';
 
 const KEPT_MS = 7 * 24 * 3600_000;
@@ -31,16 +30,12 @@ function stillHolds({ memberId, caseId, taskId, dueDate }, { caseRecord, task, t
 export async function listNotifications(member, sessionId) {
   const session = await inAccounts(() => Session.get(sessionId));
   const since = new Date(Math.max(session.createdAt, now() - KEPT_MS));
-  const rows = await Notification.select('"memberId" = $2 AND "createdAt" >= $3 ORDER BY "createdAt" DESC, id LIMIT $4', [
-    member.id,
-    since,
-    MOST_LISTED,
-  ]);
+  const rows = await notificationsSince(member.id, since, MOST_LISTED);
   const [{ timeZone }, cases, tasks, actors] = await Promise.all([
     Organisation.get(member.orgId),
-    findEach(Case, idsIn(rows, 'caseId')),
-    findEach(Task, idsIn(rows, 'taskId')),
-    findEach(Member, idsIn(rows, 'actorMemberId')),
+    Case.findEach(idsIn(rows, 'caseId')),
+    Task.findEach(idsIn(rows, 'taskId')),
+    Member.findEach(idsIn(rows, 'actorMemberId')),
   ]);
   const today = wallClock(timeZone, now()).date;
 
@@ -57,11 +52,9 @@ export async function listNotifications(member, sessionId) {
 export async function listUpcomingReminders(member) {
   const [{ timeZone }, prefs] = await Promise.all([Organisation.get(member.orgId), readPrefs(member.id)]);
   if (!prefs.dueTomorrow) return [];
-  const tasks = await Task.select(
-    `pending AND "assigneeMemberId" = $2 AND "dueOrder" > $3 AND "dueOrder" < '${NO_DUE_DATE}' ORDER BY "dueOrder", "createdAt", id LIMIT $4`,
-    [member.id, wallClock(timeZone, now()).date, MOST_SCHEDULED]
-  );
-  const cases = await findEach(Case, idsIn(tasks, 'caseId'));
+  const today = wallClock(timeZone, now()).date;
+  const tasks = await pendingTasks({ assigneeMemberId: member.id, dueAfter: today, dueBefore: NO_DUE_DATE, limit: MOST_SCHEDULED });
+  const cases = await Case.findEach(idsIn(tasks, 'caseId'));
   return tasks.map((task) => ({
     key: reminderKey({ memberId: member.id, taskId: task.id, dueDate: task.dueDate }),
     at: reminderMoment(task.dueDate, timeZone),

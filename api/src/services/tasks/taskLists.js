@@ -1,7 +1,7 @@
 import { formatRefCode, NO_DUE_DATE } from '@teamcase/domain/cases';
-import { Case } from '../../models/case.js';
+import { cachedCases, Case } from '../../models/case.js';
 import { Member } from '../../models/member.js';
-import { countPendingTasks, listTasksOfCase, pendingTaskIds, pendingTasks, Task } from '../../models/task.js';
+import { cachedTasksOfCase, countPendingTasks, pendingTaskIds, pendingTasks, Task } from '../../models/task.js';
 import { withExtras } from '../../http/replyJson.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 
@@ -9,7 +9,7 @@ const CURSOR = cursorOf(cursorParts.date, cursorParts.time, cursorParts.id);
 
 export const getTask = (taskId) => Task.get(taskId);
 
-export const listCaseTasks = async (caseId) => (await Promise.all([Case.get(caseId), listTasksOfCase(caseId)]))[1];
+export const listCaseTasks = async (caseId) => (await Promise.all([Case.get(caseId), cachedTasksOfCase(caseId)]))[1];
 
 export const teamWorkload = ({ today }) => countPendingTasks(today);
 
@@ -28,7 +28,7 @@ export async function listOpenTasks(member, { assignee, urgent, dueBefore, curso
   const tasks = await pendingTasks({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, dueBefore, after, limit: limit + 1 });
   const page = toPage(tasks, limit, (task) => [task.dueDate ?? NO_DUE_DATE, task.createdAt, task.id]);
 
-  const cases = await Case.list('id = ANY($2)', [page.data.map((task) => task.caseId)]);
+  const cases = await cachedCases(page.data.map((task) => task.caseId));
   const summaries = new Map(
     cases.map(({ id, refNumber, title, ownerMemberId, status }) => [id, { id, refCode: formatRefCode(refNumber), title, ownerMemberId, status }])
   );

@@ -3,25 +3,25 @@ import { diff } from '@teamcase/domain/activity';
 import { isArchived } from '@teamcase/domain/cases';
 import { invalidField, Refusal } from '@teamcase/domain/errors';
 import { authorise } from '@teamcase/domain/permissions';
+import { changesSearch, initialValues } from '@teamcase/domain/recordFields';
 import { taskSearchTexts } from '@teamcase/domain/search';
-import { completionTime, isOpenTask, MAX_TASKS_PER_CASE, taskErrors } from '@teamcase/domain/tasks';
+import { completionTime, isOpenTask, MAX_TASKS_PER_CASE, TASK_FIELDS, taskErrors } from '@teamcase/domain/tasks';
 import { now } from '../../db/scope.js';
-import { touchCase } from '../../models/case.js';
+import { lockParentCases, touchCase } from '../../models/case.js';
 import { indexForSearch, removeFromSearch } from '../../models/searchEntry.js';
 import { renumberTasks, Task, taskExtent, taskPositions } from '../../models/task.js';
 import { recordActivity, recordChanges } from '../cases/activity.js';
 import { linkableItemId } from '../checklists/answers.js';
-import { findRepeat, lockCase, lockCaseOf, lockCasesOf, requireVersion } from '../cases/caseAccess.js';
+import { findRepeat, lockCase, lockCaseOf, requireVersion } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
 import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.js';
 import { notifyOfAssignment } from '../notifications/occasions.js';
 
-const NEW_TASK = { notes: '', assigneeMemberId: null, dueDate: null, status: 'todo', urgent: false, checklistItemId: null, version: 1 };
+const NEW_TASK = initialValues(TASK_FIELDS);
 const ACTIVITY = { ownTypes: { assigneeMemberId: 'task_assigned', status: 'task_status_changed' }, restType: 'task_updated' };
 const SUMMARISED_FIELDS = ['status', 'dueDate', 'assigneeMemberId'];
 
-const withDerivedFields = (task, caseRecord) => ({
-  ...task,
+const derivedFields = (task, caseRecord) => ({
   completedAt: completionTime(task, now()),
   pending: isOpenTask(task) && !isArchived(caseRecord),
   updatedAt: now(),
@@ -40,7 +40,8 @@ function appendTasks(member, caseRecord, { count, lastPosition }, fieldsOfEach) 
   touchCase(caseRecord.id, { tasksChanged: true });
   return fieldsOfEach.map(({ id = randomUUID(), ...fields }, index) => {
     const placed = { id, caseId: caseRecord.id, position: lastPosition + index + 1, createdBy: member.id, createdAt: now() };
-    const task = Task.insert(withDerivedFields({ ...NEW_TASK, ...fields, ...placed }, caseRecord));
+    const values = { ...NEW_TASK, ...fields, ...placed };
+    const task = Task.insert({ ...values, ...derivedFields(values, caseRecord) });
     indexTask(task);
     recordActivity(member, task.caseId, 'task_created', aboutTask(task));
     recordTaskChanges(member, task, diff(NEW_TASK, { assigneeMemberId: task.assigneeMemberId }));
@@ -74,14 +75,14 @@ export async function createTask(member, caseId, fields) {
 export async function changeTask(member, caseRecord, before, values) {
   const changes = diff(before, values);
   if (changes.assigneeMemberId) await requireActiveMember('assigneeMemberId', values.assigneeMemberId);
-  const after = withDerivedFields({ ...before, ...values, version: before.version + 1 }, caseRecord);
+  const wanted = { ...before, ...values };
   // A finished task keeps the name of someone who has left. Once reopened, it must not wait on them.
-  if (isOpenTask(after) && !isOpenTask(before) && after.assigneeMemberId && !(await isActiveMember(after.assigneeMemberId))) {
+  if (isOpenTask(wanted) && !isOpenTask(before) && wanted.assigneeMemberId && !(await isActiveMember(wanted.assigneeMemberId))) {
     return changeTask(member, caseRecord, before, { ...values, assigneeMemberId: null });
   }
 
-  Task.save(after);
-  if (changes.title || changes.notes) indexTask(after);
+  const after = Task.update(before, { ...values, ...derivedFields(wanted, caseRecord), version: before.version + 1 });
+  if (changesSearch(TASK_FIELDS, changes)) indexTask(after);
   touchCase(after.caseId, { tasksChanged: SUMMARISED_FIELDS.some((field) => changes[field]) });
   recordTaskChanges(member, after, changes);
   announceTask(after);
@@ -99,7 +100,7 @@ export async function updateTask(member, taskId, { version, ...values }) {
 /** Each task is changed or refused by itself. A refusal comes before any write, so it leaves nothing behind. */
 export async function updateTasks(member, { tasks, changes }) {
   const ids = tasks.map(({ id }) => id);
-  await lockCasesOf(Task, ids);
+  await lockParentCases(Task, ids);
   await requireActiveMember('assigneeMemberId', changes.assigneeMemberId);
   const result = { updated: [], refused: [] };
   for (const { id, version } of tasks) {
@@ -124,7 +125,7 @@ export async function moveTask(member, taskId, { afterTaskId }) {
   const upper = others[place]?.position ?? lower + 2;
   const position = (lower + upper) / 2;
   // Halving runs out of digits after some fifty moves into one gap.
-  if (lower < position && position < upper) Task.save({ ...task, position });
+  if (lower < position && position < upper) Task.update(task, { position });
   else renumberTasks(others.map(({ id }) => id).toSpliced(place, 0, taskId));
   announceTask(task);
   return Task.get(taskId);

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { INVITE_LIFETIME_DAYS, memberErrors } from '@teamcase/domain/members';
 import { actionToManage, authorise, can } from '@teamcase/domain/permissions';
+import { Op } from 'sequelize';
 import { hashEmail } from '../../crypto/masterKey.js';
 import { now } from '../../db/scope.js';
 import { Invite, inviteStatus } from '../../models/invite.js';
@@ -21,12 +22,14 @@ function present(invite) {
 
 export function closeInvite(invite, status) {
   announce({ type: 'invite', id: invite.id });
-  return present(Invite.save({ ...invite, status }));
+  return present(Invite.update(invite, { status }));
 }
 
 /** The unanswered ones. Those that expired lately are included, so that they can be sent again. */
-export const listInvites = async () =>
-  (await Invite.select(`status = 'pending' AND "expiresAt" > $2 ORDER BY "createdAt", id`, [inDays(-EXPIRED_LISTED_DAYS)])).map(present);
+export async function listInvites() {
+  const where = { status: 'pending', expiresAt: { [Op.gt]: inDays(-EXPIRED_LISTED_DAYS) } };
+  return (await Invite.findAll({ where, order: ['createdAt', 'id'] })).map(present);
+}
 
 async function send(member, invite) {
   announce({ type: 'invite', id: invite.id });
@@ -42,7 +45,7 @@ export async function createInvite(caller, { id = randomUUID(), email, role }) {
   if ((await listMembers()).some((other) => other.active && other.email === email)) throw memberErrors.alreadyMember();
 
   const emailHash = hashEmail(email);
-  const [earlier] = await Invite.select(`status = 'pending' AND "emailHash" = $2`, [emailHash]);
+  const earlier = await Invite.findOne({ where: { status: 'pending', emailHash } });
   if (earlier && inviteStatus(earlier) === 'pending') throw memberErrors.alreadyInvited();
   if (earlier) closeInvite(earlier, 'expired');
 
@@ -61,7 +64,7 @@ async function lockInvite(caller, inviteId) {
 export async function resendInvite(caller, inviteId) {
   const [member, invite] = await lockInvite(caller, inviteId);
   if (invite.status !== 'pending') throw memberErrors.inviteNotPending(invite);
-  return send(member, Invite.save({ ...invite, invitedBy: member.id, expiresAt: inDays(INVITE_LIFETIME_DAYS) }));
+  return send(member, Invite.update(invite, { invitedBy: member.id, expiresAt: inDays(INVITE_LIFETIME_DAYS) }));
 }
 
 export async function cancelInvite(caller, inviteId) {
@@ -72,7 +75,7 @@ export async function cancelInvite(caller, inviteId) {
 
 /** Cancels a member's invites that they could no longer send, so that nobody keeps a way back in through a second address. */
 export async function cancelInvitesBeyondRole(member) {
-  for (const invite of await Invite.select(`status = 'pending' AND "invitedBy" = $2`, [member.id])) {
+  for (const invite of await Invite.findAll({ where: { status: 'pending', invitedBy: member.id } })) {
     if (!member.active || !can(member, actionToManage(invite.role))) closeInvite(invite, 'cancelled');
   }
 }

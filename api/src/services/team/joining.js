@@ -48,11 +48,11 @@ export const declineInvite = (userId, inviteId) =>
 
 export const acceptInvite = (userId, inviteId, { displayName }) =>
   withInvite(userId, inviteId, async (invite) => {
-    const [known] = await Member.select('"userId" = $2', [userId]);
+    const known = await Member.findOne({ where: { userId } });
     if (known?.active && invite.status === 'accepted') return withOrganisation(known);
     answer(invite, 'accepted');
     const joining = { userId, email: invite.email, displayName, role: invite.role, active: true, joinedAt: now() };
-    const member = known ? Member.save({ ...known, ...joining }) : Member.insert({ id: randomUUID(), ...joining });
+    const member = known ? Member.update(known, joining) : Member.insert({ id: randomUUID(), ...joining });
     announce({ type: 'member', id: member.id });
     return withOrganisation(member);
   });

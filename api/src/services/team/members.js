@@ -4,7 +4,7 @@ import { currentScope, takeTurn } from '../../db/scope.js';
 import { Member } from '../../models/member.js';
 import { Organisation } from '../../models/organisation.js';
 
-export const listMembers = () => Member.select('true ORDER BY "joinedAt", id');
+export const listMembers = () => Member.findAll({ order: ['joinedAt', 'id'] });
 
 /** A member with their organisation, as the member's own devices see them. */
 export const withOrganisation = async (member) => ({ ...member, organisation: await Organisation.get(member.orgId) });

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { errors, invalidField } from '@teamcase/domain/errors';
 import { authoriseRemoval, authoriseRoleChange } from '@teamcase/domain/members';
+import { appendActivities } from '../../models/activityEntry.js';
 import { touchCase } from '../../models/case.js';
 import { DeviceToken } from '../../models/deviceToken.js';
 import { Member } from '../../models/member.js';
-import { appendActivities, countOpenWork, lockOpenWork, moveOpenWork } from '../../models/openWork.js';
+import { countOpenWork, lockOpenWork, moveOpenWork } from '../../models/openWork.js';
 import { Organisation } from '../../models/organisation.js';
 import { announce } from '../common/changes.js';
 import { cancelInvitesBeyondRole } from './invites.js';
@@ -18,14 +19,14 @@ async function getActiveMember(memberId) {
   return member;
 }
 
-async function saveMember(member) {
-  Member.save(member);
+async function changeMember(before, values) {
+  const member = Member.update(before, values);
   announce({ type: 'member', id: member.id });
   await cancelInvitesBeyondRole(member);
   return member;
 }
 
-export const updateProfile = async (caller, { displayName }) => saveMember({ ...(await lockTeamAs(caller)), displayName });
+export const updateProfile = async (caller, { displayName }) => changeMember(await lockTeamAs(caller), { displayName });
 
 /** Making someone the owner transfers ownership, and the former owner becomes an admin. */
 export async function changeRole(caller, memberId, { role }) {
@@ -33,11 +34,11 @@ export async function changeRole(caller, memberId, { role }) {
   const target = await getActiveMember(memberId);
   authoriseRoleChange(member, target, role);
   if (role === 'owner' && target.id !== member.id) {
-    await saveMember({ ...member, role: 'admin' });
-    Organisation.save({ ...(await Organisation.get(member.orgId)), ownerId: target.id });
+    await changeMember(member, { role: 'admin' });
+    Organisation.update(await Organisation.get(member.orgId), { ownerId: target.id });
     announce({ type: 'organisation', id: member.orgId });
   }
-  return saveMember({ ...target, role });
+  return changeMember(target, { role });
 }
 
 export async function getOpenWork(memberId) {
@@ -79,6 +80,6 @@ export async function removeMember(caller, memberId, { reassignTo }) {
   const handedOver = await handOverWork(member, leaver, receiverId);
   await revokeLinksOf(member, leaver.id);
   await DeviceToken.destroy({ where: { memberId } });
-  await saveMember({ ...leaver, active: false });
+  await changeMember(leaver, { active: false });
   return handedOver;
 }

@@ -1,6 +1,6 @@
 import { errors } from '@teamcase/domain/errors';
-import { inAccounts, query } from '../../db/scope.js';
+import { inAccounts, ping } from '../../db/scope.js';
 
 export async function checkHealth() {
-  await inAccounts(() => query('SELECT 1')).catch(() => Promise.reject(errors.databaseUnavailable()));
+  await inAccounts(ping).catch(() => Promise.reject(errors.databaseUnavailable()));
 }
