@@ -1,9 +1,9 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 import { program } from 'commander';
+import { loadCommands, runCommand } from '../api/src/operator/commands.js';
 
 const { version, description } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
-const backupCommands = () => import('../api/src/backup/command.js');
 
 program
   .name('teamcase')
@@ -17,16 +17,13 @@ program
   .description('run the API and the browser app')
   .action(() => import('../api/src/main.js'));
 
-program
-  .command('backup')
-  .description('save the database and the files, still encrypted')
-  .argument('<folder>', 'a new folder')
-  .action(async (folder) => (await backupCommands()).backupCommand(folder));
-
-program
-  .command('restore')
-  .description('check a backup, then fill an empty installation from it')
-  .argument('<folder>', 'made by `teamcase backup`')
-  .action(async (folder) => (await backupCommands()).restoreCommand(folder));
+for (const command of await loadCommands()) {
+  const parser = program.command(command.name).description(command.description);
+  command.inputs?.(parser);
+  parser.action(() => {
+    const named = parser.registeredArguments.map((argument, index) => [argument.name(), parser.processedArgs[index]]);
+    return runCommand(command, { ...parser.opts(), ...Object.fromEntries(named) });
+  });
+}
 
 await program.parseAsync();

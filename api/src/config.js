@@ -34,6 +34,9 @@ const settings = z.object({
     .optional(),
   DATA_DIR: z.string().default('data'),
   IN_MEMORY: onOff.default(false),
+  START_WITHOUT_FILES: onOff.default(false),
+  BACKUP_DIR: z.string().optional(),
+  BACKUPS_TO_KEEP: wholeNumber(1, 3650).default(14),
   MASTER_KEY: z.string().optional(),
   MASTER_KEY_FILE: z.string().optional(),
   CREATE_MASTER_KEY: onOff.default(true),
@@ -63,9 +66,9 @@ const isThisMachine = (host) => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(
 const isLoopback = (url) => isThisMachine(new URL(url).hostname);
 // Without a mail server, only someone who can read this machine's outbox can sign in.
 const othersCanSignIn = (env) => Boolean(env.SMTP_URL) && !(isThisMachine(env.HOST) && (!env.PUBLIC_URL || isLoopback(env.PUBLIC_URL)));
-const isInside = (folder, file) => `${file}${path.sep}`.startsWith(`${folder}${path.sep}`);
+export const isInside = (folder, file) => `${file}${path.sep}`.startsWith(`${folder}${path.sep}`);
 
-function* conflicts(env, { dataDir, masterKeyFile }) {
+function* conflicts(env, { dataDir, masterKeyFile, backupDir }) {
   const missing = (names, reason) => names.filter((name) => !env[name]).map((name) => `${name} is required ${reason}.`);
   if (env.PUBLIC_URL && !isLoopback(env.PUBLIC_URL)) yield* missing(['SMTP_URL'], 'when PUBLIC_URL is not on this machine');
   if (env.SMTP_URL) yield* missing(['MAIL_FROM'], 'with SMTP_URL');
@@ -73,6 +76,9 @@ function* conflicts(env, { dataDir, masterKeyFile }) {
   if (env.S3_ENDPOINT || s3Names.some((name) => env[name])) yield* missing(s3Names, 'to use an S3 store');
   if (env.MASTER_KEY && env.MASTER_KEY_FILE) yield 'Set MASTER_KEY or MASTER_KEY_FILE, not both.';
   if (env.IN_MEMORY && (env.DATABASE_URL || env.S3_BUCKET)) yield 'IN_MEMORY cannot be combined with DATABASE_URL or S3_BUCKET.';
+  if (env.IN_MEMORY && backupDir) yield 'IN_MEMORY cannot be combined with BACKUP_DIR.';
+  if (backupDir && isInside(dataDir, backupDir)) yield 'BACKUP_DIR must be outside DATA_DIR, and best on another disk.';
+  if (backupDir && !env.MASTER_KEY && isInside(backupDir, masterKeyFile)) yield 'MASTER_KEY_FILE must be outside BACKUP_DIR.';
   if (!env.MASTER_KEY && isInside(dataDir, masterKeyFile))
     yield 'MASTER_KEY_FILE must be outside DATA_DIR: a copy of the data must not hold its key.';
 }
@@ -89,6 +95,9 @@ export function loadConfig(variables = process.env) {
     publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
     dataDir: path.resolve(env.DATA_DIR),
     inMemory: env.IN_MEMORY,
+    startWithoutFiles: env.START_WITHOUT_FILES,
+    backupDir: env.BACKUP_DIR && path.resolve(env.BACKUP_DIR),
+    backupsToKeep: env.BACKUPS_TO_KEEP,
     masterKey: env.MASTER_KEY,
     masterKeyFile: path.resolve(env.MASTER_KEY_FILE ?? path.join(envPaths('teamcase', { suffix: '' }).config, 'master.key')),
     createMasterKey: env.CREATE_MASTER_KEY && !env.DATABASE_URL,

@@ -28,6 +28,7 @@ const manifestSchema = z.object({
   tables: z.record(z.string().regex(/^\w+$/), listSchema),
   jobs: listSchema,
   files: listSchema,
+  missingFiles: z.int().default(0),
 });
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
@@ -75,6 +76,11 @@ export async function* readList(folder, name) {
     [batch, characters] = [[], 0];
   }
   if (batch.length > 0) yield batch;
+}
+
+/** Yields a list's values one by one. */
+export async function* valuesOf(folder, name) {
+  for await (const lines of readList(folder, name)) yield* lines.map((line) => JSON.parse(line));
 }
 
 export async function writeManifest(folder, contents) {

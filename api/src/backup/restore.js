@@ -1,14 +1,15 @@
-import { SetupError } from '../config.js';
+import { config, SetupError } from '../config.js';
 import { loadMasterKey } from '../crypto/masterKey.js';
-import { withConnection } from '../db/connection.js';
+import { closeDatabase, openDatabase, withConnection } from '../db/connection.js';
 import { closeJobQueue, enqueue, openJobQueue } from '../db/jobQueue.js';
 import { migrate, migrationNames } from '../db/migrate.js';
 import { asSystem, currentScope, takeTurn } from '../db/scope.js';
+import { closeFiles, fileStore } from '../services/media/files.js';
+import { refuseUnwritableDataDir } from '../startup/checks.js';
 import { declareQueues } from '../startup/jobRunner.js';
 import { loadFolder } from '../support/loadFolder.js';
-import { eachSavedFile, refuseOtherFiles } from './files.js';
-import { damaged, readList, readManifest, tableList, verifyList } from './format.js';
-import { withInstallation } from './installation.js';
+import { eachSavedFile, findMissingFiles, refuseOtherFiles } from './files.js';
+import { damaged, readList, readManifest, tableList, valuesOf, verifyList } from './format.js';
 import { findDataTables, findTables, insertRows, refill, writeSequences } from './tables.js';
 
 async function verify(folder, manifest, progress) {
@@ -47,12 +48,10 @@ async function loadTables(connection, folder, manifest, progress) {
 
 async function loadJobs(folder) {
   const jobs = await loadFolder('jobs');
-  for await (const lines of readList(folder, 'jobs')) {
-    for (const { name, data, priority, singletonKey, startAfter } of lines.map((line) => JSON.parse(line))) {
-      // The queue drops a job that has been due for long, so one from an old backup is due from now.
-      const options = { priority, singletonKey, startAfter: new Date(Math.max(Date.parse(startAfter), Date.now())) };
-      if (jobs.some((job) => job.name === name)) await enqueue(name, data, options);
-    }
+  for await (const { name, data, priority, singletonKey, startAfter } of valuesOf(folder, 'jobs')) {
+    // The queue drops a job that has been due for long, so one from an old backup is due from now.
+    const options = { priority, singletonKey, startAfter: new Date(Math.max(Date.parse(startAfter), Date.now())) };
+    if (jobs.some((job) => job.name === name)) await enqueue(name, data, options);
   }
 }
 
@@ -69,26 +68,31 @@ const loadDatabase = (folder, manifest, progress) =>
     await migrate();
   });
 
-/** Checks the whole backup in `folder`, fills an empty installation from it, and resolves its manifest. */
+async function fill(folder, manifest, progress) {
+  await withConnection(refuseUsedDatabase);
+  await refuseOtherFiles(fileStore(), folder);
+  await eachSavedFile(folder, async (key, bytes) => {
+    await fileStore().put(key, bytes);
+    progress('Restoring files', 1);
+  });
+
+  await openJobQueue();
+  try {
+    await declareQueues();
+    await loadDatabase(folder, manifest, progress);
+  } finally {
+    await closeJobQueue();
+  }
+}
+
+/** Checks the whole backup in `folder` and fills an empty installation from it. Resolves its `manifest`, and the files that are `missing`. */
 export async function restore(folder, progress) {
   const manifest = await readManifest(folder);
   await verify(folder, manifest, progress);
+  const missing = await findMissingFiles(folder, manifest.tables);
 
-  await withInstallation(async (storage) => {
-    await withConnection(refuseUsedDatabase);
-    await refuseOtherFiles(storage, folder);
-    await eachSavedFile(folder, async (key, bytes) => {
-      await storage.put(key, bytes);
-      progress('Restoring files', 1);
-    });
-
-    await openJobQueue();
-    try {
-      await declareQueues();
-      await loadDatabase(folder, manifest, progress);
-    } finally {
-      await closeJobQueue();
-    }
-  });
-  return manifest;
+  refuseUnwritableDataDir(config);
+  await openDatabase();
+  await fill(folder, manifest, progress).finally(closeFiles).finally(closeDatabase);
+  return { manifest, missing };
 }

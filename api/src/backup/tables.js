@@ -19,22 +19,6 @@ export async function findTables(connection) {
 
 export const findDataTables = async (connection) => (await findTables(connection)).filter(({ name }) => !BOOKKEEPING.includes(name));
 
-/** Yields a query's rows as JSON texts, in batches. It needs an open transaction. */
-export async function* rowsOf(connection, select) {
-  await connection.query(`DECLARE saved NO SCROLL CURSOR FOR SELECT to_jsonb(selected)::text AS line FROM (${select}) selected`);
-  for (;;) {
-    const { rows } = await connection.query('FETCH 500 FROM saved');
-    if (rows.length === 0) break;
-    yield rows.map(({ line }) => line);
-  }
-  await connection.query('CLOSE saved');
-}
-
-export const selectAll = ({ name, columns }) => `SELECT ${columns.map(quote)} FROM ONLY ${quote(name)}`;
-
-/** Keeps a migration from changing the tables. Reads and writes go on. */
-export const holdTables = (connection, tables) => connection.query(`LOCK ${tables.map(({ name }) => quote(name))} IN ACCESS SHARE MODE`);
-
 export async function readSequences(connection) {
   const { rows } = await connection.query(
     'SELECT sequencename, last_value FROM pg_sequences WHERE schemaname = current_schema() AND last_value IS NOT NULL'

@@ -7,6 +7,8 @@ export const CHUNK_BYTES = 64 * 1024;
 const SEAL_BYTES = 29;
 const SEALED_CHUNK_BYTES = CHUNK_BYTES + SEAL_BYTES;
 
+export const sealedSize = (size) => size + Math.ceil(size / CHUNK_BYTES) * SEAL_BYTES;
+
 // A chunk opens only in its own file, at its own position, and while the file has its true size.
 const placeOf = (file, position) => `file ${file.id} ${position} ${file.size}`;
 

@@ -17,7 +17,11 @@ export async function isBackupRunning() {
 /** Runs `work` under the lock. If the connection was lost meanwhile, so was the lock, and this rejects. */
 export async function whileBackingUp(connection, work) {
   await connection.query(`SELECT pg_advisory_lock_shared(${LOCK})`);
-  const result = await work();
-  await connection.query(`SELECT pg_advisory_unlock_shared(${LOCK})`);
+  const unlock = async () => (await connection.query(`SELECT pg_advisory_unlock_shared(${LOCK}) AS held`)).rows[0].held;
+  const result = await work().catch(async (error) => {
+    await unlock().catch(() => {});
+    throw error;
+  });
+  if (!(await unlock())) throw new Error('The connection to the database was lost during the backup.');
   return result;
 }

@@ -17,6 +17,12 @@ const SESSION_SETTINGS = `
 
 export const isEmbedded = () => !config.databaseUrl;
 
+export const embeddedFolder = () => path.join(config.dataDir, 'database');
+
+/** For messages, so without the password. */
+export const whereDataIs = () =>
+  isEmbedded() ? `in DATA_DIR (${config.dataDir})` : `at DATABASE_URL (${config.databaseUrl.replace(/^\w+:\/\/(.*@)?|\?.*$/g, '')})`;
+
 /** How to reach the database, for `pg`. */
 export const clientOptions = () =>
   isEmbedded()
@@ -41,7 +47,7 @@ class PipelinedClient extends pg.Client {
 }
 
 export async function openDatabase() {
-  embedded = isEmbedded() ? await openEmbeddedDatabase({ directory: config.inMemory ? undefined : path.join(config.dataDir, 'database') }) : null;
+  embedded = isEmbedded() ? await openEmbeddedDatabase({ directory: config.inMemory ? undefined : embeddedFolder() }) : null;
   sequelize = new Sequelize({
     dialect: 'postgres',
     dialectModule: { ...pg, Client: PipelinedClient },
@@ -74,5 +80,21 @@ export async function withConnection(work) {
     return await work(connection);
   } finally {
     pool.releaseConnection(connection);
+  }
+}
+
+/**
+ * A connection for long work, which leaves the pool to the requests. The embedded database has only the one, so there each statement
+ * waits its turn, and a transaction cannot span two.
+ */
+export async function withOwnConnection(work) {
+  if (isEmbedded()) return work({ query: (text, values) => withConnection((connection) => connection.query(text, values)) });
+  const client = new pg.Client(clientOptions()).on('error', () => {});
+  await client.connect();
+  try {
+    await client.query(SESSION_SETTINGS);
+    return await work(client);
+  } finally {
+    await client.end();
   }
 }

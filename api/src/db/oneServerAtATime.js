@@ -1,5 +1,4 @@
-import pg from 'pg';
-import { clientOptions, isEmbedded } from './connection.js';
+import { isEmbedded, withOwnConnection } from './connection.js';
 
 /**
  * Makes servers that start together take turns at `work`, which may use any number of transactions. pg-boss needs this: it creates its
@@ -7,12 +6,8 @@ import { clientOptions, isEmbedded } from './connection.js';
  */
 export async function oneServerAtATime(work) {
   if (isEmbedded()) return work();
-  const client = new pg.Client(clientOptions()).on('error', () => {});
-  await client.connect();
-  try {
-    await client.query(`SELECT pg_advisory_lock(hashtextextended('start', 0))`);
-    return await work();
-  } finally {
-    await client.end();
-  }
+  return withOwnConnection(async (connection) => {
+    await connection.query(`SELECT pg_advisory_lock(hashtextextended('start', 0))`);
+    return work();
+  });
 }

@@ -1,6 +1,7 @@
 // A file in jobs/ lists jobs of two kinds:
 // - `{ name, run(data), concurrency?, options? }` runs for each `enqueue(name, data)`, survives restarts and is retried.
-// - `{ name, everySeconds, run() }` runs at start and then regularly, in every server process, so it must be safe to run twice at once.
+// - `{ name, everySeconds, run({ signal }) }` runs at start and then regularly, in every server process, so it must be safe to run twice
+//   at once. `signal` aborts when the server is stopping.
 import { declareQueue, startWorkers } from '../db/jobQueue.js';
 import { loadFolder } from '../support/loadFolder.js';
 import { logFault } from '../support/log.js';
@@ -18,6 +19,7 @@ export async function startJobs() {
   for (const job of await loadJobs(false)) await startWorkers(job);
 
   const schedule = (await loadJobs(true)).map((job) => ({ ...job, lastStart: -Infinity, running: null }));
+  const stopping = new AbortController();
   const ticker = setInterval(() => {
     // The distance either way, so that a clock that is set back does not stall a job.
     for (const job of schedule.filter(
@@ -25,7 +27,7 @@ export async function startJobs() {
     )) {
       job.lastStart = Date.now();
       job.running = job
-        .run()
+        .run({ signal: stopping.signal })
         .catch((error) => logFault(`job ${job.name}`, error))
         .finally(() => (job.running = null));
     }
@@ -33,6 +35,7 @@ export async function startJobs() {
 
   return () => {
     clearInterval(ticker);
+    stopping.abort();
     return Promise.all(schedule.map(({ running }) => running));
   };
 }

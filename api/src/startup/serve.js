@@ -1,5 +1,7 @@
 import path from 'node:path';
-import { config, loadConfig, SetupError } from '../config.js';
+import { config, loadConfig } from '../config.js';
+import { whereDataIs } from '../db/connection.js';
+import { explain } from '../support/explain.js';
 import { logFault } from '../support/log.js';
 import { startServer } from './server.js';
 
@@ -11,10 +13,14 @@ export async function serve(variables = process.env, prepare = () => {}) {
     const server = await startServer(loadConfig(variables));
     for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.stop().then(() => process.exit(0)));
     await prepare(server);
+    if (!config.inMemory) {
+      console.log(`The data is ${whereDataIs()}.`);
+      console.log(config.backupDir ? `It is backed up each night to ${config.backupDir}.` : 'Set BACKUP_DIR to have it backed up each night.');
+    }
     console.log(`Team Case is running at ${server.url}/app/`);
     if (!config.smtpUrl) console.log(`Sign-in codes appear here${config.inMemory ? '' : ` and in ${path.join(config.dataDir, 'outbox')}`}.`);
   } catch (error) {
-    console.error(error instanceof SetupError || error.code === 'database_in_use' ? error.message : error);
+    console.error(explain(error));
     process.exit(1);
   }
 }

@@ -4,6 +4,8 @@ import { listenForBroadcasts } from '../db/broadcast.js';
 import { createApp } from '../http/app.js';
 import { createHttpServer } from '../http/httpServer.js';
 import { serveLiveUpdates } from '../http/live.js';
+import { serveCommands } from '../operator/commands.js';
+import { refuseLostFileStore, refuseUnwritableDataDir } from './checks.js';
 import { openInstallation } from './installation.js';
 import { startJobs } from './jobRunner.js';
 import { loadFolder } from '../support/loadFolder.js';
@@ -33,15 +35,18 @@ async function drain(server) {
 
 /** Starts this process's one server. Resolves to `{ url, port, stop }`. */
 export async function startServer(settings) {
+  refuseUnwritableDataDir(settings);
   const stops = [await openInstallation(settings)];
   async function stop() {
     while (stops.length > 0) await stops.pop()();
   }
   try {
+    await refuseLostFileStore();
     stops.push(await listenForBroadcasts());
     const server = await listen(createApp(await loadFolder('controllers')));
     stops.push(() => drain(server), serveLiveUpdates(server));
     stops.push(await startJobs());
+    stops.push(await serveCommands());
     return { url: config.publicUrl, port: server.address().port, stop };
   } catch (error) {
     await stop();

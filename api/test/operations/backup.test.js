@@ -19,7 +19,6 @@ const backup = newPath();
 const server = await startServerProcess(original);
 const { owner } = await fillOrganisation(server);
 const before = await readEverything(owner);
-const whileRunning = await teamcase(['backup', backup], original);
 await server.stop();
 
 // With no server running, this job stays waiting.
@@ -40,8 +39,7 @@ function assertRefused({ status, output }, message) {
   assert.equal(status, 1);
 }
 
-test('a backup of the embedded database says to stop the server, and then works without the key', () => {
-  assertRefused(whileRunning, /Stop the server first/);
+test('a backup needs neither a server nor the key', () => {
   assert.match(made.output, /Saving rows…\nCopying files…\nSaved \d+ rows, \d+ stored files and 1 waiting jobs/);
   assert.equal(made.status, 0);
 });

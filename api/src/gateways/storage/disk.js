@@ -10,6 +10,12 @@ const unlessMissing = (error) => {
   if (error.code !== 'ENOENT') throw error;
 };
 
+/** A name lasts only once its folder is flushed, and any folder above may be new too. */
+export function syncFoldersOf(root, key) {
+  const folders = key.split('/').map((_, depth, names) => path.join(root, ...names.slice(0, depth)));
+  return Promise.all([path.dirname(root), ...folders].map(syncPath));
+}
+
 export function openDiskStorage(root) {
   async function put(key, bytes) {
     const file = path.join(root, key);
@@ -22,9 +28,7 @@ export function openDiskStorage(root) {
       await fs.rm(draft, { force: true });
       throw error;
     }
-    // A name lasts only once its folder is flushed, and any folder above may be new too.
-    const folders = key.split('/').map((_, depth, names) => path.join(root, ...names.slice(0, depth)));
-    await Promise.all([path.dirname(root), ...folders].map(syncPath));
+    await syncFoldersOf(root, key);
   }
 
   async function get(key, { start = 0, end = Infinity } = {}) {

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { photo, video } from '../../media/samples.js';
 import { eventually } from '../../support/eventually.js';
-import { readAll } from '../../support/people.js';
+import { readAll, signIn } from '../../support/people.js';
 import { download, startUpload } from '../../support/uploads.js';
 import { sha256 } from '../support.js';
 
@@ -15,6 +15,14 @@ const smallPhoto = await photo();
 // Anything may follow a JPEG's end, which makes each photo different.
 const newFile = () =>
   randomInt(3) === 0 ? ['photo.jpg', Buffer.concat([smallPhoto, randomBytes(100)])] : ['clip.mp4', video(randomInt(1000, 1_500_000))];
+
+async function checkReferences(person) {
+  const references = (await readAll(person, '/cases?sort=created&limit=200')).map(({ refNumber }) => refNumber);
+  assert.deepEqual(
+    references,
+    references.map((_, index) => references.length - index)
+  );
+}
 
 export function createLedger(person) {
   const entries = [];
@@ -65,16 +73,16 @@ export function createLedger(person) {
   }
 
   /** What was acknowledged is there, and what was not is either wholly there or wholly absent. */
-  async function checkCase(entry) {
+  async function checkCase(entry, reader = person) {
     const path = `/cases/${entry.id}`;
-    if (!entry.record && (await person.request('GET', path)).status === 404) return;
+    if (!entry.record && (await reader.request('GET', path)).status === 404) return;
     if (entry.file) await checkFile(entry);
 
-    const record = await person.get(path);
+    const record = await reader.get(path);
     assert(record.version >= (entry.record?.version ?? 1), 'An acknowledged edit was lost.');
     assert.equal(record.title, `Version ${record.version}`);
 
-    const [tasks, notes, media, activity] = await Promise.all(['tasks', 'notes', 'media', 'activity'].map((part) => person.get(`${path}/${part}`)));
+    const [tasks, notes, media, activity] = await Promise.all(['tasks', 'notes', 'media', 'activity'].map((part) => reader.get(`${path}/${part}`)));
     for (const { id, version } of entry.tasks) assert(tasks.find((task) => task.id === id)?.version >= version, 'An acknowledged task was lost.');
     for (const { id, body } of entry.notes) assert.equal(notes.find((note) => note.id === id)?.body, body);
 
@@ -88,12 +96,35 @@ export function createLedger(person) {
   return {
     totals,
 
-    /** Works until each worker has failed, or has finished `cases` cases. Resolves the failures. */
-    async work(cases = 200) {
+    /** Works until each worker has failed, has finished `cases` cases, or finds `signal` aborted. Resolves the failures. */
+    async work(cases = 200, signal) {
       const worker = async () => {
-        for (let done = 0; done < cases; done += 1) await workOneCase();
+        for (let done = 0; done < cases && !signal?.aborted; done += 1) await workOneCase();
       };
       return (await Promise.allSettled(Array.from({ length: WORKERS }, worker))).flatMap(({ reason }) => reason ?? []);
+    },
+
+    /** Works without a failure for as long as `backUp()` takes. Resolves its result, with a `check(server)` for a restore of that backup. */
+    async workDuring(backUp) {
+      const earlier = [...entries];
+      const finished = new AbortController();
+      const [failures, result] = await Promise.all([this.work(Infinity, finished.signal), backUp().finally(() => finished.abort())]);
+      assert.deepEqual(failures, []);
+      const meanwhile = entries.slice(earlier.length).map(({ id, file }) => ({ id, file, tasks: [], notes: [] }));
+
+      // What was acknowledged before it began is there, and what was done meanwhile is either wholly there or wholly absent.
+      async function check(server) {
+        const reader = await signIn(server, person.email);
+        for (const { file, ...entry } of [...earlier, ...meanwhile]) {
+          await checkCase(entry, reader);
+          if (!file) continue;
+          const isReady = (await reader.request('GET', `/media/${file.id}`)).body.data?.state === 'ready';
+          assert(isReady || !entry.record, 'An acknowledged file is not in the backup.');
+          if (isReady) assert.equal(sha256((await download(reader, file)).body), file.sha256);
+        }
+        await checkReferences(reader);
+      }
+      return { ...result, check };
     },
 
     async checkRecent() {
@@ -103,11 +134,7 @@ export function createLedger(person) {
     /** Checks every case again, that no reference was skipped, and that no thumbnail's job was lost. */
     async checkAll() {
       for (const entry of entries) await checkCase(entry);
-      const references = (await readAll(person, '/cases?sort=created&limit=200')).map(({ refNumber }) => refNumber);
-      assert.deepEqual(
-        references,
-        references.map((_, index) => references.length - index)
-      );
+      await checkReferences(person);
       for (const { file } of entries.filter((entry) => entry.file?.name === 'photo.jpg')) {
         await eventually(async () => (await person.get(`/media/${file.id}`)).thumbnailUrl, 'a thumbnail', JOB_RETRY_MS);
       }

@@ -53,6 +53,18 @@ function assertAllSay(t, failures, code) {
   t.diagnostic(`Clients were told: ${failures[0].message}`);
 }
 
+/** Takes a backup in the thick of the work, restores it elsewhere, and checks it against what was acknowledged. */
+async function backUpUnderLoad(site) {
+  const [folder, machine] = [newPath(), { MASTER_KEY: site.settings.MASTER_KEY, DATA_DIR: newPath(), RATE_LIMIT_PER_MINUTE: 1e8 }];
+  const { status, output, check } = await site.ledger.workDuring(() => teamcase(['backup', folder], site.settings));
+  assert.equal(status, 0, output);
+  const restore = await teamcase(['restore', folder], machine);
+  assert.equal(restore.status, 0, restore.output);
+  const restored = await startServerProcess(machine);
+  await check(restored).finally(() => restored.stop('SIGKILL'));
+  for (const made of [folder, machine.DATA_DIR]) rmSync(made, { recursive: true });
+}
+
 test(`${ROUNDS} rounds of kill -9 under mixed writes and uploads`, async (t) => {
   const site = await install(t);
   for (let round = 1; round <= ROUNDS; round += 1) {
@@ -67,7 +79,26 @@ test(`${ROUNDS} rounds of kill -9 under mixed writes and uploads`, async (t) => 
     }
     await site.start();
     await site.ledger.checkRecent();
+    if (round % 25 === 0 || round === ROUNDS) await backUpUnderLoad(site);
   }
+  await assertRecovered(t, site);
+});
+
+test('kill -9 during a backup', async (t) => {
+  const site = await install(t);
+  const folder = newPath();
+  assert.deepEqual(await site.ledger.work(3), []);
+  const backup = spawnTeamcase(['backup', folder], site.settings);
+  const striking = eventually(() => backup.output().includes('Reading rows'), 'the backup to begin').then(() => site.server.stop('SIGKILL'));
+  await Promise.all([site.ledger.work(), striking]);
+  const { status, output } = await backup.finished;
+  assert.match(output, /The server stopped before it had finished/);
+  assert.equal(status, 1);
+  assert.match((await teamcase(['restore', folder], { ...site.settings, DATA_DIR: newPath() })).output, /not a finished backup/);
+
+  await site.start();
+  await site.ledger.checkRecent();
+  await backUpUnderLoad(site);
   await assertRecovered(t, site);
 });
 
@@ -114,6 +145,7 @@ test('a database crash and restart', async (t) => {
   }
   assertAllSay(t, failures, 'database_unavailable');
   await eventually(() => device.messages.some(({ type }) => type === 'resync'), 'devices to be told to catch up');
+  await backUpUnderLoad(site);
   await assertRecovered(t, site);
 });
 
@@ -131,6 +163,7 @@ test('a file store that refuses connections, and one that never answers', async 
     await site.ledger.checkRecent();
   }
   assertAllSay(t, failures, 'storage_unavailable');
+  await backUpUnderLoad(site);
   await assertRecovered(t, site);
 });
 
