@@ -71,6 +71,6 @@ export const CASE_COMPARATORS = {
 };
 
 export const caseErrors = defineErrors({
-  caseArchived: [422, 'This case is archived, so it is read-only until an admin or the owner restores it.'],
+  caseArchived: [422, 'This case is archived, so it is read-only until an admin restores it.'],
   caseNotArchived: [422, 'This case is not archived.'],
 });

@@ -147,8 +147,10 @@ test('when the server ends a session, saved cases are erased and drafts wait for
   await expect.poll(() => storedText(page)).not.toContain('Pump room leak');
 
   await signInWithCode(page, server, ben.email);
+  await button(page, 'New case').click();
   await expect(page.getByLabel('Title')).toHaveValue('');
   await ben.post('/auth/sign-out-elsewhere');
   await signInWithCode(page, server, owner.email);
+  await button(page, 'New case').click();
   await expect(page.getByLabel('Title')).toHaveValue('Half a thought');
 });

@@ -4,7 +4,7 @@ import Notice from './Notice';
 import Sheet from './Sheet';
 import Text from './Text';
 
-/** Stays open while `onConfirm` runs, shows its error if it rejects, and otherwise closes. */
+/** Cannot be cancelled while `onConfirm` runs, since that would go on. Shows its error if it rejects, and otherwise closes. */
 export default function ConfirmDialog({ message, confirmLabel, cancelLabel = 'Cancel', danger, disabled, onConfirm, onClose, children, ...sheet }) {
   const [attempt, setAttempt] = useState({});
   const close = () => {
@@ -24,11 +24,11 @@ export default function ConfirmDialog({ message, confirmLabel, cancelLabel = 'Ca
     <>
       {attempt.error && <Notice tone="danger">{attempt.error.message}</Notice>}
       <Button label={confirmLabel} kind={danger ? 'danger' : 'primary'} disabled={disabled} loading={attempt.running} onPress={confirm} />
-      <Button label={cancelLabel} kind="text" onPress={close} />
+      <Button label={cancelLabel} kind="text" disabled={attempt.running} onPress={close} />
     </>
   );
   return (
-    <Sheet {...sheet} onClose={close} footer={footer}>
+    <Sheet {...sheet} busy={attempt.running} onClose={close} footer={footer}>
       {!!message && <Text variant="large">{message}</Text>}
       {children}
     </Sheet>

@@ -1,7 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { createContext, useEffect, useMemo, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+
+/** The insets of the whole window, for what covers it. Those of a screen leave out what a banner has already cleared. */
+export const WindowInsets = createContext({ top: 0, bottom: 0 });
 
 /**
  * Shrinks the whole app to the space above the keyboard, which neither iOS nor an edge-to-edge Android does by itself.
@@ -24,7 +27,9 @@ export default function KeyboardRoom({ children }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.surface }}>
       <SafeAreaInsetsContext.Provider value={innerInsets}>
-        <View style={{ flex: 1 }}>{children}</View>
+        <WindowInsets value={innerInsets}>
+          <View style={{ flex: 1 }}>{children}</View>
+        </WindowInsets>
       </SafeAreaInsetsContext.Provider>
     </KeyboardAvoidingView>
   );

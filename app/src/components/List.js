@@ -1,15 +1,21 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { sizes } from '../utils/theme';
 import { useBottomInset } from '../utils/useBottomInset';
 import { Column } from './Layout';
+import Scroller from './Scroller';
 import Spinner from './Spinner';
 
 const CLEAR_OF_FLOATING_BUTTON = 96;
 const byId = (item) => item.id;
 // FlashList would otherwise scroll to keep the old first row in place, hiding a new one above it.
 const stayAtOffset = { disabled: true };
+const forPlatform = Platform.select({
+  ios: { renderScrollComponent: Scroller },
+  // A browser takes every scroll for a drag, also the one that follows a growing text, and would take the focus from it.
+  web: { keyboardDismissMode: 'none' },
+});
 
 /** A long list at a readable width. `wide` lifts that, for a grid. `onRefresh` returns a promise; the rest goes to FlashList. */
 export default function List({ renderItem, header, empty, footer, loadingMore, onRefresh, wide, ...props }) {
@@ -53,6 +59,7 @@ export default function List({ renderItem, header, empty, footer, loadingMore, o
         </Column>
       }
       {...props}
+      {...forPlatform}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { mayRetry } from '../utils/mayRetry';
 import List from './List';
 import Notice from './Notice';
 import { QueryState } from './States';
@@ -14,7 +15,7 @@ export default function PagedList({ query, data = query.data, empty, ...props })
   }, [endReachedAt, loaded, hasNextPage, fetchStatus, isError, fetchNextPage]);
 
   const failure = isError && loaded > 0 && (
-    <Notice tone="danger" action={{ label: 'Try again', onPress: () => query.refetch() }}>
+    <Notice tone="danger" action={mayRetry(query.error) && { label: 'Try again', onPress: () => query.refetch() }}>
       {query.error.message}
     </Notice>
   );

@@ -1,16 +1,28 @@
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, useWindowDimensions } from 'react-native';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, useWindowDimensions } from 'react-native';
 import { mdiClose } from '@mdi/js';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { color, radii, sizes } from '../utils/theme';
 import IconButton from './IconButton';
+import { WindowInsets } from './KeyboardRoom';
 import { Inline, Stack } from './Layout';
+import Scroller from './Scroller';
 import Text from './Text';
+import { OuterSheet, useSheetTurn } from './useSheetTurn';
 
-/** A bottom sheet on a phone and a centred dialog on a wide screen. Escape, Android's back button and the backdrop close it. */
-export default function Sheet({ visible = true, title, onClose, onDismiss, footer, gap = 16, children }) {
+/**
+ * A bottom sheet on a phone and a centred dialog on a wide screen. Escape, Android's back button and the backdrop close it, unless it
+ * is `busy` with something that closing would not stop. A sheet that opens over another must be rendered inside it.
+ */
+export default function Sheet({ visible = true, title, busy, onClose, onDismiss, footer, gap = 16, children }) {
   const centred = useWindowDimensions().width >= sizes.dialogFrom;
-  const insets = useSafeAreaInsets();
+  const insets = useContext(WindowInsets);
+  const turn = useSheetTurn(visible);
+  const close = () => !busy && onClose();
+  const gone = () => {
+    turn.onGone();
+    onDismiss?.();
+  };
   return (
     <Modal
       transparent
@@ -19,27 +31,30 @@ export default function Sheet({ visible = true, title, onClose, onDismiss, foote
       supportedOrientations={['portrait', 'landscape']}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
-      visible={visible}
-      onRequestClose={onClose}
-      onDismiss={onDismiss}>
-      <Overlay behavior="padding" $centred={centred} style={{ paddingTop: insets.top + 24 }}>
-        <Backdrop accessible={false} tabIndex={-1} onPress={onClose} />
-        <Panel $centred={centred} style={{ paddingBottom: 16 + (centred ? 0 : insets.bottom) }}>
-          <Heading>
-            <Text role="heading" aria-level={2} variant="heading" style={{ flex: 1 }}>
-              {title}
-            </Text>
-            <IconButton icon={mdiClose} tone="muted" label="Close" onPress={onClose} />
-          </Heading>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={{ flexGrow: 0 }}
-            contentContainerStyle={{ gap, paddingHorizontal: 20, paddingVertical: 4 }}>
-            {children}
-          </ScrollView>
-          {footer && <Footer gap={8}>{footer}</Footer>}
-        </Panel>
-      </Overlay>
+      visible={turn.shown}
+      onRequestClose={close}
+      onShow={turn.onShown}
+      onDismiss={gone}>
+      <OuterSheet value={turn.id}>
+        <Overlay behavior="padding" $centred={centred} style={{ paddingTop: insets.top + 24 }}>
+          <Backdrop accessible={false} tabIndex={-1} onPress={close} />
+          <Panel $centred={centred} style={{ paddingBottom: 16 + (centred ? 0 : insets.bottom) }}>
+            <Heading>
+              <Text role="heading" aria-level={2} variant="heading" style={{ flex: 1 }}>
+                {title}
+              </Text>
+              <IconButton icon={mdiClose} tone="muted" label="Close" disabled={busy} onPress={close} />
+            </Heading>
+            <Scroller
+              keyboardShouldPersistTaps="handled"
+              style={{ flexGrow: 0 }}
+              contentContainerStyle={{ gap, paddingHorizontal: 20, paddingVertical: 4 }}>
+              {children}
+            </Scroller>
+            {footer && <Footer gap={8}>{footer}</Footer>}
+          </Panel>
+        </Overlay>
+      </OuterSheet>
     </Modal>
   );
 }

@@ -1,6 +1,7 @@
 import { mdiAlertCircleOutline, mdiCloudOffOutline, mdiFileSearchOutline } from '@mdi/js';
 import styled from 'styled-components/native';
 import Icon from '../icons/Icon';
+import { mayRetry } from '../utils/mayRetry';
 import { color } from '../utils/theme';
 import Button from './Button';
 import Spinner from './Spinner';
@@ -38,7 +39,7 @@ export function LoadingState({ label }) {
 export function ErrorState({ error, onRetry }) {
   if (error?.status === 404)
     return <EmptyState icon={mdiFileSearchOutline} title="Not found" message="It may have been deleted, or belong to another organisation." />;
-  const action = onRetry && { label: 'Try again', onPress: () => onRetry() };
+  const action = onRetry && (!error || mayRetry(error)) && { label: 'Try again', onPress: () => onRetry() };
   if (!error || error.code === 'unreachable') {
     return (
       <EmptyState icon={mdiCloudOffOutline} title="Not saved on this device" message="It will load when you have a connection." action={action} />

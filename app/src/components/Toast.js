@@ -7,18 +7,38 @@ const ToastContext = createContext(null);
 const ShownContext = createContext(false);
 const ABOVE_TAB_BAR = 64;
 
-/** `toast('Task done', { label: 'Undo', onPress })`. A new toast replaces the one on screen. */
+let lastKey = 0;
+
+/** The first toast is on screen, or has just left it. */
+function withToast(toasts, added) {
+  const [shown, ...waiting] = toasts;
+  if (!shown?.visible) return [added];
+  // Of several notifications in a row, the last is enough.
+  return added.unasked ? [...(shown.unasked ? [] : [shown]), added] : [added, ...waiting];
+}
+
+function withoutToast(toasts, key) {
+  const [shown, ...waiting] = toasts;
+  if (shown.key !== key) return toasts;
+  return waiting.length > 0 ? waiting : [{ ...shown, visible: false }];
+}
+
+/**
+ * `toast('Task done', { label: 'Undo', onPress })` replaces the toast on screen. One that the person did not ask for, such as a
+ * notification, waits for its turn instead: `toast(message, action, { unasked: true })`.
+ */
 export const useToast = () => useContext(ToastContext);
 
 export const useToastShown = () => useContext(ShownContext);
 
 export function ToastProvider({ children }) {
-  const [toast, setToast] = useState(null);
+  const [[toast], setToasts] = useState([]);
   // What was tapped is drawn first, and the toast about it a frame later.
-  const show = useCallback((message, action) => {
-    startTransition(() => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message, action, visible: true })));
+  const show = useCallback((message, action, { unasked } = {}) => {
+    const added = { key: (lastKey += 1), message, action, unasked, visible: true };
+    startTransition(() => setToasts((toasts) => withToast(toasts, added)));
   }, []);
-  const hide = () => setToast((latest) => (latest.key === toast.key ? { ...latest, visible: false } : latest));
+  const hide = () => setToasts((toasts) => withoutToast(toasts, toast.key));
   return (
     <ToastContext.Provider value={show}>
       <ShownContext.Provider value={!!toast?.visible}>{children}</ShownContext.Provider>

@@ -1,11 +1,12 @@
 import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { getFocusedRouteNameFromRoute, NavigationContext, StackActions } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, NavigationContext } from '@react-navigation/native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import CaseListScreen from '../scenes/Cases/CaseListScreen';
 import DraftsSheet from '../scenes/Drafts/DraftsSheet';
 import { useNotificationRouting } from '../scenes/Notifications/useNotificationRouting';
+import { openSection } from '../utils/openSection';
 import { color } from '../utils/theme';
 import SideRail from './SideRail';
 import StatusBanner from './StatusBanner';
@@ -26,7 +27,7 @@ export default function AppFrame({ state, descriptors, children }) {
   const [home] = state.routes;
   const top = state.routes[state.index];
   const { navigation } = descriptors[home.key];
-  const tab = getFocusedRouteNameFromRoute(home) ?? 'Cases';
+  const tab = getFocusedRouteNameFromRoute(state.routes.findLast(({ name }) => name === 'Home')) ?? 'Cases';
   const withList = showsCaseList(top, tab);
   const [showingDrafts, setShowingDrafts] = useState(false);
   const message = useStatusMessage(top, () => setShowingDrafts(true));
@@ -41,9 +42,7 @@ export default function AppFrame({ state, descriptors, children }) {
       <StatusBanner message={message} />
       <SafeAreaInsetsContext.Provider value={innerInsets}>
         <Panes style={desk && { marginLeft: insets.left }}>
-          {desk && (
-            <SideRail selected={withList ? 'Cases' : tab} onSelect={(screen) => navigation.dispatch(StackActions.popTo('Home', { screen }))} />
-          )}
+          {desk && <SideRail selected={withList ? 'Cases' : tab} onSelect={(screen) => openSection(navigation, screen)} />}
           {desk && (
             <ListPane role="region" aria-label="Case list" style={!withList && putAside}>
               <NavigationContext.Provider value={navigation}>

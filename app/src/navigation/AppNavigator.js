@@ -1,12 +1,13 @@
 import { memo, useMemo } from 'react';
 import { Platform } from 'react-native';
-import { DefaultTheme, NavigationContainer, useNavigationState } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'styled-components/native';
 import AppFrame from './AppFrame';
 import HomeTabs from './HomeTabs';
 import { linking, screens } from './routes';
 import ScreenHost from './ScreenHost';
+import { useBuried } from './useBuried';
 import { useDesk } from './useDesk';
 
 const Stack = createStackNavigator();
@@ -20,12 +21,9 @@ const getId = ({ params }) => [params?.caseId, params?.taskId].join('/');
 const renderFrame = (props) => <AppFrame {...props} />;
 const renderScreen = (props) => <StackScreen {...props} />;
 
-// Clicking down the list on a desk stacks up cases for the Back button. Only the last of them needs to be drawn and kept current.
+// Clicking down the list on a desk stacks up cases for the Back button.
 function StackScreen({ route, children }) {
-  const buried = useNavigationState(({ routes }) => {
-    const position = routes.findIndex(({ key }) => key === route.key);
-    return route.name === 'CaseDetail' && position >= 0 && position < routes.findLastIndex(({ name }) => name === 'CaseDetail');
-  });
+  const buried = useBuried(route) && route.name === 'CaseDetail';
   // A desk is quick enough to do without, and would see the frame flash. The viewer has a dark frame of its own.
   const frameFirst = !useDesk() && !['Home', 'MediaViewer'].includes(route.name);
   return (

@@ -5,6 +5,7 @@ import { color } from '../utils/theme';
 import { tabs } from './routes';
 import ScreenHost from './ScreenHost';
 import TabButton from './TabButton';
+import { useBuried } from './useBuried';
 import { useDesk } from './useDesk';
 
 const Tabs = createBottomTabNavigator();
@@ -12,13 +13,14 @@ const Tabs = createBottomTabNavigator();
 // A browser's Back retraces each step. Android's leads to the first tab, then out of the app.
 const backBehavior = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
-export default function HomeTabs() {
+export default function HomeTabs({ route: home }) {
+  const buried = useBuried(home);
   const desk = useDesk();
   return (
     <Tabs.Navigator
       backBehavior={backBehavior}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => <ScreenHost frameFirst={route.name !== 'Cases'}>{children}</ScreenHost>}
+      screenLayout={({ route, children }) => <ScreenHost frameFirst={route.name !== 'Cases'}>{!buried && children}</ScreenHost>}
       tabBar={(props) => !desk && <TabBar {...props} />}>
       {tabs.map(({ name, title, component }) => (
         <Tabs.Screen key={name} name={name} component={component} options={{ title }} />

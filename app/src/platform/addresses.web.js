@@ -9,7 +9,11 @@ export function onAddressOpened(listener) {
   return () => window.removeEventListener('hashchange', onHashChange);
 }
 
-export const showAddress = (address = '/app/') => window.history.replaceState(null, '', address);
+/** The title goes too, since it names what the last address showed. */
+export function showAddress(address = '/app/') {
+  window.history.replaceState(null, '', address);
+  document.title = 'Team Case';
+}
 
 export const shownAddress = () => window.location.pathname + window.location.search;
 

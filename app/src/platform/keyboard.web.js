@@ -28,9 +28,16 @@ function onKeyDown(event) {
   }
 }
 
+// That Escape cancels the word, and must close nothing. Safari has ended the composition by then, and tells it by the code alone.
+function leaveToInputMethod(event) {
+  if (event.key === 'Escape' && (event.isComposing || event.keyCode === 229)) event.stopImmediatePropagation();
+}
+
 export function startShortcuts() {
-  document.addEventListener('keydown', onKeyDown);
-  return () => document.removeEventListener('keydown', onKeyDown);
+  const listening = new AbortController();
+  window.addEventListener('keydown', leaveToInputMethod, { capture: true, signal: listening.signal });
+  document.addEventListener('keydown', onKeyDown, { signal: listening.signal });
+  return () => listening.abort();
 }
 
 /** Brings the keyboard to a screen that has come to the front: to where it last was there, or else to its start. */

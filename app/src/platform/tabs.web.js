@@ -4,6 +4,12 @@ import { v4 as uuid } from 'uuid';
 export const tabId = sessionStorage.getItem('teamcase.tab') ?? uuid();
 sessionStorage.setItem('teamcase.tab', tabId);
 
+/** The membership that this tab shows. Another tab may show another. */
+export const tabMembership = {
+  get: () => sessionStorage.getItem('teamcase.member'),
+  set: (memberId) => sessionStorage.setItem('teamcase.member', memberId),
+};
+
 // The browser releases a lock when its tab closes or crashes. Pages served over plain HTTP have no locks.
 navigator.locks?.request(tabId, { mode: 'shared' }, () => new Promise(() => {}));
 

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useMutation } from '@tanstack/react-query';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { SHARED_LABEL } from '@teamcase/domain/notes';
 import { can } from '@teamcase/domain/permissions';
 import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import SwitchField from '../../components/SwitchField';
@@ -15,8 +17,19 @@ export default function ChecklistOptions({ caseRecord, checklist, removable, onR
   const mayShare = can(useMember(), 'shareCase', caseRecord);
   const actions = useChecklistActions(caseRecord.id);
   const sharing = useMutation({ mutationFn: actions.share });
-  const removal = useMutation({ mutationFn: actions.remove, onSuccess: onRemoved });
-  const error = sharing.error ?? removal.error;
+  const [removing, setRemoving] = useState(false);
+  if (removing) {
+    return (
+      <ConfirmDialog
+        danger
+        title="Remove this checklist?"
+        message={`Its questions leave ${caseRecord.refCode} for everyone. Colleagues may have answers that are not sent yet.`}
+        confirmLabel="Remove checklist"
+        onConfirm={() => actions.remove().then(onRemoved)}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet title="Checklist options" onClose={onClose}>
       {!online && <Notice>These need a connection.</Notice>}
@@ -31,7 +44,7 @@ export default function ChecklistOptions({ caseRecord, checklist, removable, onR
         disabled={!online || !mayShare || sharing.isPending}
         onChange={sharing.mutate}
       />
-      {error && <Notice tone="danger">{error.message}</Notice>}
+      {sharing.error && <Notice tone="danger">{sharing.error.message}</Notice>}
       {removable && (
         <Button
           kind="dangerText"
@@ -39,8 +52,7 @@ export default function ChecklistOptions({ caseRecord, checklist, removable, onR
           icon={mdiTrashCanOutline}
           label="Remove this checklist"
           disabled={!online}
-          loading={removal.isPending}
-          onPress={() => removal.mutate()}
+          onPress={() => setRemoving(true)}
         />
       )}
     </Sheet>

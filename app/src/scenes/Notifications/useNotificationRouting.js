@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { StackActions } from '@react-navigation/native';
 import { useToast } from '../../components/Toast';
 import { useMember } from '../../queries/session';
 import { useStore } from '../../queries/useStore';
 import { inAppNotice } from '../../services/notifications/delivery';
 import { tappedNotification } from '../../services/notifications/notifications';
 import { session, switchMembership } from '../../services/session/session';
+import { openSection } from '../../utils/openSection';
 
 /** Shows the notifications that the system may not, and opens the case of one that is tapped. */
 export function useNotificationRouting(navigation) {
@@ -18,10 +18,8 @@ export function useNotificationRouting(navigation) {
     if (!notice) return;
     const { notification, others } = notice;
     inAppNotice.set(null);
-    toast(`${notification.title}\n${others > 0 ? `and ${others} more` : notification.body}`, {
-      label: 'Open',
-      onPress: () => tappedNotification.set(notification),
-    });
+    const open = { label: 'Open', onPress: () => tappedNotification.set(notification) };
+    toast(`${notification.title}\n${others > 0 ? `and ${others} more` : notification.body}`, open, { unasked: true });
   }, [notice, toast]);
 
   useEffect(() => {
@@ -34,7 +32,7 @@ export function useNotificationRouting(navigation) {
       tappedNotification.set(null);
       if (!isMine) return;
       if (tapped.caseId) navigation.navigate('CaseDetail', { caseId: tapped.caseId, tab: tapped.taskId ? 'tasks' : 'info' });
-      else navigation.dispatch(StackActions.popTo('Home', { screen: 'MyTasks' }));
+      else openSection(navigation, 'MyTasks');
     });
     return () => clearTimeout(timer);
   }, [tapped, memberId, navigation]);

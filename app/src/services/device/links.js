@@ -5,6 +5,8 @@ import { session } from '../session/session';
 
 // Hermes's URL gives no path for a custom scheme.
 const SIGN_IN_LINK = /\/sign-in\/?[?#]token=([\w-]*)/;
+// Once someone has joined their first organisation, these have done their job.
+const JOINING_LINK = /\/(invites|organisations\/new)\b/;
 
 /** The token of a magic link that was opened and waits for the person to confirm, or null. */
 export const signInLink = createStore(null);
@@ -46,16 +48,31 @@ export const appLinks = {
   },
 };
 
+/** Keeps the address from outliving the person or the organisation that it was for. */
+function followSession() {
+  let last = session.get();
+  let interrupted = null;
+  return session.subscribe((now) => {
+    const before = last;
+    last = now;
+    if (before.member?.id === now.member?.id) return;
+    if (before.member) {
+      // After an expired session the same person returns to where they were, and nobody else does.
+      interrupted = !now.user && now.notice ? { memberId: before.member.id, address: shownAddress() } : null;
+      showAddress();
+    } else if (interrupted?.memberId === now.member.id) {
+      showAddress(interrupted.address);
+    } else if (before.user && JOINING_LINK.test(shownAddress() ?? waitingLink)) {
+      waitingLink = null;
+      showAddress();
+    }
+  });
+}
+
 export async function startLinks() {
   const address = await initialAddress();
   if (address) await receive(address);
-  let last = session.get();
-  const stopFollowing = session.subscribe((now) => {
-    // Another organisation starts at its case list. After an expired session, the person returns to where they were.
-    const expired = !now.user && now.notice;
-    if (last.member && last.member.id !== now.member?.id && !expired) showAddress();
-    last = now;
-  });
+  const stopFollowing = followSession();
   const stopListening = onAddressOpened(receive);
   return () => {
     stopFollowing();

@@ -1,5 +1,5 @@
 import { keepsTokenInCookie } from '../../platform/server';
-import { announceAccountChange, onAccountChangeElsewhere } from '../../platform/tabs';
+import { announceAccountChange, onAccountChangeElsewhere, tabMembership } from '../../platform/tabs';
 import { ignore } from '../../utils/ignore';
 import { forgetAwaitedCode, noteAwaitedCode } from './awaitedCode';
 import { connection } from '../network/connection';
@@ -24,7 +24,10 @@ const wipeReads = (memberId) => Promise.all([wipeSavedReads(memberId), wipeThumb
 async function show(account, { memberId = sessionStore.get().member?.id, notice = null } = {}) {
   const { user, memberships, invites } = account ?? NOBODY;
   const ended = sessionStore.get().memberships.filter(({ id }) => !memberships.some((kept) => kept.id === id));
-  const member = memberships.find(({ id }) => id === memberId) ?? memberships[0] ?? null;
+  // The saved account names the membership that any tab used last, which suits only a new tab.
+  const preferred = [memberId, tabMembership.get(), account?.memberId].map((wanted) => memberships.find(({ id }) => id === wanted));
+  const member = preferred.find(Boolean) ?? memberships[0] ?? null;
+  if (member) tabMembership.set(member.id);
   sessionStore.set({ status: account ? 'signedIn' : 'signedOut', user, memberships, invites, member, notice });
   await Promise.all(ended.map(({ id }) => wipeReads(id)));
 }
@@ -114,7 +117,7 @@ const catchUp = () => (sessionStore.get().user ? reloadSessionQuietly() : finish
 
 async function restore() {
   const [saved, signingOut] = await Promise.all([deviceSettings.get('account'), deviceSettings.get('signOutPending'), loadServerUrl(), loadTokens()]);
-  if (saved && !signingOut && mayHoldSession()) return show(saved, { memberId: saved.memberId });
+  if (saved && !signingOut && mayHoldSession()) return show(saved);
   await Promise.all((saved?.memberships ?? []).map(({ id }) => wipeReads(id)));
   // A browser can lose its storage and keep its cookie.
   const account = !signingOut && keepsTokenInCookie ? await fetchAccount().catch(ignore) : null;
@@ -125,7 +128,7 @@ async function restore() {
 async function followOtherTab() {
   const saved = await deviceSettings.get('account');
   if (saved?.user.id === sessionStore.get().user?.id) return;
-  await Promise.all([forgetTokens(), show(saved, { memberId: saved?.memberId })]);
+  await Promise.all([forgetTokens(), show(saved)]);
 }
 
 /** Restores the saved session without waiting for the network, and keeps it current. Resolves a function that stops it. */
