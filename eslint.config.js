@@ -102,7 +102,10 @@ export default [
   {
     files: ['domain/*.js'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [{ regex: '^(?!\\./|(zod|dayjs)(/|$))', message: 'The domain imports only zod and dayjs.' }] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!\\./|(zod|dayjs|punycode\\.js)(/|$))', message: 'The domain imports only zod, dayjs and punycode.js.' }] },
+      ],
     },
   },
   {

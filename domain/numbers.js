@@ -1,3 +1,5 @@
+import { tidy } from './typedText.js';
+
 const MOST = { wholeDigits: 9, decimals: 6 };
 
 const NOT_A_NUMBER = { error: 'Enter a number, such as 12 or 3.5.' };
@@ -7,19 +9,11 @@ const TOO_LONG = { error: `A number can have at most ${MOST.wholeDigits} digits 
 const GROUPED = /^[1-9]\d{0,2}([ '.,])(?:\d{3}\1)*\d{3}$|^[1-9]\d?,(?:\d{2},)+\d{3}$/;
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-// Arabic and Persian keypads type digits of their own, which end in the same four bits as ours.
-const tidy = (typed) =>
-  typed
-    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/\s/g, ' ')
-    .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
-    .replace(/[−‐-―]/g, '-')
-    .replace(/[’٬]/g, "'")
-    .replace(/٫/g, '.')
-    .trim();
+// Arabic keypads have their own thousands and decimal marks.
+const tidyNumber = (typed) => tidy(typed).replace(/\s/g, ' ').replace(/٬/g, "'").replace(/٫/g, '.').trim();
 
 function withoutUnit(text, unit) {
-  const suffix = tidy(unit ?? '').toLowerCase();
+  const suffix = tidyNumber(unit ?? '').toLowerCase();
   return suffix && text.toLowerCase().endsWith(suffix) ? text.slice(0, -suffix.length).trim() : text;
 }
 
@@ -45,7 +39,7 @@ function fromDigits(sign, digits) {
 export function readNumber(typed, unit) {
   const isText = typeof typed === 'string';
   if (!isText && typeof typed !== 'number') return NOT_A_NUMBER;
-  const [, sign, digits] = /^([+-]?) ?(.*)$/s.exec(isText ? withoutUnit(tidy(typed), unit) : String(typed));
+  const [, sign, digits] = /^([+-]?) ?(.*)$/s.exec(isText ? withoutUnit(tidyNumber(typed), unit) : String(typed));
   const result = fromDigits(sign, digits);
   if (!isText || !AMBIGUOUS.test(digits)) return result;
 

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { mdiCheck } from '@mdi/js';
 import styled from 'styled-components/native';
-import { fold } from '@teamcase/domain/search';
+import { fold } from '@teamcase/domain/typedText';
 import Icon from '../icons/Icon';
 import { radii } from '../utils/theme';
 import { Stack } from './Layout';

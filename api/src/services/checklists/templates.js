@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { invalidField } from '@teamcase/domain/errors';
 import { authorise } from '@teamcase/domain/permissions';
-import { fold } from '@teamcase/domain/search';
+import { fold } from '@teamcase/domain/typedText';
 import { EMPTY_TEMPLATE, TEMPLATE_LIMITS, templateCounts, templateErrors } from '@teamcase/domain/templates';
 import { now, takeTurn } from '../../db/scope.js';
 import { Template, TemplateContent } from '../../models/template.js';

@@ -1,6 +1,6 @@
 import { mdiClipboardCheckOutline, mdiClipboardSearchOutline, mdiClipboardTextOutline, mdiLightbulbOutline, mdiWrenchOutline } from '@mdi/js';
 import { can } from '@teamcase/domain/permissions';
-import { fold } from '@teamcase/domain/search';
+import { fold } from '@teamcase/domain/typedText';
 import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
 import FloatingButton from '../../components/FloatingButton';
 import { Stack } from '../../components/Layout';
