@@ -6,6 +6,7 @@ import dayjs from 'dayjs';
 import { tryLock } from 'fs-native-extensions';
 import { config } from '../config.js';
 import { asSystem, query } from '../db/scope.js';
+import { sql } from '../db/sql.js';
 import { explain } from '../support/explain.js';
 import { syncPath } from '../support/syncPath.js';
 import { backUp } from './backUp.js';
@@ -56,7 +57,7 @@ export async function backUpNightly({ signal }) {
   const night = dayjs().subtract(NIGHT_BEGINS_AT_HOUR, 'hour').format('YYYY-MM-DD');
   if (!config.backupDir || existsSync(folderOf(night)) || Math.abs(Date.now() - failedAt) < RETRY_MS) return;
   // Backups of a database that was made by accident would push out those of the real one.
-  if ((await asSystem(() => query('SELECT FROM organisations LIMIT 1'))).length === 0) return;
+  if ((await asSystem(() => query(sql`SELECT FROM organisations LIMIT 1`))).length === 0) return;
 
   let lock;
   try {

@@ -1,13 +1,14 @@
 // A backup copies files after it has read the rows that point to them, so no file may be removed while one runs.
 import { query } from './scope.js';
+import { raw, sql } from './sql.js';
 
 const LOCK = `hashtextextended('backup', 0)`;
 
 /** Whoever removes files asks this after the rows' deletion has committed, and comes back later if it is true. */
 export async function isBackupRunning() {
   const [{ running }] = await query(
-    `SELECT EXISTS (
-       SELECT FROM pg_locks WHERE locktype = 'advisory' AND granted AND (classid::bigint << 32 | objid::bigint) = ${LOCK}
+    sql`SELECT EXISTS (
+       SELECT FROM pg_locks WHERE locktype = 'advisory' AND granted AND (classid::bigint << 32 | objid::bigint) = ${raw(LOCK)}
          AND database = (SELECT oid FROM pg_database WHERE datname = current_database())
      ) AS running`
   );

@@ -6,6 +6,8 @@ import { clientOptions, isEmbedded, withConnection } from './connection.js';
 
 const CHANNEL = 'teamcase';
 const RECONNECT_MS = 1000;
+// A NAT or a firewall forgets a silent connection, and tells neither end. Asking keeps it remembered, and notices when it is not.
+const HEARTBEAT_MS = 20_000;
 
 /** Emits `message`, and `gap` when messages may have been missed. */
 export const broadcasts = new EventEmitter();
@@ -18,17 +20,20 @@ export function broadcast(message) {
 }
 
 /** Resolves to a function that stops listening. */
-export async function listenForBroadcasts() {
+export async function listenForBroadcasts({ heartbeatMs = HEARTBEAT_MS } = {}) {
   if (isEmbedded()) return () => {};
   let client;
   let retry;
   let stopped = false;
 
   async function connect() {
-    client = new pg.Client(clientOptions());
-    client.on('notification', ({ payload }) => broadcasts.emit('message', JSON.parse(payload)));
-    client.on('error', (error) => logFault('listening for changes', error));
-    client.once('end', () => {
+    const current = (client = new pg.Client({ ...clientOptions(), query_timeout: heartbeatMs / 2 }));
+    const drop = () => current.connection.stream.destroy();
+    const heartbeat = setInterval(() => current.query('SELECT 1').catch(drop), heartbeatMs).unref();
+    current.on('notification', ({ payload }) => broadcasts.emit('message', JSON.parse(payload)));
+    current.on('error', (error) => logFault('listening for changes', error));
+    current.once('end', () => {
+      clearInterval(heartbeat);
       if (!stopped) retry = setTimeout(() => connect().catch(() => client.end()), RECONNECT_MS);
     });
     await client.connect();

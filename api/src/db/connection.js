@@ -23,11 +23,23 @@ export const embeddedFolder = () => path.join(config.dataDir, 'database');
 export const whereDataIs = () =>
   isEmbedded() ? `in DATA_DIR (${config.dataDir})` : `at DATABASE_URL (${config.databaseUrl.replace(/^\w+:\/\/(.*@)?|\?.*$/g, '')})`;
 
+// The driver checks the certificate under these modes too, but warns at length that its next version will not.
+const verifyingTls = (url) =>
+  url.includes('uselibpqcompat=true') ? url : url.replace(/([?&]sslmode=)(prefer|require|verify-ca)\b/, '$1verify-full');
+
+const UNKNOWN_ISSUER = /SELF_SIGNED|UNABLE_TO_(GET_ISSUER|VERIFY_LEAF)/;
+const TRUST_ADVICE = ". Add sslrootcert=/path/to/ca.pem to the address, naming the certificate of the database's own authority.";
+
+function cannotUse(error) {
+  const advice = UNKNOWN_ISSUER.test((error.original ?? error).code) ? TRUST_ADVICE : '';
+  return new SetupError(`The database at DATABASE_URL cannot be used: ${error.message || error.name}${advice}`);
+}
+
 /** How to reach the database, for `pg`. */
 export const clientOptions = () =>
   isEmbedded()
     ? { user: 'postgres', database: 'postgres', stream: embedded.createStream }
-    : { connectionString: config.databaseUrl, connectionTimeoutMillis: 5000, keepAlive: true };
+    : { connectionString: verifyingTls(config.databaseUrl), connectionTimeoutMillis: 5000, keepAlive: true, keepAliveInitialDelayMillis: 30_000 };
 
 // A list holds hundreds of these two types, and the driver's general parsers are several times slower. Sessions are in UTC, so a
 // time reads "2027-01-06 09:30:00.123+00".
@@ -63,7 +75,7 @@ export async function openDatabase() {
     requestRole = `${server.owner}_request`;
   } catch (error) {
     await closeDatabase();
-    throw isEmbedded() ? error : new SetupError(`The database at DATABASE_URL cannot be used: ${error.message || error.name}`);
+    throw isEmbedded() ? error : cannotUse(error);
   }
 }
 

@@ -2,7 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import { logFault } from '../support/log.js';
 import { isEmbedded, withConnection } from './connection.js';
-import { afterCommit, currentScope } from './scope.js';
+import { afterCommit, asSystem, currentScope, query } from './scope.js';
+import { sql } from './sql.js';
 
 let boss;
 const workersByQueue = new Map();
@@ -51,6 +52,19 @@ export async function enqueue(name, data, options) {
   const id = await boss.send(name, data, { ...options, db: { executeSql: (text, values) => transaction.query({ text, values }) } });
   if (!id && !options?.singletonKey) throw new Error(`There is no job named ${name}`);
   afterCommit(() => wake(name));
+}
+
+/**
+ * `enqueue` for work of which one organisation (`data.orgId`) may bring any amount. The queue runs in rounds, each of a lower priority
+ * than the last. A job joins the present round, or the one after its organisation's last job, so organisations take turns.
+ */
+export async function enqueueInTurn(name, data) {
+  const [{ priority }] = await asSystem(() =>
+    query(sql`
+      SELECT coalesce(min(priority) FILTER (WHERE data->>'orgId' = ${data.orgId}) - 1, max(priority), 0) AS priority
+      FROM pgboss.job WHERE name = ${name} AND state IN ('created', 'active')`)
+  );
+  await enqueue(name, data, { priority });
 }
 
 /** Creates a job's queue. `options` are pg-boss's. */

@@ -4,7 +4,11 @@ import { purgeAbandonedUploads, REMOVE_FILES_JOB, removeFiles } from '../service
 
 export default [
   // Few retries, since a file that crashes the renderer holds up the others each time.
-  ...Object.keys(renderers).map((lane) => ({ name: previewJob(lane), run: makePreviews, options: { retryLimit: 5, retryDelay: 10 } })),
+  ...Object.keys(renderers).map((lane) => ({
+    name: previewJob(lane),
+    run: (data) => makePreviews(lane, data),
+    options: { retryLimit: 5, retryDelay: 10 },
+  })),
   // With the waits doubling, this outlasts a file store that is away for days.
   { name: REMOVE_FILES_JOB, run: removeFiles, options: { retryLimit: 16 } },
   { name: 'purge-abandoned-uploads', everySeconds: 3600, run: purgeAbandonedUploads },

@@ -1,15 +1,12 @@
 // Accidents that must stop the program with a plain message, before they cost any data.
 import fs from 'node:fs';
 import path from 'node:path';
-import pg from 'pg';
 import { config, SetupError } from '../config.js';
 import { embeddedFolder, isEmbedded } from '../db/connection.js';
-import { asSystem, query } from '../db/scope.js';
-import { FILES_BY_TABLE } from '../models/storedFiles.js';
+import { asSystem } from '../db/scope.js';
+import { sampleStoredFiles } from '../models/storedFiles.js';
 import { fileStore } from '../services/media/files.js';
 import { logFault } from '../support/log.js';
-
-const SAMPLE_ROWS = 200;
 
 export const lacksEmbeddedDatabase = () => isEmbedded() && !fs.existsSync(embeddedFolder());
 
@@ -28,17 +25,6 @@ export function refuseUnwritableDataDir({ dataDir, inMemory, databaseUrl, s3, sm
   } catch (error) {
     throw new SetupError(`Cannot write to ${error.path} (${error.code}). Set DATA_DIR to a folder that this user can write to.`);
   }
-}
-
-async function sampleStoredFiles() {
-  const files = [];
-  for (const [table, filesOf] of Object.entries(FILES_BY_TABLE)) {
-    const rows = await query(`SELECT to_jsonb(t) AS row FROM (SELECT * FROM ${pg.escapeIdentifier(table)} ORDER BY random() LIMIT $1) t`, [
-      SAMPLE_ROWS,
-    ]);
-    files.push(...rows.flatMap(({ row }) => filesOf(row).slice(0, 1)));
-  }
-  return files;
 }
 
 /** New uploads would land in the wrong place, and be hidden once the right store is back. */

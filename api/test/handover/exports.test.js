@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { mediaErrors } from '@teamcase/domain/media';
 import sharp from 'sharp';
 import { inOrganisation } from '../../src/db/scope.js';
 import { MediaItem } from '../../src/models/mediaItem.js';
@@ -31,7 +32,7 @@ test('the ZIP holds the report, the originals in their folders, and the data', a
   assert.equal(headers.get('Content-Disposition'), 'attachment; filename="C-0001-internal.zip"');
   const zip = unzip(body);
   const paths = ['files/_Before #1/Valve 100%.jpg', 'files/clip.mp4', 'files/_.._Notes.txt', 'files/Read.txt', 'files/READ (2).TXT'];
-  assert.deepEqual([...zip.keys()], ['report.html', 'case.json', 'activity.json', ...paths]);
+  assert.deepEqual([...zip.keys()], [...paths, 'report.html', 'case.json', 'activity.json']);
   assert.deepEqual([zip.get(paths[0]), zip.get(paths[1]), zip.get(paths[4]).toString()], [original, clip, 'READ.TXT']);
 
   const data = JSON.parse(zip.get('case.json'));
@@ -44,7 +45,7 @@ test('the ZIP holds the report, the originals in their folders, and the data', a
   assert.equal(await quarters(await bytesAt(picturesIn(report)[0])), 'rbbb');
 
   const forClient = unzip((await fetchSigned(ben, `/cases/${caseId}/zip-url?audience=client`)).body);
-  assert.deepEqual([...forClient.keys()], ['report.html', 'case.json', ...paths]);
+  assert.deepEqual([...forClient.keys()], [...paths, 'report.html', 'case.json']);
   assert.equal((await sharp(forClient.get(paths[0])).metadata()).exif, undefined);
   for (const name of ['report.html', 'case.json']) assert.doesNotMatch(forClient.get(name).toString(), /Door code|@example\.com/);
 });
@@ -60,12 +61,29 @@ test('a file from before 1970, as a camera with a reset clock makes, goes into t
   );
 });
 
+test('a ZIP goes on without files that the store has lost or damaged, and lists them', async (t) => {
+  t.mock.method(console, 'error', () => {});
+  const { owner, caseId } = await setUp(server);
+  const stored = ({ id }) => inOrganisation(owner.member.orgId, () => MediaItem.get(id));
+  const large = video(9_000_000);
+  const lost = await stored(await withThumbnail(owner, await upload(owner, caseId, 'lost.jpg', await photo())));
+  const damaged = await stored(await upload(owner, caseId, 'damaged.mp4', large));
+  await upload(owner, caseId, 'whole.mp4', large);
+  await fileStore().remove(lost.storageKey);
+  await fileStore().put(keyOfPart(damaged, damaged.parts.original.at(-1)), Buffer.from('rot'));
+
+  const zip = unzip((await fetchSigned(owner, `/cases/${caseId}/zip-url`)).body);
+  assert.deepEqual([...zip.keys()], ['files/whole.mp4', 'report.html', 'case.json', 'activity.json', 'MISSING FILES.txt']);
+  assert(zip.get('files/whole.mp4').equals(large));
+  assert.deepEqual(String(zip.get('MISSING FILES.txt')).split('\r\n').slice(2, -1), ['files/lost.jpg', 'files/damaged.mp4']);
+  assert.deepEqual(linksIn(String(zip.get('report.html'))), ['files/whole.mp4']);
+});
+
 test('a download that fails half-way ends in an error', async (t) => {
   const faults = t.mock.method(console, 'error', () => {});
   const { owner, caseId } = await setUp(server);
-  const { id } = await upload(owner, caseId, 'clip.mp4', video(100_000));
-  const item = await inOrganisation(owner.member.orgId, () => MediaItem.get(id));
-  await fileStore().remove(keyOfPart(item, item.parts.original[0]));
+  for (const name of ['first.mp4', 'second.mp4']) await upload(owner, caseId, name, video(100_000));
+  t.mock.method(fileStore(), 'get').mock.mockImplementationOnce(() => Promise.reject(mediaErrors.storageUnavailable()), 1);
 
   const { url } = await owner.get(`/cases/${caseId}/zip-url`);
   await assert.rejects(visit(url));

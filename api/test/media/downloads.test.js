@@ -5,9 +5,10 @@ import contentDisposition from 'content-disposition';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { inOrganisation } from '../../src/db/scope.js';
+import { OverLimit } from '../../src/gateways/renderer/limits.js';
 import { MediaItem } from '../../src/models/mediaItem.js';
 import { openVariantForOutsiders } from '../../src/services/media/downloads.js';
-import { fileStore, keyOfPart } from '../../src/services/media/files.js';
+import { fileStore, keyOfPart, renderers } from '../../src/services/media/files.js';
 import { makePreviews } from '../../src/services/media/previews.js';
 import { send } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';
@@ -21,6 +22,31 @@ const add = (fileName, bytes, fields) => upload(ben, caseId, fileName, bytes, fi
 const addPicture = async (...file) => withThumbnail(owner, await add(...file));
 const open = (url, headers) => send(server, 'GET', url, undefined, headers);
 const stored = ({ id, orgId }) => inOrganisation(orgId, () => MediaItem.get(id));
+
+test('organisations take turns at the renderer', async (t) => {
+  const other = await setUp(server);
+  const { run } = renderers.quick;
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const runs = t.mock.method(renderers.quick, 'run', (...work) => held.then(() => run(...work)));
+  const [png, jpeg] = [
+    await sharp(await photo())
+      .png()
+      .toBuffer(),
+    await photo(),
+  ];
+  const items = [];
+  for (let count = 0; count < 4; count++) items.push([owner, await add('many.png', png)]);
+  for (let count = 0; count < 2; count++) items.push([other.owner, await upload(other.owner, other.caseId, 'few.jpg', jpeg)]);
+  release();
+  for (const each of items) await withThumbnail(...each);
+  assert.equal(runs.mock.calls.map((call) => call.arguments[1].mimeType.slice(6)).join(), 'png,jpeg,png,jpeg,png,png');
+});
+
+test('a photo that outgrows the quick renderer gets its picture from the slow one', async (t) => {
+  t.mock.method(renderers.quick, 'run', () => Promise.reject(new OverLimit()));
+  assert.equal((await addPicture('large.jpg', await photo())).width, 120);
+});
 
 test('Field scenario 7: all eight orientations are upright in the thumbnail and the preview', async () => {
   for (let orientation = 1; orientation <= 8; orientation++) {
@@ -67,7 +93,7 @@ test('pictures carry no metadata, and an outsider gets one in place of an origin
 test('a damaged photo is kept without a picture, and making pictures twice changes nothing', async () => {
   const damaged = (await photo()).subarray(0, -100);
   const [broken, whole] = [await add('damaged.jpg', damaged), await addPicture('whole.jpg', await photo())];
-  for (const { id, orgId } of [broken, whole]) await makePreviews({ orgId, mediaId: id });
+  for (const { id, orgId } of [broken, whole]) await makePreviews('quick', { orgId, mediaId: id });
   assert.equal((await owner.get(`/media/${broken.id}`)).thumbnailKey, null);
   assert.equal((await owner.get(`/media/${whole.id}`)).thumbnailKey, whole.thumbnailKey);
   await assert.rejects(download(owner, broken, 'thumbnail'), { status: 404, code: 'variant_missing' });

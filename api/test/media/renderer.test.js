@@ -5,13 +5,14 @@ import path from 'node:path';
 import { after, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import sharp from 'sharp';
-import { createRenderer } from '../../src/gateways/renderer/index.js';
+import { createRenderer, LANES } from '../../src/gateways/renderer/index.js';
+import { MEGABYTE, OverLimit } from '../../src/gateways/renderer/limits.js';
 import { bitmap, drawing, markedImage, pdf, photo, quarters } from './samples.js';
 
-const renderer = createRenderer();
+const renderer = createRenderer(LANES.slow);
 after(renderer.stop);
 
-const render = (mimeType, bytes) => renderer.render(mimeType, [bytes]);
+const render = (mimeType, bytes) => renderer.run('previews', { mimeType }, [bytes]);
 const sizeOf = async (bytes) => Object.values((await sharp(bytes).metadata()).autoOrient).join('x');
 
 test('every kind of image, and a PDF, gives a picture with the right colours in the right places', async () => {
@@ -72,7 +73,23 @@ test('a renderer that dies or loses its file fails only the file at hand', async
     yield await photo();
     renderer.stop();
   }
-  await assert.rejects(renderer.render('image/jpeg', cutOff()), /store went away/);
-  await assert.rejects(renderer.render('image/jpeg', killed()));
+  await assert.rejects(renderer.run('previews', { mimeType: 'image/jpeg' }, cutOff()), /store went away/);
+  await assert.rejects(renderer.run('previews', { mimeType: 'image/jpeg' }, killed()));
   assert.equal((await render('image/jpeg', await photo())).width, 120);
+});
+
+test('decoding that outgrows its memory is ended, whether or not the header gives it away', async (t) => {
+  const small = createRenderer({ ...LANES.slow, memoryLimit: 180 * MEGABYTE });
+  t.after(small.stop);
+  const run = (bytes) => small.run('previews', { mimeType: 'image/jpeg' }, [bytes]);
+  // A progressive JPEG's decoder sets aside room for every pixel that the header claims.
+  const progressive = await (await markedImage()).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer();
+  function claiming(edge) {
+    const bytes = Buffer.from(progressive);
+    bytes.writeUInt32BE(edge * 0x10000 + edge, bytes.indexOf(Buffer.from('ffc20011', 'hex')) + 5);
+    return bytes;
+  }
+  await assert.rejects(run(claiming(15_800)), new OverLimit('Too large to try.'));
+  await assert.rejects(run(claiming(9000)), new OverLimit('Out of memory.'));
+  assert.equal((await run(progressive)).width, 120);
 });

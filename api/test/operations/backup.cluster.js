@@ -1,4 +1,4 @@
-// Backups that involve a PostgreSQL server and an S3 store. `npm run test:cluster` runs this.
+// Backups under load, and those that involve a PostgreSQL server and an S3 store. `npm run test:cluster` runs this.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -15,6 +15,7 @@ import { runSql, startPostgres } from '../support/postgresServer.js';
 import { startRelay } from '../support/relay.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { download, upload } from '../support/uploads.js';
+import { createLedger } from './faults/ledger.js';
 import { fillOrganisation, newKey, newPath, readEverything, s3Settings, teamcase } from './support.js';
 
 const [postgres, seaweed] = await Promise.all([startPostgres(), startSeaweed()]);
@@ -79,6 +80,15 @@ test('a backup of a running server holds one moment, with the files that were de
     [doomed.title]
   );
   assert.equal(String((await download(owner, item)).body), 'Evidence');
+});
+
+test('a backup of the embedded database, taken amid writes and uploads, holds one moment', async (t) => {
+  const [busy, copy, folder] = [{ ...embedded(), RATE_LIMIT_PER_MINUTE: 1e8 }, embedded(), newPath()];
+  const ledger = createLedger((await createTeam(await start(t, busy))).owner);
+  assert.deepEqual(await ledger.work(1), []);
+  const { check } = await ledger.workDuring(() => run('backup', folder, busy));
+  await run('restore', folder, copy);
+  await check(await start(t, { ...copy, RATE_LIMIT_PER_MINUTE: 1e8 }));
 });
 
 test('a backup finds a table that it was never told about, and a restore does not drop it in silence', async (t) => {

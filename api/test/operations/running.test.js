@@ -7,13 +7,12 @@ import { eventually } from '../support/eventually.js';
 import { createTeam } from '../support/people.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { upload } from '../support/uploads.js';
-import { createLedger } from './faults/ledger.js';
 import { newKey, newPath, teamcase } from './support.js';
 
 const DAY = 24 * 3600_000;
 
 // Deeper than a socket's path may be long.
-const settings = { MASTER_KEY: newKey(), DATA_DIR: path.join(newPath(), 'deep'.repeat(25)), RATE_LIMIT_PER_MINUTE: 1e8 };
+const settings = { MASTER_KEY: newKey(), DATA_DIR: path.join(newPath(), 'deep'.repeat(25)) };
 const nightly = newPath();
 const store = path.join(settings.DATA_DIR, 'files');
 
@@ -40,20 +39,6 @@ test('only the owner of the data can reach the running server’s commands', { s
   const folder = path.join(settings.DATA_DIR, 'database');
   assert(statSync(path.join(folder, 'operator.sock')).isSocket());
   assert.equal(statSync(folder).mode & 0o777, 0o700);
-});
-
-test('a backup taken amid writes and uploads holds one moment', async (t) => {
-  const ledger = createLedger(owner);
-  assert.deepEqual(await ledger.work(1), []);
-  const folder = newPath();
-  const { status, output, check } = await ledger.workDuring(() => teamcase(['backup', folder], settings));
-  assert.equal(status, 0, output);
-
-  const machine = { ...settings, DATA_DIR: newPath() };
-  assert.equal((await teamcase(['restore', folder], machine)).status, 0);
-  const restored = await startServerProcess(machine);
-  t.after(() => restored.stop('SIGKILL'));
-  await check(restored);
 });
 
 const nights = () => readdirSync(nightly).filter((name) => /^\d/.test(name));

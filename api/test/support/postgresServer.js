@@ -56,6 +56,8 @@ export async function startPostgres() {
   const url = urlOf('teamcase', 'teamcase');
   return {
     url,
+    folder,
+    account,
     start,
     crash,
     /** Resolves the address of a new, empty database. */

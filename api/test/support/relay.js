@@ -32,6 +32,8 @@ export async function startRelay(targetPort) {
     cut: () => become('cut'),
     /** Drops every connection, then accepts new ones and never answers. */
     stall: () => become('stalled'),
+    /** Stops passing bytes on the open connections without closing them, as a NAT that has forgotten them does. New ones work. */
+    forget: () => sockets.forEach((socket) => socket.unpipe().pause().cork()),
     restore: () => become('open'),
     /** Makes new connections wait until the returned function is called. */
     hold() {

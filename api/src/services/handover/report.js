@@ -1,9 +1,15 @@
 import { buffer } from 'node:stream/consumers';
 import { renderCasePage } from '../../views/casePage.js';
+import { nullIfDamaged } from '../media/files.js';
 import { readDossier } from './dossier.js';
 
 // What people typed cannot pass for this, because the view escapes its quotes.
 const PICTURE_SLOT = /(?<=src=")picture:([\w-]+)/;
+
+async function embed(thumbnail) {
+  const bytes = await buffer(thumbnail.read()).catch(nullIfDamaged);
+  return `data:image/jpeg;base64,${bytes?.toString('base64') ?? ''}`;
+}
 
 /**
  * The report, piece by piece. Its pictures are part of the page, so that it still prints when its address has expired, and still shows
@@ -13,7 +19,7 @@ export async function* writeReport({ contents, stored }, { linkTo = () => null }
   const page = renderCasePage(contents, { linkTo, pictureOf: ({ id }) => stored.get(id).thumbnail && `picture:${id}` });
   for (const [index, piece] of page.split(PICTURE_SLOT).entries()) {
     const isSlot = index % 2 === 1;
-    yield isSlot ? `data:image/jpeg;base64,${(await buffer(stored.get(piece).thumbnail.read())).toString('base64')}` : piece;
+    yield isSlot ? await embed(stored.get(piece).thumbnail) : piece;
   }
 }
 

@@ -1,11 +1,17 @@
 import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import { listActivity } from '../cases/activity.js';
+import { nullIfDamaged } from '../media/files.js';
 import { readDossier, readTeam } from './dossier.js';
 import { fileNames } from './addresses.js';
 import { pagesOf } from './pagesOf.js';
 import { writeReport } from './report.js';
 import { createNamer } from './zipNames.js';
+
+// A file up to this size is kept in memory between its check and its entry. A larger one is read twice.
+const HELD_BYTES = 8 * 2 ** 20;
+const MISSING_NOTICE = 'These files belong to the case, but are missing or damaged on the server. Whoever runs it may have them in a backup.';
 
 /** Where each file that can be downloaded goes in the ZIP, by its id. */
 function placeFiles({ contents, stored }) {
@@ -33,21 +39,22 @@ async function* writeActivity(asMember, caseId) {
   yield '\n]\n';
 }
 
-/** The bytes of a ZIP of `{ path, read, …yazl's options }`. Each entry is read when its turn comes, as fast as the bytes are taken. */
+/** The bytes of a ZIP of `{ path, read, …yazl's options }`. The next entry is asked for once the last has been read. */
 async function* pack(entries) {
   const zip = new ZipFile();
   const fail = (error) => zip.outputStream.destroy(error);
   let reading;
-  zip.on('error', fail);
-  for (const { path, read, ...options } of entries) {
-    zip.addReadStreamLazy(path, options, (provide) => {
+  async function addAll() {
+    for await (const { path, read, ...options } of entries) {
       if (zip.outputStream.destroyed) return;
-      // yazl does not listen for its sources' errors.
-      reading = Readable.from(read(), { objectMode: false }).on('error', fail);
-      provide(null, reading);
-    });
+      reading = Readable.from(read(), { objectMode: false });
+      zip.addReadStream(reading, path, options);
+      await finished(reading);
+    }
+    zip.end();
   }
-  zip.end();
+  zip.on('error', fail);
+  addAll().catch(fail);
   try {
     yield* zip.outputStream;
   } finally {
@@ -55,24 +62,46 @@ async function* pack(entries) {
   }
 }
 
-export async function openZip(asMember, caseId, { audience }) {
-  const dossier = await asMember(() => readDossier(caseId, { audience }));
+/** A file's `read`, or null if it is missing or damaged. That must be known beforehand, since an entry that has begun cannot be taken back. */
+async function checked({ read, size }) {
+  const chunks = [];
+  try {
+    for await (const chunk of read()) if (size <= HELD_BYTES) chunks.push(chunk);
+  } catch (error) {
+    return nullIfDamaged(error);
+  }
+  return size <= HELD_BYTES ? () => chunks : read;
+}
+
+async function* entriesOf(asMember, caseId, dossier) {
   const { contents, stored } = dossier;
   const paths = placeFiles(dossier);
-  const files = contents.files.map((file) => ({ ...file, path: paths.get(file.id) ?? null }));
-  const linkTo = ({ id }) => paths.get(id)?.split('/').map(encodeURIComponent).join('/');
-
-  const entries = [
-    { path: 'report.html', read: () => writeReport(dossier, { linkTo }) },
-    { path: 'case.json', read: () => JSON.stringify({ ...contents, files }, null, 2) },
-  ];
-  if (audience === 'team') entries.push({ path: 'activity.json', read: () => writeActivity(asMember, caseId) });
-  for (const { id, path, capturedAt } of files.filter((file) => file.path)) {
-    const { read, size } = stored.get(id).download;
+  const missing = [];
+  for (const { id, capturedAt } of contents.files.filter((file) => paths.has(file.id))) {
+    const { download } = stored.get(id);
+    const read = await checked(download);
+    if (!read) {
+      missing.push(paths.get(id));
+      paths.delete(id);
+      continue;
+    }
     // A camera whose clock was reset can give a time before 1970, on which yazl throws where nothing can catch it.
     const mtime = new Date(Math.max(capturedAt, 0));
     // Photos, videos and office documents are compressed already.
-    entries.push({ path, read, size, mtime, compress: false });
+    yield { path: paths.get(id), read, size: download.size, mtime, compress: false };
   }
-  return { fileName: fileNames.zip(contents.case.refCode, audience), mimeType: 'application/zip', chunks: pack(entries) };
+
+  // These come last, so that they point only to files that are there.
+  const files = contents.files.map((file) => ({ ...file, path: paths.get(file.id) ?? null }));
+  const linkTo = ({ id }) => paths.get(id)?.split('/').map(encodeURIComponent).join('/');
+  yield { path: 'report.html', read: () => writeReport(dossier, { linkTo }) };
+  yield { path: 'case.json', read: () => JSON.stringify({ ...contents, files }, null, 2) };
+  if (contents.audience === 'team') yield { path: 'activity.json', read: () => writeActivity(asMember, caseId) };
+  if (missing.length > 0) yield { path: 'MISSING FILES.txt', read: () => [MISSING_NOTICE, '', ...missing, ''].join('\r\n') };
+}
+
+export async function openZip(asMember, caseId, { audience }) {
+  const dossier = await asMember(() => readDossier(caseId, { audience }));
+  const fileName = fileNames.zip(dossier.contents.case.refCode, audience);
+  return { fileName, mimeType: 'application/zip', chunks: pack(entriesOf(asMember, caseId, dossier)) };
 }

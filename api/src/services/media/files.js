@@ -3,14 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@teamcase/domain/errors';
 import { config } from '../../config.js';
 import { readSealedFile, sealPart } from '../../crypto/sealedFile.js';
-import { createRenderer } from '../../gateways/renderer/index.js';
+import { createRenderer, LANES } from '../../gateways/renderer/index.js';
 import { openStorage } from '../../gateways/storage/index.js';
+import { logFault } from '../../support/log.js';
 
 let storage;
 
 export const fileStore = () => (storage ??= openStorage(config));
 
-export const renderers = { quick: createRenderer(), slow: createRenderer() };
+export const renderers = { quick: createRenderer(LANES.quick), slow: createRenderer(LANES.slow) };
 
 export async function closeFiles() {
   for (const renderer of Object.values(renderers)) renderer.stop();
@@ -31,6 +32,13 @@ const identify = (item, variant, size) => ({ id: `${item.id} ${variant}`, size }
 export function readVariant(keyring, item, variant, range) {
   const parts = item.parts[variant].map((part) => ({ key: keyOfPart(item, part), size: part.size }));
   return readSealedFile(keyring, fileStore(), { ...identify(item, variant, sizeOf(item, variant)), parts }, range);
+}
+
+/** For what gathers many files, and goes on without one that the store has lost. */
+export function nullIfDamaged(error) {
+  if (error.code !== 'file_damaged') throw error;
+  logFault('reading a stored file', error);
+  return null;
 }
 
 /** Stores the next part of an original, or a whole preview or thumbnail. Its name is new, so two writers never meet. */

@@ -2,9 +2,10 @@ import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 import * as z from 'zod';
-import { enqueue } from '../../db/jobQueue.js';
+import { enqueueInTurn } from '../../db/jobQueue.js';
 import { currentScope, inOrganisation, now } from '../../db/scope.js';
 import { laneFor } from '../../gateways/renderer/index.js';
+import { OverLimit } from '../../gateways/renderer/limits.js';
 import { chooseCover, MediaItem } from '../../models/mediaItem.js';
 import { Organisation } from '../../models/organisation.js';
 import { lockCaseOf } from '../cases/caseAccess.js';
@@ -17,19 +18,29 @@ dayjs.extend(timezone);
 
 export const previewJob = (lane) => `make-${lane}-previews`;
 
-export const expectPreviews = (item) => renderers[laneFor(item.mimeType)]?.warmUp();
+export const expectPreviews = (item) => renderers[laneFor(item.mimeType)]?.warmUp('previews');
 
-export async function requestPreviews(item) {
-  const lane = laneFor(item.mimeType);
-  if (lane) await enqueue(previewJob(lane), { orgId: item.orgId, mediaId: item.id });
+export async function requestPreviews(item, lane = laneFor(item.mimeType)) {
+  if (lane) await enqueueInTurn(previewJob(lane), { orgId: item.orgId, mediaId: item.id });
+}
+
+async function render(lane, keyring, item) {
+  try {
+    return await renderers[lane].run('previews', { mimeType: item.mimeType }, readVariant(keyring, item, 'original'));
+  } catch (error) {
+    if (!(error instanceof OverLimit)) throw error;
+    // The slow lane has more room. A file that outgrows that too is kept without a picture.
+    if (lane === 'quick') await inOrganisation(item.orgId, () => requestPreviews(item, 'slow'));
+    return null;
+  }
 }
 
 /** Safe to run twice, and for an item that has been deleted. */
-export async function makePreviews({ orgId, mediaId }) {
+export async function makePreviews(lane, { orgId, mediaId }) {
   const [item, keyring] = await inOrganisation(orgId, async () => [await MediaItem.find(mediaId), currentScope().keyring]);
   if (item?.state !== 'ready' || item.parts.thumbnail) return;
 
-  const pictures = await renderers[laneFor(item.mimeType)]?.render(item.mimeType, readVariant(keyring, item, 'original'));
+  const pictures = await render(lane, keyring, item);
   if (!pictures) return;
   // One after the other: if deleting the item makes one of them fail, the other must not arrive afterwards and stay behind.
   const preview = await storePart(keyring, item, 'preview', pictures.preview);

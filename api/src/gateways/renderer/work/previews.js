@@ -1,6 +1,7 @@
 import { readCameraClock } from '@teamcase/domain/cameraClock';
 import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import sharp from 'sharp';
+import { OverLimit } from '../limits.js';
 
 const THUMBNAIL = { shortEdge: 400, longEdge: 900 };
 const DRAWING_EDGE = 1800;
@@ -50,10 +51,15 @@ async function openPdf(bytes) {
 
 const OPENERS = { 'image/heic': openHeic, 'image/heif': openHeic, 'image/bmp': openBmp, 'image/svg+xml': openSvg, 'application/pdf': openPdf };
 
-/** An upright preview and thumbnail as JPEG. They are made from bare pixels, so no metadata can carry over. */
-export async function renderPreviews(mimeType, bytes) {
+// Most images stream through the decoder, but a progressive JPEG or an interlaced PNG is held whole. Knowing that from its header
+// saves the seconds that it would take to run out of memory. A JPEG holds two bytes a sample, and may have few colour samples.
+const leastMemory = ({ isProgressive, format, width, height, channels }) => (isProgressive ? width * height * (format === 'jpeg' ? 2 : channels) : 0);
+
+async function renderPreviews(mimeType, bytes, memoryLimit) {
   const image = await (OPENERS[mimeType] ?? open)(bytes);
-  const { width, height } = (await image.metadata()).autoOrient;
+  const metadata = await image.metadata();
+  if (leastMemory(metadata) > memoryLimit) throw new OverLimit();
+  const { width, height } = metadata.autoOrient;
   const { data, info } = await image
     .resize(MEDIA_LIMITS.longestEdge, MEDIA_LIMITS.longestEdge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -77,3 +83,10 @@ async function whenTaken(bytes) {
   const block = format === 'tiff' ? bytes : exif;
   return block ? readCameraClock(block) : null;
 }
+
+/**
+ * `{ preview, thumbnail, width, height, taken }`, or null for a file that is damaged, locked or has too many pixels. The pictures are
+ * upright JPEGs, made from bare pixels so that no metadata can carry over.
+ */
+export default ({ mimeType }, bytes, { memoryLimit }) =>
+  renderPreviews(mimeType, bytes, memoryLimit).catch((error) => (error instanceof OverLimit ? Promise.reject(error) : null));
