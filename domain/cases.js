@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { defineErrors } from './errors.js';
 import { clientId, flag, oneOf, pageFields, queryFlag, text, uuid, version } from './fields.js';
 import { changesSchema, clearField, labelsOf, longTextField, optionalTextField, requiredTextField } from './recordFields.js';
+import { fold } from './typedText.js';
 
 export const CASE_STATUS_LABELS = { open: 'Open', in_progress: 'In progress', on_hold: 'On hold', closed: 'Closed', archived: 'Archived' };
 export const CASE_STATUSES = Object.keys(CASE_STATUS_LABELS);
@@ -53,7 +54,7 @@ export const formatRefCode = (refNumber) => `C-${String(refNumber).padStart(4, '
 
 /** The number in `42`, `c-42`, `#42` or `C-0042`; null for any other text. */
 export function parseRefCode(typed) {
-  const match = /^(?:c\s*[-‐-―]?|#)?\s*(\d{1,9})$/i.exec(typed.normalize('NFKC').trim());
+  const match = /^(?:c\s*-?|#)?\s*(\d{1,9})$/.exec(fold(typed).trim());
   return match && Number(match[1]);
 }
 

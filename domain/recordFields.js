@@ -34,6 +34,3 @@ export function searchTexts(fields, record) {
   const textsOf = (kind) => Object.keys(fields).flatMap((name) => (fields[name].search === kind && record[name]) || []);
   return { names: textsOf('name'), prose: textsOf('prose') };
 }
-
-/** Whether a record must be indexed again after `changes`, which are keyed by field. */
-export const changesSearch = (fields, changes) => Object.keys(changes).some((name) => fields[name]?.search);

@@ -1,79 +1,63 @@
-import { parseRefCode } from './cases.js';
-
-/** Longer words are told apart by their first letters only. */
-const LONGEST_TERM = 24;
+// What a search covers and how its terms combine, for the server and for the cases saved on a device.
+import { CASE_FIELDS, formatRefCode, parseRefCode } from './cases.js';
+import { answerSearchTexts } from './checklists.js';
+import { MEDIA_FIELDS } from './media.js';
+import { NOTE_FIELDS } from './notes.js';
+import { searchTexts } from './recordFields.js';
+import { beginningsOf, searchParts } from './searchWords.js';
+import { TASK_FIELDS } from './tasks.js';
+import { fold } from './typedText.js';
 
 export const MATCH_LABELS = { case: 'case details', task: 'tasks', note: 'notes', media: 'photos and files', checklist: 'the checklist' };
 
-// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and the soft hyphen. Other scripts need their marks.
-const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\u00ad/g;
-// Letters that Unicode does not split into a base and an accent.
-const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ς: 'σ' };
-const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
-// Thai, Lao, Myanmar, Khmer, kana, Han and Hangul: a word can begin anywhere in a run of these.
-const UNSPACED_RUN = /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{3134f}]+)/u;
-const WORD = /[\p{L}\p{N}\p{M}]+/gu;
+/** The server's index stores a source by its place here, so add new ones at the end. It has room for eight. */
+export const SOURCES = Object.keys(MATCH_LABELS);
 
-/** Text without letter case or accents. */
-export const fold = (text) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENTS, '')
-    .normalize('NFC')
-    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter]);
+export const NO_TEXTS = { names: [], prose: [] };
 
-function* wordsOf(text) {
-  for (const word of new Set(fold(text).match(WORD))) {
-    // Splitting on a captured group puts the unspaced runs at the odd places.
-    for (const [index, piece] of word.split(UNSPACED_RUN).entries()) {
-      if (piece) yield { letters: [...piece], unspaced: index % 2 === 1 };
-    }
-  }
+/** For each source, the texts of one of its records, as `indexWords` takes them. */
+export const SEARCH_TEXTS = {
+  case(record) {
+    const { names, prose } = searchTexts(CASE_FIELDS, record);
+    return { names, prose: [...prose, formatRefCode(record.refNumber)] };
+  },
+  task: (task) => searchTexts(TASK_FIELDS, task),
+  note: (note) => searchTexts(NOTE_FIELDS, note),
+  media: (item) => (item.state === 'ready' ? searchTexts(MEDIA_FIELDS, item) : NO_TEXTS),
+  checklist: (item) => ({ names: [], prose: answerSearchTexts(item) }),
+};
+
+export const sourceBit = (source) => 1 << SOURCES.indexOf(source);
+export const sourcesIn = (bits) => SOURCES.filter((source) => bits & sourceBit(source));
+
+/** The number of the case that a search names: by a reference alone, in any spelling, or by one as it is printed among other words. */
+export function referenceIn(typed) {
+  const printed = /(?:^|[^a-z\d-])c-?(\d{4,9})(?![a-z\d])/.exec(fold(typed));
+  return parseRefCode(typed) ?? (printed && Number(printed[1]));
 }
 
-const pairsOf = (letters) => letters.slice(1).map((letter, index) => letters[index] + letter);
-
-/** Every term under which these texts can be found: each beginning of each word. */
-export function indexTerms(texts) {
-  const terms = new Set();
-  for (const { letters, unspaced } of wordsOf(texts.join(' '))) {
-    if (unspaced) {
-      for (const term of [...letters, ...pairsOf(letters)]) terms.add(term);
-    } else {
-      let beginning = '';
-      for (const letter of letters.slice(0, LONGEST_TERM)) terms.add((beginning += letter));
-    }
-  }
-  return terms;
+export function holdsTerm(words, term) {
+  const beginnings = beginningsOf(term);
+  return words.some((word) => beginnings.some((beginning) => word.startsWith(beginning)));
 }
 
-/** The terms that must all be present for a search to match. */
-export function queryTerms(query) {
-  const terms = [...wordsOf(query)].flatMap(({ letters, unspaced }) =>
-    unspaced && letters.length > 1 ? pairsOf(letters) : letters.slice(0, LONGEST_TERM).join('')
-  );
-  return [...new Set(terms)];
-}
+// "Holders" is an array with an element for each case: the bits of those of its sources that hold something, and 0 if none does.
 
-export const caseSearchTexts = (record) => [
-  record.title,
-  record.description,
-  record.locationText,
-  record.externalRef,
-  record.refCode,
-  record.refNumber,
-];
-export const taskSearchTexts = (task) => [task.title, task.notes];
+export const holdersOfBoth = (first, second) => first.map((bits, index) => (bits && second[index] ? bits | second[index] : 0));
+const holdersOfEither = (first, second) => first.map((bits, index) => bits | second[index]);
+
+/** For one of `searchParts`, given the holders of each of its terms. */
+export const holdersOfPart = (part, holdersOfTerm) => part.map((terms) => terms.map(holdersOfTerm).reduce(holdersOfBoth)).reduce(holdersOfEither);
 
 /**
- * The server's search, for one case saved on a device. `termsBySource` maps keys of MATCH_LABELS to the results of `indexTerms`.
- * Returns the sources that matched, or null when the case does not match.
+ * The server's search, over cases that are `{ refNumber, words }`, where `words` maps sources to results of `indexWords`. For each case
+ * it returns the sources that matched, or null.
  */
-export function matchCase(query, caseRecord, termsBySource) {
-  if (parseRefCode(query) === caseRecord.refNumber) return ['case'];
-  const terms = queryTerms(query);
-  const sources = Object.entries(termsBySource);
-  if (terms.length === 0 || !terms.every((term) => sources.some(([, known]) => known.has(term)))) return null;
-  return sources.filter(([, known]) => terms.some((term) => known.has(term))).map(([source]) => source);
+export function matchCases(typed, cases) {
+  const holdersOfTerm = (term) =>
+    cases.map(({ words }) => Object.keys(words).reduce((bits, source) => (holdsTerm(words[source], term) ? bits | sourceBit(source) : bits), 0));
+  const ofParts = searchParts(typed).map((part) => holdersOfPart(part, holdersOfTerm));
+  const holders = ofParts.length > 0 ? ofParts.reduce(holdersOfBoth) : [];
+  const referenced = referenceIn(typed);
+  return cases.map(({ refNumber }, index) => (refNumber === referenced ? ['case'] : holders[index] ? sourcesIn(holders[index]) : null));
 }

@@ -17,12 +17,11 @@ test('search finds word beginnings in any order, whatever the letter case, accen
   await owner.post(`/cases/${valve.id}/tasks`, { title: 'Order gaskets', notes: 'From the Leeds depot' });
   const search = (q) => owner.get(`/cases?q=${encodeURIComponent(q)}`);
 
-  // Field scenario 13 is the first.
   for (const q of ['valvula', 'PRES válv', 'Va\u0301lvula', 'strasse', 'wo 7781', 'WO-77', 'leeds valv', ' presion, ']) {
     assert.deepEqual(titles(await search(q)), ['Válvula de presión'], q);
   }
   for (const q of ['ポンプ', '駅', 'ﾎﾟﾝﾌﾟ 東京', 'протокол']) assert.deepEqual(titles(await search(q)), ['東京駅のポンプ点検'], q);
-  for (const q of ['alvula', 'valvula ポンプ', '京東', '%', "'; --"]) assert.deepEqual(await search(q), [], q);
+  for (const q of ['ula', 'epot', 'valvula ポンプ', '京東', '%', "'; --"]) assert.deepEqual(await search(q), [], q);
   assert.deepEqual((await search('leeds valv'))[0].matchedIn.sort(), ['case', 'task']);
 
   await owner.patch(`/cases/${valve.id}`, { version: 1, title: 'Boiler' });
@@ -91,10 +90,7 @@ test('every filter, sort and page size agrees with plain filtering, whichever wa
   });
   // Small thresholds make this small organisation take the paths of a large one.
   const effort = fc.record({
-    sample: fc.constantFrom(4, 128),
-    compared: fc.constantFrom(1, 200),
-    walkAdvantage: fc.constantFrom(0, 2, Infinity),
-    walkPerResult: fc.constantFrom(1, 200),
+    walkAdvantage: fc.constantFrom(0, 1, 45, Infinity),
     counted: fc.constantFrom(5, 1000),
     countedAmong: fc.constantFrom(7, 1000),
   });

@@ -5,7 +5,6 @@ import { parseRefCode } from '../cases.js';
 import { addDays, dueGroup, dueShortcuts, formatPlainDate, isOverdue, toPlainDate, wallClock } from '../dates.js';
 import { email, plainDate } from '../fields.js';
 import { ACTIONS, authorise, can } from '../permissions.js';
-import { indexTerms, matchCase, queryTerms } from '../search.js';
 
 const SEEDED = { seed: 1, numRuns: 300 };
 
@@ -38,25 +37,6 @@ test('dates must exist, and addresses must be one address', () => {
 
 test('references are read as people type them', () => {
   assert.deepEqual(['42', 'c-42', ' C-0042 ', 'c 42', 'C–42', '４２', 'pump 42', ''].map(parseRefCode), [42, 42, 42, 42, 42, 42, null, null]);
-});
-
-test('any text is found by its own beginning, in any letter case or Unicode form', () => {
-  const text = fc.string({ unit: fc.constantFrom(...'aZéÑßøΩάЖй9 -/東京ポンก한'), maxLength: 40 });
-  fc.assert(
-    fc.property(text, fc.nat(40), (written, length) => {
-      const terms = indexTerms([written]);
-      const typed = written.slice(0, length);
-      return [typed, typed.toUpperCase(), typed.normalize('NFD')].every((query) => queryTerms(query).every((term) => terms.has(term)));
-    }),
-    SEEDED
-  );
-});
-
-test('a saved case says where it matched', () => {
-  const terms = { case: indexTerms(['Válvula']), task: indexTerms(['Order gaskets']), note: indexTerms(['Key at reception']) };
-  assert.deepEqual(matchCase('gask valv', { refNumber: 7 }, terms), ['case', 'task']);
-  assert.deepEqual(matchCase('c-7', { refNumber: 7 }, terms), ['case']);
-  assert.equal(matchCase('gask roof', { refNumber: 7 }, terms), null);
 });
 
 test('the app offers exactly what the server allows, and a higher role never allows less', () => {

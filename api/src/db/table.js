@@ -18,8 +18,9 @@ const withoutUndefined = (values) => Object.fromEntries(Object.entries(values).f
  * - `fields`: the record's declaration in `domain`, which gives the sealed texts and the values that a new record starts with.
  * - `columns` are stored in the clear. The `sealed` fields are stored together in one encrypted column that is bound to the row.
  * - `defaults`: for what only the server sets. Anything else starts as null, whatever its SQL default.
+ * - `onWrite(before, after)` follows each `insert`, which has no `before`, and each `update`.
  */
-export function defineTable(name, { fields = {}, columns, sealed: alsoSealed = [], defaults, orgColumn = 'orgId' }) {
+export function defineTable(name, { fields = {}, columns, sealed: alsoSealed = [], defaults, onWrite, orgColumn = 'orgId' }) {
   const sealed = [...sealedNames(fields), ...alsoSealed];
   const clear = { id: { type: DataTypes.UUID, primaryKey: true }, ...(orgColumn === 'orgId' && { orgId: DataTypes.UUID }), ...columns };
   const attributes = sealed.length > 0 ? { ...clear, sealed: DataTypes.BLOB } : clear;
@@ -102,6 +103,7 @@ export function defineTable(name, { fields = {}, columns, sealed: alsoSealed = [
     insert(values) {
       const record = { ...blank, ...withoutUndefined(requireKnown(values)), ...(orgColumn === 'orgId' && { orgId: currentOrg() }) };
       write(sql`INSERT INTO ${tableName} (${columnList}) VALUES (${join(names.map((column) => storedValue(record, column)))})`);
+      onWrite?.(null, record);
       return record;
     },
 
@@ -116,6 +118,7 @@ export function defineTable(name, { fields = {}, columns, sealed: alsoSealed = [
       const changed = names.filter((column) => (column === 'sealed' ? sealed.some(differs) : differs(column)));
       const assignments = changed.map((column) => sql`${raw(quote(column))} = ${storedValue(after, column)}`);
       if (changed.length > 0) write(sql`UPDATE ${tableName} SET ${join(assignments)} WHERE ${ownRows()} AND id = ${before.id}`);
+      onWrite?.(before, after);
       return after;
     },
 

@@ -4,10 +4,12 @@ import { DataTypes } from 'sequelize';
 import { beforeCommit, now, query, queryColumn, runEarly, write } from '../db/scope.js';
 import { empty, join, ofCase, ownRows, raw, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
+import { searchedAs } from './searchBacklog.js';
 
 const { ARRAY, BOOLEAN, DATE, DATEONLY, INTEGER, TEXT, UUID } = DataTypes;
 
 export const Case = defineTable('cases', {
+  onWrite: searchedAs('case'),
   fields: CASE_FIELDS,
   columns: {
     refNumber: INTEGER,
@@ -38,12 +40,11 @@ const taskSummary = (caseId) => sql`
     FROM (SELECT "assigneeMemberId", "dueDate", status = ANY(${OPEN_TASK_STATUSES}) AS open
           FROM tasks WHERE ${ofCase(caseId)} AND status <> 'cancelled') counted)`;
 
-function settle(caseId, { touchedAt = null, tasksChanged, terms = [] }) {
-  const isNeeded = tasksChanged || terms.length > 0;
+function settle(caseId, { touchedAt = null, tasksChanged }) {
   write(sql`
-    UPDATE cases SET "updatedAt" = greatest("updatedAt", ${touchedAt}), "termBits" = "termBits" | term_bits(${`{${terms.flat()}}`})
+    UPDATE cases SET "updatedAt" = greatest("updatedAt", ${touchedAt})
       ${tasksChanged ? sql`, ${taskSummary(caseId)}` : empty}
-    WHERE ${ownRows()} AND id = ${caseId} ${isNeeded ? empty : sql`AND "updatedAt" < ${touchedAt}`}`);
+    WHERE ${ownRows()} AND id = ${caseId} ${tasksChanged ? empty : sql`AND "updatedAt" < ${touchedAt}`}`);
 }
 
 const owedKey = (caseId) => `case ${caseId}`;
@@ -56,11 +57,6 @@ export function touchCase(caseId, { tasksChanged = false } = {}) {
   const owed = owedTo(caseId);
   owed.touchedAt = now();
   owed.tasksChanged ||= tasksChanged;
-}
-
-/** Adds hashed search terms to the case's Bloom filter. */
-export function markTerms(caseId, terms) {
-  if (terms.length > 0) (owedTo(caseId).terms ??= []).push(terms);
 }
 
 /** The case as it will stand after the commit. */
@@ -80,8 +76,6 @@ export const lockParentCases = (table, ids) =>
   Case.where(sql`id = ANY(ARRAY(SELECT "caseId" FROM ${raw(table.name)} WHERE ${ownRows()} AND id = ANY(${ids}))) ORDER BY id FOR ${raw(CASE_LOCK)}`);
 
 export const cachedCases = (ids) => Case.cachedWhere(sql`id = ANY(${ids})`);
-
-export const caseByReference = async (refNumber, statuses) => (await Case.where(sql`status = ANY(${statuses}) AND "refNumber" = ${refNumber}`))[0];
 
 /** Those of `ids` that are no case of this organisation. OFFSET 0 keeps it to one look-up by key for each. */
 export const missingCaseIds = (ids) =>

@@ -2,12 +2,14 @@ import { DataTypes } from 'sequelize';
 import { query, write } from '../db/scope.js';
 import { ofCase, ownRows, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
+import { searchedAs } from './searchBacklog.js';
 
 const { BOOLEAN, DATE, INTEGER, TEXT, UUID } = DataTypes;
 
 export const Checklist = defineTable('checklists', { columns: { caseId: UUID, shared: BOOLEAN }, sealed: ['name', 'sectionTitles'] });
 
 export const ChecklistItem = defineTable('checklist_items', {
+  onWrite: searchedAs('checklist'),
   columns: {
     caseId: UUID,
     section: INTEGER,

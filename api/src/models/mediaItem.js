@@ -3,10 +3,12 @@ import { DataTypes } from 'sequelize';
 import { query, write } from '../db/scope.js';
 import { all, join, ofCase, ownRows, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
+import { searchedAs } from './searchBacklog.js';
 
 const { BOOLEAN, DATE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 export const MediaItem = defineTable('media_items', {
+  onWrite: searchedAs('media'),
   fields: MEDIA_FIELDS,
   columns: {
     caseId: UUID,

@@ -3,10 +3,12 @@ import { DataTypes } from 'sequelize';
 import { query } from '../db/scope.js';
 import { all, join, ofCase, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
+import { searchedAs } from './searchBacklog.js';
 
 const { BOOLEAN, DATE, INTEGER, UUID } = DataTypes;
 
 export const Note = defineTable('notes', {
+  onWrite: searchedAs('note'),
   fields: NOTE_FIELDS,
   columns: {
     caseId: UUID,

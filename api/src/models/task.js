@@ -3,10 +3,12 @@ import { DataTypes } from 'sequelize';
 import { query, queryColumn, write } from '../db/scope.js';
 import { all, empty, join, ofCase, ownRows, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
+import { searchedAs } from './searchBacklog.js';
 
 const { BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
 
 export const Task = defineTable('tasks', {
+  onWrite: searchedAs('task'),
   fields: TASK_FIELDS,
   columns: {
     caseId: UUID,

@@ -1,18 +1,11 @@
 import { useEffect, useMemo, useReducer } from 'react';
 import { useQueryClient } from '@tanstack/react-query';
-import { CASE_COMPARATORS, CASE_STATUSES, isArchived, isMine, parseRefCode } from '@teamcase/domain/cases';
-import { answerSearchTexts, itemsOf } from '@teamcase/domain/checklists';
-import { caseSearchTexts, indexTerms, matchCase, taskSearchTexts } from '@teamcase/domain/search';
+import { CASE_COMPARATORS, CASE_STATUSES, isArchived, isMine } from '@teamcase/domain/cases';
+import { itemsOf } from '@teamcase/domain/checklists';
+import { matchCases, referenceIn, SEARCH_TEXTS } from '@teamcase/domain/search';
+import { indexWords } from '@teamcase/domain/searchWords';
 import { recordsOf } from '../services/sync/lists';
 import { useMember } from './session';
-
-// By the first type of change that a case's query watches.
-const SEARCH_TEXTS = {
-  task: taskSearchTexts,
-  note: (note) => [note.body],
-  media: (item) => [item.caption, item.fileName],
-  checklist: (checklist) => itemsOf(checklist).flatMap(answerSearchTexts),
-};
 
 /** The newest copy on the device of each case, from whichever list or screen fetched it: `{ record, fetchedAt }` by id. */
 export function savedCaseCopies(queryClient) {
@@ -26,23 +19,24 @@ export function savedCaseCopies(queryClient) {
   return copies;
 }
 
-// Fetched data is replaced and never changed, so its terms are worked out once.
-const knownTerms = new WeakMap();
-function termsOf(data, textsOf) {
-  if (!knownTerms.has(data)) knownTerms.set(data, indexTerms(recordsOf(data).flatMap(textsOf)));
-  return knownTerms.get(data);
+// Fetched data is replaced and never changed, so its words are worked out once.
+const knownWords = new WeakMap();
+function wordsOf(source, data) {
+  const records = source === 'checklist' ? recordsOf(data).flatMap(itemsOf) : recordsOf(data);
+  if (!knownWords.has(data)) knownWords.set(data, indexWords(records.map(SEARCH_TEXTS[source])));
+  return knownWords.get(data);
 }
 
 function search(queryClient, cases, q) {
-  const terms = new Map(cases.map((record) => [record.id, { case: termsOf(record, caseSearchTexts) }]));
+  const known = new Map(cases.map((record) => [record.id, { refNumber: record.refNumber, words: { case: wordsOf('case', record) } }]));
   for (const { meta, state } of queryClient.getQueryCache().getAll()) {
+    // The first type of change that a case's query watches.
     const source = meta?.watches?.[0];
-    const ofCase = terms.get(meta?.caseId);
-    if (!ofCase || !SEARCH_TEXTS[source] || !state.data) continue;
-    const found = termsOf(state.data, SEARCH_TEXTS[source]);
-    ofCase[source] = ofCase[source] ? new Set([...ofCase[source], ...found]) : found;
+    const words = known.get(meta?.caseId)?.words;
+    if (words && source !== 'case' && SEARCH_TEXTS[source] && state.data) words[source] = wordsOf(source, state.data).concat(words[source] ?? []);
   }
-  return cases.map((record) => ({ ...record, matchedIn: matchCase(q, record, terms.get(record.id)) })).filter(({ matchedIn }) => matchedIn);
+  const matches = matchCases(q, [...known.values()]);
+  return cases.map((record, index) => ({ ...record, matchedIn: matches[index] })).filter(({ matchedIn }) => matchedIn);
 }
 
 const withoutMatch = (record) => (record.matchedIn ? { ...record, matchedIn: undefined } : record);
@@ -52,7 +46,7 @@ export function filterSavedCases(queryClient, member, { status, mine, q, sort = 
   const saved = [...savedCaseCopies(queryClient).values()].map(({ record }) => record);
   const scoped = mine ? saved.filter((record) => isMine(member, record)) : saved;
   const found = q?.trim() ? search(queryClient, scoped, q) : scoped.map(withoutMatch);
-  const refNumber = q && parseRefCode(q);
+  const refNumber = q && referenceIn(q);
   return {
     cases: found
       .filter((record) => (status ? record.status === status : !isArchived(record)))

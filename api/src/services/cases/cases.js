@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { diff } from '@teamcase/domain/activity';
-import { CASE_FIELDS, caseErrors, formatRefCode, isArchived, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
+import { caseErrors, isArchived, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
 import { authorise, isAdmin } from '@teamcase/domain/permissions';
-import { changesSearch } from '@teamcase/domain/recordFields';
-import { caseSearchTexts } from '@teamcase/domain/search';
 import { now } from '../../db/scope.js';
 import { Case, lockNextRefNumber, missingCaseIds, rereadCase, shiftTally } from '../../models/case.js';
 import { Organisation } from '../../models/organisation.js';
-import { indexForSearch } from '../../models/searchEntry.js';
+import { updateSearchOfCases } from '../../models/searchBacklog.js';
 import { setTasksPending } from '../../models/task.js';
 import { recordActivity, recordChanges } from './activity.js';
 import { applyTemplate } from '../checklists/applyTemplate.js';
@@ -18,8 +16,6 @@ import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.
 import { notifyOfCaseStatus } from '../notifications/occasions.js';
 
 const ACTIVITY = { ownTypes: { ownerMemberId: 'owner_changed', status: 'status_changed' }, restType: 'case_updated' };
-
-const indexCase = (record) => indexForSearch(record.id, 'case', record.id, caseSearchTexts({ ...record, refCode: formatRefCode(record.refNumber) }));
 
 export const getCase = async (caseId) => presentCase(await Case.get(caseId));
 
@@ -33,7 +29,6 @@ export async function createCase(member, { id = randomUUID(), ownerMemberId = me
 
   const caseRecord = Case.insert({ ...fields, id, refNumber, ownerMemberId, createdBy: member.id, createdAt: now(), updatedAt: now() });
   shiftTally(caseRecord, { to: caseRecord.status });
-  indexCase(caseRecord);
   recordActivity(member, id, 'case_created', { subject: caseRecord.title });
   if (!templateId) return presentCase(caseRecord);
   await applyTemplate(member, caseRecord, templateId);
@@ -68,7 +63,6 @@ export async function changeCase(member, before, values) {
       announce({ type: 'task', id: after.id, caseId: after.id });
     }
   }
-  if (changesSearch(CASE_FIELDS, changes)) indexCase(after);
   recordChanges(member, after.id, changes, ACTIVITY);
   announce({ type: 'case', id: after.id, caseId: after.id });
   return after;
@@ -96,6 +90,7 @@ export async function deleteCase(member, caseId) {
   const deleted = presentCase(caseRecord);
   await discardCaseFiles(caseId);
   Case.remove(caseId);
+  updateSearchOfCases([caseRecord.refNumber]);
   shiftTally(caseRecord, { from: caseRecord.status });
   for (const type of ['case', 'task']) announce({ type, id: caseId, caseId });
   return deleted;

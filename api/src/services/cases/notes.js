@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { diff } from '@teamcase/domain/activity';
-import { NOTE_ACTIONS, NOTE_FIELDS, NOTE_LIMITS, noteErrors } from '@teamcase/domain/notes';
+import { NOTE_ACTIONS, NOTE_LIMITS, noteErrors } from '@teamcase/domain/notes';
 import { authorise, can } from '@teamcase/domain/permissions';
-import { changesSearch } from '@teamcase/domain/recordFields';
 import * as z from 'zod';
 import { now } from '../../db/scope.js';
 import { Case } from '../../models/case.js';
 import { Note, noteExtent, notesOfCase } from '../../models/note.js';
-import { indexForSearch, removeFromSearch } from '../../models/searchEntry.js';
+import { updateSearch } from '../../models/searchBacklog.js';
 import { Task } from '../../models/task.js';
 import { recordActivity } from './activity.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
@@ -18,7 +17,6 @@ import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 const CURSOR = cursorOf(z.boolean(), cursorParts.count);
 
 const presentNote = (note) => ({ ...note, shared: note.sharedBy !== null });
-const indexNote = (note) => indexForSearch(note.caseId, 'note', note.id, [note.body]);
 
 // The log never quotes a note, so that deleting one leaves none of its text behind.
 function logNote(member, { id, caseId }, type, payload) {
@@ -43,7 +41,6 @@ export async function createNote(member, caseId, { id = randomUUID(), taskId = n
   if (count >= NOTE_LIMITS.perCase) throw noteErrors.tooManyNotes();
 
   const note = Note.insert({ id, caseId, taskId, body, ordinal: lastOrdinal + 1, createdBy: member.id, createdAt: now() });
-  indexNote(note);
   logNote(member, note, 'note_added', task && { taskId, subject: task.title });
   return presentNote(note);
 }
@@ -73,7 +70,6 @@ export async function updateNote(member, noteId, { version, ...asked }) {
       sharedBy: sharerAfter(member, caseRecord, before, { body, shared }),
     })
   );
-  if (changesSearch(NOTE_FIELDS, changes)) indexNote(note);
   if (changes.body) logNote(member, note, 'note_edited');
   if (changes.pinned) logNote(member, note, note.pinned ? 'note_pinned' : 'note_unpinned');
   if (note.shared !== presentNote(before).shared) logNote(member, note, note.shared ? 'note_shared' : 'note_unshared');
@@ -84,7 +80,7 @@ export async function deleteNote(member, noteId) {
   const [caseRecord, note] = await lockCaseOf(Note, noteId);
   authorise(member, 'editNote', caseRecord, note);
   Note.remove(noteId);
-  removeFromSearch(note.caseId, 'note', noteId);
+  updateSearch('note', note, null);
   logNote(member, note, 'note_deleted');
   return presentNote(note);
 }

@@ -1,9 +1,8 @@
-import { answerSearchTexts, formatAnswer, readAnswer } from '@teamcase/domain/checklists';
+import { formatAnswer, readAnswer } from '@teamcase/domain/checklists';
 import { errors, invalidField, Refusal } from '@teamcase/domain/errors';
 import { authorise, can } from '@teamcase/domain/permissions';
 import { now } from '../../db/scope.js';
 import { ChecklistItem, itemsAmong, photosOfItem, recountUnanswered } from '../../models/checklist.js';
-import { indexForSearch, removeFromSearch } from '../../models/searchEntry.js';
 import { recordActivity } from '../cases/activity.js';
 import { lockCase, lockCaseOf, requireVersion } from '../cases/caseAccess.js';
 import { announceChecklist, presentItem } from './checklists.js';
@@ -12,12 +11,6 @@ import { findInCase } from '../common/lookUps.js';
 function changeItem(item, values) {
   announceChecklist(item.caseId);
   return ChecklistItem.update(item, values);
-}
-
-function indexAnswer(before, after) {
-  const texts = answerSearchTexts(after);
-  if (texts.length > 0) indexForSearch(after.caseId, 'checklist', after.id, texts);
-  else if (answerSearchTexts(before).length > 0) removeFromSearch(after.caseId, 'checklist', after.id);
 }
 
 /** Any refusal comes before the first write. */
@@ -30,7 +23,6 @@ function storeAnswer(member, before, { version, value: typed }) {
 
   const author = value === null ? { answeredBy: null, answeredAt: null } : { answeredBy: member.id, answeredAt: now() };
   const after = changeItem(before, { ...author, value, version: version + 1 });
-  indexAnswer(before, after);
   const changes = { answer: { from: formatAnswer(before), to: formatAnswer(after) } };
   recordActivity(member, after.caseId, 'checklist_answered', { checklistItemId: after.id, subject: after.label, changes });
   return after;

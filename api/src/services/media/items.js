@@ -1,12 +1,10 @@
 import { diff } from '@teamcase/domain/activity';
 import { errors } from '@teamcase/domain/errors';
-import { canMoveMedia, MEDIA_FIELDS } from '@teamcase/domain/media';
+import { canMoveMedia } from '@teamcase/domain/media';
 import { authorise } from '@teamcase/domain/permissions';
-import { changesSearch } from '@teamcase/domain/recordFields';
 import { Case } from '../../models/case.js';
 import { Folder } from '../../models/folder.js';
 import { MediaItem, readyMedia, readyMediaAmong } from '../../models/mediaItem.js';
-import { indexForSearch } from '../../models/searchEntry.js';
 import { Task } from '../../models/task.js';
 import { recordActivity } from '../cases/activity.js';
 import { lockCase, lockCaseOf } from '../cases/caseAccess.js';
@@ -21,7 +19,6 @@ const CURSOR = cursorOf(cursorParts.time, cursorParts.id);
 export const isReady = (item) => item.state === 'ready';
 export const aboutItem = (item) => ({ mediaId: item.id, subject: item.fileName });
 export const announceMedia = ({ id, caseId }) => announce({ type: 'media', id, caseId });
-export const indexMedia = (item) => indexForSearch(item.caseId, 'media', item.id, [item.fileName, item.caption]);
 
 export function presentMedia(item) {
   const { parts, captureTimeKnown, ...fields } = item;
@@ -68,7 +65,6 @@ export async function updateMedia(member, mediaId, values) {
   if (isReady(after)) {
     const changes = diff(before, values);
     const { caption, folderId, taskId } = changes;
-    if (changesSearch(MEDIA_FIELDS, changes)) indexMedia(after);
     if (caption || taskId) recordActivity(member, caseId, 'media_updated', { ...aboutItem(after), changes: caption && { caption } });
     if (folderId) recordMove(member, caseId, folder, 1);
     announceMedia(after);

@@ -5,7 +5,7 @@ import { isBackupRunning } from '../../db/backupLock.js';
 import { enqueue } from '../../db/jobQueue.js';
 import { asSystem, inOrganisation } from '../../db/scope.js';
 import { chooseCover, MediaItem, storageKeysOfCase, uploadsIdleSince } from '../../models/mediaItem.js';
-import { removeFromSearch } from '../../models/searchEntry.js';
+import { updateSearch } from '../../models/searchBacklog.js';
 import { recordActivity } from '../cases/activity.js';
 import { recountItemPhotos } from '../checklists/answers.js';
 import { lockCaseOf } from '../cases/caseAccess.js';
@@ -42,7 +42,7 @@ export async function deleteMedia(member, mediaId) {
   await removeItem(item);
   if (isReady(item)) {
     if (caseRecord.coverMediaId === item.id) chooseCover(item.caseId);
-    removeFromSearch(item.caseId, 'media', item.id);
+    updateSearch('media', item, null);
     recordActivity(member, item.caseId, 'media_deleted', aboutItem(item));
     announceMedia(item);
     await recountItemPhotos(item);

@@ -15,7 +15,7 @@ import { findInCase } from '../common/lookUps.js';
 import { typeOfContent } from './contentType.js';
 import { newStorageKey, readVariant, recordParts, storePart } from './files.js';
 import { inParts } from './inParts.js';
-import { aboutItem, announceMedia, indexMedia, isReady, presentMedia, visibleTo } from './items.js';
+import { aboutItem, announceMedia, isReady, presentMedia, visibleTo } from './items.js';
 import { expectPreviews, requestPreviews } from './previews.js';
 import { discardFiles } from './removal.js';
 
@@ -125,7 +125,6 @@ const readOriginal = (keyring, item, start, length) =>
 
 async function publish(member, stored, whole) {
   const item = MediaItem.update(stored, { ...whole, state: 'ready', kind: kindOf(whole.mimeType) });
-  indexMedia(item);
   recordActivity(member, item.caseId, 'media_added', aboutItem(item));
   announceMedia(item);
   await recountItemPhotos(item);

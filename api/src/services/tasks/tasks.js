@@ -3,12 +3,11 @@ import { diff } from '@teamcase/domain/activity';
 import { isArchived } from '@teamcase/domain/cases';
 import { invalidField, Refusal } from '@teamcase/domain/errors';
 import { authorise } from '@teamcase/domain/permissions';
-import { changesSearch, initialValues } from '@teamcase/domain/recordFields';
-import { taskSearchTexts } from '@teamcase/domain/search';
+import { initialValues } from '@teamcase/domain/recordFields';
 import { completionTime, isOpenTask, MAX_TASKS_PER_CASE, TASK_FIELDS, taskErrors } from '@teamcase/domain/tasks';
 import { now } from '../../db/scope.js';
 import { lockParentCases, touchCase } from '../../models/case.js';
-import { indexForSearch, removeFromSearch } from '../../models/searchEntry.js';
+import { updateSearch } from '../../models/searchBacklog.js';
 import { renumberTasks, Task, taskExtent, taskPositions } from '../../models/task.js';
 import { recordActivity, recordChanges } from '../cases/activity.js';
 import { linkableItemId } from '../checklists/answers.js';
@@ -27,7 +26,6 @@ const derivedFields = (task, caseRecord) => ({
   updatedAt: now(),
 });
 const announceTask = ({ id, caseId }) => announce({ type: 'task', id, caseId });
-const indexTask = (task) => indexForSearch(task.caseId, 'task', task.id, taskSearchTexts(task));
 const aboutTask = (task) => ({ taskId: task.id, subject: task.title });
 
 function recordTaskChanges(member, task, changes) {
@@ -42,7 +40,6 @@ function appendTasks(member, caseRecord, { count, lastPosition }, fieldsOfEach) 
     const placed = { id, caseId: caseRecord.id, position: lastPosition + index + 1, createdBy: member.id, createdAt: now() };
     const values = { ...NEW_TASK, ...fields, ...placed };
     const task = Task.insert({ ...values, ...derivedFields(values, caseRecord) });
-    indexTask(task);
     recordActivity(member, task.caseId, 'task_created', aboutTask(task));
     recordTaskChanges(member, task, diff(NEW_TASK, { assigneeMemberId: task.assigneeMemberId }));
     announceTask(task);
@@ -82,7 +79,6 @@ export async function changeTask(member, caseRecord, before, values) {
   }
 
   const after = Task.update(before, { ...values, ...derivedFields(wanted, caseRecord), version: before.version + 1 });
-  if (changesSearch(TASK_FIELDS, changes)) indexTask(after);
   touchCase(after.caseId, { tasksChanged: SUMMARISED_FIELDS.some((field) => changes[field]) });
   recordTaskChanges(member, after, changes);
   announceTask(after);
@@ -135,7 +131,7 @@ export async function deleteTask(member, taskId) {
   const [caseRecord, task] = await lockCaseOf(Task, taskId);
   authorise(member, 'deleteTask', caseRecord, task);
   Task.remove(taskId);
-  removeFromSearch(task.caseId, 'task', taskId);
+  updateSearch('task', task, null);
   touchCase(task.caseId, { tasksChanged: true });
   recordActivity(member, task.caseId, 'task_deleted', aboutTask(task));
   announceTask(task);

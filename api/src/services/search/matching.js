@@ -1,0 +1,55 @@
+// Finds the cases that a search matches, as references. Which of those the caller gets to see is left to the case list's own query.
+import { holdersOfBoth, holdersOfPart, holdsTerm, sourceBit } from '@teamcase/domain/search';
+import { searchParts } from '@teamcase/domain/searchWords';
+import { currentScope } from '../../db/scope.js';
+import { oldIndexFor } from '../../models/oldSearchIndex.js';
+import { readBacklog } from '../../models/searchBacklog.js';
+import { listBlocks, readShards } from '../../models/searchIndex.js';
+import { blockOf, CASES_PER_BLOCK, keyOf, markHolders } from './postings.js';
+import { readUpdates } from './sources.js';
+
+/** The stored index with its backlog laid over it. */
+async function openIndex(typed) {
+  const [stored, entries] = await Promise.all([listBlocks(), readBacklog()]);
+  const changes = entries.filter(({ changed }) => changed);
+  const updates = await readUpdates(changes);
+  const readOldIndex = changes.length < entries.length ? oldIndexFor(typed) : () => [];
+  const lastBlock = entries.reduce((last, { refNumber }) => Math.max(last, blockOf(refNumber)), Math.max(0, ...stored));
+
+  /** Maps each term to the sources that hold it, by reference. It is complete only for `blocks`. */
+  async function holdersOf(terms, blocks) {
+    const keys = [...new Set(terms.map(keyOf))];
+    const [shardsByKey, oldByTerm] = await Promise.all([
+      Promise.all(keys.map((key) => readShards(blocks, currentScope().keyring.hashTerm(key)))),
+      Promise.all(terms.map(readOldIndex)),
+    ]);
+    const holdersOfTerm = (term, index) => {
+      const found = new Uint8Array((lastBlock + 1) * CASES_PER_BLOCK);
+      for (const shard of shardsByKey[keys.indexOf(keyOf(term))]) markHolders(found, shard, term);
+      for (const { refNumber, source } of oldByTerm[index]) found[refNumber] |= sourceBit(source);
+      for (const { refNumber, source, words, replaces } of updates) {
+        if (replaces) found[refNumber] &= ~sourceBit(source);
+        if (holdsTerm(words, term)) found[refNumber] |= sourceBit(source);
+      }
+      return found;
+    };
+    return new Map(terms.map((term, index) => [term, holdersOfTerm(term, index)]));
+  }
+  return { stored, holdersOf };
+}
+
+const longestFirst = (a, b) => b[0][0].length - a[0][0].length;
+
+/** For each reference, the bits of the sources in which the search matched: 0 for a case that does not match. */
+export async function findMatches(typed) {
+  const { stored, holdersOf } = await openIndex(typed);
+  let [blocks, matches] = [stored, undefined];
+  // Long words are the rarest, and each leaves fewer blocks to read for the next.
+  for (const part of searchParts(typed).sort(longestFirst)) {
+    const holders = await holdersOf([...new Set(part.flat())], blocks);
+    const found = holdersOfPart(part, (term) => holders.get(term));
+    matches = matches ? holdersOfBoth(matches, found) : found;
+    blocks = blocks.filter((block) => matches.subarray(block * CASES_PER_BLOCK, (block + 1) * CASES_PER_BLOCK).some(Boolean));
+  }
+  return matches ?? new Uint8Array();
+}

@@ -1,0 +1,75 @@
+// The format of the search index. A shard is text with a line for each word: the word, then one private-use character, a posting, for
+// each case and source that holds it. A search is then a regular expression over a few kilobytes, and parses nothing.
+import { SOURCES } from '@teamcase/domain/search';
+import { beginningsOf, lettersOf } from '@teamcase/domain/searchWords';
+
+const FIRST_POSTING = 0xe000;
+const POSTINGS = '\ue000-\uf8ff';
+const MOST_SOURCES = 8;
+/** With eight sources each, this many cases fill the private-use area. */
+export const CASES_PER_BLOCK = 800;
+
+/** A word's first letters choose its shard, so that all words that begin with a term are in one. */
+const KEY_LENGTH = 3;
+/** A block's shards double in number when they pass this mean length. */
+const SHARD_LENGTH = 1200;
+
+const LINE = new RegExp(`\n([^${POSTINGS}]+)([^\n]+)`, 'g');
+
+export const blockOf = (refNumber) => Math.floor(refNumber / CASES_PER_BLOCK);
+
+export const keyOf = (word) => lettersOf(word).slice(0, KEY_LENGTH);
+
+const postingOf = ({ refNumber, source }) =>
+  String.fromCharCode(FIRST_POSTING + (refNumber % CASES_PER_BLOCK) * MOST_SOURCES + SOURCES.indexOf(source));
+
+/** Sets in `found`, which is indexed by reference, the bit of each source that holds the term. */
+export function markHolders(found, { block, text }, term) {
+  for (const [, postings] of text.matchAll(new RegExp(`\n(?:${beginningsOf(term).join('|')})[^${POSTINGS}]*([^\n]+)`, 'g'))) {
+    for (let at = 0; at < postings.length; at += 1) {
+      const place = postings.charCodeAt(at) - FIRST_POSTING;
+      found[block * CASES_PER_BLOCK + Math.floor(place / MOST_SOURCES)] |= 1 << (place % MOST_SOURCES);
+    }
+  }
+}
+
+// A term that is shorter than a key has a line of its own.
+function withShortBeginnings(words) {
+  const all = new Set(words);
+  for (const word of words) if (word === lettersOf(word)) all.add(word.slice(0, 1)).add(word.slice(0, 2));
+  return all;
+}
+
+function toShards(lines, leastCount, hashOf) {
+  let [count, length] = [leastCount || 1, 0];
+  for (const [word, postings] of lines) length += word.length + postings.length;
+  while (length > count * SHARD_LENGTH) count *= 2;
+
+  const shards = Array(count).fill('');
+  const shardByKey = new Map();
+  for (const [word, postings] of lines) {
+    const key = keyOf(word);
+    if (!shardByKey.has(key)) shardByKey.set(key, hashOf(key) % count);
+    shards[shardByKey.get(key)] += `\n${word}${postings}`;
+  }
+  return shards;
+}
+
+/** A block's shards after `updates`, each `{ refNumber, source, words, replaces }`. `hashOf` turns a key into a number. */
+export function updatedShards(shards, updates, hashOf) {
+  const replaced = updates.filter(({ replaces }) => replaces).map(postingOf);
+  const outdated = new RegExp(`[${replaced.join('')}]`, 'g');
+  const lines = new Map();
+  for (const [, word, postings] of shards.join('').matchAll(LINE)) {
+    const kept = postings.replace(outdated, '');
+    if (kept) lines.set(word, kept);
+  }
+  for (const update of updates) {
+    const posting = postingOf(update);
+    for (const word of withShortBeginnings(update.words)) {
+      const postings = lines.get(word) ?? '';
+      if (update.replaces || !postings.includes(posting)) lines.set(word, postings + posting);
+    }
+  }
+  return toShards(lines, shards.length, hashOf);
+}
