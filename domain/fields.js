@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { errors } from './errors.js';
+import { tidyAddress } from './typedText.js';
 
 export const PAGE_SIZE = { default: 50, max: 200 };
 
@@ -53,10 +54,9 @@ export const plainDate = (label) =>
 export const email = z
   .string(requiredOr('E-mail', 'E-mail must be text.'))
   .trim()
-  .toLowerCase()
-  .max(254, 'E-mail can be at most 254 characters.')
-  .regex(/^[^\s\p{C}@,;:<>()[\]"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u, 'Enter an e-mail address such as name@example.com.')
-  .normalize('NFC');
+  .max(254, { error: 'E-mail can be at most 254 characters.', abort: true })
+  .overwrite(tidyAddress)
+  .regex(/^[^\s\p{C}@,;:<>()[\]"\\]+@[\p{L}\p{N}\p{M}-]+(\.[\p{L}\p{N}\p{M}-]+)+$/u, 'Enter an e-mail address such as name@example.com.');
 
 export const version = z.int(requiredOr('Version', 'Version must be a whole number.')).min(0, 'Version must be a whole number.');
 

@@ -8,6 +8,10 @@ export const INVITE_ROLES = ['admin', 'user'];
 export const ROLE_LABELS = { owner: 'Owner', admin: 'Admin', user: 'User' };
 export const INVITE_LIFETIME_DAYS = 7;
 export const INVITE_MAILS_PER_DAY = { fromSender: 200, toAddress: 5 };
+export const MEMBERSHIPS_PER_PERSON = 100;
+export const INVITE_MAIL_PROBLEMS = ['delayed', 'refused'];
+/** What stays on the work of someone who has deleted their account. */
+export const ERASED_MEMBER = { userId: null, email: '', displayName: 'Former member' };
 
 function isTimeZone(name) {
   try {
@@ -28,21 +32,45 @@ export const profileSchema = z.object({ displayName });
 export const updateOrganisationSchema = z.object({ name: organisationName, timeZone }).partial();
 /** For the app, which leaves the time zone to the server: Hermes refuses valid ones, such as America/Buenos_Aires. */
 export const organisationFormSchema = updateOrganisationSchema.extend({ timeZone: requiredText('Time zone', 64).optional() });
+export const deleteOrganisationSchema = z.object({ name: requiredText('Organisation name', 200) });
 export const changeRoleSchema = z.object({ role: oneOf('Role', ROLES) });
 export const removeMemberQuerySchema = z.object({ reassignTo: uuid('The person who takes over').optional() });
 
 export const memberErrors = defineErrors({
   membershipAmbiguous: [400, 'You belong to several organisations. Name one of your memberships in the X-Member-Id header.'],
   membershipEnded: [403, 'You are not a member of this organisation.'],
+  inviteOnly: [
+    403,
+    'This server is invite-only. Ask an admin of your team to invite you, or whoever runs the server to let you create an organisation.',
+  ],
+  storageFull: [
+    413,
+    ({ megabytes }) => `This organisation has used its ${megabytes} MB of storage. Delete files for good, or ask whoever runs the server for more.`,
+  ],
+  tooManyOrganisations: [
+    422,
+    ({ limit }) => `One person can own ${limit} ${limit === 1 ? 'organisation' : 'organisations'} here. Delete or transfer one first.`,
+  ],
+  tooManyMemberships: [422, `One person can be in ${MEMBERSHIPS_PER_PERSON} organisations. Leave one first.`],
   alreadyMember: [422, 'Someone with this e-mail is already in the team.'],
   inviteClosed: [422, ({ status }) => `This invite is ${status}. Ask for a new one.`],
   inviteNotPending: [422, ({ status }) => `This invite was already ${status}.`],
   alreadyInvited: [422, 'This address already has a pending invite. Resend or cancel that one.'],
   ownerMustStay: [422, 'The owner cannot leave or be removed. Transfer ownership to another member first.'],
   ownerKeepsRole: [422, 'The owner cannot be demoted: an organisation always needs an owner to run it. Transfer ownership to another member first.'],
+  tooManyMails: [429, ({ limit }) => `An organisation can send ${limit} mails a day here. Try again tomorrow.`],
   tooManyInvites: [429, `You can send ${INVITE_MAILS_PER_DAY.fromSender} invites a day. Try again tomorrow.`],
   tooManyInvitesToAddress: [429, `This address was sent ${INVITE_MAILS_PER_DAY.toAddress} invites today. They can sign in with it to accept.`],
 });
+
+const asTyped = (name) =>
+  name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '') || name.trim();
+
+/** Whether someone has typed an organisation's name, whatever their keyboard did to its case, spaces and punctuation. */
+export const confirmsName = (typed, name) => asTyped(typed) === asTyped(name);
 
 // There is always one owner, so these two guards also keep the last admin from going.
 

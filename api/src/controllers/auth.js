@@ -1,11 +1,12 @@
 import { refreshSchema, requestCodeSchema, verifySchema } from '@teamcase/domain/accounts';
 import { parse as parseCookies } from 'cookie';
 import { config } from '../config.js';
-import { Tokens } from '../http/replySchemas.js';
+import { SignUp, Tokens } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
 import { clientNetwork } from '../middleware/rateLimits.js';
 import { endOtherSessions, endSession, refreshSession, SESSION_IDLE_MS } from '../services/accounts/sessions.js';
 import { requestCode, verify } from '../services/accounts/signIn.js';
+import { describeSignUp } from '../services/accounts/signUp.js';
 
 const COOKIE = 'teamcase_refresh';
 const cookieOptions = () => ({ httpOnly: true, sameSite: 'strict', path: '/auth', secure: config.publicUrl.startsWith('https:') });
@@ -22,6 +23,7 @@ function handOver({ accessToken, refreshToken }, { req, res }) {
 const presentedToken = ({ req, body }) => (usesCookie(req) ? parseCookies(req.headers.cookie ?? '')[COOKIE] : body.refreshToken);
 
 export default [
+  route('GET /auth/sign-up', { summary: 'Whether this server is invite-only', access: 'public', reply: SignUp }, describeSignUp),
   route('POST /auth/request-code', { summary: 'Mail a sign-in code and link', access: 'public', body: requestCodeSchema }, ({ body, req }) =>
     requestCode(body.email, clientNetwork(req))
   ),

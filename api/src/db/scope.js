@@ -55,6 +55,9 @@ export const inOrganisation = (orgId, work) =>
     return { ...scope, keyring: organisationKeyring(orgId, rows[0].wrappedKey) };
   }, work);
 
+/** Lets `read` open the sealed values of rows that were fetched from several organisations at once. It cannot reach the database. */
+export const withOrganisationKey = (orgId, wrappedKey, read) => storage.run({ orgId, keyring: organisationKeyring(orgId, wrappedKey) }, read);
+
 // Checks the session, finds the membership, and drops to the request role (as SET LOCAL ROLE does) in that organisation.
 const enterMembership = (sessionId, memberId) => sql`
   SELECT m.id, m."orgId", m."userId", m.role, o."wrappedKey",

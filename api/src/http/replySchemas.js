@@ -2,7 +2,7 @@
 import { CASE_STATUSES } from '@teamcase/domain/cases';
 import { ITEM_TYPE_LABELS } from '@teamcase/domain/checklists';
 import { MEDIA_KINDS, MEDIA_STATES } from '@teamcase/domain/media';
-import { INVITE_ROLES, ROLES } from '@teamcase/domain/members';
+import { INVITE_MAIL_PROBLEMS, INVITE_ROLES, ROLES } from '@teamcase/domain/members';
 import { MATCH_LABELS } from '@teamcase/domain/search';
 import { TASK_STATUSES } from '@teamcase/domain/tasks';
 import * as z from 'zod';
@@ -28,7 +28,7 @@ export const Organisation = record('Organisation', { id, name: text, timeZone: t
 
 export const Member = record('Member', {
   ...inOrganisation,
-  userId: id,
+  userId: id.nullable().describe('Null once the person has deleted their account. Their `email` is then empty.'),
   email: text,
   displayName: text,
   role: z.enum(ROLES),
@@ -44,9 +44,14 @@ export const Invite = record('Invite', {
   role: z.enum(INVITE_ROLES),
   invitedBy: id,
   status: z.enum(['pending', 'accepted', 'declined', 'cancelled', 'expired']),
+  mailProblem: z.enum(INVITE_MAIL_PROBLEMS).nullable().describe('Set when its latest mail is waiting for another try, or was refused for good.'),
   createdAt: time,
   expiresAt: time,
 });
+
+export const SignUp = record('SignUp', { inviteOnly: flag });
+
+export const Founding = record('Founding', { refusal: z.object({ code: text, message: text }).nullable() });
 
 export const Account = record('Account', {
   user: z.object({ id, email: text }),

@@ -20,3 +20,7 @@ export const RefreshToken = defineTable('refresh_tokens', {
   orgColumn: null,
   columns: { sessionId: UUID, tokenHash: TEXT, generation: INTEGER, createdAt: DATE, usedAt: DATE },
 });
+
+export const CountedMail = defineTable('counted_mails', { orgColumn: null, columns: { allowanceHash: TEXT, createdAt: DATE } });
+
+export const DeletedOrganisation = defineTable('deleted_organisations', { orgColumn: null, columns: { deletedBy: UUID, deletedAt: DATE } });

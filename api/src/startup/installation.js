@@ -4,6 +4,7 @@ import { closeJobQueue, openJobQueue } from '../db/jobQueue.js';
 import { migrate } from '../db/migrate.js';
 import { oneServerAtATime } from '../db/oneServerAtATime.js';
 import { prepareRequestRole } from '../db/requestRole.js';
+import { respellAddresses } from '../services/accounts/addresses.js';
 import { flushChanges } from '../services/common/changes.js';
 import { closeFiles } from '../services/media/files.js';
 import { lacksEmbeddedDatabase, refuseOtherUsersData } from './checks.js';
@@ -26,6 +27,7 @@ async function prepare() {
   try {
     await oneServerAtATime(declareQueues);
     await prepareRequestRole();
+    await respellAddresses();
   } catch (error) {
     await close();
     throw error;

@@ -5,6 +5,7 @@ export default async function ({ owner, colleague }) {
   const ofMember = { params: { id: colleague.id } };
   return {
     'PATCH /organisation': { body: { name: 'North Crew', timeZone: 'Europe/Paris' } },
+    'POST /organisation/delete': { body: { name: 'Another Crew' } },
     'GET /time-zones': {},
     'GET /members': {},
     'PATCH /members/me': { body: { displayName: 'Olivia' } },

@@ -10,6 +10,8 @@ import { after, test } from 'node:test';
 import { addDays, wallClock } from '@teamcase/domain/dates';
 import { reminderMoment } from '@teamcase/domain/notifications';
 import { SMTPServer } from 'smtp-server';
+import { config, loadConfig } from '../../src/config.js';
+import { sendMail } from '../../src/gateways/mail.js';
 import { eventually } from '../support/eventually.js';
 import { freePort } from '../support/freePort.js';
 import { createMailbox } from '../support/mailbox.js';
@@ -18,6 +20,10 @@ import { startServerProcess } from '../support/serverProcess.js';
 
 const smtpPort = await freePort();
 const { mails, waitForMail } = createMailbox();
+const refusals = new Map([
+  ['unknown@example.com', '5.1.1 No such user'],
+  ['blocked@example.com', 'Mailbox unavailable'],
+]);
 
 async function startMailServer() {
   const smtp = new SMTPServer({
@@ -25,8 +31,10 @@ async function startMailServer() {
     disableReverseLookup: true,
     closeTimeout: 100,
     onAuth: ({ username, password }, session, done) => done(password === 'p@ss word' ? null : new Error('Wrong password'), { user: username }),
-    onRcptTo: ({ address }, session, done) =>
-      done(address.startsWith('unknown') ? Object.assign(new Error('5.1.1 No such user'), { responseCode: 550 }) : null),
+    onRcptTo({ address }, session, done) {
+      const refusal = refusals.get(address);
+      done(refusal && Object.assign(new Error(refusal), { responseCode: 550 }));
+    },
     async onData(stream, { envelope }, done) {
       const raw = await readText(stream);
       // Undoes as much of quoted-printable as these mails need.
@@ -78,6 +86,25 @@ test('an address that the mail server does not know is pointed out at sign-in', 
   assert.deepEqual([status, Object.keys(body.error.fields)], [400, ['email']]);
 });
 
+const mailProblemOf = async ({ id }) => (await owner.get('/invites')).find((invite) => invite.id === id).mailProblem;
+
+test('an invite shows that its mail was refused, until it is sent again', async () => {
+  const invites = await Promise.all([...refusals.keys()].map((email) => owner.post('/invites', { email, role: 'user' })));
+  for (const invite of invites) await eventually(async () => (await mailProblemOf(invite)) === 'refused');
+  refusals.clear();
+  await owner.post(`/invites/${invites[1].id}/resend`);
+  await waitForMail(invites[1].email, /invited/);
+  assert.deepEqual(await Promise.all(invites.map(mailProblemOf)), ['refused', null]);
+});
+
+test('where TLS is required, a mail server without it gets neither the password nor the mail', async (t) => {
+  const { SMTP_URL, MAIL_FROM } = settings;
+  Object.assign(config, loadConfig({ SMTP_URL, MAIL_FROM, SMTP_REQUIRE_TLS: 'true' }));
+  const logged = t.mock.method(console, 'error', () => {});
+  await assert.rejects(sendMail({ to: newEmail(), subject: 'Secret', text: 'Secret' }), ({ cause }) => cause.command === 'STARTTLS');
+  assert.match(logged.mock.calls[0].arguments[0], /SMTP_REQUIRE_TLS/);
+});
+
 test('with the mail server down, sign-in says so and costs no attempt, and invites follow later, even after a restart', async () => {
   await stopMailServer();
   const email = newEmail();
@@ -87,6 +114,7 @@ test('with the mail server down, sign-in says so and costs no attempt, and invit
   }
   const [cancelled, kept] = await Promise.all([1, 2].map(() => owner.post('/invites', { email: newEmail(), role: 'user' })));
   await eventually(() => running.output().match(/Fault during job send-invite-mail/g)?.length >= 2);
+  assert.equal(await mailProblemOf(kept), 'delayed');
   await owner.delete(`/invites/${cancelled.id}`);
   assert.doesNotMatch(running.output(), /example\.com|p@ss/);
 
@@ -94,6 +122,7 @@ test('with the mail server down, sign-in says so and costs no attempt, and invit
   stopMailServer = await startMailServer();
   running = await startServerProcess(settings);
   await waitForMail(kept.email, /invited/);
+  await eventually(async () => (await mailProblemOf(kept)) === null);
   assert.equal((await requestCode(email)).status, 200);
   assert.equal(mails.filter(({ to }) => [kept.email, cancelled.email].includes(to)).length, 1);
 });

@@ -1,28 +1,40 @@
 import { randomUUID } from 'node:crypto';
+import { errors } from '@teamcase/domain/errors';
 import { authorise } from '@teamcase/domain/permissions';
 import { inOrganisation, now, takeTurn } from '../../db/scope.js';
-import { User } from '../../models/accounts.js';
-import { locateMemberships, Member } from '../../models/member.js';
+import { DeletedOrganisation, User } from '../../models/accounts.js';
+import { organisationsById } from '../../models/acrossOrganisations.js';
+import { Member } from '../../models/member.js';
 import { foundOrganisation, Organisation } from '../../models/organisation.js';
 import { announce } from '../common/changes.js';
 import { pendingInvitesTo } from '../team/joining.js';
 import { lockTeamAs, withOrganisation } from '../team/members.js';
+import { activeMembersOf, lockUser, refusalToFound } from './signUp.js';
 
-const readMembership = ({ id, orgId }) => inOrganisation(orgId, async () => withOrganisation(await Member.get(id)));
+async function membershipsOf(userId) {
+  const members = await activeMembersOf(userId);
+  const organisations = await organisationsById(members.map(({ orgId }) => orgId));
+  // One may have been deleted between the two reads.
+  return members.map((member) => ({ ...member, organisation: organisations.get(member.orgId) })).filter(({ organisation }) => organisation);
+}
 
 export async function describeAccount(userId) {
   const user = await User.get(userId);
-  const memberships = [];
-  for (const located of await locateMemberships(userId)) memberships.push(await readMembership(located));
-  return { user: { id: user.id, email: user.email }, memberships, invites: await pendingInvitesTo(user) };
+  return { user: { id: user.id, email: user.email }, memberships: await membershipsOf(userId), invites: await pendingInvitesTo(user) };
 }
 
 export async function createOrganisation(userId, { id = randomUUID(), name, displayName, timeZone }) {
-  takeTurn(`organisation ${id}`);
-  const earlier = (await locateMemberships(userId)).find(({ orgId }) => orgId === id);
-  if (earlier) return readMembership(earlier);
+  const user = await lockUser(userId);
+  // Only one can be the first on a new server.
+  takeTurn('founding');
+  const earlier = (await membershipsOf(userId)).find(({ orgId }) => orgId === id);
+  if (earlier) return earlier;
+  const refusal = await refusalToFound(user);
+  if (refusal) throw refusal;
+  // Its files may still be waiting for their removal, which would take the new ones too.
+  if (await DeletedOrganisation.find(id)) throw errors.idInUse();
 
-  const { email } = await User.get(userId);
+  const { email } = user;
   const organisation = { id, name, timeZone, ownerId: randomUUID(), createdAt: now() };
   await foundOrganisation(organisation);
   return inOrganisation(id, async () => {

@@ -8,6 +8,7 @@ import { hashToken, masterKeyring } from '../../crypto/masterKey.js';
 import { inAccounts, inMembership, now } from '../../db/scope.js';
 import { RefreshToken, Session } from '../../models/accounts.js';
 import { announceSessionsEnded } from '../common/changes.js';
+import { CLOCK_SKEW_MS } from '../upkeep/clock.js';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 export const SESSION_IDLE_MS = 60 * 24 * 3600_000;
@@ -23,7 +24,8 @@ function issueTokens(session, generation) {
 
 export function readAccessToken(accessToken) {
   try {
-    const { sub, sid, exp } = jwt.verify(accessToken, signingKey(), { algorithms: ['HS256'] });
+    const { sub, sid, iat, exp } = jwt.verify(accessToken, signingKey(), { algorithms: ['HS256'] });
+    if (iat * 1000 > Date.now() + CLOCK_SKEW_MS) throw new Error('Issued by a clock that ran ahead');
     return { userId: sub, sessionId: sid, expiresAt: exp * 1000 };
   } catch {
     throw errors.notSignedIn();
@@ -58,7 +60,7 @@ export async function endOtherSessions({ userId, sessionId }) {
 function isAcceptable(token, session) {
   const isNew = token.generation > session.usedGeneration;
   const replyMayBeLost = token.generation === session.usedGeneration && token.usedAt;
-  const isParallel = now() - (token.usedAt ?? token.createdAt) < PARALLEL_REFRESH_MS;
+  const isParallel = Math.abs(now() - (token.usedAt ?? token.createdAt)) < PARALLEL_REFRESH_MS;
   return (isNew || replyMayBeLost || isParallel) && now() - session.lastUsedAt < SESSION_IDLE_MS;
 }
 

@@ -7,11 +7,17 @@ import { hashEmail, hashToken, masterKeyring } from '../../crypto/masterKey.js';
 import { inAccounts, now, takeTurn } from '../../db/scope.js';
 import { sendMail } from '../../gateways/mail.js';
 import { SignInCode, User } from '../../models/accounts.js';
+import { invitesTo } from '../../models/acrossOrganisations.js';
+import { inviteStatus } from '../../models/invite.js';
+import { logFault } from '../../support/log.js';
+import { CLOCK_SKEW_MS } from '../upkeep/clock.js';
 import { startSession } from './sessions.js';
+import { activeMembersOf } from './signUp.js';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 const CODE_LIFETIME = 10 * MINUTE;
+const TIME_TO_OPEN_MAIL = 2 * MINUTE;
 const ATTEMPTS_PER_CODE = 5;
 const WRONG_CODES_PER_DAY = 20;
 const REQUEST_WINDOW = 15 * MINUTE;
@@ -19,8 +25,16 @@ const REQUESTS_PER_ADDRESS = 5;
 const REQUESTS_PER_IP = 200;
 
 const hashCode = (id, code) => masterKeyring.hash('sign-in code', `${id} ${code}`);
-const since = (milliseconds) => ({ [Op.gt]: new Date(now() - milliseconds) });
-const isLive = (request) => Boolean(request) && !request.usedAt && now() - request.createdAt < CODE_LIFETIME;
+
+// A request that is dated ahead was made while the clock ran fast. It counts for nothing.
+const latestCredible = () => new Date(now().getTime() + CLOCK_SKEW_MS);
+const since = (milliseconds) => ({ [Op.gt]: new Date(now() - milliseconds), [Op.lte]: latestCredible() });
+const timeLeft = (request) => (!request || request.usedAt || request.createdAt > latestCredible() ? 0 : CODE_LIFETIME - (now() - request.createdAt));
+const isLive = (request) => timeLeft(request) > 0;
+
+/** The newest first. */
+const requestsFor = (emailHash, milliseconds) =>
+  SignInCode.findAll({ where: { emailHash, createdAt: since(milliseconds) }, order: [['createdAt', 'DESC']] });
 
 const signInMail = (code, token) => ({
   subject: `${code} is your Team Case sign-in code`,
@@ -32,41 +46,56 @@ const signInMail = (code, token) => ({
   ].join('\n\n'),
 });
 
-async function refuseBeyond(limit, where) {
-  takeTurn(Object.values(where)[0]);
-  if ((await SignInCode.count({ where: { ...where, createdAt: since(REQUEST_WINDOW) } })) >= limit) {
-    throw accountErrors.tooManyCodes({ retryAfterSeconds: REQUEST_WINDOW / 1000 });
-  }
+async function isInATeamOrInvited(emailHash) {
+  const user = await User.findOne({ where: { emailHash } });
+  const [members, invites] = [await activeMembersOf(user?.id ?? randomUUID()), await invitesTo(emailHash)];
+  return members.length > 0 || invites.some((invite) => inviteStatus(invite) === 'pending');
 }
 
-/** Does the same whether or not the address has an account, so the reply tells nobody which. */
+/**
+ * Anyone can use up the limits of an address or a network, so neither may shut a person out. Past a limit, a mail is held back only
+ * while the newest one still leaves time to open it; and past the network's, from those who have nothing to sign in to.
+ */
+async function judgeRequest({ emailHash, ipHash }) {
+  takeTurn(ipHash);
+  takeTurn(emailHash);
+  await SignInCode.destroy({ where: { emailHash, createdAt: { [Op.gt]: latestCredible() } } });
+  const recent = await requestsFor(emailHash, REQUEST_WINDOW);
+  const coveredMs = timeLeft(recent[0]) - TIME_TO_OPEN_MAIL;
+  // The new code must be the newest, even if the clock has just been set back a little.
+  const createdAt = new Date(Math.max(now(), (recent[0]?.createdAt.getTime() ?? 0) + 1));
+
+  if ((await SignInCode.count({ where: { ipHash, createdAt: since(REQUEST_WINDOW) } })) >= REQUESTS_PER_IP) {
+    const refusal = accountErrors.tooManyCodesFromNetwork({ retryAfterSeconds: REQUEST_WINDOW / 1000 });
+    return { createdAt, refusal, sends: (await isInATeamOrInvited(emailHash)) && coveredMs <= 0 };
+  }
+  if (recent.length >= REQUESTS_PER_ADDRESS && coveredMs > 0) throw accountErrors.tooManyCodes({ retryAfterSeconds: Math.ceil(coveredMs / 1000) });
+  return { createdAt, sends: true };
+}
+
+/** Answers the same whether or not the address has an account, so the reply tells nobody which. */
 export async function requestCode(email, ipAddress) {
   const id = randomUUID();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const token = newToken();
-  const emailHash = hashEmail(email);
-  const ipHash = masterKeyring.hash('ip address', ipAddress);
-  await inAccounts(async () => {
-    await refuseBeyond(REQUESTS_PER_IP, { ipHash });
-    await refuseBeyond(REQUESTS_PER_ADDRESS, { emailHash });
-    SignInCode.insert({
-      id,
-      email,
-      emailHash,
-      ipHash,
-      codeHash: hashCode(id, code),
-      tokenHash: hashToken(token),
-      wrongAttempts: 0,
-      createdAt: now(),
-    });
+  const asker = { emailHash: hashEmail(email), ipHash: masterKeyring.hash('ip address', ipAddress) };
+  const { sends, refusal } = await inAccounts(async () => {
+    const { createdAt, ...verdict } = await judgeRequest(asker);
+    const secrets = { codeHash: hashCode(id, code), tokenHash: hashToken(token) };
+    if (verdict.sends) SignInCode.insert({ id, email, ...asker, ...secrets, wrongAttempts: 0, createdAt });
+    return verdict;
   });
-  try {
-    await sendMail({ to: email, ...signInMail(code, token) });
-  } catch (error) {
-    // A code that never left does not use up the person's allowance.
-    await inAccounts(() => SignInCode.destroy({ where: { id, wrongAttempts: 0 } }));
-    throw error;
-  }
+
+  const send = () =>
+    sendMail({ to: email, ...signInMail(code, token) }).catch(async (error) => {
+      // A code that never left does not use up the person's allowance.
+      await inAccounts(() => SignInCode.destroy({ where: { id, wrongAttempts: 0 } }));
+      throw error;
+    });
+  if (!refusal) return send();
+  // Not awaited: a slower refusal would give the person away.
+  if (sends) send().catch((error) => logFault('sending a sign-in mail', error.cause ?? error));
+  throw refusal;
 }
 
 /** Starts a session for an address that has been proved, making its account the first time. */
@@ -92,7 +121,7 @@ async function verifyCode(email, code) {
   const tokens = await inAccounts(async () => {
     const emailHash = hashEmail(email);
     takeTurn(emailHash);
-    const requests = await SignInCode.findAll({ where: { emailHash, createdAt: since(DAY) }, order: [['createdAt', 'DESC']] });
+    const requests = await requestsFor(emailHash, DAY);
     if (requests.reduce((sum, { wrongAttempts }) => sum + wrongAttempts, 0) >= WRONG_CODES_PER_DAY) throw accountErrors.codesLocked();
     const [newest] = requests;
     if (!isLive(newest) || newest.wrongAttempts >= ATTEMPTS_PER_CODE) return null;
@@ -107,4 +136,5 @@ async function verifyCode(email, code) {
 
 export const verify = ({ email, code, token }) => (token ? verifyLink(token) : verifyCode(email, code));
 
-export const forgetOldCodes = () => inAccounts(() => SignInCode.destroy({ where: { createdAt: { [Op.lt]: new Date(now() - DAY) } } }));
+export const forgetOldCodes = () =>
+  inAccounts(() => SignInCode.destroy({ where: { createdAt: { [Op.notBetween]: [new Date(now() - DAY), latestCredible()] } } }));

@@ -11,6 +11,7 @@ import { Task } from '../../models/task.js';
 import { recordActivity } from '../cases/activity.js';
 import { linkableItemId, recountItemPhotos } from '../checklists/answers.js';
 import { findRepeat, lockCase, lockCaseOf } from '../cases/caseAccess.js';
+import { allowFile } from '../common/allowances.js';
 import { findInCase } from '../common/lookUps.js';
 import { typeOfContent } from './contentType.js';
 import { newStorageKey, readVariant, recordParts, storePart } from './files.js';
@@ -33,6 +34,8 @@ export async function startUpload(member, caseId, { id = randomUUID(), capturedA
   if (earlier && earlier.uploadedBy !== member.id) throw errors.idInUse();
   if (!earlier || !isReady(earlier)) authorise(member, 'addToCase', caseRecord);
   if (earlier) return presentMedia(earlier);
+  const checked = checkFile(fields);
+  await allowFile(fields.sizeBytes);
 
   const place = {
     id,
@@ -47,7 +50,7 @@ export async function startUpload(member, caseId, { id = randomUUID(), capturedA
     capturedAt: capturedAt ? new Date(capturedAt) : now(),
     captureTimeKnown: Boolean(capturedAt),
   };
-  return presentMedia(MediaItem.insert({ ...fields, ...checkFile(fields), ...place, ...origin, ...withoutContent() }));
+  return presentMedia(MediaItem.insert({ ...fields, ...checked, ...place, ...origin, ...withoutContent() }));
 }
 
 /**

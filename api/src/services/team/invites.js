@@ -16,8 +16,8 @@ const EXPIRED_LISTED_DAYS = 30;
 const inDays = (days) => new Date(now().getTime() + days * DAY_MS);
 
 function present(invite) {
-  const { id, orgId, email, role, invitedBy, createdAt, expiresAt } = invite;
-  return { id, orgId, email, role, invitedBy, status: inviteStatus(invite), createdAt, expiresAt };
+  const { id, orgId, email, role, invitedBy, mailProblem, createdAt, expiresAt } = invite;
+  return { id, orgId, email, role, invitedBy, status: inviteStatus(invite), mailProblem, createdAt, expiresAt };
 }
 
 export function closeInvite(invite, status) {
@@ -64,7 +64,7 @@ async function lockInvite(caller, inviteId) {
 export async function resendInvite(caller, inviteId) {
   const [member, invite] = await lockInvite(caller, inviteId);
   if (invite.status !== 'pending') throw memberErrors.inviteNotPending(invite);
-  return send(member, Invite.update(invite, { invitedBy: member.id, expiresAt: inDays(INVITE_LIFETIME_DAYS) }));
+  return send(member, Invite.update(invite, { invitedBy: member.id, mailProblem: null, expiresAt: inDays(INVITE_LIFETIME_DAYS) }));
 }
 
 export async function cancelInvite(caller, inviteId) {

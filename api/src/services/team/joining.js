@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { errors } from '@teamcase/domain/errors';
-import { memberErrors } from '@teamcase/domain/members';
+import { MEMBERSHIPS_PER_PERSON, memberErrors } from '@teamcase/domain/members';
 import { inOrganisation, now } from '../../db/scope.js';
-import { User } from '../../models/accounts.js';
-import { Invite, inviteStatus, locateInvites } from '../../models/invite.js';
+import { invitesTo, membersById, organisationsById } from '../../models/acrossOrganisations.js';
+import { Invite, inviteStatus } from '../../models/invite.js';
 import { Member } from '../../models/member.js';
-import { Organisation } from '../../models/organisation.js';
+import { activeMembersOf, lockUser } from '../accounts/signUp.js';
 import { announce } from '../common/changes.js';
 import { closeInvite } from './invites.js';
 import { lockTeam, withOrganisation } from './members.js';
@@ -13,20 +13,24 @@ import { lockTeam, withOrganisation } from './members.js';
 const isPending = (invite) => inviteStatus(invite) === 'pending';
 
 export async function pendingInvitesTo(user) {
-  const invites = [];
-  for (const { id, orgId } of (await locateInvites(user.emailHash)).filter(isPending)) {
-    await inOrganisation(orgId, async () => {
-      const { role, expiresAt, invitedBy } = await Invite.get(id);
-      const [organisation, inviter] = await Promise.all([Organisation.get(orgId), Member.get(invitedBy)]);
-      invites.push({ id, role, expiresAt, organisationName: organisation.name, invitedByName: inviter.displayName });
-    });
-  }
-  return invites;
+  const invites = (await invitesTo(user.emailHash)).filter(isPending);
+  const inviters = await membersById(invites.map(({ invitedBy }) => invitedBy));
+  const organisations = await organisationsById(invites.map(({ orgId }) => orgId));
+  // An organisation may have been deleted between these reads.
+  return invites
+    .filter(({ orgId }) => organisations.has(orgId))
+    .map(({ id, role, expiresAt, orgId, invitedBy }) => ({
+      id,
+      role,
+      expiresAt,
+      organisationName: organisations.get(orgId).name,
+      invitedByName: inviters.get(invitedBy).displayName,
+    }));
 }
 
 async function withInvite(userId, inviteId, work) {
-  const user = await User.get(userId);
-  const located = (await locateInvites(user.emailHash)).find(({ id }) => id === inviteId);
+  const user = await lockUser(userId);
+  const located = (await invitesTo(user.emailHash)).find(({ id }) => id === inviteId);
   if (!located) throw errors.notFound();
   return inOrganisation(located.orgId, async () => {
     lockTeam();
@@ -51,6 +55,9 @@ export const acceptInvite = (userId, inviteId, { displayName }) =>
     const known = await Member.findOne({ where: { userId } });
     if (known?.active && invite.status === 'accepted') return withOrganisation(known);
     answer(invite, 'accepted');
+    // A member whose address was changed can find an invite waiting there. It must not alter their role.
+    if (known?.active) return withOrganisation(known);
+    if ((await activeMembersOf(userId)).length >= MEMBERSHIPS_PER_PERSON) throw memberErrors.tooManyMemberships();
     const joining = { userId, email: invite.email, displayName, role: invite.role, active: true, joinedAt: now() };
     const member = known ? Member.update(known, joining) : Member.insert({ id: randomUUID(), ...joining });
     announce({ type: 'member', id: member.id });

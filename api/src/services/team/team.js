@@ -19,7 +19,7 @@ async function getActiveMember(memberId) {
   return member;
 }
 
-async function changeMember(before, values) {
+export async function changeMember(before, values) {
   const member = Member.update(before, values);
   announce({ type: 'member', id: member.id });
   await cancelInvitesBeyondRole(member);
@@ -64,6 +64,19 @@ async function handOverWork(member, leaver, receiverId) {
   return { cases: caseIds.length, tasks: tasks.length };
 }
 
+/** Ends a membership, in the name of `member` and with the team locked. */
+export async function retireMember(member, leaver, receiverId) {
+  // Locking the leaver waits for those who are giving them work at this moment, and makes later ones wait and be refused. They lock a
+  // case before a member, so doing the same here keeps deadlocks rare.
+  await lockOpenWork(leaver.id);
+  await Member.get(leaver.id, { lock: 'UPDATE' });
+  const handedOver = await handOverWork(member, leaver, receiverId);
+  await revokeLinksOf(member, leaver.id);
+  await DeviceToken.destroy({ where: { memberId: leaver.id } });
+  await changeMember(leaver, { active: false });
+  return handedOver;
+}
+
 /** Resolves to how many cases and tasks were handed over. */
 export async function removeMember(caller, memberId, { reassignTo }) {
   const member = await lockTeamAs(caller);
@@ -72,14 +85,5 @@ export async function removeMember(caller, memberId, { reassignTo }) {
   const receiverId = reassignTo ?? (leaver.id === member.id ? (await Organisation.get(member.orgId)).ownerId : member.id);
   if (receiverId === leaver.id) throw invalidField('reassignTo', 'Choose someone who is staying in the team.');
   await requireActiveMember('reassignTo', receiverId);
-
-  // Locking the leaver waits for those who are giving them work at this moment, and makes later ones wait and be refused. They lock a
-  // case before a member, so doing the same here keeps deadlocks rare.
-  await lockOpenWork(leaver.id);
-  await Member.get(leaver.id, { lock: 'UPDATE' });
-  const handedOver = await handOverWork(member, leaver, receiverId);
-  await revokeLinksOf(member, leaver.id);
-  await DeviceToken.destroy({ where: { memberId } });
-  await changeMember(leaver, { active: false });
-  return handedOver;
+  return retireMember(member, leaver, receiverId);
 }

@@ -5,6 +5,7 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { useSession } from '../../queries/session';
 import { reloadSessionQuietly, signOut } from '../../services/session/session';
+import DeleteAccountDialog from '../Settings/DeleteAccountDialog';
 import CreateOrganisationScreen from './CreateOrganisationScreen';
 import PendingInvitesScreen from './PendingInvitesScreen';
 
@@ -15,6 +16,7 @@ const INVITE_CHECK_MS = 10_000;
 export default function FirstOrganisation() {
   const { user, invites, notice } = useSession();
   const [creating, setCreating] = useState(invites.length === 0);
+  const [deleting, setDeleting] = useState(false);
 
   useEffect(() => {
     const timer = setInterval(reloadSessionQuietly, INVITE_CHECK_MS);
@@ -28,6 +30,8 @@ export default function FirstOrganisation() {
         Signed in as {user.email}
       </Text>
       <Button label="Sign out" kind="text" compact onPress={signOut} />
+      <Button label="Delete account" kind="text" compact onPress={() => setDeleting(true)} />
+      {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
     </Stack>
   );
 

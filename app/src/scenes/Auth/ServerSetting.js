@@ -8,22 +8,26 @@ import { getServerUrl, serverAddressSchema } from '../../services/network/server
 import { changeServer } from '../../services/session/session';
 import { useAccountForm } from './useAccountForm';
 
-export default function ServerSetting() {
+export default function ServerSetting({ onChanged }) {
   const [editing, setEditing] = useState(false);
   const host = getServerUrl().replace(/^https:\/\//, '');
   return (
     <>
       <Button label={`Server: ${host}`} kind="text" icon={mdiServerOutline} compact onPress={() => setEditing(true)} />
-      {editing && <ServerSheet onClose={() => setEditing(false)} />}
+      {editing && <ServerSheet onChanged={onChanged} onClose={() => setEditing(false)} />}
     </>
   );
 }
 
-function ServerSheet({ onClose }) {
+function ServerSheet({ onChanged, onClose }) {
   const form = useAccountForm({
     schema: serverAddressSchema,
     initialValues: { address: getServerUrl() },
-    onSubmit: ({ address }) => changeServer(address).then(onClose),
+    async onSubmit({ address }) {
+      await changeServer(address);
+      onChanged(address);
+      onClose();
+    },
   });
   return (
     <Sheet title="Your team's server" onClose={onClose} footer={<Button label="Use this server" loading={form.submitting} onPress={form.submit} />}>

@@ -15,6 +15,6 @@ export default function SignInScreen() {
     setStep({ ...step, sent: false });
   }
 
-  if (step.sent) return <CodeStep email={step.email} onChangeEmail={changeEmail} />;
-  return <EmailStep email={step.email} onSent={(email) => setStep({ email, sent: true })} />;
+  if (step.sent) return <CodeStep email={step.email} firstWarning={step.warning} onChangeEmail={changeEmail} />;
+  return <EmailStep email={step.email} onSent={(email, warning) => setStep({ email, warning, sent: true })} />;
 }

@@ -9,6 +9,7 @@ import { useTeamActions, useTimeZones } from '../../queries/team';
 import { useGoBack } from '../../utils/useGoBack';
 import FormScreen from '../Forms/FormScreen';
 import { useForm } from '../Forms/useForm';
+import DeleteOrganisation from './DeleteOrganisation';
 import { formatTimeZone } from './formatTimeZone';
 
 export default function OrganisationScreen() {
@@ -43,6 +44,7 @@ export default function OrganisationScreen() {
         disabled={readOnly}
         {...form.field('timeZone')}
       />
+      {!readOnly && <DeleteOrganisation />}
     </FormScreen>
   );
 }

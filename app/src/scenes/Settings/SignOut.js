@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { mdiCellphoneOff, mdiLogout } from '@mdi/js';
+import { mdiAccountRemoveOutline, mdiCellphoneOff, mdiLogout } from '@mdi/js';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import { useToast } from '../../components/Toast';
 import { signOutElsewhere } from '../../queries/team';
 import { signOut } from '../../services/session/session';
+import DeleteAccountDialog from './DeleteAccountDialog';
 import UnsentWorkNotice from './UnsentWorkNotice';
 
 export default function SignOut() {
@@ -16,6 +17,8 @@ export default function SignOut() {
     <Section title="Account">
       <Row icon={mdiCellphoneOff} title="Sign out everywhere else" subtitle="For a lost phone" right={null} onPress={() => setAsking('elsewhere')} />
       <Row icon={mdiLogout} tone="danger" title="Sign out" right={null} onPress={() => setAsking('here')} />
+      <Row icon={mdiAccountRemoveOutline} tone="danger" title="Delete account" right={null} onPress={() => setAsking('delete')} />
+      {asking === 'delete' && <DeleteAccountDialog onClose={close} />}
       {asking === 'here' && (
         <ConfirmDialog
           title="Sign out?"

@@ -17,7 +17,7 @@ export default function InviteMenu({ invite: { id, email }, ...menu }) {
       label: 'Resend invite',
       description: `It will last ${INVITE_LIFETIME_DAYS} days from now.`,
       icon: mdiEmailSyncOutline,
-      onPress: run(resendInvite, 'Invite sent again'),
+      onPress: run(resendInvite, 'Invite renewed'),
     },
     { label: 'Cancel invite', icon: mdiCloseCircleOutline, danger: true, onPress: run(cancelInvite, 'Invite cancelled') },
   ];

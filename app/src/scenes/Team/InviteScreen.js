@@ -22,7 +22,7 @@ export default function InviteScreen() {
     draft: { key: 'invite', label: 'Invite', route: { name: 'Invite' } },
     save: ({ id, values }) => invite({ id, ...values }),
     onSaved({ email }) {
-      toast(`Invite sent to ${email}`);
+      toast(`Invited ${email}`);
       goBack();
     },
   });

@@ -10,7 +10,7 @@ import Icon from '../../icons/Icon';
 const ROLE_TONES = { owner: 'primary', admin: 'info', user: 'muted' };
 
 /** A member, or without a `name` an invite. The role shares the first line, which leaves the second its full width for an address. */
-export default function PersonRow({ name, title, subtitle, memberRole, onPress }) {
+export default function PersonRow({ name, title, subtitle, problem, memberRole, onPress }) {
   return (
     <Card onPress={onPress}>
       <Inline gap={12}>
@@ -23,6 +23,7 @@ export default function PersonRow({ name, title, subtitle, memberRole, onPress }
             <Badge label={ROLE_LABELS[memberRole]} tone={ROLE_TONES[memberRole]} />
           </Inline>
           <Text tone="muted">{subtitle}</Text>
+          {!!problem && <Text tone="danger">{problem}</Text>}
         </Stack>
         {onPress && <Icon path={mdiDotsVertical} tone="muted" />}
       </Inline>

@@ -12,9 +12,10 @@ import Text from '../../components/Text';
 import { useMembers } from '../../queries/members';
 import { useMember } from '../../queries/session';
 import { useInvites, useTeamActions } from '../../queries/team';
-import { formatCount, formatDate } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import UploadBadge from '../Media/UploadBadge';
 import InviteMenu from './InviteMenu';
+import InviteRow from './InviteRow';
 import MemberMenu from './MemberMenu';
 import PersonRow from './PersonRow';
 
@@ -48,13 +49,7 @@ export default function TeamScreen({ navigation }) {
       <QueryState query={invitesQuery}>
         {invitesQuery.data?.length === 0 && <Text tone="muted">{canInvite ? 'None. Use Invite to add someone to the team.' : 'None.'}</Text>}
         {invitesQuery.data?.map((invite) => (
-          <PersonRow
-            key={invite.id}
-            title={invite.email}
-            subtitle={`${invite.status === 'expired' ? 'Expired' : 'Expires'} ${formatDate(invite.expiresAt)}`}
-            memberRole={invite.role}
-            onPress={openerOf({ invite }, can(me, actionToManage(invite.role)))}
-          />
+          <InviteRow key={invite.id} invite={invite} onPress={openerOf({ invite }, can(me, actionToManage(invite.role)))} />
         ))}
       </QueryState>
     </Section>

@@ -44,5 +44,9 @@ function openShelf(backing, prefix, upgrades = []) {
 export const deviceStore = (memberId, name, { upgrades, keystrokeSafe = name === 'drafts' } = {}) =>
   openShelf(keystrokeSafe ? draftStorage : storage, `member/${memberId}/${name}/`, upgrades);
 
+/** Empties all of a membership's stores, whatever their names. */
+export const eraseDeviceStores = (memberId) =>
+  Promise.all([draftStorage, storage].map((backing) => openShelf(backing, `member/${memberId}/`).clear()));
+
 /** Values that belong to the device and to no membership. */
 export const deviceSettings = openShelf(storage, 'device/');

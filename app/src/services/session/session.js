@@ -63,9 +63,12 @@ export const switchMembership = (memberId) => showAndSave(sessionStore.get(), { 
 
 export const dismissNotice = () => sessionStore.set({ ...sessionStore.get(), notice: null });
 
+/** At a limit, an earlier mail still works: this then resolves to the server's explanation, and the person goes on to the code. */
 export async function requestCode(email) {
-  await send('POST', '/auth/request-code', { body: { email } });
+  const atLimit = (error) => (error.code?.startsWith('too_many_codes') ? error.message : Promise.reject(error));
+  const warning = await send('POST', '/auth/request-code', { body: { email } }).then(() => null, atLimit);
   await noteAwaitedCode(email);
+  return warning;
 }
 
 // Signing out works offline: the device forgets the person at once, and tells the server when it next can.
@@ -95,6 +98,11 @@ export async function signOut() {
   const [noting] = await Promise.allSettled([deviceSettings.set('signOutPending', true)]);
   await showAndSave(null);
   await (noting.status === 'fulfilled' ? finishSignOut() : revokeTokens()).catch(ignore);
+}
+
+/** After the server has deleted the account, and its sessions with it. */
+export async function forgetDeletedAccount() {
+  await Promise.all([forgetTokens(), showAndSave(null, { notice: 'Your account is deleted.' })]);
 }
 
 export async function changeServer(url) {
