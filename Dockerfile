@@ -1,4 +1,4 @@
-FROM node:20-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /opt/teamcase
 COPY . .
 # Where the browser app sends crash reports. Without it, none are sent.
@@ -7,7 +7,7 @@ RUN npm ci && npm run build -- --best
 # Only the server's packages, at the versions of the lock file.
 RUN npm ci --omit=dev --workspace=domain --include-workspace-root --ignore-scripts
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 WORKDIR /opt/teamcase
 COPY --from=build /opt/teamcase/package.json /opt/teamcase/LICENSE ./
 COPY --from=build /opt/teamcase/node_modules node_modules

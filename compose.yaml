@@ -17,6 +17,7 @@ services:
       SMTP_URL: ${SMTP_URL:?Set SMTP_URL in .env}
       MAIL_FROM: ${MAIL_FROM:?Set MAIL_FROM in .env}
       TRUST_PROXY: 1
+      BACKUP_DIR: /backups/nightly
     volumes:
       - files:/data
       - backups:/backups

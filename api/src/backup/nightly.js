@@ -4,7 +4,8 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import dayjs from 'dayjs';
 import { tryLock } from 'fs-native-extensions';
-import { config } from '../config.js';
+import { config, SetupError } from '../config.js';
+import { whereDataIs } from '../db/connection.js';
 import { asSystem, query } from '../db/scope.js';
 import { sql } from '../db/sql.js';
 import { explain } from '../support/explain.js';
@@ -71,4 +72,14 @@ export async function backUpNightly({ signal }) {
   } finally {
     await lock?.close();
   }
+}
+
+/** Backups show that there was data, so a database that would be new means a wrong setting, a missing volume or a restore to be done. */
+export async function refuseEmptyStartBesideBackups() {
+  const [newest] = config.backupDir && existsSync(config.backupDir) ? await backupsUpTo('9999') : [];
+  if (!newest) return;
+  throw new SetupError(
+    `There is no Team Case data ${whereDataIs()}, but BACKUP_DIR holds backups.\n` +
+      `Correct the setting, or run: teamcase restore ${newest.folder}\nTo begin anew, set another BACKUP_DIR.`
+  );
 }

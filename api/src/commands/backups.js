@@ -29,6 +29,7 @@ export default [
     async run({ folder }, { say, progress }) {
       const { manifest, missing } = await restore(folder, progress);
       say(`Restored ${describeContents(manifest)}, as they were at ${manifest.createdAt}.`);
+      say('Members who were removed and share links that were revoked since then are back. End them again.');
       refuseIncomplete(folder, missing);
     },
   },

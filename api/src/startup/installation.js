@@ -1,3 +1,4 @@
+import { refuseEmptyStartBesideBackups } from '../backup/nightly.js';
 import { config, SetupError } from '../config.js';
 import { closeDatabase, embeddedFolder, openDatabase, whereDataIs, withConnection } from '../db/connection.js';
 import { closeJobQueue, openJobQueue } from '../db/jobQueue.js';
@@ -16,6 +17,7 @@ const holdsData = async () => (await withConnection((connection) => connection.q
 async function prepare() {
   try {
     const isNew = !config.inMemory && !(await holdsData());
+    if (isNew) await refuseEmptyStartBesideBackups();
     await migrate();
     if (isNew) console.log(`Made a new, empty database ${whereDataIs()}.\nIf you expected your data, stop the server and correct that setting.`);
     await oneServerAtATime(openJobQueue);

@@ -14,6 +14,7 @@ const DAY = 24 * 3600_000;
 // Deeper than a socket's path may be long.
 const settings = { MASTER_KEY: newKey(), DATA_DIR: path.join(newPath(), 'deep'.repeat(25)) };
 const nightly = newPath();
+const emptyFolder = newPath();
 const store = path.join(settings.DATA_DIR, 'files');
 
 // A zone in which it is now noon, so that no night begins by itself during the tests.
@@ -65,9 +66,16 @@ test('nightly backups share intact files, keep their number, and keep the last w
   assert.deepEqual(nights(), [second, ...later.slice(1)]);
 });
 
+test('a start that finds backups but no data stops, and leaves room for the restore', async () => {
+  const machine = { ...settings, DATA_DIR: emptyFolder, BACKUP_DIR: nightly, PORT: 0 };
+  const { status, output } = await teamcase(['serve'], machine);
+  assert(output.includes(`teamcase restore ${path.join(nightly, nights().at(-1))}`), output);
+  assert.equal(status, 1);
+});
+
 test('a backup that lacks files saves the rest, names them and fails, and so does its restore', async () => {
   truncateSync(path.join(store, kept), 5);
-  const [folder, machine] = [newPath(), { ...settings, DATA_DIR: newPath() }];
+  const [folder, machine] = [newPath(), { ...settings, DATA_DIR: emptyFolder }];
   for (const { status, output } of [await teamcase(['backup', folder], settings), await teamcase(['restore', folder], machine)]) {
     assert.match(output, /(Saved|Restored) \d+ rows[^]*is not whole: 2 stored files/);
     assert(output.includes(`(file ${doomedItem.id} of case ${record.id})`), output);
