@@ -12,6 +12,8 @@ const items = ({ count }) => (count === 1 ? '1 item' : `${count} items`);
 const PHRASES = {
   case_created: () => 'created the case',
   case_updated: () => 'edited the case',
+  case_deleted: () => 'deleted the case',
+  case_restored: () => 'brought the case back from the trash',
   owner_changed: ({ changes }, nameOf) => `handed the case to ${nameOf(changes.ownerMemberId.to)}`,
   status_changed: ({ changes: { status } }) => {
     if (status.from === 'archived') return 'restored the case';
@@ -28,10 +30,12 @@ const PHRASES = {
     return `${verb} ${quoted(payload)}`;
   },
   task_deleted: (payload) => `deleted the task ${quoted(payload)}`,
+  task_restored: (payload) => `restored the task ${quoted(payload)}`,
   media_added: (payload) => `added ${quoted(payload)}`,
   media_updated: (payload) => `edited ${quoted(payload)}`,
   media_moved: (payload) => (payload.subject ? `moved ${items(payload)} to ${quoted(payload)}` : `took ${items(payload)} out of their folder`),
   media_deleted: (payload) => `deleted ${quoted(payload)}`,
+  media_restored: (payload) => `restored ${quoted(payload)}`,
   folder_created: (payload) => `added the folder ${quoted(payload)}`,
   folder_renamed: () => 'renamed a folder',
   folder_deleted: (payload) => `deleted the folder ${quoted(payload)}`,
@@ -42,6 +46,7 @@ const PHRASES = {
   note_shared: () => 'put a note on shared pages',
   note_unshared: () => 'took a note off shared pages',
   note_deleted: () => 'deleted a note',
+  note_restored: () => 'restored a note',
   checklist_added: (payload) => `added the checklist ${quoted(payload)}`,
   checklist_removed: (payload) => `removed the checklist ${quoted(payload)}`,
   checklist_answered: (payload) => `answered ${quoted(payload)}`,

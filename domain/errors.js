@@ -29,7 +29,7 @@ export const errors = defineErrors({
   notFound: [404, 'Not found. It may have been deleted.'],
   versionConflict: [409, 'Someone else changed this while you were editing.'],
   bodyTooLarge: [413, ({ limit }) => `The request is larger than the limit of ${limit / 1024} kB.`],
-  idInUse: [422, 'This id already belongs to another record. Send a new one.'],
+  idInUse: [422, 'This id already belongs to another record, which may be in the trash. Send a new one.'],
   tooManyRequests: [429, 'Too many requests. Wait a moment and try again.'],
   serverFault: [500, 'Something went wrong on the server. Try again.'],
   databaseUnavailable: [503, 'The server cannot reach its database. Try again shortly.'],

@@ -33,6 +33,11 @@ const RULES = {
   },
   editMedia: { who: 'its uploader and admins', allows: (member, caseRecord, item) => isAdmin(member) || item.uploadedBy === member.id },
   editNote: { who: 'its author and admins', allows: (member, caseRecord, note) => isAdmin(member) || note.createdBy === member.id },
+  restoreFromTrash: {
+    who: 'admins, and whoever deleted it,',
+    allows: (member, caseRecord, entry) => isAdmin(member) || entry.deletedBy === member.id,
+  },
+  manageTrash: admins,
   manageTemplates: admins,
   manageUsers: admins,
   manageAdmins: organisationOwner,

@@ -4,7 +4,8 @@ import { ActivityEntry, Case, CaseCounts, MissingCases } from '../http/replySche
 import { route } from '../http/route.js';
 import { listActivity } from '../services/cases/activity.js';
 import { countCasesByStatus, listCases } from '../services/cases/caseList.js';
-import { createCase, deleteCase, findMissingCases, getCase, restoreCase, updateCase } from '../services/cases/cases.js';
+import { deleteCase } from '../services/cases/caseRemoval.js';
+import { createCase, findMissingCases, getCase, restoreCase, updateCase } from '../services/cases/cases.js';
 
 export default [
   route('GET /cases', { summary: 'List, filter and search cases', query: caseListQuerySchema, paged: true, reply: Case }, ({ member, query }) =>
@@ -28,7 +29,9 @@ export default [
     ({ member, params, body }) => updateCase(member, params.id, body)
   ),
   route('POST /cases/:id/restore', { summary: 'Restore an archived case', reply: Case }, ({ member, params }) => restoreCase(member, params.id)),
-  route('DELETE /cases/:id', { summary: 'Delete a case and all that it holds', reply: Case }, ({ member, params }) => deleteCase(member, params.id)),
+  route('DELETE /cases/:id', { summary: 'Move a case and all that it holds to the trash', reply: Case }, ({ member, params }) =>
+    deleteCase(member, params.id)
+  ),
   route(
     'GET /cases/:id/activity',
     { summary: "A case's activity, newest first", query: pageQuerySchema, paged: true, reply: ActivityEntry },

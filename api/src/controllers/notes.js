@@ -17,5 +17,5 @@ export default [
   route('PATCH /notes/:id', { summary: 'Edit, pin or share a note', body: updateNoteSchema, reply: Note }, ({ member, params, body }) =>
     updateNote(member, params.id, body)
   ),
-  route('DELETE /notes/:id', { summary: 'Delete a note', reply: Note }, ({ member, params }) => deleteNote(member, params.id)),
+  route('DELETE /notes/:id', { summary: 'Move a note to the trash', reply: Note }, ({ member, params }) => deleteNote(member, params.id)),
 ];

@@ -9,7 +9,8 @@ import {
 import { OpenTask, Task } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
 import { getTask, listCaseTasks, listOpenTasks, teamWorkload } from '../services/tasks/taskLists.js';
-import { createTask, deleteTask, moveTask, updateTask, updateTasks } from '../services/tasks/tasks.js';
+import { deleteTask } from '../services/tasks/taskRemoval.js';
+import { createTask, moveTask, updateTask, updateTasks } from '../services/tasks/tasks.js';
 
 export default [
   route('GET /cases/:id/tasks', { summary: "A case's tasks, in order", reply: Task.array() }, ({ params }) => listCaseTasks(params.id)),
@@ -30,5 +31,5 @@ export default [
   route('POST /tasks/:id/move', { summary: 'Move a task within its case', body: moveTaskSchema, reply: Task }, ({ member, params, body }) =>
     moveTask(member, params.id, body)
   ),
-  route('DELETE /tasks/:id', { summary: 'Delete a task', reply: Task }, ({ member, params }) => deleteTask(member, params.id)),
+  route('DELETE /tasks/:id', { summary: 'Move a task to the trash', reply: Task }, ({ member, params }) => deleteTask(member, params.id)),
 ];

@@ -99,6 +99,20 @@ export async function queryColumn(statement, values) {
 /** Like `query`, but does not wait: the statement travels with the next one, or with the commit, which fails if it does. */
 export const write = (statement, values) => currentScope().transaction.write(statementOf(statement, values));
 
+/**
+ * Lets the statements that `send` sends at once, before any `await`, past the row policy, which alone hides the trash. Nothing else in the
+ * transaction is affected. They must name their organisation.
+ */
+export function seeingTrash(send) {
+  const scope = currentScope();
+  applyScope({ ...scope, role: 'none' });
+  try {
+    return send();
+  } finally {
+    applyScope(scope);
+  }
+}
+
 /** Resolves once the database has answered. */
 export const ping = () => query(sql`SELECT 1`);
 

@@ -1,10 +1,13 @@
 // The records in replies, for the OpenAPI file. Nothing checks a reply against them at run time; api/test/openapi.test.js does.
-import { CASE_STATUSES } from '@teamcase/domain/cases';
+import { CASE_FIELDS, CASE_STATUSES } from '@teamcase/domain/cases';
 import { ITEM_TYPE_LABELS } from '@teamcase/domain/checklists';
-import { MEDIA_KINDS, MEDIA_STATES } from '@teamcase/domain/media';
+import { MEDIA_FIELDS, MEDIA_KINDS, MEDIA_STATES } from '@teamcase/domain/media';
 import { INVITE_MAIL_PROBLEMS, INVITE_ROLES, ROLES } from '@teamcase/domain/members';
+import { NOTE_FIELDS } from '@teamcase/domain/notes';
+import { sealedNames } from '@teamcase/domain/recordFields';
 import { MATCH_LABELS } from '@teamcase/domain/search';
-import { TASK_STATUSES } from '@teamcase/domain/tasks';
+import { TASK_FIELDS, TASK_STATUSES } from '@teamcase/domain/tasks';
+import { TRASH_TYPE_LABELS } from '@teamcase/domain/trash';
 import * as z from 'zod';
 
 const record = (name, shape) => z.object(shape).meta({ id: name });
@@ -17,6 +20,7 @@ const time = z.iso.datetime();
 const date = z.iso.date();
 const inOrganisation = { id, orgId: id };
 const inCase = { ...inOrganisation, caseId: id };
+const textsOf = (fields) => Object.fromEntries(sealedNames(fields).map((name) => [name, fields[name].initial === null ? text.nullable() : text]));
 const itemType = z.enum(Object.keys(ITEM_TYPE_LABELS));
 
 export const Tokens = record('Tokens', {
@@ -63,10 +67,7 @@ export const Case = record('Case', {
   ...inOrganisation,
   refCode: text.describe('Such as C-0042.'),
   refNumber: count,
-  title: text,
-  description: text,
-  locationText: text.nullable(),
-  externalRef: text.nullable(),
+  ...textsOf(CASE_FIELDS),
   status: z.enum(CASE_STATUSES),
   statusBeforeArchive: z.enum(CASE_STATUSES).nullable(),
   urgent: flag,
@@ -107,8 +108,7 @@ export const ActivityEntry = record('ActivityEntry', {
 
 export const Task = record('Task', {
   ...inCase,
-  title: text,
-  notes: text,
+  ...textsOf(TASK_FIELDS),
   assigneeMemberId: id.nullable(),
   dueDate: date.nullable(),
   status: z.enum(TASK_STATUSES),
@@ -131,7 +131,7 @@ export const OpenTask = record('OpenTask', {
 export const Note = record('Note', {
   ...inCase,
   taskId: id.nullable(),
-  body: text,
+  ...textsOf(NOTE_FIELDS),
   ordinal: count,
   pinned: flag,
   shared: flag,
@@ -151,9 +151,8 @@ export const MediaItem = record('MediaItem', {
   checklistItemId: id.nullable(),
   kind: z.enum(MEDIA_KINDS),
   state: z.enum(MEDIA_STATES),
-  fileName: text,
+  ...textsOf(MEDIA_FIELDS),
   mimeType: text,
-  caption: text.nullable(),
   sizeBytes: count,
   receivedBytes: count.describe('Where an unfinished upload resumes.'),
   width: count.nullable(),
@@ -220,3 +219,16 @@ export const Template = record('Template', {
   tasks: z.array(z.object({ title: text, dueInDays: count.nullable(), forOwner: flag })),
   sections: sectionsOf(question.partial({ unit: true, min: true, max: true, options: true })),
 });
+
+export const TrashEntry = record('TrashEntry', {
+  ...inCase,
+  type: z.enum(Object.keys(TRASH_TYPE_LABELS)),
+  recordId: id,
+  name: text.describe("A title, a file's name or the beginning of a note."),
+  deletedBy: id,
+  deletedAt: time,
+  purgeAt: time.describe('When it goes for good.'),
+  case: Case.pick({ id: true, refCode: true, title: true, status: true }),
+});
+
+export const Count = record('Count', { count });

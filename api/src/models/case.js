@@ -59,9 +59,12 @@ export function touchCase(caseId, { tasksChanged = false } = {}) {
   owed.tasksChanged ||= tasksChanged;
 }
 
+/** Pays now what the transaction owes the case's row. */
+export const settleCase = (caseId) => runEarly(owedKey(caseId));
+
 /** The case as it will stand after the commit. */
 export function rereadCase(caseId) {
-  runEarly(owedKey(caseId));
+  settleCase(caseId);
   return Case.get(caseId);
 }
 

@@ -55,11 +55,6 @@ export const chooseCover = (caseId) =>
        SELECT id FROM media_items WHERE ${ofCase(caseId)} AND parts ? 'thumbnail' ORDER BY kind <> 'image', "uploadedAt", id LIMIT 1)
      WHERE ${ownRows()} AND id = ${caseId}`);
 
-export async function storageKeysOfCase(caseId) {
-  const rows = await query(sql`SELECT "storageKey" FROM media_items WHERE ${ofCase(caseId)}`);
-  return rows.map(({ storageKey }) => storageKey);
-}
-
 /** `{ id, orgId }` of unfinished uploads in every organisation, so it needs the system's scope. */
 export const uploadsIdleSince = (time) =>
-  query(sql`SELECT id, "orgId" FROM media_items WHERE state <> 'ready' AND "uploadedAt" < ${time} LIMIT 1000`);
+  query(sql`SELECT id, "orgId" FROM media_items WHERE state <> 'ready' AND trashed IS NULL AND "uploadedAt" < ${time} LIMIT 1000`);

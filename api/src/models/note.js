@@ -1,6 +1,6 @@
 import { NOTE_FIELDS } from '@teamcase/domain/notes';
 import { DataTypes } from 'sequelize';
-import { query } from '../db/scope.js';
+import { query, seeingTrash } from '../db/scope.js';
 import { all, join, ofCase, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 import { searchedAs } from './searchBacklog.js';
@@ -30,6 +30,8 @@ export function notesOfCase(caseId, { taskId, after, limit = null } = {}) {
   return Note.where(sql`${wanted} ORDER BY pinned DESC, ordinal DESC LIMIT ${limit}`);
 }
 
-/** How many notes a case has, and the ordinal of the last. */
-export const noteExtent = async (caseId) =>
-  (await query(sql`SELECT count(*)::int AS count, coalesce(max(ordinal), 0) AS "lastOrdinal" FROM notes WHERE ${ofCase(caseId)}`))[0];
+/** How many notes a case has, and the last ordinal. Notes in the trash keep theirs, so that they can come back in their place. */
+export async function noteExtent(caseId) {
+  const extent = sql`count(*) FILTER (WHERE trashed IS NULL)::int AS count, coalesce(max(ordinal), 0) AS "lastOrdinal"`;
+  return (await seeingTrash(() => query(sql`SELECT ${extent} FROM notes WHERE ${ofCase(caseId)}`)))[0];
+}

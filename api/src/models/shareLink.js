@@ -34,3 +34,6 @@ export const locateLink = (tokenHash) =>
 
 /** Views are counted without the case's lock. */
 export const countView = (id) => write(sql`UPDATE share_links SET "viewCount" = "viewCount" + 1 WHERE ${ownRows()} AND id = ${id}`);
+
+export const revokeLinksOfCases = (caseIds) =>
+  write(sql`UPDATE share_links SET "revokedAt" = ${now()} WHERE ${ownRows()} AND "caseId" = ANY(${caseIds}) AND "revokedAt" IS NULL`);

@@ -78,13 +78,14 @@ test("the case's card shows its first photo, or else a document", async () => {
   assert.equal(await cover(), null);
 });
 
-test("deleting an item or its case removes the stored bytes, and no one else's", async () => {
+test("deleting an item or its case for good removes the stored bytes, and no one else's", async () => {
   const { owner, caseId, storedObjects } = await setUp(server);
   const otherCase = await owner.post('/cases', { title: 'Roof' });
   const kept = await upload(owner, otherCase.id, 'kept.txt', TEXT);
   const keptObjects = await storedObjects();
   const picture = await withThumbnail(owner, await upload(owner, caseId, 'a.jpg', await photo()));
   await owner.delete(`/media/${picture.id}`);
+  await owner.delete('/trash');
   const again = await upload(owner, caseId, 'same-id.txt', TEXT, { id: picture.id });
   await eventually(async () => (await storedObjects()).length === 2);
   assert.deepEqual((await download(owner, again)).body, TEXT);
@@ -93,6 +94,7 @@ test("deleting an item or its case removes the stored bytes, and no one else's",
   await owner.put(`/media/${unfinished.id}/content`, TEXT.subarray(0, 5), { 'Content-Range': `bytes 0-4/${TEXT.length}` });
   await upload(owner, caseId, 'still-rendering.pdf', pdf());
   await owner.delete(`/cases/${caseId}`);
+  await owner.delete('/trash');
   await eventually(async () => (await storedObjects()).length === 1);
   assert.deepEqual([await storedObjects(), (await download(owner, kept)).body], [keptObjects, TEXT]);
 });

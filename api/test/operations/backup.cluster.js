@@ -65,6 +65,7 @@ test('a backup of a running server holds one moment, with the files that were de
   const backingUp = run('backup', folder, { ...bigger, S3_ENDPOINT: store.url });
   await eventually(store.connections, 'the backup to reach the files');
   await owner.delete(`/cases/${doomed.id}`);
+  await owner.delete('/trash');
   await owner.post('/cases', { title: 'Made during the backup' });
   const removals = `SELECT FROM pgboss.job WHERE name = 'remove-files' AND state = 'completed'`;
   await eventually(async () => (await runSql(bigger.DATABASE_URL, removals)).length, 'the removal job');

@@ -74,5 +74,6 @@ test('two servers that are sent the same file at once store it once, and deletin
   await withThumbnail(owner, await upload(owner, caseId, 'valve.jpg', await photo()));
   assert.notDeepEqual(await listed(storage, orgId), []);
   await owner.delete(`/cases/${caseId}`);
+  await owner.delete('/trash');
   await eventually(async () => (await listed(storage, orgId)).length === 0);
 });

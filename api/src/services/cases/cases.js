@@ -5,13 +5,11 @@ import { authorise, isAdmin } from '@teamcase/domain/permissions';
 import { now } from '../../db/scope.js';
 import { Case, lockNextRefNumber, missingCaseIds, rereadCase, shiftTally } from '../../models/case.js';
 import { Organisation } from '../../models/organisation.js';
-import { updateSearchOfCases } from '../../models/searchBacklog.js';
 import { setTasksPending } from '../../models/task.js';
 import { recordActivity, recordChanges } from './activity.js';
 import { applyTemplate } from '../checklists/applyTemplate.js';
 import { lockCase, presentCase, requireVersion } from './caseAccess.js';
 import { announce } from '../common/changes.js';
-import { discardCaseFiles } from '../media/removal.js';
 import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.js';
 import { notifyOfCaseStatus } from '../notifications/occasions.js';
 
@@ -36,7 +34,7 @@ export async function createCase(member, { id = randomUUID(), ownerMemberId = me
 }
 
 /** A closed case keeps the name of someone who has left. Once open again, it needs an owner who is here. */
-async function standInOwner(member, { status, ownerMemberId }) {
+export async function standInOwner(member, { status, ownerMemberId }) {
   if (!OPEN_CASE_STATUSES.includes(status) || (await isActiveMember(ownerMemberId))) return undefined;
   // A user who holds a task in it must not gain an owner's rights that way.
   return isAdmin(member) ? member.id : (await Organisation.get(member.orgId)).ownerId;
@@ -82,16 +80,4 @@ export async function restoreCase(member, caseId) {
   authorise(member, 'restoreCase', before);
   if (!isArchived(before)) throw caseErrors.caseNotArchived();
   return presentCase(await changeCase(member, before, { status: before.statusBeforeArchive }));
-}
-
-export async function deleteCase(member, caseId) {
-  const caseRecord = await lockCase(caseId);
-  authorise(member, 'deleteCase', caseRecord);
-  const deleted = presentCase(caseRecord);
-  await discardCaseFiles(caseId);
-  Case.remove(caseId);
-  updateSearchOfCases([caseRecord.refNumber]);
-  shiftTally(caseRecord, { from: caseRecord.status });
-  for (const type of ['case', 'task']) announce({ type, id: caseId, caseId });
-  return deleted;
 }

@@ -6,8 +6,8 @@ import * as z from 'zod';
 import { now } from '../../db/scope.js';
 import { Case } from '../../models/case.js';
 import { Note, noteExtent, notesOfCase } from '../../models/note.js';
-import { updateSearch } from '../../models/searchBacklog.js';
 import { Task } from '../../models/task.js';
+import { moveToTrash } from '../trash/moveToTrash.js';
 import { recordActivity } from './activity.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
 import { announce } from '../common/changes.js';
@@ -15,10 +15,12 @@ import { requireInCase } from '../common/lookUps.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 
 const CURSOR = cursorOf(z.boolean(), cursorParts.count);
+/** How much of a note the trash shows. */
+const NAME_LENGTH = 200;
 
 const presentNote = (note) => ({ ...note, shared: note.sharedBy !== null });
 
-// The log never quotes a note, so that deleting one leaves none of its text behind.
+// The log never quotes a note, so that one that is deleted for good leaves none of its text behind.
 function logNote(member, { id, caseId }, type, payload) {
   recordActivity(member, caseId, type, { noteId: id, ...payload });
   announce({ type: 'note', id, caseId });
@@ -79,8 +81,15 @@ export async function updateNote(member, noteId, { version, ...asked }) {
 export async function deleteNote(member, noteId) {
   const [caseRecord, note] = await lockCaseOf(Note, noteId);
   authorise(member, 'editNote', caseRecord, note);
-  Note.remove(noteId);
-  updateSearch('note', note, null);
+  moveToTrash(member, 'note', [{ record: note, name: [...note.body].slice(0, NAME_LENGTH).join('') }]);
   logNote(member, note, 'note_deleted');
   return presentNote(note);
+}
+
+/** A note that was pinned meanwhile stays the pinned one. */
+export async function reviveNote(member, caseRecord, note) {
+  const { caseId } = note;
+  if ((await noteExtent(caseId)).count > NOTE_LIMITS.perCase) throw noteErrors.tooManyNotes();
+  if ((await Note.count({ where: { caseId, pinned: true } })) > 1) Note.update(note, { pinned: false });
+  logNote(member, note, 'note_restored');
 }

@@ -21,7 +21,7 @@ export const previewJob = (lane) => `make-${lane}-previews`;
 export const expectPreviews = (item) => renderers[laneFor(item.mimeType)]?.warmUp('previews');
 
 export async function requestPreviews(item, lane = laneFor(item.mimeType)) {
-  if (lane) await enqueueInTurn(previewJob(lane), { orgId: item.orgId, mediaId: item.id });
+  if (lane && !item.parts.thumbnail) await enqueueInTurn(previewJob(lane), { orgId: item.orgId, mediaId: item.id });
 }
 
 async function render(lane, keyring, item) {

@@ -4,13 +4,16 @@ import dayjs from 'dayjs';
 import { isBackupRunning } from '../../db/backupLock.js';
 import { enqueue } from '../../db/jobQueue.js';
 import { asSystem, inOrganisation } from '../../db/scope.js';
-import { chooseCover, MediaItem, storageKeysOfCase, uploadsIdleSince } from '../../models/mediaItem.js';
-import { updateSearch } from '../../models/searchBacklog.js';
+import { ChecklistItem } from '../../models/checklist.js';
+import { chooseCover, MediaItem, uploadsIdleSince } from '../../models/mediaItem.js';
 import { recordActivity } from '../cases/activity.js';
 import { recountItemPhotos } from '../checklists/answers.js';
 import { lockCaseOf } from '../cases/caseAccess.js';
+import { findInCase } from '../common/lookUps.js';
+import { moveToTrash } from '../trash/moveToTrash.js';
 import { fileStore } from './files.js';
 import { aboutItem, announceMedia, isReady, presentMedia, unlessDeleted, visibleTo } from './items.js';
+import { requestPreviews } from './previews.js';
 
 export const REMOVE_FILES_JOB = 'remove-files';
 const ITEMS_PER_JOB = 50;
@@ -22,9 +25,6 @@ export async function discardFiles(storageKeys) {
     await enqueue(REMOVE_FILES_JOB, { storageKeys: storageKeys.slice(at, at + ITEMS_PER_JOB) });
 }
 
-/** Call it on a locked case, before its row is removed. */
-export const discardCaseFiles = async (caseId) => discardFiles(await storageKeysOfCase(caseId));
-
 export async function removeFiles({ storageKeys }) {
   if (await asSystem(isBackupRunning)) return asSystem(() => enqueue(REMOVE_FILES_JOB, { storageKeys }, { startAfter: BACKUP_WAIT_SECONDS }));
   for (const key of storageKeys) await fileStore().remove(key);
@@ -35,19 +35,32 @@ function removeItem(item) {
   return discardFiles([item.storageKey]);
 }
 
+async function logRemoval(member, item, type) {
+  chooseCover(item.caseId);
+  recordActivity(member, item.caseId, type, aboutItem(item));
+  announceMedia(item);
+  await recountItemPhotos(item);
+}
+
 /** Cancelling one's own unfinished upload always works, and leaves no trace. */
 export async function deleteMedia(member, mediaId) {
   const [caseRecord, item] = await lockCaseOf(MediaItem, mediaId);
-  if (isReady(visibleTo(member, item))) authorise(member, 'editMedia', caseRecord, item);
-  await removeItem(item);
-  if (isReady(item)) {
-    if (caseRecord.coverMediaId === item.id) chooseCover(item.caseId);
-    updateSearch('media', item, null);
-    recordActivity(member, item.caseId, 'media_deleted', aboutItem(item));
-    announceMedia(item);
-    await recountItemPhotos(item);
+  if (isReady(visibleTo(member, item))) {
+    authorise(member, 'editMedia', caseRecord, item);
+    moveToTrash(member, 'media', [{ record: item, name: item.fileName }]);
+    await logRemoval(member, item, 'media_deleted');
+  } else {
+    await removeItem(item);
   }
   return presentMedia(item);
+}
+
+/** If its folder has gone, the database has already left it to the case. Its checklist may have gone too. */
+export async function reviveMedia(member, caseRecord, found) {
+  const question = await findInCase(ChecklistItem, found.checklistItemId, found.caseId);
+  const item = MediaItem.update(found, { checklistItemId: question?.id ?? null });
+  await logRemoval(member, item, 'media_restored');
+  await requestPreviews(item);
 }
 
 export async function purgeAbandonedUploads() {

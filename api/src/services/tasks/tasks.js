@@ -7,7 +7,6 @@ import { initialValues } from '@teamcase/domain/recordFields';
 import { completionTime, isOpenTask, MAX_TASKS_PER_CASE, TASK_FIELDS, taskErrors } from '@teamcase/domain/tasks';
 import { now } from '../../db/scope.js';
 import { lockParentCases, touchCase } from '../../models/case.js';
-import { updateSearch } from '../../models/searchBacklog.js';
 import { renumberTasks, Task, taskExtent, taskPositions } from '../../models/task.js';
 import { recordActivity, recordChanges } from '../cases/activity.js';
 import { linkableItemId } from '../checklists/answers.js';
@@ -25,8 +24,8 @@ const derivedFields = (task, caseRecord) => ({
   pending: isOpenTask(task) && !isArchived(caseRecord),
   updatedAt: now(),
 });
-const announceTask = ({ id, caseId }) => announce({ type: 'task', id, caseId });
-const aboutTask = (task) => ({ taskId: task.id, subject: task.title });
+export const announceTask = ({ id, caseId }) => announce({ type: 'task', id, caseId });
+export const aboutTask = (task) => ({ taskId: task.id, subject: task.title });
 
 function recordTaskChanges(member, task, changes) {
   recordChanges(member, task.caseId, changes, { ...ACTIVITY, payload: aboutTask(task) });
@@ -125,17 +124,4 @@ export async function moveTask(member, taskId, { afterTaskId }) {
   else renumberTasks(others.map(({ id }) => id).toSpliced(place, 0, taskId));
   announceTask(task);
   return Task.get(taskId);
-}
-
-export async function deleteTask(member, taskId) {
-  const [caseRecord, task] = await lockCaseOf(Task, taskId);
-  authorise(member, 'deleteTask', caseRecord, task);
-  Task.remove(taskId);
-  updateSearch('task', task, null);
-  touchCase(task.caseId, { tasksChanged: true });
-  recordActivity(member, task.caseId, 'task_deleted', aboutTask(task));
-  announceTask(task);
-  // What was attached to the task now belongs to its case.
-  for (const type of ['media', 'note']) announce({ type, id: taskId, caseId: task.caseId });
-  return task;
 }
