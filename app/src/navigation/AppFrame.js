@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import styled from 'styled-components/native';
 import CaseListScreen from '../scenes/Cases/CaseListScreen';
 import DraftsSheet from '../scenes/Drafts/DraftsSheet';
+import RefusedFiles from '../scenes/Media/RefusedFiles';
 import { useNotificationRouting } from '../scenes/Notifications/useNotificationRouting';
 import { openSection } from '../utils/openSection';
 import { color } from '../utils/theme';
@@ -56,6 +57,7 @@ export default function AppFrame({ state, descriptors, children }) {
         </Panes>
       </SafeAreaInsetsContext.Provider>
       {showingDrafts && <DraftsSheet navigation={navigation} onClose={() => setShowingDrafts(false)} />}
+      <RefusedFiles />
     </Page>
   );
 }

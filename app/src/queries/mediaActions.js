@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { MEDIA_LIMITS } from '@teamcase/domain/media';
+import { openFile } from '../platform/opener';
 import { openOriginal } from '../services/media/downloads';
 import { withoutAddresses } from '../services/media/signedAddresses';
 import { http } from '../services/network/http';
 import { useConfirmed } from './confirmed';
+import { useUploadQueue } from './uploads';
 
 export function useUpdateMedia() {
   const { put } = useConfirmed();
@@ -33,7 +35,16 @@ export function useMoveMedia(caseId) {
   return useMutation({ mutationFn: move });
 }
 
-export const useOpenOriginal = () => useMutation({ mutationFn: (item) => openOriginal(item) });
+/** A queued file comes from its copy on this device, so even one that the server refuses can be saved elsewhere. */
+export function useOpenOriginal() {
+  const queue = useUploadQueue();
+  async function open(item) {
+    const { upload, fileName, mimeType } = item;
+    const copy = upload && (await queue.sourceOf(upload));
+    return copy ? openFile({ fileName, mimeType, download: () => copy }) : openOriginal(item);
+  }
+  return useMutation({ mutationFn: open });
+}
 
 function useFolderChange(caseId, mutationFn) {
   const { put } = useConfirmed();

@@ -9,14 +9,15 @@ const RETRY_MS = 5000;
 const TOO_YOUNG_TO_EXPIRE_MS = 10_000;
 
 /** The local address of an item's thumbnail, which outlives its signed addresses. Undefined while it loads, null when there is none. */
-export function useThumbnail({ id, caseId, mimeType, hasThumbnail, thumbnailUrl }) {
+export function useThumbnail({ id, caseId, mimeType, hasThumbnail, thumbnailUrl, needsShrinking }) {
   const thumbnails = thumbnailsOf(useMember().id);
   const online = useOnline();
   const [lastTry, setLastTry] = useState(null);
   const uri = thumbnails.peek(id);
 
   useEffect(() => {
-    if (uri) return undefined;
+    // A queued photo gets its thumbnail when it is compressed.
+    if (uri || needsShrinking) return undefined;
     let wanted = true;
     let timer;
     const load = () =>
@@ -29,10 +30,10 @@ export function useThumbnail({ id, caseId, mimeType, hasThumbnail, thumbnailUrl 
       wanted = false;
       clearTimeout(timer);
     };
-  }, [thumbnails, uri, id, caseId, hasThumbnail, thumbnailUrl, online]);
+  }, [thumbnails, uri, id, caseId, hasThumbnail, thumbnailUrl, needsShrinking, online]);
 
   // A photo that the server has no thumbnail of yet may have one that this device made.
-  const missing = lastTry?.id === id ? !lastTry.found : !hasThumbnail && !mimeType.startsWith('image/');
+  const missing = needsShrinking || (lastTry?.id === id ? !lastTry.found : !hasThumbnail && !mimeType.startsWith('image/'));
   return uri ?? (missing ? null : undefined);
 }
 

@@ -38,7 +38,7 @@ export default function MediaDetails({ caseRecord, item }) {
       onChange: can(member, 'editMedia', caseRecord, item) && ((taskId) => updateMedia.mutate({ id: item.id, taskId })),
     },
   ];
-  const isEditable = ({ onChange, options }) => online && onChange && options.length > 1;
+  const isEditable = ({ onChange, options }) => online && !item.upload && !item.gone && onChange && options.length > 1;
   const chosenLabel = ({ value, options }) => value && options.find((option) => option.value === value)?.label;
 
   const facts = [
@@ -46,8 +46,8 @@ export default function MediaDetails({ caseRecord, item }) {
     ['Name', item.fileName],
     ['Size', formatSize(item.sizeBytes) + (item.kind === 'image' && item.width ? ` · ${item.width} × ${item.height}` : '')],
     ['Taken', item.kind !== 'document' && formatMoment(item.capturedAt)],
-    ['Uploaded', formatMoment(item.uploadedAt)],
-    ['By', nameOfMember(item.uploadedBy)],
+    ['Uploaded', item.uploadedAt ? formatMoment(item.uploadedAt) : 'Not yet'],
+    ['By', nameOfMember(item.uploadedBy ?? member.id)],
     ...links.filter((link) => !isEditable(link)).map((link) => [link.label, chosenLabel(link)]),
   ].filter(([, value]) => value);
 

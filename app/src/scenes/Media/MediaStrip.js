@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { FlatList, View } from 'react-native';
 import { mdiCameraPlusOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
@@ -13,7 +13,6 @@ import { color, radii } from '../../utils/theme';
 import { matches, newestFirst } from './arrangeMedia';
 import { TILE_GAP } from './MediaGrid';
 import MediaTile from './MediaTile';
-import UploadQueueSheet from './UploadQueueSheet';
 import { useAddMedia } from './useAddMedia';
 import { useCaseEntries } from './useCaseEntries';
 
@@ -29,14 +28,13 @@ export default function MediaStrip({ caseRecord, link: { taskId, checklistItemId
   const navigation = useNavigation();
   const { items, unsent } = useCaseEntries(caseId);
   const { chooseSource, sheets } = useAddMedia(caseRecord);
-  const [queueOpen, setQueueOpen] = useState(false);
   const canAdd = can(useMember(), 'addToCase', caseRecord) && !readOnly;
   const link = taskId ? { taskId } : { checklistItemId };
   const belongs = (entry) => matches(entry, link);
   const entries = [...unsent.filter(belongs), ...newestFirst(items.filter(belongs))];
 
   const open = useCallback(
-    (entry) => (entry.upload ? setQueueOpen(true) : navigation.navigate('MediaViewer', { caseId, mediaId: entry.id, taskId, checklistItemId })),
+    (entry) => navigation.navigate('MediaViewer', { caseId, mediaId: entry.id, taskId, checklistItemId }),
     [navigation, caseId, taskId, checklistItemId]
   );
 
@@ -68,7 +66,6 @@ export default function MediaStrip({ caseRecord, link: { taskId, checklistItemId
         />
       )}
       {sheets}
-      {queueOpen && <UploadQueueSheet onClose={() => setQueueOpen(false)} />}
     </View>
   );
 }

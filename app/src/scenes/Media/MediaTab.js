@@ -19,7 +19,6 @@ import MediaToolbar from './MediaToolbar';
 import PartialListNote from './PartialListNote';
 import SectionHeading from './SectionHeading';
 import SelectionBar from './SelectionBar';
-import UploadQueueSheet from './UploadQueueSheet';
 import { useAddMedia } from './useAddMedia';
 import { useCaseEntries } from './useCaseEntries';
 
@@ -59,10 +58,7 @@ export default function MediaTab({ caseRecord }) {
     return view.by === 'folder' ? sectionsByFolder(shown, folders, waiting) : sectionsByDay(shown, waiting);
   }, [items, unsent, folders, view]);
 
-  const open = useCallback(
-    (entry) => (entry.upload ? setOverlay({ name: 'queue' }) : navigation.navigate('MediaViewer', { caseId, mediaId: entry.id, ...view })),
-    [navigation, caseId, view]
-  );
+  const open = useCallback((entry) => navigation.navigate('MediaViewer', { caseId, mediaId: entry.id, ...view }), [navigation, caseId, view]);
   const select = useCallback((entry) => setSelection((chosen) => toggled(chosen ?? new Set(), entry.id)), []);
 
   // Tiles are keyed by column, so that the list can reuse a row as it scrolls.
@@ -149,7 +145,6 @@ export default function MediaTab({ caseRecord }) {
       {overlay.name === 'newFolder' && (
         <FolderSheet caseId={caseId} onSaved={() => setView({ ...chosenView, by: 'folder' })} onClose={closeOverlay} />
       )}
-      {overlay.name === 'queue' && <UploadQueueSheet onClose={closeOverlay} />}
     </View>
   );
 }

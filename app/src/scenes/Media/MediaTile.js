@@ -19,6 +19,7 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
   const uri = useThumbnail(item);
   const percent = useUploadPercent(item.upload?.id);
   const status = item.upload && statusOf(item.upload, percent);
+  const moving = Number.isInteger(percent) && !item.upload.failure;
   const choosing = selected !== undefined;
   const [opening, open] = useHeavyPress(() => onPress(item));
   // A photo speaks for itself, and its file name says nothing.
@@ -45,10 +46,10 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
       )}
       {status && (
         <View style={styles.status}>
-          <Badge {...status} label={percent === null || item.upload.failure ? status.label : `${percent}%`} />
+          <Badge {...status} label={moving ? `${percent}%` : status.label} />
         </View>
       )}
-      {status && percent !== null && <ProgressBar value={percent / 100} tone="info" style={labelled ? styles.barUnderLabel : styles.barOnPhoto} />}
+      {moving && <ProgressBar value={percent / 100} tone="info" style={labelled ? styles.barUnderLabel : styles.barOnPhoto} />}
       {choosing && !disabled && (
         <View style={[styles.ring, selected && { borderColor: colors.primary }]}>
           <View

@@ -19,12 +19,14 @@ import { useDeleteMedia, useOpenOriginal } from '../../queries/mediaActions';
 import { useMemberName } from '../../queries/members';
 import { useMember } from '../../queries/session';
 import { formatNumber } from '../../utils/format';
-import { color } from '../../utils/theme';
+import { color, radii, sizes } from '../../utils/theme';
 import { useGoBack } from '../../utils/useGoBack';
 import { useWidth } from '../../utils/useWidth';
 import CaptionSheet from './CaptionSheet';
 import { formatMoment, nameOf } from './describeMedia';
 import MediaDetails from './MediaDetails';
+import QueuedCaptionSheet from './QueuedCaptionSheet';
+import UploadRow from './UploadRow';
 import { useViewedItem } from './useViewedItem';
 import ViewerActions from './ViewerActions';
 import ViewerStage from './ViewerStage';
@@ -61,14 +63,17 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
   const insets = useSafeAreaInsets();
   const nameOfMember = useMemberName();
   const [width, onLayout] = useWidth();
-  const [sheet, setSheet] = useState(firstSheet);
+  // A sheet keeps the item that it was opened for: a queued file may arrive while its caption is being typed.
+  const [{ name: sheet, upload: captioned }, setOpened] = useState({ name: firstSheet, upload: item.upload });
+  const setSheet = (name) => setOpened({ name, upload: item.upload });
   const openOriginal = useOpenOriginal();
   const deleteMedia = useDeleteMedia(caseRecord.id);
-  const canEdit = can(useMember(), 'editMedia', caseRecord, item);
+  const member = useMember();
+  const canEdit = !item.upload && can(member, 'editMedia', caseRecord, item);
   const wide = width >= SIDE_PANEL_FROM;
   const closeSheet = () => setSheet(null);
 
-  const open = () => openOriginal.mutate(item, { onError: (error) => toast(error.message) });
+  const open = () => openOriginal.mutateAsync(item).catch(({ message }) => toast(`${item.fileName} was not downloaded. ${message}`));
   const leaveItem = () => (items.length > 1 ? show(items[index + 1] ?? items[index - 1]) : onBack());
 
   async function deleteItem() {
@@ -78,10 +83,10 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
 
   const actions = [
     { label: OPEN_LABEL, icon: mdiTrayArrowDown, busy: openOriginal.isPending, onPress: open },
-    canEdit && { label: 'Caption', icon: mdiPencilOutline, onPress: () => setSheet('caption') },
+    (canEdit || item.upload) && { label: 'Caption', icon: mdiPencilOutline, onPress: () => setSheet('caption') },
     !wide && { label: 'Details', icon: mdiInformationOutline, onPress: () => setSheet('details') },
     canEdit && { label: 'Delete', icon: mdiDeleteOutline, onPress: () => setSheet('delete') },
-  ].filter(Boolean);
+  ].filter((action) => action && !item.gone);
   const openButton = <Button label={OPEN_LABEL} aria-label={`${OPEN_LABEL} ${item.fileName}`} loading={openOriginal.isPending} onPress={open} />;
   const details = <MediaDetails key={item.id} caseRecord={caseRecord} item={item} />;
 
@@ -98,7 +103,7 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
               {item.fileName}
             </Text>
             <Text variant="caption" tone="onBandMuted" numberOfLines={1}>
-              {formatMoment(item.capturedAt)} · {nameOfMember(item.uploadedBy)}
+              {formatMoment(item.capturedAt)} · {nameOfMember(item.uploadedBy ?? member.id)}
             </Text>
           </Stack>
           <Text role="status" tone="onBandMuted" style={{ marginLeft: 8 }}>
@@ -111,6 +116,11 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
             {item.caption}
           </Text>
         </Caption>
+        {item.upload && (
+          <Queued role="list">
+            <UploadRow key={item.id} upload={item.upload} onCancelling={leaveItem} />
+          </Queued>
+        )}
         <ViewerActions actions={actions} />
       </Stack>
       {wide && (
@@ -128,8 +138,9 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
           {details}
         </Sheet>
       )}
-      {sheet === 'caption' && canEdit && <CaptionSheet key={item.id} item={item} onClose={closeSheet} />}
-      {sheet === 'delete' && (
+      {sheet === 'caption' && captioned && <QueuedCaptionSheet upload={captioned} onClose={closeSheet} />}
+      {sheet === 'caption' && !captioned && canEdit && <CaptionSheet key={item.id} item={item} onClose={closeSheet} />}
+      {sheet === 'delete' && !item.gone && (
         <ConfirmDialog
           danger
           title="Delete this file?"
@@ -154,6 +165,15 @@ const Caption = styled.View`
   justify-content: center;
   height: 54px;
   padding: 0 16px;
+`;
+
+const Queued = styled.View`
+  align-self: center;
+  width: 94%;
+  max-width: ${sizes.dialog}px;
+  padding: 12px 16px;
+  border-radius: ${radii.sheet}px;
+  background-color: ${color('surface')};
 `;
 
 const Panel = styled.View`

@@ -6,7 +6,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
 import { useOnline } from '../../queries/connection';
-import { usePreparingCount, useUploads } from '../../queries/uploads';
+import { useUploads } from '../../queries/uploads';
 import { formatNumber } from '../../utils/format';
 import { radii } from '../../utils/theme';
 import UploadQueueSheet from './UploadQueueSheet';
@@ -14,7 +14,7 @@ import UploadQueueSheet from './UploadQueueSheet';
 /** How many files are still unsent, for a screen's header. It opens the queue, and hides when there are none. */
 export default function UploadBadge() {
   const uploads = useUploads();
-  const count = uploads.length + usePreparingCount();
+  const count = uploads.length;
   const online = useOnline();
   const [open, setOpen] = useState(false);
   const failed = uploads.filter(({ failure }) => failure).length;

@@ -8,11 +8,14 @@ import Icon from '../../icons/Icon';
 import VideoPlayer, { playsVideos } from '../../platform/VideoPlayer';
 import { useOnline } from '../../queries/connection';
 import { useSignedAddress, useThumbnail } from '../../queries/mediaAddresses';
+import { useQueuedUri } from '../../queries/uploads';
 import { color, radii } from '../../utils/theme';
 import { lookOf, nameOf } from './describeMedia';
 
 export default function ViewerPage(props) {
   const { item, isCurrent } = props;
+  if (item.gone) return <FileCard {...props} openButton={null} remark="It has been deleted." />;
+  if (item.upload && !item.hasThumbnail) return item.kind === 'image' ? <QueuedPicture {...props} /> : <FileCard {...props} />;
   if (item.kind === 'video' && playsVideos && isCurrent) return <Video {...props} />;
   return item.hasThumbnail ? <Picture {...props} /> : <FileCard {...props} />;
 }
@@ -46,6 +49,18 @@ function Picture(props) {
         </Remark>
       )}
     </>
+  );
+}
+
+function QueuedPicture(props) {
+  const { item, zoomStyle, screenReaderProps } = props;
+  const uri = useQueuedUri(item.upload);
+  const [undecodable, setUndecodable] = useState(null);
+  if (uri && uri === undecodable) return <FileCard {...props} />;
+  return (
+    <Animated.View accessible role="img" aria-label={nameOf(item)} {...screenReaderProps} style={[StyleSheet.absoluteFill, zoomStyle]}>
+      {uri && <Layer source={{ uri }} onError={() => setUndecodable(uri)} />}
+    </Animated.View>
   );
 }
 

@@ -18,7 +18,8 @@ const STEPS = [
 export default function ViewerStage({ items, index, onStep, onClose, openButton }) {
   const [stage, setStage] = useState({ width: 0, height: 0 });
   const current = items[index];
-  const picture = current.hasThumbnail ? { width: current.width ?? stage.width, height: current.height ?? stage.height } : undefined;
+  const zoomable = current.hasThumbnail || (current.upload && current.kind === 'image');
+  const picture = zoomable ? { width: current.width ?? stage.width, height: current.height ?? stage.height } : undefined;
   const gestures = useZoomAndSwipe({ id: current.id, index, count: items.length, stage, picture, onStep });
   const { slide, scale, x, y } = gestures.animated;
   const steps = STEPS.filter(({ step }) => items[index + step]);

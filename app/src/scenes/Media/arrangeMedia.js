@@ -10,11 +10,22 @@ const byNewestCapture = (a, b) => (a.capturedAt < b.capturedAt) - (a.capturedAt 
 
 export const newestFirst = (items) => [...items].sort(byNewestCapture);
 
-/** Queued files in the shape of items, newest first, without those that have just arrived. */
-export function asUnsent(uploads, items) {
-  const arrived = new Set(uploads.length ? items.map(({ id }) => id) : []);
-  const unsent = uploads.filter(({ mediaId }) => !arrived.has(mediaId));
-  return unsent.map((upload) => ({ ...upload, id: upload.mediaId, hasThumbnail: false, upload })).reverse();
+/** A queued file in the shape of an item. */
+export const asEntry = (upload) => ({ ...upload, ...upload.edits, id: upload.mediaId, hasThumbnail: false, upload });
+
+/** A case's `items` as my rows of the upload queue leave them, and those rows that are still `unsent`, newest first. */
+export function withUploads(items, uploads) {
+  if (uploads.length === 0) return { items, unsent: [] };
+  const rows = new Map(uploads.map((upload) => [upload.mediaId, upload]));
+  const listed = new Set(items.map(({ id }) => id));
+  const withEdits = (item, upload) => (upload && !upload.failure ? { ...item, ...upload.edits, upload } : item);
+  return {
+    items: items.filter(({ id }) => !rows.get(id)?.cancelled).map((item) => withEdits(item, rows.get(item.id))),
+    unsent: uploads
+      .filter(({ mediaId, cancelled, arrived }) => !listed.has(mediaId) && !cancelled && !arrived)
+      .map(asEntry)
+      .reverse(),
+  };
 }
 
 /** Sections are `{ key, title, entries, folder? }`. Unsent files come first, wherever their day is. */

@@ -24,8 +24,9 @@ export function formatDay(time) {
   return today.subtract(1, 'day').isSame(time, 'day') ? 'Yesterday' : formatFullDate(time);
 }
 
-/** A queued file's state, as the props of a Badge. `percent` is null while it is not on its way. */
+/** A queued file's state, as the props of a Badge. `percent` is as `useUploadPercent` gives it. */
 export function statusOf({ failure }, percent) {
   if (failure) return { label: 'Failed', tone: 'danger' };
+  if (percent === 'stalled') return { label: 'Waiting', tone: 'warning' };
   return percent === null ? { label: 'Queued', tone: 'warning' } : { label: `Sending ${percent}%`, tone: 'info' };
 }

@@ -5,6 +5,7 @@ import Menu from '../../components/Menu';
 import { useToast } from '../../components/Toast';
 import { useOnline } from '../../queries/connection';
 import { useCsv } from '../../queries/handover';
+import { mayRetry } from '../../utils/mayRetry';
 
 const CONTENTS = {
   cases: 'Every case that matches the search and filters, for a spreadsheet',
@@ -20,8 +21,9 @@ export default function ExportButton({ kind, filters }) {
 
   function start() {
     toast(`Exporting the ${kind}…`);
-    csv.mutate(undefined, {
-      onError: ({ message }) => toast(`The ${kind} were not exported. ${message}`, { label: 'Try again', onPress: start }),
+    csv.mutateAsync().catch((error) => {
+      if (error.code !== 'cancelled')
+        toast(`The ${kind} were not exported. ${error.message}`, mayRetry(error) ? { label: 'Try again', onPress: start } : undefined);
     });
   }
 

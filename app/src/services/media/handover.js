@@ -7,10 +7,10 @@ export const openReport = (caseId, audience) => openPage(async () => (await http
 
 async function save(addressPath, query, mimeType, transfer) {
   const { url, fileName } = await http.get(addressPath, query, { signal: transfer.signal });
-  await openFile({ url, fileName, mimeType, download: () => download(url, transfer) });
+  await openFile({ url: mimeType === 'application/zip' ? url : undefined, fileName, mimeType, download: () => download(url, transfer) });
 }
 
-/** `transfer` is `{ signal, onProgress(bytes) }`. A browser downloads by itself, and reports no progress. */
+/** `transfer` is `{ signal, onProgress(bytes) }`. A browser downloads a ZIP by itself, and shows its progress and failure. */
 export const saveZip = (caseId, audience, transfer) => save(`/cases/${caseId}/zip-url`, { audience }, 'application/zip', transfer);
 
 /** `list` is 'cases' or 'tasks'. */

@@ -28,7 +28,7 @@ export async function sendFile(upload, source, { memberId, signal, onProgress, o
 
   // Repeating this creates nothing: the server answers with how much it has.
   async function announce() {
-    const body = { id, fileName, mimeType, sizeBytes, capturedAt, folderId, taskId, checklistItemId };
+    const body = { ...upload.edits, id, fileName, mimeType, sizeBytes, capturedAt, folderId, taskId, checklistItemId };
     return http.post(`/cases/${caseId}/media`, body, { memberId, signal });
   }
 

@@ -1,63 +1,37 @@
-import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import { unlessBusyInAnotherTab } from '../../platform/tabWork';
 import { connection } from '../network/connection';
-import { sendFile } from './sendFile';
+import { PAUSES_MS, sendUpload, withdrawUpload } from './sendUpload';
+import { shrinkPhoto } from './shrinkPhoto';
 
-// Two, so that a long video does not hold up the photos behind it.
-const AT_ONCE = 2;
-export const PAUSES_MS = { afterAttempt: [2000, 6000], uncounted: 1000, tooFast: 10_000, otherTab: 2000 };
-
-const CASE_FAILURES = {
-  not_found: 'Its case has been deleted. The file is safe on this device.',
-  case_archived: 'Its case has been archived. The file is safe on this device.',
+const STEPS = {
+  // One at a time, since a decoded photo takes tens of megabytes. Making the rest of a batch safe comes first.
+  shrink: { atOnce: 1, mayStart: (queue) => queue.storing.get() === 0, take: (queue, row) => shrinkPhoto(queue, row).then(() => 0) },
+  // Two, so that a long video does not hold up the photos behind it.
+  send: { atOnce: 2, mayStart: () => connection.isOnline(), take: sendUpload },
+  withdraw: { atOnce: 1, mayStart: () => connection.isOnline(), take: withdrawUpload },
 };
-const COPY_LOST = { cause: 'refused', message: 'The copy on this device is gone. Add the file again.' };
 
-const isAboutTheSession = ({ status, code }) => status === 401 || code === 'cancelled' || code === 'membership_ended';
-const isFinal = ({ status, code }) => status >= 400 && status < 500 && status !== 408 && code !== 'upload_gap';
-
-/** What a failed try means: the `changes` to its row, if any, and how long to `pause` before the next. */
-async function judge(error, upload, storedBytes) {
-  if (isAboutTheSession(error)) return { pause: PAUSES_MS.uncounted };
-  if (error.status === 429) return { pause: PAUSES_MS.tooFast };
-  if (CASE_FAILURES[error.code]) return { changes: { failure: { cause: 'case', message: CASE_FAILURES[error.code] } } };
-  if (isFinal(error)) return { changes: { failure: { cause: 'refused', message: error.message } } };
-  if (!(await connection.check())) return { pause: 0 };
-
-  // A file that keeps getting further is on a poor link, not failing.
-  const attempts = storedBytes > upload.storedBytes ? 1 : upload.attempts + 1;
-  const failure = attempts < MEDIA_LIMITS.attempts ? null : { cause: 'attempts', message: error.message };
-  return { changes: { attempts, storedBytes, failure }, pause: PAUSES_MS.afterAttempt[attempts - 1] };
+function nextStepOf(row) {
+  if (row?.cancelled) return STEPS.withdraw;
+  if (!row || row.failure) return null;
+  return row.needsShrinking ? STEPS.shrink : STEPS.send;
 }
 
-/** Sends a queue's files whenever the server can be reached. `onSent` hears each MediaItem. Returns a function that stops. */
-export function startSending(queue, onSent) {
+/**
+ * Takes each row of a queue through its steps, as far as the connection allows. `listeners` are `{ onSent, onWithdrawn }`, which hear
+ * each MediaItem. Returns a function that stops.
+ */
+export function startSending(queue, listeners) {
   const running = new Map();
   const resting = new Map();
   let stopped = false;
 
-  /** Resolves how long to leave this upload alone afterwards. */
-  async function attempt(id, signal) {
-    const upload = await queue.read(id);
+  /** Resolves how long to leave this row alone afterwards. */
+  async function attempt(id, step, signal) {
+    const row = await queue.read(id);
     // Another tab has dealt with it. Writing nothing brings this tab's list up to date.
-    if (!upload || upload.failure) return queue.amend(id, {}).then(() => 0);
-    const source = await queue.sourceOf(id);
-    if (!source) return queue.amend(id, { failure: COPY_LOST }).then(() => 0);
-
-    let { storedBytes } = upload;
-    try {
-      queue.setProgress(id, storedBytes / upload.sizeBytes);
-      const onProgress = (bytes) => queue.setProgress(id, bytes / upload.sizeBytes);
-      onSent(await sendFile(upload, source, { memberId: queue.memberId, signal, onProgress, onStored: (bytes) => (storedBytes = bytes) }));
-      await queue.remove(id);
-      return 0;
-    } catch (error) {
-      const { changes, pause = 0 } = await judge(error, upload, storedBytes);
-      if (changes) await queue.amend(id, changes);
-      return pause;
-    } finally {
-      queue.setProgress(id, null);
-    }
+    if (nextStepOf(row) !== step) return queue.amend(id, {}).then(() => 0);
+    return step.take(queue, row, { ...listeners, signal });
   }
 
   function rest(id, pause) {
@@ -68,25 +42,27 @@ export function startSending(queue, onSent) {
     resting.set(id, setTimeout(wake, pause));
   }
 
-  async function run(id) {
+  async function run(id, step) {
     const controller = new AbortController();
-    running.set(id, controller);
+    running.set(id, { step, controller });
+    const trying = unlessBusyInAnotherTab(`teamcase.upload.${id}`, () => attempt(id, step, controller.signal));
     // The device's own storage can fail too. The file stays queued, and is tried again.
-    const pause = await unlessBusyInAnotherTab(`teamcase.upload.${id}`, () => attempt(id, controller.signal)).catch(() => PAUSES_MS.tooFast);
+    const pause = await trying.catch(() => PAUSES_MS.tooFast);
     running.delete(id);
     if (!stopped && pause !== 0) rest(id, pause ?? PAUSES_MS.otherTab);
     advance();
   }
 
   function advance() {
-    const uploads = queue.uploads.get();
-    running.forEach((controller, id) => (stopped || !uploads.some((upload) => upload.id === id)) && controller.abort());
-    if (stopped || !connection.isOnline()) return;
-    const waiting = uploads.filter(({ id, failure }) => !failure && !running.has(id) && !resting.has(id));
-    waiting.slice(0, AT_ONCE - running.size).forEach(({ id }) => run(id));
+    const steps = new Map(stopped ? [] : queue.all.get().map((row) => [row.id, nextStepOf(row)]));
+    running.forEach(({ step, controller }, id) => steps.get(id) !== step && controller.abort());
+    for (const [id, step] of steps) {
+      if (!step?.mayStart(queue) || running.has(id) || resting.has(id)) continue;
+      if ([...running.values()].filter((other) => other.step === step).length < step.atOnce) run(id, step);
+    }
   }
 
-  const stops = [queue.uploads.subscribe(advance), connection.subscribe(advance)];
+  const stops = [queue.all, queue.storing, connection].map((store) => store.subscribe(advance));
   advance();
 
   return () => {

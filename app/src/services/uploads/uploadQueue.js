@@ -3,15 +3,14 @@ import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import pLimit from 'p-limit';
 import { v4 as uuid } from 'uuid';
 import { discard, fileStore } from '../../platform/files';
-import { askBeforeClosing, inTurnWithTabs, openTabChannel } from '../../platform/tabWork';
-import { ignore } from '../../utils/ignore';
+import { askBeforeClosing } from '../../platform/tabWork';
 import { createStore } from '../common/createStore';
-import { deviceStore } from '../device/deviceStore';
-import { http } from '../network/http';
 import { thumbnailsOf } from '../media/thumbnails';
-import { prepareFile } from './prepareFile';
+import { describeFile } from './describeFile';
+import { openUploadRows } from './uploadRows';
 
 const FRESH_START = { attempts: 0, failure: null };
+const ARRIVED = { arrived: true, untried: false, needsShrinking: false };
 const NO_LINKS = { folderId: null, taskId: null, checklistItemId: null };
 // Long enough for another tab to finish adding the file.
 const STRAY_AFTER_MS = 3600_000;
@@ -20,124 +19,142 @@ const UNREADABLE = 'This file could not be read. If it is stored online, downloa
 const NO_ROOM = 'There is not enough free space on this device to keep this file until it is sent.';
 
 const destinationOf = ({ id, refCode, title }) => ({ caseId: id, caseLabel: `${refCode} · ${title}` });
+const copyNameOf = ({ id, copyName = id }) => copyName;
 
 /**
- * A membership's unsent files. Each is a row and a copy of the bytes, both under its `id`. The server knows it by its `mediaId`,
- * which changes when it goes to another case. `failure` is null, or `{ cause: 'attempts' | 'refused' | 'case', message }`.
+ * A membership's unsent files. Each is a copy of the bytes, and a row with the file's details, where it goes, and:
+ * - `mediaId`, by which the server knows it. It changes when the file goes to another case.
+ * - `needsShrinking`, while a photo is stored as it was picked.
+ * - `untried`, until the server may have heard of it.
+ * - `arrived`, once only its edits are left to send.
+ * - `edits`, the MediaItem's fields that were set on this device, such as its caption.
+ * - `failure`, null or `{ cause: 'attempts' | 'refused' | 'case' | 'conflict' | 'kept', message }`.
+ * - `cancelled`, while the server has yet to be told so.
  */
 export function openUploadQueue(memberId) {
-  const rows = deviceStore(memberId, 'uploads');
+  const rows = openUploadRows(memberId);
   const folder = `uploads/${memberId}`;
-  const lockName = `teamcase.uploads.${memberId}`;
-  const uploads = createStore([]);
-  const progress = createStore({});
-  const preparing = createStore(0);
-  const inOrder = pLimit(1);
-  // One at a time, since a decoded photo takes tens of megabytes.
-  const inPreparingTurn = pLimit(1);
+  const copies = { keep: (name, source) => fileStore.keep(folder, name, source), remove: (name) => fileStore.remove(folder, name) };
+  const [uploads, cancelled, refused] = [createStore([]), createStore([]), createStore([])];
+  const storing = createStore(0);
+  // A browser holds a file in memory while it stores it.
+  const inStoringTurn = pLimit(3);
+  let lastAddedAt = 0;
 
-  const show = (list) => uploads.set([...list].sort((a, b) => a.addedAt - b.addedAt));
-  const showRow = (id, row) => show([...uploads.get().filter((upload) => upload.id !== id), ...(row ? [row] : [])]);
-  const load = () => inOrder(async () => show((await rows.entries()).map(([, row]) => row)));
+  rows.all.subscribe((all) => {
+    cancelled.set(all.filter((row) => row.cancelled));
+    uploads.set(all.filter((row) => !row.cancelled));
+  });
 
-  function showProgress(id, fraction) {
-    const { [id]: _previous, ...others } = progress.get();
-    progress.set(fraction === null ? others : { ...others, [id]: fraction });
-  }
+  const amend = (id, changes) => rows.write(id, (row) => row && { ...row, ...changes });
 
-  const tabs = openTabChannel(lockName, ({ id, fraction }) =>
-    fraction === undefined ? inOrder(async () => showRow(id, await rows.get(id))) : showProgress(id, fraction)
-  );
-
-  /** Replaces a row by `change(row)`, or removes it when that is null. It reads the stored row, which another tab may have changed. */
-  const write = (id, change) =>
-    inOrder(async () => {
-      const row = await inTurnWithTabs(lockName, async () => {
-        const next = change(await rows.get(id));
-        await (next ? rows.set(id, next) : rows.remove(id));
-        return next;
-      });
-      showRow(id, row);
-      tabs.tell({ id });
+  /** Removes a row and its bytes, unless `isStillNeeded(row)`. */
+  async function remove(id, isStillNeeded = () => false) {
+    let removed = null;
+    await rows.write(id, (row) => {
+      if (row && isStillNeeded(row)) return row;
+      removed = row;
+      return null;
     });
-
-  const amend = (id, changes) => write(id, (row) => row && { ...row, ...changes });
-
-  async function remove(id) {
-    await write(id, () => null);
-    showProgress(id, null);
-    await fileStore.remove(folder, id);
+    if (removed) await copies.remove(copyNameOf(removed));
   }
 
   /** Resolves why the file was not queued, or null when it was. */
   async function addOne(picked, destination) {
-    let prepared;
+    const [id, mediaId] = [uuid(), uuid()];
+    // Files are listed in the order in which they were picked, whichever is stored first.
+    const addedAt = (lastAddedAt = Math.max(Date.now(), lastAddedAt + 1));
+    let details;
     try {
-      prepared = await prepareFile(picked);
-      const [id, mediaId] = [uuid(), uuid()];
-      await fileStore.keep(folder, id, prepared.source);
-      if (prepared.thumbnail) await thumbnailsOf(memberId).keep(mediaId, prepared.thumbnail);
-      await write(id, () => ({ id, mediaId, ...destination, ...prepared.details, addedAt: Date.now(), storedBytes: 0, ...FRESH_START }));
-      await Promise.all([discard(picked.source), discard(prepared.source)]);
+      details = await describeFile(picked);
+      // iOS loads an image file only when its name has an ending.
+      const copyName = details.kind === 'image' ? `${id}.jpg` : id;
+      await copies.keep(copyName, picked.source);
+      await rows.write(id, () => ({ id, mediaId, copyName, ...destination, ...details, addedAt, untried: true, storedBytes: 0, ...FRESH_START }));
       return null;
     } catch (error) {
       if (error instanceof Refusal) return error.message;
-      return prepared && error.name !== 'NotFoundError' && error.name !== 'NotReadableError' ? NO_ROOM : UNREADABLE;
+      return details && error.name !== 'NotFoundError' && error.name !== 'NotReadableError' ? NO_ROOM : UNREADABLE;
     } finally {
-      preparing.set(preparing.get() - 1);
+      storing.set(storing.get() - 1);
     }
   }
 
   return {
     memberId,
+    all: rows.all,
     uploads,
-    /** The fraction sent, by id, of each file that is on its way. */
-    progress,
-    /** How many chosen files are not yet safe in the queue. */
-    preparing,
-    load,
+    cancelled,
+    /** By id, the fraction sent of each file that is on its way, or 'stalled'. */
+    progress: rows.progress,
+    /** How many picked files are not yet safe in the queue. */
+    storing,
+    /** `{ fileName, message, refCode }` of each picked file that was not taken, until the person has seen it. */
+    refused,
+    copies,
     amend,
     remove,
-    read: (id) => rows.get(id),
-    sourceOf: (id) => fileStore.find(folder, id),
+    load: rows.load,
+    read: rows.read,
+    setProgress: rows.setProgress,
+    sourceOf: (upload) => fileStore.find(folder, copyNameOf(upload)),
 
-    setProgress(id, fraction) {
-      showProgress(id, fraction);
-      tabs.tell({ id, fraction });
-    },
-
-    /** Queues what a picker gave. Resolves `[{ fileName, message }]` for the files that were not taken. */
+    /** Stores what a picker gave, as it is. `links` may name a `folderId`, `taskId` or `checklistItemId`, and hold `edits`. */
     async add(files, caseRecord, links) {
       const destination = { ...destinationOf(caseRecord), ...NO_LINKS, ...links };
-      preparing.set(preparing.get() + Math.min(files.length, MEDIA_LIMITS.batch));
+      storing.set(storing.get() + Math.min(files.length, MEDIA_LIMITS.batch));
       fileStore.askToPersist();
       const messages = await askBeforeClosing(() =>
-        Promise.all(files.map((picked, index) => (index < MEDIA_LIMITS.batch ? inPreparingTurn(() => addOne(picked, destination)) : BATCH_FULL)))
+        Promise.all(files.map((picked, index) => (index < MEDIA_LIMITS.batch ? inStoringTurn(() => addOne(picked, destination)) : BATCH_FULL)))
       );
-      return messages.flatMap((message, index) => (message ? [{ fileName: files[index].fileName ?? 'Unnamed file', message }] : []));
+      await Promise.all(files.map(({ source }) => discard(source)));
+      const { refCode } = caseRecord;
+      const notTaken = messages.flatMap((message, at) => (message ? { fileName: files[at].fileName ?? 'Unnamed file', message, refCode } : []));
+      if (notTaken.length > 0) refused.set([...refused.get(), ...notTaken]);
     },
 
     retry: (id) => amend(id, FRESH_START),
 
-    async cancel({ id, mediaId }) {
-      await remove(id);
-      await thumbnailsOf(memberId).remove(mediaId);
-      // If this does not get through, the server purges the unfinished upload by itself.
-      http.delete(`/media/${mediaId}`, undefined, { memberId }).catch(ignore);
+    /** Sets fields that travel with the file. If it has left the queue meanwhile, they follow by themselves. */
+    edit: (upload, edits) =>
+      rows.write(upload.id, (stored) => {
+        const row = stored ?? { ...upload, ...ARRIVED, replaceable: [upload.edits ?? {}], ...FRESH_START };
+        return { ...row, edits: { ...row.edits, ...edits } };
+      }),
+
+    /** After a conflict: my edits of the fields in `keptNames` replace the colleague's, and my others are dropped. */
+    settle: (id, keptNames) =>
+      rows.write(id, (row) => {
+        if (!row?.failure?.newer) return row;
+        const { newer } = row.failure;
+        const edits = Object.fromEntries(Object.entries(row.edits).filter(([name]) => !(name in newer) || keptNames.includes(name)));
+        return { ...row, edits, replaceable: [...row.replaceable, newer], ...FRESH_START };
+      }),
+
+    /** Its bytes may have arrived with the reply lost, or a moment ago. So its row stays, hidden, until the server has removed it. */
+    async cancel(upload) {
+      let row;
+      await rows.write(upload.id, (stored) => {
+        row = stored ?? { ...upload, untried: false };
+        return row.untried || row.arrived ? null : { ...row, cancelled: true, ...FRESH_START };
+      });
+      await Promise.all([copies.remove(copyNameOf(row)), thumbnailsOf(memberId).remove(row.mediaId)]);
     },
 
     async redirect({ id, mediaId: oldMediaId }, caseRecord) {
       const mediaId = uuid();
       await thumbnailsOf(memberId).copy(oldMediaId, mediaId);
-      await amend(id, { mediaId, ...destinationOf(caseRecord), ...NO_LINKS, storedBytes: 0, ...FRESH_START });
+      await amend(id, { mediaId, ...destinationOf(caseRecord), ...NO_LINKS, untried: true, storedBytes: 0, ...FRESH_START });
     },
 
-    /** Frees copies that lost their row, or never got one, because the app was closed in between. */
+    /** Frees copies that lost their row, or never got one, because the app was closed in between. Call it after `load`. */
     async removeStrays() {
-      const files = await fileStore.list(folder);
-      const ids = new Set(await rows.keys());
-      const strays = files.filter(({ name, savedAt }) => !ids.has(name) && Date.now() - savedAt > STRAY_AFTER_MS);
-      await Promise.all(strays.map(({ name }) => fileStore.remove(folder, name)));
+      const needed = new Set(uploads.get().map(copyNameOf));
+      // A row that cannot be read just now may be readable later.
+      const unread = (await rows.ids()).filter((id) => !rows.all.get().some((row) => row.id === id));
+      const isNeeded = (name) => needed.has(name) || unread.some((id) => name.startsWith(id));
+      const strays = (await fileStore.list(folder)).filter(({ name, savedAt }) => !isNeeded(name) && Date.now() - savedAt > STRAY_AFTER_MS);
+      await Promise.all(strays.map(({ name }) => copies.remove(name)));
     },
   };
 }

@@ -1,24 +1,41 @@
 import { ignore } from '../../utils/ignore';
-import { withoutAddresses } from '../media/signedAddresses';
 import { addToMediaList } from '../media/mediaList';
+import { withoutAddresses } from '../media/signedAddresses';
 import { sessionStore } from '../session/sessionStore';
+import { confirmedReads } from '../sync/confirmed';
 import { startSending } from './sender';
 import { openUploadQueue } from './uploadQueue';
 
 const queues = new Map();
+const NOBODY_LOOKS = { onSent: ignore, onWithdrawn: ignore };
 
 export function uploadQueueOf(memberId) {
   if (!queues.has(memberId)) queues.set(memberId, openUploadQueue(memberId));
   return queues.get(memberId);
 }
 
+/** A file whose case was archived or deleted goes on by itself if the case comes back. */
+function retryStranded(queue, mayBeBack) {
+  for (const { id, caseId, failure } of queue.uploads.get()) if (failure?.cause === 'case' && mayBeBack(caseId)) queue.retry(id).catch(ignore);
+}
+
 /** Sends the signed-in person's files, also those of their other organisations. Returns a function that stops. */
-export function startUploads({ member, queryClient }) {
+export function startUploads({ member, queryClient, onLiveChanges }) {
+  const { put, remove } = confirmedReads(queryClient, member.id);
+  function onSent(item) {
+    addToMediaList(queryClient, withoutAddresses(item));
+    put.media(withoutAddresses(item));
+  }
+
   const stops = sessionStore.get().memberships.flatMap(({ id }) => {
     const queue = uploadQueueOf(id);
-    queue.load().then(queue.removeStrays).catch(ignore);
-    const stop = startSending(queue, (item) => id === member.id && addToMediaList(queryClient, withoutAddresses(item)));
+    const loading = queue.load().then(() => retryStranded(queue, () => true));
+    loading.then(queue.removeStrays).catch(ignore);
+    const stop = startSending(queue, id === member.id ? { onSent, onWithdrawn: remove.media } : NOBODY_LOOKS);
     return [stop, sessionStore.subscribe(({ memberships }) => !memberships.some((held) => held.id === id) && stop())];
   });
-  return () => stops.forEach((stop) => stop());
+  const stopWatching = onLiveChanges((changes) =>
+    retryStranded(uploadQueueOf(member.id), (caseId) => changes.some(({ type, id }) => type === 'resync' || (type === 'case' && id === caseId)))
+  );
+  return () => [...stops, stopWatching].forEach((stop) => stop());
 }
