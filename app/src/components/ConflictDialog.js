@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { mdiRadioboxBlank, mdiRadioboxMarked } from '@mdi/js';
+import { useTheme } from 'styled-components/native';
 import Icon from '../icons/Icon';
+import { markDifferences } from '../utils/markDifferences';
 import Button from './Button';
 import Card from './Card';
 import { Inline, Stack } from './Layout';
@@ -22,21 +24,38 @@ export default function ConflictDialog({ fields, onReapply, onClose }) {
   );
   return (
     <Sheet title="Changed while you were editing" onClose={onClose} footer={footer}>
-      <Text tone="muted">A newer version was saved first. Choose what to keep in each field.</Text>
-      {fields.map(({ name, label, newer, mine }) => (
-        <Stack key={name} gap={6}>
-          <Text bold>{label}</Text>
-          <Inline role="radiogroup" aria-label={label} style={{ alignItems: 'stretch' }}>
-            <Version title="Newer" text={newer} selected={!kept.includes(name)} onPress={() => choose(name, false)} />
-            <Version title="Mine" text={mine} selected={kept.includes(name)} onPress={() => choose(name, true)} />
-          </Inline>
-        </Stack>
+      <Text tone="muted">A newer version was saved first. Choose what to keep in each field: the differences are marked.</Text>
+      {fields.map((field) => (
+        <Choice key={field.name} {...field} keepsMine={kept.includes(field.name)} onChoose={(mine) => choose(field.name, mine)} />
       ))}
     </Sheet>
   );
 }
 
-function Version({ title, text, selected, onPress }) {
+function Choice({ label, newer, mine, keepsMine, onChoose }) {
+  const [newerParts, myParts] = useMemo(() => markDifferences(String(newer ?? ''), String(mine ?? '')), [newer, mine]);
+  return (
+    <Stack gap={6}>
+      <Text bold>{label}</Text>
+      <Inline role="radiogroup" aria-label={label} style={{ alignItems: 'stretch' }}>
+        <Version title="Newer" parts={newerParts} selected={!keepsMine} onPress={() => onChoose(false)} />
+        <Version title="Mine" parts={myParts} selected={keepsMine} onPress={() => onChoose(true)} />
+      </Inline>
+    </Stack>
+  );
+}
+
+function Version({ title, parts, selected, onPress }) {
+  const { colors } = useTheme();
+  const text = parts.map((part) => part.text).join('');
+  const draw = (part, at) =>
+    part.marked ? (
+      <Text key={at} testID="difference" bold style={{ backgroundColor: colors.warningSoft, textDecorationLine: 'underline' }}>
+        {part.text}
+      </Text>
+    ) : (
+      part.text
+    );
   return (
     <Card role="radio" label={`${title}: ${text || 'empty'}`} aria-checked={selected} selected={selected} onPress={onPress} style={half}>
       <Inline gap={6}>
@@ -45,7 +64,7 @@ function Version({ title, text, selected, onPress }) {
           {title}
         </Text>
       </Inline>
-      <Text tone={text ? 'text' : 'muted'}>{text || 'Empty'}</Text>
+      <Text tone={text ? 'text' : 'muted'}>{text ? parts.map(draw) : 'Empty'}</Text>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import TextField from '../../components/TextField';
 import { formatCount } from '../../utils/format';
 import EntrySheet from './EntrySheet';
 import ItemFields from './ItemFields';
-import { moved, movedItem, replaced, withItems, without } from './listEdits';
+import { moved, movedItem, replaced, retyped, withItems, without } from './listEdits';
 import SectionBlock from './SectionBlock';
 import { useListField } from './useListField';
 
@@ -109,8 +109,6 @@ function EditingSheet({ section, editing: { section: at, item: index, isNew }, f
   }
   const item = section.items[index];
   if (!item) return null;
-  // What was typed for another type of answer is hidden, so it must not be able to hold up the save.
-  const forType = (changed) => (changed.type === item.type ? changed : { label: changed.label, type: changed.type, required: changed.required });
   return (
     <EntrySheet
       title="Checklist item"
@@ -118,7 +116,11 @@ function EditingSheet({ section, editing: { section: at, item: index, isNew }, f
       entry={item}
       isNew={isNew}
       blank={!item.label.trim()}
-      onChange={(changed) => actions.change((sections) => withItems(sections, at, (items) => replaced(items, index, forType(changed))))}
+      onChange={(changed) =>
+        actions.change((sections) =>
+          withItems(sections, at, (items) => replaced(items, index, changed.type === item.type ? changed : retyped(item, changed.type)))
+        )
+      }
       onRemove={removing((sections) => withItems(sections, at, (items) => without(items, index)))}
       onAnother={!full && (() => actions.addItem(at, section.items))}
       onClose={close}>

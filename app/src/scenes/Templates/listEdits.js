@@ -17,5 +17,11 @@ export function movedItem(sections, from, index, step) {
   return withItems(emptied, from + step, (others) => inserted(others, step > 0 ? 0 : others.length, items[index]));
 }
 
+/** What was typed for another type of answer is set aside: it cannot hold up the save, and comes back with its type. */
+export function retyped({ label, type: oldType, required, setAside, ...details }, type) {
+  const { [type]: returning, ...others } = { ...setAside, ...(Object.keys(details).length > 0 && { [oldType]: details }) };
+  return { label, type, required, ...returning, ...(Object.keys(others).length > 0 && { setAside: others }) };
+}
+
 /** The first of a form's errors at this path or inside it. */
 export const errorUnder = (errors, path) => Object.entries(errors).find(([name]) => `${name}.`.startsWith(`${path}.`))?.[1];
