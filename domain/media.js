@@ -80,6 +80,9 @@ export const newMediaSchema = changesSchema(MEDIA_FIELDS).extend({
 
 export const mediaChangesSchema = changesSchema(MEDIA_FIELDS).omit({ fileName: true, checklistItemId: true });
 
+/** An item has no version. `previous` holds the values that the changes replace, and a field that has another one by now is a conflict. */
+export const updateMediaSchema = mediaChangesSchema.extend({ previous: mediaChangesSchema.optional() });
+
 export const mediaQuerySchema = z.object({
   ...pageFields,
   kind: oneOf('Kind', MEDIA_KINDS).optional(),

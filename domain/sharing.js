@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineErrors } from './errors.js';
-import { flag, oneOf } from './fields.js';
+import { flag, oneOf, uuid } from './fields.js';
 
 export const LINK_LIFETIMES = {
   '1h': { label: '1 hour', hours: 1 },
@@ -12,6 +12,7 @@ export const LINK_LIFETIMES = {
 export const newShareLinkSchema = z.object({
   lifetime: oneOf('Lifetime', Object.keys(LINK_LIFETIMES)),
   includeMedia: flag('Include media').default(false),
+  retryKey: uuid('Retry key').optional(),
 });
 
 export const LINK_STATE_LABELS = { active: 'Active', expired: 'Expired', revoked: 'Revoked' };

@@ -43,8 +43,8 @@ test('Acceptance check 4: Photo upload', async ({ open }) => {
   await page.getByRole('button', { name: /^leak\.jpg, Sending \d+%/ }).click();
   await expect(page.getByRole('progressbar', { name: 'Sending leak.jpg' })).toBeVisible();
   letThrough();
-  await expect(page.getByText('Nothing is waiting to be sent')).toBeVisible();
-  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await expectPictures(tile(page, 'leak.jpg'));
   await expect(page.getByRole('heading', { name: 'Mon 20 Jul 2026' })).toBeVisible();
@@ -56,18 +56,62 @@ test('Acceptance check 4: Photo upload', async ({ open }) => {
   await expectPictures(desk.getByRole('region', { name: 'Case list' }));
 });
 
-test('a refused file is reported, though the person moved on while the batch was prepared @long', async ({ open }) => {
+test('refused files are all named, though the person moved on while the batch was stored @long', async ({ open }) => {
   const page = await open(owner, { path });
   await page.evaluate(() => {
-    const decode = window.createImageBitmap;
+    const read = Blob.prototype.arrayBuffer;
     const released = new Promise((resolve) => (window.release = resolve));
-    window.createImageBitmap = (blob) => released.then(() => decode(blob));
+    Blob.prototype.arrayBuffer = function () {
+      return released.then(() => read.call(this));
+    };
   });
-  await addFiles(page, [jpeg('valve.jpg', await photo()), { name: 'empty.txt', mimeType: 'text/plain', buffer: Buffer.alloc(0) }]);
+  const empty = (name) => ({ name, mimeType: 'text/plain', buffer: Buffer.alloc(0) });
+  await addFiles(page, [jpeg('valve.jpg', await photo()), empty('a.txt'), empty('b.txt')]);
   await page.getByRole('tab', { name: 'Tasks' }).click();
   await expect(page.getByText('No tasks yet')).toBeVisible();
   await page.evaluate(() => window.release());
-  await expect(page.getByText('1 file was not added to C-0001. empty.txt: This file is empty.')).toBeVisible();
+  await expect(page.getByRole('dialog', { name: '2 files were not added to C-0001' })).toContainText('a.txt, b.txtThis file is empty.');
+});
+
+test('picked photos show at once, outlive the tab before any is compressed, and can be viewed and captioned offline @long', async ({ open }) => {
+  const page = await open(owner, { path });
+  const context = page.context();
+  await page.evaluate(() => void (window.createImageBitmap = () => new Promise(() => {})));
+  const large = await (await markedImage(3000, 2000)).jpeg().toBuffer();
+  await queueOffline(
+    page,
+    Array.from({ length: 12 }, (_, index) => jpeg(`${index + 1}.jpg`, large))
+  );
+  await tile(page, '12.jpg, Queued').click();
+  await expectPictures(page.getByRole('img', { name: '12.jpg' }));
+  await page.getByRole('button', { name: 'Caption' }).click();
+  await page.getByRole('textbox', { name: 'Caption' }).fill('Cracked flange');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('img', { name: 'Cracked flange' })).toBeVisible();
+  await expectAccessible(page);
+  await page.close();
+
+  await context.setOffline(false);
+  await (await context.newPage()).goto(`/app${path}`);
+  await expect.poll(async () => (await stored()).map(({ width }) => width), { timeout: 60_000 }).toEqual(Array(12).fill(2560));
+  expect((await stored()).filter(({ caption }) => caption)).toMatchObject([{ fileName: '12.jpg', caption: 'Cracked flange' }]);
+});
+
+test('the viewer says when a download fails, and when a colleague deletes what it shows @long', async ({ open }) => {
+  const page = await open(owner, { path });
+  await addFiles(page, await twoPhotos());
+  await expect(tile(page, 'pipe.jpg')).toBeVisible();
+  await tile(page, 'valve.jpg').click();
+  const error = { code: 'file_damaged', message: 'The stored file is damaged or missing.' };
+  await page.route('**/files/*/original*', (route) => route.fulfill({ status: 500, json: { ok: false, error } }));
+  await page.getByRole('button', { name: 'Download', exact: true }).click();
+  await expect(page.getByText(`valve.jpg was not downloaded. ${error.message}`)).toBeVisible();
+
+  await owner.delete(`/media/${(await stored()).find(({ fileName }) => fileName === 'valve.jpg').id}`);
+  await expect(page.getByText('It has been deleted.')).toBeVisible();
+  await page.keyboard.press((await page.getByText('1 of 2').isVisible()) ? 'ArrowRight' : 'ArrowLeft');
+  await expect(page.getByRole('heading', { name: 'pipe.jpg' })).toBeVisible();
+  await expect(page.getByText('1 of 1')).toBeVisible();
 });
 
 test('Acceptance check 5: Offline upload', async ({ open }) => {
@@ -219,4 +263,5 @@ test('dropped and pasted files are added, and refused ones are explained', async
   await expect(tile(page, 'dropped.txt')).toBeVisible();
   await page.getByRole('button', { name: 'renamed.jpg, Failed' }).click();
   await expect(page.getByText('not of an allowed type')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Retry/ })).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-import { mediaChangesSchema, mediaQuerySchema, mediaVariantSchema, moveMediaSchema, newMediaSchema } from '@teamcase/domain/media';
+import { mediaQuerySchema, mediaVariantSchema, moveMediaSchema, newMediaSchema, updateMediaSchema } from '@teamcase/domain/media';
 import { readUpload, sendFile } from '../http/fileTransfer.js';
 import { MediaItem, SignedAddress } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
@@ -29,7 +29,7 @@ export default [
   route('GET /media/:id', { summary: 'Read a media item', reply: MediaItem }, ({ member, params }) => getMedia(member, params.id)),
   route(
     'PATCH /media/:id',
-    { summary: "Change an item's caption, folder or task", body: mediaChangesSchema, reply: MediaItem },
+    { summary: "Change an item's caption, folder or task", body: updateMediaSchema, reply: MediaItem },
     ({ member, params, body }) => updateMedia(member, params.id, body)
   ),
   route('DELETE /media/:id', { summary: 'Delete an item, or cancel an upload', reply: MediaItem }, ({ member, params }) =>

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
 import sharp from 'sharp';
 import { asSystem, query } from '../../src/db/scope.js';
+import { sql } from '../../src/db/sql.js';
 import { heic, photo, quarters, taggedVideo, turnedPhoto } from '../media/samples.js';
 import { setUp } from '../media/setUp.js';
 import { readAll, send } from '../support/people.js';
@@ -26,6 +28,21 @@ test('a link has 32 random bytes that are given once and never stored', async ()
   assert.equal(link.tokenHash, undefined);
   assert.ok(!JSON.stringify(await asSystem(() => query('SELECT * FROM share_links'))).includes(token));
   assert.deepEqual(await activity(), ['case_created', 'link_created']);
+});
+
+test('repeating a request with its retry key gives the same link, and stores neither key nor token', async () => {
+  const { owner, caseId, activity } = await setUp(server);
+  const retryKey = randomUUID();
+  const [link, again] = await Promise.all([share(owner, caseId, { retryKey }), share(owner, caseId, { retryKey })]);
+  assert.deepEqual([again.id, again.url], [link.id, link.url]);
+  assert.equal((await send(server, 'GET', link.url)).status, 200);
+  assert.deepEqual(await activity(), ['case_created', 'link_created']);
+
+  const token = link.url.split('/').at(-1);
+  assert.equal(Buffer.from(token, 'base64url').length, 32);
+  assert.doesNotMatch(JSON.stringify(await asSystem(() => query(sql`SELECT * FROM share_links`))), new RegExp(`${token}|${retryKey}`));
+  const other = await owner.post('/cases', { title: 'Boiler service' });
+  assert.notEqual((await share(owner, other.id, { retryKey })).url, link.url);
 });
 
 test('there are four lifetimes, and the list pages newest first', async () => {

@@ -49,6 +49,17 @@ test('only the uploader and admins edit or delete an item, and nobody does in an
   assert.deepEqual((await download(cleo, { id })).body, TEXT);
 });
 
+test("a caption that names the one it replaces does not overwrite a colleague's", async () => {
+  const { owner, ben, caseId } = await setUp(server);
+  const { id } = await upload(ben, caseId, 'a.txt', TEXT);
+  const caption = (person, text, previous) => person.request('PATCH', `/media/${id}`, { caption: text, previous: { caption: previous } });
+  assert.equal((await caption(owner, 'Valve', null)).status, 200);
+  assert.equal((await caption(owner, 'Valve', null)).status, 200);
+  const { status, body } = await caption(ben, 'Pipe', '');
+  assert.deepEqual([status, body.current.caption], [409, 'Valve']);
+  assert.equal((await caption(ben, 'Pipe', 'Valve')).body.data.caption, 'Pipe');
+});
+
 test('a case is found by file names and captions for as long as they stand, and the log tells each step', async () => {
   const { owner, caseId } = await setUp(server);
   const found = async (q) => (await owner.get(`/cases?q=${q}`)).flatMap(({ matchedIn }) => matchedIn);

@@ -4,7 +4,7 @@ import { authorise } from '@teamcase/domain/permissions';
 import { LINK_LIFETIMES, linkState } from '@teamcase/domain/sharing';
 import { config } from '../../config.js';
 import { newToken } from '../../crypto/keyring.js';
-import { hashToken } from '../../crypto/masterKey.js';
+import { hashToken, masterKeyring } from '../../crypto/masterKey.js';
 import { now } from '../../db/scope.js';
 import { Case, lockParentCases } from '../../models/case.js';
 import { activeLinksBy, linksOfCase, ShareLink } from '../../models/shareLink.js';
@@ -27,12 +27,19 @@ export async function listShareLinks(caseId, { cursor, limit }) {
   return toPage(links.map(presentLink), limit, (link) => [link.createdAt, link.id]);
 }
 
-/** The only time that the link's `url` is known: the token itself is not kept. */
-export async function createShareLink(member, caseId, { lifetime, includeMedia }) {
+/**
+ * The only time that the link's `url` is known: the token itself is not kept. With a `retryKey`, which is not kept either, the token
+ * is a keyed hash of it, so a repeated request finds the same link and can give its `url` again.
+ */
+export async function createShareLink(member, caseId, { lifetime, includeMedia, retryKey }) {
   // Waits for a removal that is under way, which would not see this link and so leave it working.
   if (!(await isActiveMember(member.id))) throw memberErrors.membershipEnded();
   authorise(member, 'shareCase', await lockCase(caseId));
-  const token = newToken();
+  const token = retryKey ? masterKeyring.hash('share link', `${member.id} ${caseId} ${retryKey}`) : newToken();
+  const withUrl = (link) => ({ ...presentLink(link), url: `${config.publicUrl}/shared/${token}` });
+  const earlier = retryKey && (await ShareLink.findOne({ where: { tokenHash: hashToken(token) } }));
+  if (earlier) return withUrl(earlier);
+
   const link = ShareLink.insert({
     id: randomUUID(),
     caseId,
@@ -44,7 +51,7 @@ export async function createShareLink(member, caseId, { lifetime, includeMedia }
   });
   recordActivity(member, caseId, 'link_created', { linkId: link.id, lifetime, includeMedia });
   announceLink(link);
-  return { ...presentLink(link), url: `${config.publicUrl}/shared/${token}` };
+  return withUrl(link);
 }
 
 function revoke(member, link) {

@@ -52,9 +52,12 @@ export async function listMedia(caseId, { cursor, limit, ...filter }) {
 
 const recordMove = (member, caseId, folder, count) => recordActivity(member, caseId, 'media_moved', { subject: folder?.name, count });
 
-export async function updateMedia(member, mediaId, values) {
+export async function updateMedia(member, mediaId, { previous = {}, ...values }) {
   const [caseRecord, before] = await lockCaseOf(MediaItem, mediaId);
   authorise(member, 'editMedia', caseRecord, visibleTo(member, before));
+  // Agreeing with what is stored is no conflict, whether a colleague got there first or an earlier reply was lost.
+  const changes = diff(before, values);
+  if (Object.keys(diff(before, previous)).some((name) => changes[name])) throw errors.versionConflict({ current: presentMedia(before) });
   const { caseId } = before;
   const [folder] = await Promise.all([
     requireInCase(Folder, 'folderId', values.folderId, caseId),
@@ -63,7 +66,6 @@ export async function updateMedia(member, mediaId, values) {
 
   const after = MediaItem.update(before, values);
   if (isReady(after)) {
-    const changes = diff(before, values);
     const { caption, folderId, taskId } = changes;
     if (caption || taskId) recordActivity(member, caseId, 'media_updated', { ...aboutItem(after), changes: caption && { caption } });
     if (folderId) recordMove(member, caseId, folder, 1);

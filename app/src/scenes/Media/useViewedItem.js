@@ -34,7 +34,7 @@ export function useViewedItem({ caseId, mediaId, kind, taskId, checklistItemId, 
   if (position >= 0 && (last?.item !== items[position] || last.position !== position)) setLast({ item: items[position], position });
   if (position < 0 && last?.item.id === currentId) {
     // Until the whole list is known, it may only have moved to a page that is still to come.
-    const gone = Boolean(query.data) && !query.hasNextPage && !query.isFetching;
+    const gone = Boolean(query.data) && !query.hasNextPage && !(last.item.upload && query.isFetching);
     items.splice(last.position, 0, { ...last.item, gone, upload: undefined, hasThumbnail: last.item.hasThumbnail && !gone });
   }
 
