@@ -6,6 +6,7 @@ import { json as readJson } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { describeActivity } from '@teamcase/domain/activity';
 import { inOrganisation, query } from '../src/db/scope.js';
+import { sql } from '../src/db/sql.js';
 import { createTeam, readAll } from './support/people.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -46,7 +47,7 @@ test('a reference is never reused, and grows past C-9999', async () => {
   const { owner } = await createTeam(server);
   await owner.delete(`/cases/${(await owner.post('/cases', { title: 'First' })).id}`);
   assert.equal((await owner.post('/cases', { title: 'Second' })).refCode, 'C-0002');
-  await inOrganisation(owner.member.orgId, () => query('UPDATE case_tallies SET "lastRefNumber" = 9999'));
+  await inOrganisation(owner.member.orgId, () => query(sql`UPDATE case_tallies SET "lastRefNumber" = 9999`));
   assert.equal((await owner.post('/cases', { title: 'Later' })).refCode, 'C-10000');
 });
 

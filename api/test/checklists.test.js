@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { addDays, wallClock } from '@teamcase/domain/dates';
 import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
 import { asSystem, query } from '../src/db/scope.js';
+import { raw, sql } from '../src/db/sql.js';
 import { pdf, photo } from './media/samples.js';
 import { answer, BOILER_ITEMS, caseWithChecklist } from './support/checklists.js';
 import { createTeam } from './support/people.js';
@@ -149,7 +150,7 @@ test('answers and findings are searchable, and nothing typed is stored in the cl
   assert.deepEqual(await found('thermocouple'), []);
 
   for (const table of ['templates', 'template_contents', 'checklists', 'checklist_items']) {
-    const rows = await asSystem(() => query(`SELECT t::text || encode(sealed, 'escape') AS stored FROM ${table} t`));
+    const rows = await asSystem(() => query(sql`SELECT t::text || encode(sealed, 'escape') AS stored FROM ${raw(table)} t`));
     assert.ok(rows.length > 0);
     for (const { stored } of rows) assert.doesNotMatch(stored, /Thermocouple|scaled|Boiler/);
   }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { asSystem, inAccounts, inOrganisation, query } from '../src/db/scope.js';
+import { raw, sql } from '../src/db/sql.js';
 import { loadFolder } from '../src/support/loadFolder.js';
 import { createTeam, send } from './support/people.js';
 import { examplesIn, pathOf } from './support/routeExamples.js';
@@ -18,11 +19,11 @@ const examples = await examplesIn(server, theirs);
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 const tables = await asSystem(() =>
-  query(`SELECT table_name AS name FROM information_schema.columns WHERE table_schema = current_schema() AND column_name = 'orgId'`)
+  query(sql`SELECT table_name AS name FROM information_schema.columns WHERE table_schema = current_schema() AND column_name = 'orgId'`)
 );
 const theirIds = new Set();
 for (const { name } of tables) {
-  const rows = await inOrganisation(theirs.owner.member.orgId, () => query(`SELECT to_jsonb(t) ->> 'id' AS id FROM ${name} t`));
+  const rows = await inOrganisation(theirs.owner.member.orgId, () => query(sql`SELECT to_jsonb(t) ->> 'id' AS id FROM ${raw(name)} t`));
   for (const { id } of rows) theirIds.add(id);
 }
 
@@ -70,16 +71,16 @@ test("another person's membership cannot be named", async () => {
 test('a query without a filter sees only its own organisation, and none outside one', async () => {
   const { orgId } = ours.owner.member;
   for (const { name } of tables) {
-    const everything = `SELECT DISTINCT "orgId" FROM ${name}`;
+    const everything = sql`SELECT DISTINCT "orgId" FROM ${raw(name)}`;
     const own = (await asSystem(() => query(everything))).filter((row) => row.orgId === orgId);
     assert.deepEqual(await inOrganisation(orgId, () => query(everything)), own, name);
     assert.deepEqual(await inAccounts(() => query(everything)), [], name);
   }
-  assert.equal((await asSystem(() => query('SELECT DISTINCT "orgId" FROM cases'))).length, 2);
-  assert.deepEqual(await inOrganisation(orgId, () => query('SELECT id FROM users')), []);
+  assert.equal((await asSystem(() => query(sql`SELECT DISTINCT "orgId" FROM cases`))).length, 2);
+  assert.deepEqual(await inOrganisation(orgId, () => query(sql`SELECT id FROM users`)), []);
 });
 
 test('a row cannot be written into another organisation', async () => {
-  const moving = inOrganisation(ours.owner.member.orgId, () => query('UPDATE invites SET "orgId" = $1', [theirs.owner.member.orgId]));
+  const moving = inOrganisation(ours.owner.member.orgId, () => query(sql`UPDATE invites SET "orgId" = ${theirs.owner.member.orgId}`));
   await assert.rejects(moving, /row-level security/);
 });

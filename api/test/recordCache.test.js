@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { CASE_COMPARATORS } from '@teamcase/domain/cases';
-import { asSystem, query } from '../src/db/scope.js';
+import fc from 'fast-check';
+import { sequelize } from '../src/db/connection.js';
+import { recall } from '../src/db/recordCache.js';
+import { asSystem, inMembership, inOrganisation, query } from '../src/db/scope.js';
+import { sql } from '../src/db/sql.js';
+import { shareRecord, successJson, withExtras } from '../src/http/replyJson.js';
+import { cachedCases, Case } from '../src/models/case.js';
+import { readAccessToken } from '../src/services/accounts/sessions.js';
 import { createTeam } from './support/people.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -52,7 +59,7 @@ test("two organisations' cases with one id and one row version, as after a resto
   const [north, south] = [await createTeam(server), await createTeam(server)];
   await north.owner.post('/cases', { id, title: 'North' });
   await south.owner.post('/cases', { id, title: 'South' });
-  await asSystem(() => query('UPDATE cases SET urgent = true WHERE id = $1', [id]));
+  await asSystem(() => query(sql`UPDATE cases SET urgent = true WHERE id = ${id}`));
   assert.equal((await north.owner.get('/cases'))[0].title, 'North');
   assert.equal((await south.owner.get('/cases'))[0].title, 'South');
 });
@@ -71,4 +78,56 @@ test('a list that is read while its cases change and go is still in order and tr
     }
   }
   await Promise.all([read(), read(), read(), ...cases.map(change)]);
+});
+
+const reading = (person, work) => inMembership(readAccessToken(person.accessToken), work, { readOnly: true });
+
+test('a row version that is given again after a failover does not bring back the lost row', async () => {
+  const { owner } = await createTeam(server);
+  const id = randomUUID();
+  const tableHolding = (title) => ({ name: 'cases', rowsOf: async () => new Map([[id, { sealed: '' }]]), fromRow: () => ({ id, title }) });
+  const read = async (title) => (await reading(owner, () => recall(tableHolding(title), [`${id}700`])))[0].title;
+  assert.equal(await read('Lost'), 'Lost');
+  const { pool } = sequelize.connectionManager;
+  for (const connection of await Promise.all(Array.from({ length: pool.maxSize }, () => pool.acquire()))) await pool.destroy(connection);
+  assert.equal(await read('Stored'), 'Stored');
+});
+
+test('no part of a shared record can be changed, and a reader cannot write', async () => {
+  const { owner } = await createTeam(server);
+  const { id } = await owner.post('/cases', { title: 'Pump' });
+  const [record] = await reading(owner, () => cachedCases([id]));
+  assert.throws(() => record.assigneeMemberIds.push(owner.id), TypeError);
+  assert.throws(() => record.updatedAt.setFullYear(2000), TypeError);
+  await assert.rejects(
+    reading(owner, () => Case.update(record, { title: 'Lost' })),
+    /read-only/
+  );
+});
+
+test('a reply is what JSON.stringify would write, and its records show all their fields', () => {
+  const value = fc.oneof(fc.jsonValue(), fc.constant(undefined), fc.date({ noInvalidDate: true }));
+  const fields = fc.dictionary(fc.constantFrom('a', 'b', 'c', 'd"}'), value);
+  const holds = fc.property(fields, fields, fc.boolean(), (own, extras, isShared) => {
+    const record = structuredClone({ id: 1, ...own });
+    const shown = withExtras(isShared ? shareRecord(record) : record, extras);
+    assert.deepEqual(shown, { ...record, ...extras });
+    const data = [shown, record, { ...shown, id: 2 }, withExtras(shown, { e: 1 }), undefined];
+    assert.equal(successJson({ data, nextCursor: null }), JSON.stringify({ ok: true, nextCursor: null, data }));
+  });
+  fc.assert(holds, { seed: 1, numRuns: 300 });
+});
+
+test('an update writes only what changed, and refuses a field that would not be stored', async () => {
+  const { owner } = await createTeam(server);
+  const { id, orgId } = await owner.post('/cases', { title: 'Pump' });
+  const stale = await inOrganisation(orgId, () => Case.get(id));
+  await owner.post(`/cases/${id}/tasks`, { title: 'Counted' });
+  await inOrganisation(orgId, () => {
+    Case.update(stale, { ...stale, urgent: true });
+    assert.throws(() => Case.update(stale, { contact: 'Ada' }), /stores no field "contact"/);
+    assert.throws(() => Case.insert({ id: randomUUID(), contact: 'Ada' }), /stores no field "contact"/);
+  });
+  const { urgent, openTaskCount } = await owner.get(`/cases/${id}`);
+  assert.deepEqual([urgent, openTaskCount], [true, 1]);
 });

@@ -3,6 +3,7 @@ import { Umzug } from 'umzug';
 import { SetupError } from '../config.js';
 import { loadMasterKey, masterKeyFingerprint } from '../crypto/masterKey.js';
 import { asSystem, currentScope, query, takeTurn } from './scope.js';
+import { sql } from './sql.js';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
 
@@ -10,8 +11,8 @@ const FOLDER = new URL('./migrations/', import.meta.url);
 export const runScript = (script) => currentScope().transaction.connection.query(script);
 
 const storage = {
-  executed: async () => (await query('SELECT name FROM migrations ORDER BY name')).map(({ name }) => name),
-  logMigration: ({ name }) => query('INSERT INTO migrations (name) VALUES ($1)', [name]),
+  executed: async () => (await query(sql`SELECT name FROM migrations ORDER BY name`)).map(({ name }) => name),
+  logMigration: ({ name }) => query(sql`INSERT INTO migrations (name) VALUES (${name})`),
   unlogMigration: () => Promise.reject(new Error('Migrations only run forward')),
 };
 
@@ -28,9 +29,9 @@ export const migrate = (only = migrationNames()) =>
       CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY);
       CREATE TABLE IF NOT EXISTS installation ("keyFingerprint" text PRIMARY KEY)`);
 
-    const [installation] = await query('SELECT "keyFingerprint" FROM installation');
+    const [installation] = await query(sql`SELECT "keyFingerprint" FROM installation`);
     loadMasterKey(installation?.keyFingerprint);
-    if (!installation) await query('INSERT INTO installation VALUES ($1)', [masterKeyFingerprint()]);
+    if (!installation) await query(sql`INSERT INTO installation VALUES (${masterKeyFingerprint()})`);
 
     const known = migrationNames();
     if ([...(await storage.executed()), ...only].some((name) => !known.includes(name))) {

@@ -16,13 +16,27 @@ const records = new LRUCache({ maxSize: 32 * 2 ** 20, ttl: 5 * 60_000, ttlResolu
 // Otherwise the text of a deleted record could stay in memory for as long as the server is quiet.
 setInterval(() => records.purgeStale(), 60_000).unref();
 
+// After a failover or a crash, the database can give the number of a lost transaction to another. Either ends every connection, so what
+// was remembered before a connection was opened is of no use to it.
+const knownConnections = new WeakSet();
+let era = 0;
+
+function currentEra(connection) {
+  if (!knownConnections.has(connection)) {
+    knownConnections.add(connection);
+    records.clear();
+    era += 1;
+  }
+  return era;
+}
+
 /** The frozen records of these row versions, in their order. Without `keep`, those that had to be fetched are not remembered. */
 export async function recall(table, versions, { keep = true } = {}) {
   const { orgId, transaction } = currentScope();
   // Otherwise a row could change between the two reads, or change twice and keep its version.
   if (!transaction.readOnly) throw new Error('Cached records need a read-only transaction');
 
-  const prefix = `${table.name} ${orgId} `;
+  const prefix = `${currentEra(transaction.connection)} ${table.name} ${orgId} `;
   const known = versions.map((version) => records.get(prefix + version));
   const missing = versions.filter((_, index) => !known[index]).map(idOfVersion);
   if (missing.length === 0) return known;

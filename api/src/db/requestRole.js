@@ -3,24 +3,20 @@ import { SetupError } from '../config.js';
 import { requestRole } from './connection.js';
 import { runScript } from './migrate.js';
 import { asSystem, inAccounts, query, takeTurn } from './scope.js';
+import { sql } from './sql.js';
 
 const NO_PRIVILEGE = '42501';
 const MADE_MEANWHILE = ['23505', '42710'];
 const BOOKKEEPING_TABLES = ['migrations', 'installation'];
 
 const dataTables = () =>
-  query(
-    `SELECT relname AS name, row_security_active(oid) AS guarded FROM pg_class
-     WHERE relnamespace = current_schema()::regnamespace AND relkind = 'r' AND relname <> ALL($1)`,
-    [BOOKKEEPING_TABLES]
-  );
+  query(sql`SELECT relname AS name, row_security_active(oid) AS guarded FROM pg_class
+     WHERE relnamespace = current_schema()::regnamespace AND relkind = 'r' AND relname <> ALL(${BOOKKEEPING_TABLES})`);
 
 async function ensureRole(role) {
-  const [state] = await query(
-    `SELECT pg_has_role(oid, CASE WHEN current_setting('server_version_num')::int < 160000 THEN 'MEMBER' ELSE 'SET' END) AS usable
-     FROM pg_roles WHERE rolname = $1`,
-    [requestRole]
-  );
+  const [state] =
+    await query(sql`SELECT pg_has_role(oid, CASE WHEN current_setting('server_version_num')::int < 160000 THEN 'MEMBER' ELSE 'SET' END) AS usable
+     FROM pg_roles WHERE rolname = ${requestRole}`);
   const script = [!state && `CREATE ROLE ${role} NOLOGIN;`, !state?.usable && `GRANT ${role} TO CURRENT_USER;`].filter(Boolean).join(' ');
   try {
     if (script) await runScript(`SAVEPOINT role; ${script}`);
@@ -41,7 +37,7 @@ export const prepareRequestRole = () =>
     const role = pg.escapeIdentifier(requestRole);
     await ensureRole(role);
     const tables = (await dataTables()).map(({ name }) => pg.escapeIdentifier(name));
-    const [{ schema }] = await query('SELECT current_schema() AS schema');
+    const [{ schema }] = await query(sql`SELECT current_schema() AS schema`);
     await runScript(`
       GRANT USAGE ON SCHEMA ${pg.escapeIdentifier(schema)}, pgboss TO ${role};
       GRANT SELECT, INSERT, UPDATE, DELETE ON ${tables.join(', ')} TO ${role};

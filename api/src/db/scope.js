@@ -4,7 +4,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { accountErrors } from '@teamcase/domain/accounts';
 import { errors } from '@teamcase/domain/errors';
 import { memberErrors } from '@teamcase/domain/members';
-import sql from 'sql-template-tag';
+import sql, { Sql } from 'sql-template-tag';
 import { masterKeyring, organisationKeyring } from '../crypto/masterKey.js';
 import { requestRole } from './connection.js';
 import { runTransaction } from './transaction.js';
@@ -83,21 +83,27 @@ export const inMembership = ({ sessionId, memberId }, work, options) =>
     options
   );
 
-// Text with numbered parameters is still taken from the files that are being converted.
-const statementOf = (statement, values = []) => (typeof statement === 'string' ? { text: statement, values } : statement);
+function prepared(statement) {
+  if (!(statement instanceof Sql)) throw new TypeError('Write the statement with the sql tag of db/sql.js');
+  return statement;
+}
 
-/** The rows of a statement, which is written with the `sql` tag and prepared. */
-export const query = async (statement, values) => (await currentScope().transaction.query(statementOf(statement, values))).rows;
+/** The rows of a statement. */
+export const query = async (statement) => (await currentScope().transaction.query(prepared(statement))).rows;
 
 /** The one column of a statement, in order, as texts without commas. They travel as one value, which is much faster than a row each. */
-export async function queryColumn(statement, values) {
-  const inner = statementOf(statement, values);
-  const [{ joined }] = await query({ text: `SELECT array_to_string(ARRAY(${inner.text}), ',') AS joined`, values: inner.values });
+export async function queryColumn(statement) {
+  const [{ joined }] = await query(sql`SELECT array_to_string(ARRAY(${prepared(statement)}), ',') AS joined`);
   return joined ? joined.split(',') : [];
 }
 
 /** Like `query`, but does not wait: the statement travels with the next one, or with the commit, which fails if it does. */
-export const write = (statement, values) => currentScope().transaction.write(statementOf(statement, values));
+export function write(statement) {
+  const { transaction } = currentScope();
+  // A reader does not wait for its commit, so nobody would hear of the failure.
+  if (transaction.readOnly) throw new Error('A read-only scope cannot write');
+  transaction.write(prepared(statement));
+}
 
 /**
  * Lets the statements that `send` sends at once, before any `await`, past the row policy, which alone hides the trash. Nothing else in the

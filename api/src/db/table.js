@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { errors } from '@teamcase/domain/errors';
 import { initialValues, sealedNames } from '@teamcase/domain/recordFields';
 import { DataTypes } from 'sequelize';
+import { deepFreeze } from '../support/deepFreeze.js';
 import { sequelize } from './connection.js';
 import { recall, ROW_VERSION } from './recordCache.js';
 import { currentScope, query, queryColumn, write } from './scope.js';
@@ -38,6 +39,7 @@ export function defineTable(name, { fields = {}, columns, sealed: alsoSealed = [
     return values;
   }
   Object.assign(blank, requireKnown(initialValues(fields)));
+  for (const value of Object.values(blank)) deepFreeze(value);
 
   const model = () => sequelize.models[name] ?? sequelize.define(name, attributes);
 

@@ -1,30 +1,30 @@
-// Writes replies as JSON. The text of a shared record is made once, however many lists hold it.
+// Writes replies as JSON, exactly as JSON.stringify would. The text of a shared record is made once, however many lists hold it: see
+// "Speed tricks" in docs/performance.md.
+import { deepFreeze } from '../support/deepFreeze.js';
 
+// Neither is enumerable, so a changed copy does not inherit it.
 const KEPT = Symbol('kept JSON');
+const PARTS = Symbol('shared record and extras');
 
-/** Freezes a record that many requests will share. The place for its JSON is not enumerable, so a changed copy does not inherit it. */
-export const shareRecord = (record) => Object.freeze(Object.defineProperty(record, KEPT, { value: { text: undefined } }));
+/** Makes a record safe for many requests to share. */
+export const shareRecord = (record) => deepFreeze(Object.defineProperty(record, KEPT, { value: { text: undefined } }));
 
-const recordText = (record) => (record?.[KEPT] ? (record[KEPT].text ??= JSON.stringify(record)) : JSON.stringify(record));
-
-class WithExtras {
-  constructor(record, extras) {
-    this.record = record;
-    this.extras = extras;
-  }
-
-  toJSON() {
-    return Object.assign({}, this.record, this.extras);
-  }
+/** `{ ...record, ...extras }`, which for a shared record is frozen and keeps the use of its JSON. */
+export function withExtras(record, extras) {
+  const shown = { ...record, ...extras };
+  if (!record[KEPT] || Object.keys(extras).some((name) => Object.hasOwn(record, name))) return shown;
+  return Object.freeze(Object.defineProperty(shown, PARTS, { value: [record, { ...extras }] }));
 }
 
-/** A record as a reply shows it: its own fields, then those of `extras`, which holds at least one and none of the record's. */
-export const withExtras = (record, extras) => new WithExtras(record, extras);
+const joinObjects = (first, second) => (second === '{}' ? first : `${first.slice(0, -1)},${second.slice(1)}`);
 
-const itemText = (item) =>
-  item instanceof WithExtras ? `${recordText(item.record).slice(0, -1)},${JSON.stringify(item.extras).slice(1)}` : recordText(item);
+function itemText(item) {
+  if (item?.[KEPT]) return (item[KEPT].text ??= JSON.stringify(item));
+  if (item?.[PARTS]) return joinObjects(itemText(item[PARTS][0]), JSON.stringify(item[PARTS][1]));
+  return JSON.stringify(item) ?? 'null';
+}
 
-const dataText = (data) => (Array.isArray(data) ? `[${data.map(itemText).join(',')}]` : JSON.stringify(data));
+const dataText = (data) => (Array.isArray(data) ? `[${data.map(itemText).join(',')}]` : itemText(data));
 
 /** The body of a success. `rest` holds what a page adds, such as `nextCursor`. */
-export const successJson = ({ data = null, ...rest }) => `${JSON.stringify({ ok: true, ...rest }).slice(0, -1)},"data":${dataText(data)}}`;
+export const successJson = ({ data = null, ...rest }) => joinObjects(JSON.stringify({ ok: true, ...rest }), `{"data":${dataText(data)}}`);

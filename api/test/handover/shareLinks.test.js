@@ -26,7 +26,7 @@ test('a link has 32 random bytes that are given once and never stored', async ()
   assert.equal(Buffer.from(token, 'base64url').length, 32);
   assert.deepEqual(await owner.get(`/cases/${caseId}/share-links`), [link]);
   assert.equal(link.tokenHash, undefined);
-  assert.ok(!JSON.stringify(await asSystem(() => query('SELECT * FROM share_links'))).includes(token));
+  assert.ok(!JSON.stringify(await asSystem(() => query(sql`SELECT * FROM share_links`))).includes(token));
   assert.deepEqual(await activity(), ['case_created', 'link_created']);
 });
 

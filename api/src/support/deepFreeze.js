@@ -1,0 +1,14 @@
+// Freezing a Date does not stop its setters.
+class FrozenDate extends Date {}
+for (const name of Object.getOwnPropertyNames(Date.prototype).filter((method) => method.startsWith('set'))) {
+  FrozenDate.prototype[name] = () => {
+    throw new TypeError('Cannot change a frozen date');
+  };
+}
+
+/** Freezes plain data to any depth, and returns it. */
+export function deepFreeze(data) {
+  if (Object.isFrozen(data)) return data;
+  for (const [name, value] of Object.entries(data)) data[name] = value instanceof Date ? new FrozenDate(value) : deepFreeze(value);
+  return Object.freeze(data);
+}
