@@ -46,7 +46,7 @@ test('a wrong address or code is explained, and the code step survives a restart
   await expect(heading(page, 'Create organisation')).toBeVisible();
 });
 
-test('Field scenario 11: a mail scanner opens the magic link twice before the person does @long', async ({ open, server, createTeam }) => {
+test('a mail scanner opens the magic link twice before the person does @long', async ({ open, server, createTeam }) => {
   const { owner } = await createTeam();
   const { link } = await requestCode(server, owner.email);
   for (let scan = 0; scan < 2; scan += 1) await expect(heading(await open(null, { path: link }), 'Confirm sign-in')).toBeVisible();
@@ -63,7 +63,7 @@ test('Field scenario 11: a mail scanner opens the magic link twice before the pe
   await expect(latecomer.getByRole('alert')).toContainText('expired or was already used');
 });
 
-test('Field scenario 12: five requests get 401 together, and the refresh reply is lost @long', async ({ open, server, createTeam }) => {
+test('five requests get 401 together, and the refresh reply is lost @long', async ({ open, server, createTeam }) => {
   const { owner } = await createTeam();
   const leak = await owner.post('/cases', { title: 'Pump room leak' });
   // My Tasks, the list, its counts, the case and its activity all follow one change.

@@ -2,7 +2,7 @@ import { expect, expectAccessible, test } from './support/fixtures.js';
 
 const cards = (page) => page.getByRole('button', { name: /^C-\d{4}/ });
 
-test('Field scenario 13: a search without accents finds them, and says where', async ({ createTeam, open }) => {
+test('a search without accents finds them, and says where', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   await owner.post('/cases', { title: 'Válvula de seguridad' });
   const boiler = await owner.post('/cases', { title: 'Boiler service' });

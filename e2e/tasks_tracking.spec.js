@@ -50,7 +50,7 @@ test('Acceptance check 7: Overdue grouping', async ({ createTeam, open }) => {
   await expect.poll(async () => (await tasks())[0]).toMatchObject({ status: 'todo', completedAt: null });
 });
 
-test('Field scenario 1: a due date is the same day in Auckland and Los Angeles @long', async ({ createTeam, open }) => {
+test('a due date is the same day in Auckland and Los Angeles @long', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const { path, tasks } = await caseWith(owner, { title: 'Service' });
   const auckland = await open(owner, { path, timezoneId: 'Pacific/Auckland' });

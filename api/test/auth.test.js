@@ -130,7 +130,7 @@ test('after a clock that ran ahead is corrected, fresh codes work, and nothing f
   assert.equal((await owner.get('/invites'))[0].status, 'expired');
 });
 
-test('field scenario 11: a mail scanner that opens the link twice does not use it up', async () => {
+test('a mail scanner that opens the link twice does not use it up', async () => {
   const { link, token } = await requestCode(server, newEmail());
   await send(server, 'GET', link);
   await send(server, 'GET', link);
@@ -138,7 +138,7 @@ test('field scenario 11: a mail scanner that opens the link twice does not use i
   assert.equal((await verify({ token })).status, 401);
 });
 
-test('field scenario 12: parallel refreshes and a lost reply keep the session', async () => {
+test('parallel refreshes and a lost reply keep the session', async () => {
   const person = await signIn(server);
   server.moveClock(15 * MINUTE);
   assert.equal(await statusWith(person), 401);

@@ -8,7 +8,7 @@ import { ACTIONS, authorise, can } from '../permissions.js';
 
 const SEEDED = { seed: 1, numRuns: 300 };
 
-test('field scenario 1: a due date is the same day in every time zone', () => {
+test('a due date is the same day in every time zone', () => {
   for (const zone of ['Pacific/Auckland', 'America/Los_Angeles', 'America/Santiago']) {
     process.env.TZ = zone;
     assert.equal(formatPlainDate('2027-07-20'), '20 Jul 2027');

@@ -151,7 +151,7 @@ test('a link opens only the finished files of its own case, and none without med
   assert.doesNotMatch((await visit(without.url)).text, /pressure\.html/);
 });
 
-test('Field scenario 10: a geotagged photo from a shared page holds no coordinates', async () => {
+test('a geotagged photo from a shared page holds no coordinates', async () => {
   const { owner, caseId } = await setUp(server);
   const geotagged = await photo();
   assert.ok((await sharp(geotagged).metadata()).exif);
@@ -183,7 +183,7 @@ test("a phone's video leaves the team without its location, whole or in ranges",
   assert.deepEqual((await download(owner, item)).body, original);
 });
 
-test('Field scenario 7: photos of every orientation are upright in the report and on the shared page', async () => {
+test('photos of every orientation are upright in the report and on the shared page', async () => {
   const { owner, caseId } = await setUp(server);
   await Promise.all([1, 2, 3, 4, 5, 6, 7, 8].map(async (turn) => addPhoto(owner, caseId, `${turn}.jpg`, await turnedPhoto(turn))));
   const { url } = await share(owner, caseId);

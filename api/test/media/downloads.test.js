@@ -48,7 +48,7 @@ test('a photo that outgrows the quick renderer gets its picture from the slow on
   assert.equal((await addPicture('large.jpg', await photo())).width, 120);
 });
 
-test('Field scenario 7: all eight orientations are upright in the thumbnail and the preview', async () => {
+test('all eight orientations are upright in the thumbnail and the preview', async () => {
   for (let orientation = 1; orientation <= 8; orientation++) {
     const item = await addPicture(`${orientation}.jpg`, await turnedPhoto(orientation));
     assert.deepEqual([item.width, item.height], [120, 80]);
@@ -57,7 +57,7 @@ test('Field scenario 7: all eight orientations are upright in the thumbnail and 
   }
 });
 
-test('Field scenario 8: an iPhone photo is shown as JPEG, and its original is kept', async () => {
+test('an iPhone photo is shown as JPEG, and its original is kept', async () => {
   const bytes = await heic();
   const item = await addPicture('IMG_1.jpg', bytes, { mimeType: 'image/jpg' });
   const { headers, body } = await open(item.previewUrl);
@@ -66,7 +66,7 @@ test('Field scenario 8: an iPhone photo is shown as JPEG, and its original is ke
   assert.equal(item.capturedAt, '2026-07-19T21:30:00.000Z');
 });
 
-test("Field scenario 9: a photo is dated by the app, else by its camera in the organisation's zone, else by its upload", async () => {
+test("a photo is dated by the app, else by its camera in the organisation's zone, else by its upload", async () => {
   const capturedAt = async (exif, fields) => (await addPicture('a.jpg', await photo(exif), fields)).capturedAt;
   const monday = { DateTimeOriginal: '2025:07:21 09:30:00' };
   assert.equal(await capturedAt(monday, { capturedAt: '2025-07-21T08:00:00+02:00' }), '2025-07-21T06:00:00.000Z');
@@ -100,7 +100,7 @@ test('a damaged photo is kept without a picture, and making pictures twice chang
   assert.deepEqual((await download(owner, broken)).body, damaged);
 });
 
-test('Field scenario 14: a file comes back with its name and its bytes', async () => {
+test('a file comes back with its name and its bytes', async () => {
   for (const name of ['Протокол "B2".pdf', 'Válvula; 100%.pdf', '報告 🔧.pdf']) {
     const item = await add(name, pdf());
     const { headers, body } = await download(owner, item);

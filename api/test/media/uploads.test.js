@@ -49,7 +49,7 @@ test('a file sent in parts shows to others only once it is whole', async () => {
   await comesBack(owner, item, bytes);
 });
 
-test('Field scenario 2: a retry after a lost reply leaves one item and one activity entry', async () => {
+test('a retry after a lost reply leaves one item and one activity entry', async () => {
   const { ben, cleo, caseId, list, activity, archive } = await setUp(server);
   const [id, bytes] = [randomUUID(), await photo()];
   await upload(ben, caseId, 'valve.jpg', bytes, { id });
@@ -86,7 +86,7 @@ test('a broken connection keeps the bytes that arrived', async () => {
   await comesBack(ben, item, bytes);
 });
 
-test('Field scenario 3: a slow upload is stored as it trickles in, and outlives its access token', async () => {
+test('a slow upload is stored as it trickles in, and outlives its access token', async () => {
   const { ben, caseId } = await setUp(server);
   const bytes = video(200_000);
   const item = await startUpload(ben, caseId, 'leak.mp4', bytes);

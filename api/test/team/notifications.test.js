@@ -108,7 +108,7 @@ test('a reminder is not repeated when the clock or the time zone changes', async
   assert.deepEqual(await ben.get('/notifications'), [sent[0]], 'the same reminder, and the old assignment is forgotten');
 });
 
-test('Field scenario 16: after a task that is due tomorrow is reassigned, only the new assignee is reminded', async () => {
+test('after a task that is due tomorrow is reassigned, only the new assignee is reminded', async () => {
   const { owner, ben, cleo, dueDate, nine, assign } = await setUp();
   const task = await assign(ben, { dueDate });
   await remindedAt(nine - HOUR);

@@ -164,7 +164,7 @@ describe('roles', () => {
 describe('removal', () => {
   const addTask = (person, { id }, fields) => person.post(`/cases/${id}/tasks`, { title: 'Check the seal', ...fields });
 
-  test('Field scenario 15: the twelve tasks of a removed member are handed over in one step', async () => {
+  test('the twelve tasks of a removed member are handed over in one step', async () => {
     const { owner, ben, cleo } = await createTeam(server, { ben: 'user', cleo: 'user' });
     const [own, foreign] = [await ben.post('/cases', { title: 'Roof' }), await owner.post('/cases', { title: 'Boiler' })];
     for (let index = 0; index < 12; index += 1) await addTask(owner, index % 2 ? own : foreign, { assigneeMemberId: ben.id });
