@@ -68,12 +68,20 @@ export async function verifyList(folder, name, expected) {
 export async function* readList(folder, name) {
   let batch = [];
   let characters = 0;
-  for await (const line of createInterface({ input: createReadStream(listFile(folder, name)).compose(createGunzip()) })) {
-    batch.push(line);
-    characters += line.length;
-    if (batch.length < BATCH_LINES && characters < BATCH_CHARACTERS) continue;
-    yield batch;
-    [batch, characters] = [[], 0];
+  const input = createReadStream(listFile(folder, name)).compose(createGunzip());
+  const lines = createInterface({ input });
+  try {
+    for await (const line of lines) {
+      batch.push(line);
+      characters += line.length;
+      if (batch.length < BATCH_LINES && characters < BATCH_CHARACTERS) continue;
+      yield batch;
+      [batch, characters] = [[], 0];
+    }
+  } finally {
+    // A reader that stops early must not leave the file open in a running server.
+    for (const each of [lines, input]) each.on('error', () => {});
+    input.destroy();
   }
   if (batch.length > 0) yield batch;
 }

@@ -7,6 +7,7 @@ import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { PassThrough } from 'node:stream';
 import { config, SetupError } from '../config.js';
 import { embeddedFolder, isEmbedded } from '../db/connection.js';
 import { explain } from '../support/explain.js';
@@ -16,7 +17,13 @@ const LONGEST_SOCKET_PATH = 100;
 const isWindows = process.platform === 'win32';
 
 const socketFile = () => path.join(embeddedFolder(), SOCKET);
-const linesOf = (socket) => createInterface({ input: socket });
+
+/** A broken connection only ends the lines, since the other side may be killed at any moment. */
+function linesOf(socket) {
+  const lines = new PassThrough();
+  socket.on('error', () => lines.end()).pipe(lines);
+  return createInterface({ input: lines });
+}
 
 // The system cuts a long socket path short, so a deep folder is reached through a passing link.
 async function atAddress(use) {
@@ -74,7 +81,7 @@ export async function listenForOperator(handle) {
   const underWay = new Map();
   const server = net.createServer((socket) => {
     const work = new AbortController();
-    socket.on('error', () => {}).on('close', () => work.abort(new SetupError('The command was interrupted.')));
+    socket.on('close', () => work.abort(new SetupError('The command was interrupted.')));
     const answered = answer(socket, handle, work.signal).finally(() => underWay.delete(work));
     underWay.set(work, answered);
   });

@@ -45,8 +45,11 @@ export async function startServer(settings) {
     stops.push(await listenForBroadcasts());
     const server = await listen(createApp(await loadFolder('controllers')));
     stops.push(() => drain(server), serveLiveUpdates(server));
-    stops.push(await startJobs());
-    stops.push(await serveCommands());
+    // These stop together, because a backup by hand and the nightly one may be waiting for each other.
+    const background = [];
+    stops.push(() => Promise.all(background.map((stopOne) => stopOne())));
+    background.push(await startJobs());
+    background.push(await serveCommands());
     return { url: config.publicUrl, port: server.address().port, stop };
   } catch (error) {
     await stop();

@@ -1,11 +1,12 @@
 // What an operator does to the default installation while it serves, and the accidents that befall it. The tests share one, in order.
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { eventually } from '../support/eventually.js';
 import { createTeam } from '../support/people.js';
-import { startServerProcess } from '../support/serverProcess.js';
+import { spawnTeamcase, startServerProcess } from '../support/serverProcess.js';
 import { upload } from '../support/uploads.js';
 import { newKey, newPath, teamcase } from './support.js';
 
@@ -40,6 +41,16 @@ test('only the owner of the data can reach the running server’s commands', { s
   const folder = path.join(settings.DATA_DIR, 'database');
   assert(statSync(path.join(folder, 'operator.sock')).isSocket());
   assert.equal(statSync(folder).mode & 0o777, 0o700);
+});
+
+test('a backup that the operator breaks off leaves the server serving, and able to make the next', async () => {
+  const { child, finished } = spawnTeamcase(['backup', newPath()], settings);
+  await once(child.stdout, 'data');
+  child.kill('SIGKILL');
+  await finished;
+  const { status, output } = await teamcase(['backup', newPath()], settings);
+  assert.match(output, /Saved \d+ rows, 2 stored files/);
+  assert.equal(status, 0);
 });
 
 const nights = () => readdirSync(nightly).filter((name) => /^\d/.test(name));
