@@ -23,6 +23,7 @@ const zones = [
   forbid('app/src', ['components', 'icons', 'utils'], ['scenes', 'navigation', 'queries', 'services'], 'Shared views take props only.'),
   forbid('app/src', ['scenes', 'navigation'], ['services/network/http.js'], 'Scenes call the API through a hook in queries/.'),
   forbid('api/src', ['controllers'], ['models', 'db', 'gateways'], 'A controller parses, calls one service and replies.'),
+  forbid('api/src', ['services', 'jobs', 'commands', 'http'], ['db/sql.js'], 'SQL belongs in models/.'),
   forbid('api/src', ['jobs'], ['controllers', 'middleware'], apiDirection),
   forbid('api/src', ['services'], ['controllers', 'middleware', 'jobs'], apiDirection),
   forbid('api/src', ['models', 'db', 'gateways'], ['controllers', 'middleware', 'jobs', 'services'], apiDirection),

@@ -10,6 +10,7 @@ import { openInstallation } from '../../src/startup/installation.js';
 import { discardFiles } from '../../src/services/media/removal.js';
 import { eventually } from '../support/eventually.js';
 import { startServerProcess } from '../support/serverProcess.js';
+import { download, upload } from '../support/uploads.js';
 import { fillOrganisation, newKey, newPath, readEverything, teamcase } from './support.js';
 
 const original = { MASTER_KEY: newKey(), DATA_DIR: newPath() };
@@ -18,6 +19,9 @@ const backup = newPath();
 
 const server = await startServerProcess(original);
 const { owner } = await fillOrganisation(server);
+const deletedCase = await owner.post('/cases', { title: 'Deleted by mistake' });
+const deletedFile = await upload(owner, deletedCase.id, 'log.txt', Buffer.from('Evidence'));
+await owner.delete(`/cases/${deletedCase.id}`);
 const before = await readEverything(owner);
 await server.stop();
 
@@ -69,7 +73,9 @@ test('a machine with only the backup and the key restores everything, after an i
   const restored = await startServerProcess({ ...machine, PORT: server.port });
   t.after(() => restored.stop());
   assert.deepEqual(await readEverything(owner), before);
-  assert.equal((await owner.post('/cases', { title: 'After the restore' })).refNumber, before.cases.length + 1);
+  assert.equal((await owner.post('/cases', { title: 'After the restore' })).refNumber, deletedCase.refNumber + 1);
+  await owner.post(`/trash/${(await owner.get('/trash'))[0].id}/restore`);
+  assert.equal(String((await download(owner, deletedFile)).body), 'Evidence');
   await eventually(() => !existsSync(path.join(machine.DATA_DIR, 'files/discarded')), 'the waiting job');
 });
 

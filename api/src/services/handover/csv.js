@@ -1,6 +1,7 @@
-import { CASE_FIELD_LABELS, CASE_STATUS_LABELS, formatRefCode } from '@teamcase/domain/cases';
+import { CASE_FIELD_LABELS, CASE_FIELDS, CASE_STATUS_LABELS, formatRefCode } from '@teamcase/domain/cases';
 import { wallClock } from '@teamcase/domain/dates';
-import { TASK_FIELD_LABELS, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
+import { sealedNames } from '@teamcase/domain/recordFields';
+import { TASK_FIELD_LABELS, TASK_FIELDS, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
 import { stringify } from 'csv-stringify/sync';
 import { Case } from '../../models/case.js';
 import { Task } from '../../models/task.js';
@@ -23,6 +24,10 @@ function timeIn(timeZone, moment) {
   return `${date} ${time}`;
 }
 
+/** They come last, so that a new field moves no column. */
+const otherTexts = (fields, placed) =>
+  sealedNames(fields).flatMap((name) => (placed.includes(name) ? [] : [[fields[name].label, (record) => record[name]]]));
+
 const caseColumns = ({ nameOf, organisation: { timeZone } }) => [
   ['Reference', (record) => formatRefCode(record.refNumber)],
   [CASE_FIELD_LABELS.title, (record) => record.title],
@@ -35,7 +40,7 @@ const caseColumns = ({ nameOf, organisation: { timeZone } }) => [
   ['Next due date', (record) => record.nextDueDate],
   [`Created (${timeZone})`, (record) => timeIn(timeZone, record.createdAt)],
   [`Updated (${timeZone})`, (record) => timeIn(timeZone, record.updatedAt)],
-  [CASE_FIELD_LABELS.description, (record) => record.description],
+  ...otherTexts(CASE_FIELDS, ['title', 'locationText', 'externalRef']),
 ];
 
 const taskColumns = ({ nameOf, organisation: { timeZone } }) => [
@@ -47,7 +52,7 @@ const taskColumns = ({ nameOf, organisation: { timeZone } }) => [
   [TASK_FIELD_LABELS.assigneeMemberId, (task) => nameOf(task.assigneeMemberId)],
   [TASK_FIELD_LABELS.dueDate, (task) => task.dueDate],
   [`Created (${timeZone})`, (task) => timeIn(timeZone, task.createdAt)],
-  [TASK_FIELD_LABELS.notes, (task) => task.notes],
+  ...otherTexts(TASK_FIELDS, ['title']),
 ];
 
 async function* writeCsv(columns, pages) {

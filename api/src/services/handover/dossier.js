@@ -1,6 +1,8 @@
 // A dossier is a case as one audience may see it. The shared page, the report and the ZIP are all made from it, so this file alone
-// decides what leaves the team. It names each field that it passes on: one that is added to a record later stays inside.
-import { formatRefCode } from '@teamcase/domain/cases';
+// decides what leaves the team. It names each field that it passes to a client: one that is added to a record later stays inside.
+import { CASE_FIELDS, formatRefCode } from '@teamcase/domain/cases';
+import { sealedNames } from '@teamcase/domain/recordFields';
+import { TASK_FIELDS } from '@teamcase/domain/tasks';
 import { currentScope, now } from '../../db/scope.js';
 import { Case } from '../../models/case.js';
 import { foldersOfCase } from '../../models/folder.js';
@@ -23,16 +25,17 @@ export async function readTeam() {
   return { organisation: pick(organisation, ['name', 'timeZone']), nameOf: (memberId) => names.get(memberId) ?? null };
 }
 
-const describeCase = (record, { nameOf }) => ({
+const describeCase = (record, { nameOf, internal }) => ({
   refCode: formatRefCode(record.refNumber),
   ...pick(record, ['title', 'description', 'locationText', 'externalRef', 'status', 'urgent', 'createdAt', 'updatedAt']),
   owner: nameOf(record.ownerMemberId),
+  ...(internal && pick(record, sealedNames(CASE_FIELDS))),
 });
 
 const describeTask = (task, { nameOf, internal }) => ({
   ...pick(task, ['id', 'title', 'status', 'dueDate', 'checklistItemId']),
   assignee: nameOf(task.assigneeMemberId),
-  ...(internal && pick(task, ['notes', 'urgent', 'completedAt'])),
+  ...(internal && pick(task, [...sealedNames(TASK_FIELDS), 'urgent', 'completedAt'])),
 });
 
 const describeItem = (item, { nameOf }) => ({
