@@ -1,7 +1,7 @@
 import { createNoteSchema, noteQuerySchema, updateNoteSchema } from '@teamcase/domain/notes';
 import { Note } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
-import { createNote, deleteNote, listNotes, updateNote } from '../services/cases/notes.js';
+import { createNote, deleteNote, getNote, listNotes, updateNote } from '../services/cases/notes.js';
 
 export default [
   route(
@@ -14,6 +14,7 @@ export default [
     { summary: 'Add a note to a case or one of its tasks', body: createNoteSchema, status: 201, reply: Note },
     ({ member, params, body }) => createNote(member, params.id, body)
   ),
+  route('GET /notes/:id', { summary: 'Read a note', reply: Note }, ({ params }) => getNote(params.id)),
   route('PATCH /notes/:id', { summary: 'Edit, pin or share a note', body: updateNoteSchema, reply: Note }, ({ member, params, body }) =>
     updateNote(member, params.id, body)
   ),

@@ -18,6 +18,7 @@ export default async function ({ owner, caseRecord }) {
   return {
     'GET /cases/:id/notes': ofCase,
     'POST /cases/:id/notes': { ...ofCase, body: { body: 'Mind the step' } },
+    'GET /notes/:id': ofNote,
     'PATCH /notes/:id': { ...ofNote, body: { version: 1, body: 'The key is next door', pinned: true, shared: true } },
     'DELETE /notes/:id': ofNote,
     'GET /templates': {},

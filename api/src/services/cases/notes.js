@@ -29,6 +29,8 @@ function logNote(member, { id, caseId }, type, payload) {
 /** Every note of a case, the pinned one first and then from the newest. */
 export const allNotes = async (caseId) => (await notesOfCase(caseId)).map(presentNote);
 
+export const getNote = async (noteId) => presentNote(await Note.get(noteId));
+
 export async function listNotes(caseId, { cursor, limit, taskId }) {
   const after = readCursor(cursor, CURSOR);
   const [, notes] = await Promise.all([Case.get(caseId), notesOfCase(caseId, { taskId, after, limit: limit + 1 })]);
