@@ -32,7 +32,7 @@ export default [
     { summary: "Change an item's caption, folder or task", body: updateMediaSchema, reply: MediaItem },
     ({ member, params, body }) => updateMedia(member, params.id, body)
   ),
-  route('DELETE /media/:id', { summary: 'Delete an item, or cancel an upload', reply: MediaItem }, ({ member, params }) =>
+  route('DELETE /media/:id', { summary: 'Move an item to the trash, or cancel an upload', reply: MediaItem }, ({ member, params }) =>
     deleteMedia(member, params.id)
   ),
   route(

@@ -3,7 +3,7 @@ import { asSystem, query, write } from '../db/scope.js';
 import { ownRows, sql } from '../db/sql.js';
 import { CASE_STATUSES } from '@teamcase/domain/cases';
 
-const casesAfter = (moment) => sql`status = ANY(${CASE_STATUSES}) AND "updatedAt" > ${moment}`;
+const casesAfter = (moment) => sql`status = ANY(${CASE_STATUSES}) AND "updatedAt" > ${moment} AND trashed IS NULL`;
 
 /** Whether any account was made by then. If none was, it is the clock that is wrong, and not the data. */
 export const hadAccountsBy = async (moment) =>

@@ -68,7 +68,7 @@ export async function deleteForGood(member, entryId) {
 }
 
 /** `until` keeps what was deleted after the admin last looked. */
-export async function emptyTrash(asMember, { until = new Date() }) {
+export async function emptyTrash(asMember, { until }) {
   async function purgeSome(member) {
     authorise(member, 'manageTrash');
     return purge(await trashEntries({ until, limit: PURGE_BATCH }));
