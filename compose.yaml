@@ -16,6 +16,8 @@ services:
       DATABASE_URL: postgres://teamcase:${DATABASE_PASSWORD:?Set DATABASE_PASSWORD in .env}@database/teamcase
       SMTP_URL: ${SMTP_URL:?Set SMTP_URL in .env}
       MAIL_FROM: ${MAIL_FROM:?Set MAIL_FROM in .env}
+      SMTP_REQUIRE_TLS: ${SMTP_REQUIRE_TLS:-}
+      SIGN_UP: ${SIGN_UP:-}
       TRUST_PROXY: 1
       BACKUP_DIR: /backups/nightly
     volumes:

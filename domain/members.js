@@ -39,13 +39,11 @@ export const removeMemberQuerySchema = z.object({ reassignTo: uuid('The person w
 export const memberErrors = defineErrors({
   membershipAmbiguous: [400, 'You belong to several organisations. Name one of your memberships in the X-Member-Id header.'],
   membershipEnded: [403, 'You are not a member of this organisation.'],
-  inviteOnly: [
-    403,
-    'This server is invite-only. Ask an admin of your team to invite you, or whoever runs the server to let you create an organisation.',
-  ],
+  inviteOnly: [403, 'This server is invite-only. To create an organisation here, ask whoever runs it.'],
   storageFull: [
     413,
-    ({ megabytes }) => `This organisation has used its ${megabytes} MB of storage. Delete files for good, or ask whoever runs the server for more.`,
+    ({ megabytes }) =>
+      `This organisation has used its ${megabytes} MB of storage. Delete something for good, or ask whoever runs the server for more.`,
   ],
   tooManyOrganisations: [
     422,

@@ -1,7 +1,7 @@
 // The few reads and writes that concern a person, or the whole server, and so cannot keep to one organisation.
 import pg from 'pg';
 import { asSystem, query, withOrganisationKey } from '../db/scope.js';
-import { raw, sql } from '../db/sql.js';
+import { join, raw, sql } from '../db/sql.js';
 import { Invite } from './invite.js';
 import { Member } from './member.js';
 import { Organisation } from './organisation.js';
@@ -62,15 +62,28 @@ export async function storedBytes(orgId, least) {
   return bytes;
 }
 
+/** Found in the catalogue, so that no table can be left out. */
+async function organisationTables() {
+  const tables = await query(sql`
+    SELECT relname AS name FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid AND attname = 'orgId' AND NOT attisdropped
+    WHERE relnamespace = current_schema()::regnamespace AND relkind = 'r' ORDER BY relname`);
+  return tables.map(({ name }) => raw(pg.escapeIdentifier(name)));
+}
+
+/** The bytes of an organisation's rows, without their indexes. It reads them all. */
+export const rowBytes = (orgId) =>
+  asSystem(async () => {
+    const sizes = (await organisationTables()).map(
+      (table) => sql`(SELECT coalesce(sum(pg_column_size(t)), 0) FROM ${table} t WHERE "orgId" = ${orgId})`
+    );
+    return (await query(sql`SELECT (${join(sizes, ' + ')})::float8 AS bytes`))[0].bytes;
+  });
+
 /** Deletes an organisation's own row, which holds its key, and its rows in every table that has an "orgId". */
 export const destroyOrganisationRows = (orgId) =>
   asSystem(async () => {
-    const tables = await query(sql`
-      SELECT relname AS name FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid AND attname = 'orgId' AND NOT attisdropped
-      WHERE relnamespace = current_schema()::regnamespace AND relkind = 'r' ORDER BY relname`);
     // In one statement, the tables need no order: references are checked at its end.
-    const deletions = tables.map(({ name }, at) => `gone${at} AS (DELETE FROM ${pg.escapeIdentifier(name)} WHERE "orgId" = (SELECT id FROM doomed))`);
-    const emptyTables = sql`WITH doomed AS (SELECT ${orgId}::uuid AS id), ${raw(deletions.join(', '))} SELECT`;
-    await query(emptyTables);
+    const deletions = (await organisationTables()).map((table, at) => sql`${raw(`gone${at}`)} AS (DELETE FROM ${table} WHERE "orgId" = ${orgId})`);
+    await query(sql`WITH ${join(deletions)} SELECT`);
     await query(sql`DELETE FROM organisations WHERE id = ${orgId}`);
   });

@@ -4,6 +4,7 @@ import { listenForBroadcasts } from '../db/broadcast.js';
 import { createApp } from '../http/app.js';
 import { createHttpServer } from '../http/httpServer.js';
 import { serveLiveUpdates } from '../http/live.js';
+import { withinAllowance } from '../middleware/withinAllowance.js';
 import { serveCommands } from '../operator/commands.js';
 import { refuseLostFileStore, refuseUnwritableDataDir } from './checks.js';
 import { openInstallation } from './installation.js';
@@ -43,7 +44,7 @@ export async function startServer(settings) {
   try {
     await refuseLostFileStore();
     stops.push(await listenForBroadcasts());
-    const server = await listen(createApp(await loadFolder('controllers')));
+    const server = await listen(createApp((await loadFolder('controllers')).map(withinAllowance)));
     stops.push(() => drain(server), serveLiveUpdates(server));
     // These stop together, because a backup by hand and the nightly one may be waiting for each other.
     const background = [];

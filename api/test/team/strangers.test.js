@@ -75,6 +75,20 @@ test('an organisation stores only so much, counting what is announced and the ro
   await tiny();
 });
 
+test('text counts too, and a full organisation can still read, delete and leave', async () => {
+  configure({ SIGN_UP: 'open', ORGANISATION_STORAGE_MB: '1' });
+  const { owner } = await createTeam(server);
+  const { id } = await owner.post('/cases', { title: 'Leak' });
+  const addNote = () => owner.request('POST', `/cases/${id}/notes`, { body: '😀'.repeat(5000) });
+  let added = 0;
+  while (added < 70 && (await addNote()).status === 201) added += 1;
+  assert.ok(added > 20 && added < 60, `${added} notes of 20 kB`);
+  await assert.rejects(owner.patch(`/cases/${id}`, { version: 1, title: 'More' }), { code: 'storage_full' });
+  assert.equal((await owner.get('/cases')).length, 1);
+  await owner.delete(`/cases/${id}`);
+  await owner.post('/organisation/delete', { name: 'North Crew' });
+});
+
 test('an organisation sends only so much mail, whoever asks, and chooses no subject', async () => {
   configure({ SIGN_UP: 'open', ORGANISATION_MAILS_PER_DAY: '3' });
   const { owner, ada } = await createTeam(server, { ada: 'admin' }, { name: 'Cheap pills' });

@@ -1,12 +1,13 @@
 // What one organisation may take of the operator's mail server and disk.
 import { randomUUID } from 'node:crypto';
 import { memberErrors } from '@teamcase/domain/members';
+import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';
 import { config } from '../../config.js';
 import { masterKeyring } from '../../crypto/masterKey.js';
 import { currentScope, inAccounts, now, takeTurn } from '../../db/scope.js';
 import { CountedMail } from '../../models/accounts.js';
-import { storedBytes } from '../../models/acrossOrganisations.js';
+import { rowBytes, storedBytes } from '../../models/acrossOrganisations.js';
 
 const DAY_MS = 24 * 3600_000;
 const MB = 1024 * 1024;
@@ -49,4 +50,25 @@ export async function allowFile(sizeBytes) {
   takeTurn(`storage ${orgId}`);
   const total = (await storedBytes(orgId, LEAST_FILE_BYTES)) + Math.max(sizeBytes, LEAST_FILE_BYTES);
   if (total > megabytes * MB) throw memberErrors.storageFull({ megabytes });
+}
+
+// Measuring reads all of an organisation's rows, so it is repeated only when what was sent since could have used up the room.
+const roomForRows = new LRUCache({ max: 10_000 });
+const MOST_STORED_PER_BYTE_SENT = 8;
+const ROW_OVERHEAD_BYTES = 512;
+const MEASURE_FULL_EVERY_MS = 60_000;
+
+/** Refuses to add what was `sent` to an organisation whose rows take as much as its files may. */
+export async function allowRows(sent = {}) {
+  const { orgId } = currentScope();
+  const megabytes = config.organisationStorageMb;
+  if (megabytes === Infinity) return;
+  let room = roomForRows.get(orgId);
+  if (!room || (room.isFull ? Math.abs(now() - room.measuredAt) > MEASURE_FULL_EVERY_MS : room.bytes < 0)) {
+    const bytes = megabytes * MB - (await rowBytes(orgId));
+    room = { bytes: Math.max(bytes, (megabytes * MB) / 20), isFull: bytes <= 0, measuredAt: now() };
+    roomForRows.set(orgId, room);
+  }
+  if (room.isFull) throw memberErrors.storageFull({ megabytes });
+  room.bytes -= (Buffer.byteLength(JSON.stringify(sent)) + ROW_OVERHEAD_BYTES) * MOST_STORED_PER_BYTE_SENT;
 }
