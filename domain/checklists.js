@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { boundedList } from './boundedList.js';
 import { formatPlainDate } from './dates.js';
 import { defineErrors } from './errors.js';
-import { clientId, flag, oneOf, plainDate, text, uuid, version } from './fields.js';
+import { clientId, flag, oneOf, plainDate, text, uuid, version, writtenAt } from './fields.js';
 import { SHARED_LABEL } from './notes.js';
 import { readNumber } from './numbers.js';
 
@@ -13,7 +13,11 @@ export const ANSWER_LIMITS = { text: 2000, perRequest: 100 };
 export const addChecklistSchema = z.object({ id: clientId, templateId: uuid('Template') });
 export const updateChecklistSchema = z.object({ shared: flag(SHARED_LABEL) });
 
-export const answerSchema = z.object({ version, value: z.union([z.string(), z.number(), z.null()], 'Answer must be text, a number or null.') });
+export const answerSchema = z.object({
+  version,
+  writtenAt,
+  value: z.union([z.string(), z.number(), z.null()], 'Answer must be text, a number or null.'),
+});
 export const answersSchema = z.object({
   answers: boundedList(
     z.array(answerSchema.extend({ id: uuid('Item') }), 'Send at least one answer.').min(1, 'Send at least one answer.'),

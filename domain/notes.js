@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineErrors } from './errors.js';
-import { clientId, flag, pageFields, uuid, version } from './fields.js';
+import { clientId, flag, pageFields, uuid, version, writtenAt } from './fields.js';
 import { changesSchema, clearField, requiredTextField } from './recordFields.js';
 
 export const NOTE_LIMITS = { body: 5000, perCase: 2000 };
@@ -13,7 +13,7 @@ export const NOTE_FIELDS = {
 };
 
 export const noteTextSchema = z.object({ body: NOTE_FIELDS.body.schema });
-export const createNoteSchema = noteTextSchema.extend({ id: clientId, taskId: uuid('Task').nullish() });
+export const createNoteSchema = noteTextSchema.extend({ id: clientId, taskId: uuid('Task').nullish(), writtenAt });
 export const updateNoteSchema = changesSchema(NOTE_FIELDS).extend({ shared: flag(SHARED_LABEL).optional(), version });
 export const noteQuerySchema = z.object({ ...pageFields, taskId: uuid('Task').optional() });
 

@@ -40,9 +40,10 @@ test('Acceptance check 12: Edit conflict', async ({ createTeam, open }) => {
   await field(first, 'Location').fill('Basement');
   await button(first, 'Save').click();
 
-  // The list beside the editor shows that the change has arrived, and the editor is as it was left.
+  // The list beside the editor shows that the change has arrived, and so does each field that was not typed in.
   await expect(second.getByRole('button', { name: /Pump room flood/ })).toBeVisible();
   await expect(field(second, 'Title')).toHaveValue('Leak at pump 2');
+  await expect(field(second, 'Location')).toHaveValue('Basement');
   await button(second, 'Save').click();
 
   const prompt = second.getByRole('dialog', { name: 'Changed while you were editing' });
@@ -77,22 +78,19 @@ test('leaving a changed form offers save, discard or cancel', async ({ createTea
   expect(await owner.get('/cases')).toMatchObject([{ title: 'Kept' }]);
 });
 
-test('a save whose reply was lost makes one case, with what was typed since', async ({ createTeam, open }) => {
+test('a save whose reply was lost makes one case, with what was typed and cleared since', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const page = await open(owner, { path: '/case-editor', serviceWorkers: 'block' });
   await field(page, 'Title').fill('Pump room leak');
-  let lost = false;
-  await page.route('**/cases', async (route) => {
-    if (lost || route.request().method() !== 'POST') return route.continue();
-    lost = true;
-    await route.fetch();
-    await route.abort();
-  });
+  await field(page, 'Description').fill('Wrong job');
+  await page.route('**/cases', (route) => (route.request().method() === 'POST' ? route.fetch().then(() => route.abort()) : route.continue()));
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByText('may or may not have gone through')).toBeVisible();
 
+  await field(page, 'Description').fill('');
   await field(page, 'Location').fill('Basement');
+  await page.unrouteAll({ behavior: 'wait' });
   await button(page, 'Save').click();
   await expect(heading(page, 'Pump room leak')).toBeVisible();
-  expect(await owner.get('/cases')).toMatchObject([{ refCode: 'C-0001', locationText: 'Basement' }]);
+  expect(await owner.get('/cases')).toMatchObject([{ refCode: 'C-0001', description: '', locationText: 'Basement' }]);
 });

@@ -59,12 +59,14 @@ test('quick taps and a lost reply end with the last answer, and no conflict with
     await expect(page.getByText('Answers saved')).toBeVisible();
     await expect.poll(async () => (await read())[0].value).toBe(value);
   };
-  for (const name of ['Pass', 'Fail', 'Not applicable', 'Pass']) await tap(name);
+  for (const name of ['Pass', 'Fail', 'Not applicable']) await tap(name);
+  await page.getByRole('radio', { name: 'Pass' }).dblclick();
   await expectSaved('pass');
 
-  await page.route('**/checklist/answers', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/checklist-items/*', (route) => route.fetch().then(() => route.abort()));
   await tap('Fail');
-  await expect(button(page, 'Save 1 answer')).toBeVisible();
+  await expect(page.getByText('1 answer queued')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
   expect((await read())[0].value).toBe('fail');
   await tap('Not applicable');
   await expectSaved('na');

@@ -69,14 +69,14 @@ test('a whole job, from the template to the report @long', async ({ createTeam, 
     await choose(await item(phone, 'Escape routes are clear'), 'Pass');
     await choose(await item(phone, 'Fire extinguishers are in date'), 'Fail');
     await addPhoto(phone, 'Fire extinguishers are in date', 'extinguisher.jpg');
-    await expect(phone.getByRole('button', { name: /^Uploads:/ })).toBeVisible();
+    await expect(phone.getByRole('button', { name: /^Unsent:/ })).toBeVisible();
     await (await item(phone, 'Indoor temperature')).getByRole('textbox').fill('12,5');
     await expect(await item(phone, 'Indoor temperature')).toContainText('Out of range');
-    await expect(phone.getByText('3 answers kept here')).toBeVisible();
+    await (await item(phone, 'Indoor temperature')).getByRole('textbox').blur();
+    await expect(phone.getByText('3 answers queued')).toBeVisible();
 
     await server.restore();
     await phone.reload();
-    await button(phone, 'Save 3 answers').click();
     await expect(phone.getByText('Answers saved')).toBeVisible();
   });
 

@@ -107,7 +107,7 @@ test('a draft typed offline survives a restart, and the app points to it on reco
   server.restore();
   await expect(page.getByText('1 unsaved draft')).toBeVisible({ timeout: 15_000 });
   expect(await owner.get('/cases')).toEqual([]);
-  await button(page, 'Review').click();
+  await button(page, 'Unsent: 1').click();
   await expect(page.getByRole('dialog')).toContainText('Cracked window');
   await expectAccessible(page);
   await button(page, 'Open').click();
@@ -141,7 +141,7 @@ test('the saved list shows before any reply, and a silent server times out witho
   await expect(button(page, /Boiler service/)).toBeVisible({ timeout: 20_000 });
 });
 
-test('a call that gets no answer stops after 15 seconds, and can be tried again @long', async ({ open, createTeam }) => {
+test('a call that gets no answer stops after 15 seconds, and is asked again @long', async ({ open, createTeam }) => {
   const { owner } = await createTeam();
   const page = await open(owner, { path: '/case-editor', serviceWorkers: 'block' });
   await page.getByLabel('Title').fill('Pump room leak');
@@ -154,10 +154,10 @@ test('a call that gets no answer stops after 15 seconds, and can be tried again 
   await Promise.all([page.waitForRequest((request) => request.method() === 'POST'), button(page, 'Save').click()]);
   await expect(page.getByRole('progressbar', { name: 'Working' })).toBeVisible();
   await page.clock.fastForward(15_000);
-  await expect(page.getByRole('alert')).toContainText('The server took too long to answer.');
+  await expect(page.getByText('may or may not have gone through')).toBeVisible();
 
   await page.unrouteAll();
-  await button(page, 'Save').click();
+  await page.clock.fastForward(15_000);
   await expect(heading(page, 'Pump room leak')).toBeVisible();
 });
 

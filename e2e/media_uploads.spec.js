@@ -141,7 +141,7 @@ test('a queue outlives its tab, and two tabs send each file once @long', async (
 
   server.cut();
   await addFiles(first, await twoPhotos());
-  for (const page of others) await expect(uploadBadge(page)).toHaveAccessibleName('Uploads: 2 unsent');
+  for (const page of others) await expect(uploadBadge(page)).toHaveAccessibleName('Unsent: 2');
   await first.close();
   server.restore();
 
@@ -178,7 +178,7 @@ test('photos queued for a case that is then deleted can go to another case @long
 
   await expect(page.getByText('Not found')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Uploads: 2 unsent, 2 failed' }).click();
+  await page.getByRole('button', { name: 'Unsent: 2, 2 failed' }).click();
   await expect(page.getByText('Its case has been deleted')).toHaveCount(2);
   await page.getByRole('button', { name: 'Send to another case' }).first().click();
   await page.getByRole('dialog', { name: 'Send 2 files to' }).getByRole('button', { name: 'Boiler service' }).click();

@@ -65,7 +65,7 @@ test('signing out ends other devices on request, and warns of unsent work @long'
   await button(page, 'Back').click();
   await button(page, 'Keep as a draft').click();
   await button(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toContainText('Not sent yet: 1 draft.');
+  await expect(page.getByRole('dialog')).toContainText('Not sent yet: 1 change.');
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Send code')).toBeVisible();
 });

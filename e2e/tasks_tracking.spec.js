@@ -103,26 +103,21 @@ test('a tick and its undo show before the server answers, and arrive in order', 
   await expect.poll(tasks).toMatchObject([{ status: 'in_progress', version: 3 }]);
 });
 
-test('a tick that fails is taken back, and a title that fails is kept as a draft', async ({ createTeam, open }) => {
+test('a tick and a title that meet a fault of the server show as unconfirmed, and arrive once it is over', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const { path, tasks } = await caseWith(owner, { title: 'Drain' });
   const page = await open(owner, { path, serviceWorkers: 'block' });
   const serverFault = { status: 500, json: { ok: false, error: { code: 'server_fault', message: 'Try again.' } } };
   await page.route(/\/tasks/, (route) => (route.request().method() === 'GET' ? route.continue() : route.fulfill(serverFault)));
 
-  await tick(page, 'Drain').click();
-  await expect(page.getByText('“Drain” was not changed.')).toBeVisible();
-  await expect(tick(page, 'Drain')).not.toBeChecked();
   await page.getByRole('textbox', { name: 'Add a task' }).pressSequentially('Repair\n');
-  await expect(page.getByRole('alert')).toContainText('“Repair” was not added.');
+  await tick(page, 'Drain').click();
+  await expect(page.getByText('Not confirmed yet')).toHaveCount(2);
 
   await page.unrouteAll();
-  await page.getByRole('tab', { name: 'Info' }).click();
-  await expect(button(page, 'Edit')).toBeVisible();
-  await page.getByRole('tab', { name: 'Tasks', exact: true }).click();
-  await button(page, 'Retry').click();
   await expect(tick(page, 'Repair')).toBeVisible();
-  expect(await tasks()).toMatchObject([{ title: 'Drain', status: 'todo' }, { title: 'Repair' }]);
+  await expect(page.getByText('Not confirmed yet')).toHaveCount(0);
+  expect(await tasks()).toMatchObject([{ title: 'Drain', status: 'done' }, { title: 'Repair' }]);
 });
 
 test('a half-typed date is refused, and a task is deleted only by someone who may', async ({ createTeam, open }) => {

@@ -25,12 +25,11 @@ test('answers save as they are given, wait out a lost connection, and never over
   // On a phone, tapping a button leaves the cursor in the field.
   fireEvent.changeText(screen.getAllByLabelText('Remarks').at(-1), 'Noisy fan');
   await userEvent.press(flue('Fail'));
-  await screen.findByText(/2 answers kept here/);
+  await screen.findByText(/2 answers queued/);
   await answer(owner, (await read())[0], 'pass');
 
   await backend.restore();
   await act(() => connection.check());
-  await press('button', 'Save 2 answers');
   await screen.findByText(/Olivia answered “Pass”/);
   await expectValues(['pass', 1.234, 'Noisy fan']);
   await press('button', 'Use mine');

@@ -142,7 +142,7 @@ test('signing out offline erases saved reads at once, keeps drafts, and ends the
 
   await screen.findByLabelText('E-mail');
   expect(await savedReads(owner)).toEqual([]);
-  expect(JSON.stringify(await deviceStore(owner.id, 'drafts').entries())).toContain('Half a thought');
+  expect(JSON.stringify(await deviceStore(owner.id, 'outbox').entries())).toContain('Half a thought');
   backend.restore();
   await waitFor(async () => expect(await savedTokens()).toBeNull());
   expect((await owner.request('POST', '/auth/refresh', { refreshToken })).status).toBe(401);

@@ -14,7 +14,7 @@ export async function addFiles(page, files, { source = 'Choose a file', opener =
 /** The tile of an item that has been sent. */
 export const tile = button;
 
-export const uploadBadge = (page) => page.getByRole('button', { name: /^Uploads:/ });
+export const uploadBadge = (page) => page.getByRole('button', { name: /^Unsent:/ });
 
 /** Waits until `locator` holds this many pictures that the browser could decode. */
 export const expectPictures = (locator, count = 1) =>

@@ -138,6 +138,7 @@ export const Note = record('Note', {
   sharedBy: id.nullable(),
   createdBy: id,
   createdAt: time,
+  writtenAt: time.nullable(),
   editedAt: time.nullable(),
   version: count,
 });
@@ -193,6 +194,7 @@ export const ChecklistItem = record('ChecklistItem', {
   photoCount: count,
   answeredBy: id.nullable(),
   answeredAt: time.nullable(),
+  writtenAt: time.nullable(),
   version: count,
 });
 

@@ -19,6 +19,7 @@ export const ChecklistItem = defineTable('checklist_items', {
     photoCount: INTEGER,
     answeredBy: UUID,
     answeredAt: DATE,
+    writtenAt: DATE,
     version: INTEGER,
   },
   sealed: ['label', 'unit', 'min', 'max', 'options', 'value'],

@@ -18,6 +18,7 @@ export const Note = defineTable('notes', {
     sharedBy: UUID,
     createdBy: UUID,
     createdAt: DATE,
+    writtenAt: DATE,
     editedAt: DATE,
     version: INTEGER,
   },

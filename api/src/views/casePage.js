@@ -7,6 +7,11 @@ import { formatSize } from '@teamcase/domain/fileSize';
 import { renderCase } from './templates.js';
 import { counted, groupBy, joined } from './wording.js';
 
+function writtenAndArrived(clock, writtenAt, arrivedAt) {
+  const [written, arrived] = [writtenAt ?? arrivedAt, arrivedAt].map((time) => clock.dateAndTime(time));
+  return written === arrived ? arrived : `${written} (arrived ${arrived})`;
+}
+
 const TONES = { open: 'info', todo: 'info', in_progress: 'primary', on_hold: 'warning', done: 'primary' };
 const VERDICT_TONES = { pass: 'primary', fail: 'danger', na: 'muted' };
 const statusBadge = (status) => ({ label: STATUS_LABELS[status], tone: TONES[status] ?? 'muted' });
@@ -60,7 +65,7 @@ function viewChecklist(checklist, { tasks, files, clock }) {
     outOfRange: item.type === 'number' && findingOf(item),
     required: item.required,
     answeredBy: item.answeredBy,
-    answeredAt: item.answeredAt && clock.dateAndTime(item.answeredAt),
+    answeredAt: item.answeredAt && writtenAndArrived(clock, item.writtenAt, item.answeredAt),
     tasks: tasksByItem.get(item.id)?.map(({ title, status }) => ({ title, status: STATUS_LABELS[status] })),
     photos: photosByItem.get(item.id),
   });
@@ -117,7 +122,7 @@ export function renderCasePage(contents, { pictureOf, linkTo, expiresAt }) {
     checklist: contents.checklist && viewChecklist(contents.checklist, { tasks, files, clock }),
     notes: contents.notes.map((note) => ({
       ...note,
-      details: joined(clock.dateAndTime(note.createdAt), note.editedAt && 'Edited', aboutTask(note)),
+      details: joined(writtenAndArrived(clock, note.writtenAt, note.createdAt), note.editedAt && 'Edited', aboutTask(note)),
     })),
     media: viewMedia(files, contents.folders),
   });

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StatusBar } from 'react-native';
 import { mdiArrowLeft } from '@mdi/js';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,12 +9,16 @@ import IconButton from './IconButton';
 import { Column, Inline, Stack } from './Layout';
 import Text from './Text';
 
+/** What every screen shows before its own actions. */
+export const StandingAction = createContext(null);
+
 /**
  * The green band and the white sheet over it. `actions` sit right of the title, `header` under it (search, tabs), and `footer`
  * stays above the keyboard. With an `overline`, that takes the top row and a long title gets the full width below.
  */
 export default function Screen({ title, subtitle, overline, onBack, actions, header, footer, archived, children }) {
   const { top, left, right } = useSafeAreaInsets();
+  const standingAction = useContext(StandingAction);
   const sides = { paddingLeft: left, paddingRight: right };
   const heading = (
     <Text role="heading" aria-level={1} variant="title" tone="onBand" numberOfLines={2} maxFontSizeMultiplier={1.4}>
@@ -41,6 +46,7 @@ export default function Screen({ title, subtitle, overline, onBack, actions, hea
                 </Text>
               )}
             </Stack>
+            {standingAction}
             {actions}
           </TopRow>
           {!!overline && heading}

@@ -1,13 +1,17 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { getFocusedRouteNameFromRoute, NavigationContext } from '@react-navigation/native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { StandingAction } from '../components/Screen';
+import { useStore } from '../queries/useStore';
 import CaseListScreen from '../scenes/Cases/CaseListScreen';
-import DraftsSheet from '../scenes/Drafts/DraftsSheet';
 import RefusedFiles from '../scenes/Media/RefusedFiles';
 import { useNotificationRouting } from '../scenes/Notifications/useNotificationRouting';
 import { openSection } from '../utils/openSection';
+import { unsentSheetOpen } from '../scenes/Unsent/showUnsent';
+import UnsentBadge from '../scenes/Unsent/UnsentBadge';
+import UnsentSheet from '../scenes/Unsent/UnsentSheet';
 import { color } from '../utils/theme';
 import SideRail from './SideRail';
 import StatusBanner from './StatusBanner';
@@ -15,6 +19,8 @@ import { useDesk } from './useDesk';
 import { useStatusMessage } from './useStatusMessage';
 
 const CaseList = memo(CaseListScreen);
+const badge = <UnsentBadge />;
+const hideUnsent = () => unsentSheetOpen.set(false);
 
 function showsCaseList({ name, params }, tab) {
   if (name === 'Home') return tab === 'Cases';
@@ -30,8 +36,9 @@ export default function AppFrame({ state, descriptors, children }) {
   const { navigation } = descriptors[home.key];
   const tab = getFocusedRouteNameFromRoute(state.routes.findLast(({ name }) => name === 'Home')) ?? 'Cases';
   const withList = showsCaseList(top, tab);
-  const [showingDrafts, setShowingDrafts] = useState(false);
-  const message = useStatusMessage(top, () => setShowingDrafts(true));
+  const showingUnsent = useStore(unsentSheetOpen);
+  useEffect(() => hideUnsent, []);
+  const message = useStatusMessage();
 
   useNotificationRouting(navigation);
 
@@ -47,17 +54,19 @@ export default function AppFrame({ state, descriptors, children }) {
           {desk && (
             <ListPane role="region" aria-label="Case list" style={!withList && putAside}>
               <NavigationContext.Provider value={navigation}>
-                <CaseList navigation={navigation} selectedCaseId={top.params?.caseId} />
+                <StandingAction value={withList && badge}>
+                  <CaseList navigation={navigation} selectedCaseId={top.params?.caseId} />
+                </StandingAction>
               </NavigationContext.Provider>
             </ListPane>
           )}
           <View role="main" style={{ flex: 1, overflow: 'hidden' }}>
-            {children}
+            <StandingAction value={!(desk && withList) && badge}>{children}</StandingAction>
           </View>
         </Panes>
       </SafeAreaInsetsContext.Provider>
-      {showingDrafts && <DraftsSheet navigation={navigation} onClose={() => setShowingDrafts(false)} />}
       <RefusedFiles />
+      {showingUnsent && <UnsentSheet navigation={navigation} onClose={hideUnsent} />}
     </Page>
   );
 }

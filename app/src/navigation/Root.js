@@ -37,8 +37,8 @@ function SignedIn({ member }) {
   return <Workspace key={member.id} member={member} {...workspace} />;
 }
 
-function Workspace({ member, queryClient, drafts }) {
-  const context = useMemo(() => ({ member, drafts }), [member, drafts]);
+function Workspace({ member, queryClient, outbox }) {
+  const context = useMemo(() => ({ member, outbox }), [member, outbox]);
   return (
     <WorkspaceContext.Provider value={context}>
       <QueryClientProvider client={queryClient}>

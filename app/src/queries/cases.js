@@ -2,6 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { http } from '../services/network/http';
 import { keys } from '../services/sync/keys';
 import { useOnline } from './connection';
+import { useWithUnsent } from './outbox';
 import { joinPages, pagedQuery } from './paging';
 import { useListedCase, useSavedCases } from './savedCases';
 
@@ -49,7 +50,7 @@ export function useCase(caseId) {
   const query = useQuery({ ...caseQuery(caseId), enabled: !!caseId });
   const listed = useListedCase(caseId, query.isPaused && !query.data);
   const listedIsNewer = listed && (!query.data || listed.updatedAt > query.data.updatedAt);
-  return { ...query, data: listedIsNewer ? listed : query.data };
+  return useWithUnsent('case', { ...query, data: listedIsNewer ? listed : query.data });
 }
 
 export const useCaseActivity = (caseId) => useInfiniteQuery({ ...caseActivityQuery(caseId), select: joinPages });

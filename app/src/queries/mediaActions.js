@@ -51,10 +51,4 @@ function useFolderChange(caseId, mutationFn) {
   return useMutation({ mutationFn, onSuccess: () => put.folder({ caseId }) });
 }
 
-/** Takes `{ id, name, isNew }`. */
-export const useSaveFolder = (caseId) =>
-  useFolderChange(caseId, ({ id, name, isNew }) =>
-    isNew ? http.post(`/cases/${caseId}/folders`, { id, name }) : http.patch(`/folders/${id}`, { name })
-  );
-
 export const useDeleteFolder = (caseId) => useFolderChange(caseId, (id) => http.delete(`/folders/${id}`));

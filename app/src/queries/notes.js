@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { PAGE_SIZE } from '@teamcase/domain/fields';
 import { keys } from '../services/sync/keys';
+import { useWithUnsent } from './outbox';
 import { joinPages, pagedQuery } from './paging';
 import { useEveryPage } from './useEveryPage';
 
@@ -13,4 +14,4 @@ export const caseNotesQuery = (caseId) => ({
 const inOrder = (list) => joinPages(list).sort((a, b) => b.pinned - a.pinned || b.ordinal - a.ordinal);
 
 /** All the notes of a case and its tasks, from one list, so that a task's notes are there offline too. */
-export const useCaseNotes = (caseId) => useEveryPage(useInfiniteQuery({ ...caseNotesQuery(caseId), select: inOrder }));
+export const useCaseNotes = (caseId) => useWithUnsent('note', useEveryPage(useInfiniteQuery({ ...caseNotesQuery(caseId), select: inOrder })), caseId);

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { session } from '../services/session/session';
 import { useStore } from './useStore';
 
-/** `{ member, drafts }` of the membership that the screens below belong to. */
+/** `{ member, outbox }` of the membership that the screens below belong to. */
 export const WorkspaceContext = createContext(null);
 
 export const useSession = () => useStore(session);

@@ -1,65 +1,50 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { http } from '../services/network/http';
-import { reloadSession } from '../services/session/session';
-import { ignore } from '../utils/ignore';
-import { membersQuery } from './members';
+import { cancelInvite, changeRole, removeMember, resendInvite } from '../services/outbox/kinds/team';
+import { reloadSessionQuietly } from '../services/session/session';
+import { keys } from '../services/sync/keys';
+import { useConfirmed } from './confirmed';
+import { useOutbox } from './outbox';
 import { useMember } from './session';
 
 const invitesQuery = {
-  queryKey: ['invites'],
+  queryKey: keys.invites(),
   queryFn: ({ signal }) => http.get('/invites', undefined, { signal }),
   meta: { watches: ['invite'] },
 };
-
-// A reload that is already under way may predate the write, so this one shares with none. If it fails, the next connection repeats it.
-const reloadAccount = () => reloadSession().catch(ignore);
 
 export const useInvites = () => useQuery(invitesQuery);
 
 /** `{ cases, tasks }` that would be handed over if this member left now. */
 export const useOpenWork = (memberId) =>
   useQuery({
-    queryKey: ['openWork', memberId],
+    queryKey: keys.openWork(memberId),
     queryFn: ({ signal }) => http.get(`/members/${memberId}/open-work`, undefined, { signal }),
     gcTime: 0,
     meta: { saved: false },
   });
 
 export const useTimeZones = () =>
-  useQuery({ queryKey: ['timeZones'], queryFn: ({ signal }) => http.get('/time-zones', undefined, { signal }), staleTime: Infinity });
+  useQuery({ queryKey: keys.timeZones(), queryFn: ({ signal }) => http.get('/time-zones', undefined, { signal }), staleTime: Infinity });
 
 /** Each resolves once the lists show its result. They are read again after a refusal too, which mostly means that they were out of date. */
 export function useTeamActions() {
-  const queryClient = useQueryClient();
+  const outbox = useOutbox();
+  const confirmed = useConfirmed();
   const me = useMember();
-  const refetch = ({ queryKey }) => queryClient.invalidateQueries({ queryKey });
-  const refresh = () => Promise.all([refetch(membersQuery), refetch(invitesQuery), reloadAccount()]);
-
-  async function andRefresh(write) {
-    try {
-      const result = await write;
-      await refresh();
-      return result;
-    } catch (error) {
+  const refresh = () => Promise.all([confirmed.refresh.team(), reloadSessionQuietly()]);
+  const run = (kind, input) =>
+    outbox.run(kind, input).catch((error) => {
       refresh();
       throw error;
-    }
-  }
+    });
 
   return {
     refresh,
-    invite: (invite) => andRefresh(http.post('/invites', invite)),
-    resendInvite: (id) => andRefresh(http.post(`/invites/${id}/resend`)),
-    cancelInvite: (id) => andRefresh(http.delete(`/invites/${id}`)),
-    changeRole: (id, role) => andRefresh(http.patch(`/members/${id}`, { role })),
-    updateProfile: (profile) => andRefresh(http.patch('/members/me', profile)),
-    updateOrganisation: (changes) => andRefresh(http.patch('/organisation', changes)),
-    async removeMember(id, reassignTo) {
-      const handedOver = await http.delete(`/members/${id}`, { reassignTo });
-      // Cases and tasks anywhere may have changed hands.
-      await (id === me.id ? reloadAccount() : queryClient.invalidateQueries());
-      return handedOver;
-    },
+    resendInvite: (id) => run(resendInvite, { id }),
+    cancelInvite: (id) => run(cancelInvite, { id }),
+    changeRole: (id, role) => run(changeRole, { id, values: { role } }),
+    removeMember: (id, reassignTo) => run(removeMember, { id, reassignTo, isMe: id === me.id }),
   };
 }
 

@@ -14,6 +14,13 @@ export const formatFullDate = (value) => dayjs(value).format('ddd D MMM YYYY');
 /** "20 Jul, 14:05" */
 export const formatDateTime = (value) => `${formatDate(value)}, ${dayjs(value).format('HH:mm')}`;
 
+/** "20 Jul, 09:10 · arrived 16:40" for work that waited on a device, and otherwise its one time. */
+export function formatWritten(writtenAt, arrivedAt) {
+  if (!writtenAt || dayjs(writtenAt).isSame(arrivedAt, 'minute')) return formatDateTime(arrivedAt);
+  const arrived = dayjs(writtenAt).isSame(arrivedAt, 'day') ? dayjs(arrivedAt).format('HH:mm') : formatDateTime(arrivedAt);
+  return `${formatDateTime(writtenAt)} · arrived ${arrived}`;
+}
+
 /** "just now", "5 min ago", "3 h ago", "yesterday", then the date. */
 export function formatAgo(value) {
   const now = dayjs();

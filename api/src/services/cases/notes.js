@@ -13,6 +13,7 @@ import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.j
 import { announce } from '../common/changes.js';
 import { requireInCase } from '../common/lookUps.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
+import { timeWritten } from '../common/timeWritten.js';
 
 const CURSOR = cursorOf(z.boolean(), cursorParts.count);
 /** How much of a note the trash shows. */
@@ -37,14 +38,23 @@ export async function listNotes(caseId, { cursor, limit, taskId }) {
   return toPage(notes.map(presentNote), limit, (note) => [note.pinned, note.ordinal]);
 }
 
-export async function createNote(member, caseId, { id = randomUUID(), taskId = null, body }) {
+export async function createNote(member, caseId, { id = randomUUID(), taskId = null, body, writtenAt }) {
   const [caseRecord, earlier, { count, lastOrdinal }] = await Promise.all([lockCase(caseId), findRepeat(Note, id, caseId), noteExtent(caseId)]);
   if (earlier) return presentNote(earlier);
   authorise(member, 'addToCase', caseRecord);
   const task = await requireInCase(Task, 'taskId', taskId, caseId);
   if (count >= NOTE_LIMITS.perCase) throw noteErrors.tooManyNotes();
 
-  const note = Note.insert({ id, caseId, taskId, body, ordinal: lastOrdinal + 1, createdBy: member.id, createdAt: now() });
+  const note = Note.insert({
+    id,
+    caseId,
+    taskId,
+    body,
+    ordinal: lastOrdinal + 1,
+    createdBy: member.id,
+    createdAt: now(),
+    writtenAt: timeWritten(writtenAt),
+  });
   logNote(member, note, 'note_added', task && { taskId, subject: task.title });
   return presentNote(note);
 }

@@ -7,6 +7,7 @@ import { recordActivity } from '../cases/activity.js';
 import { lockCase, lockCaseOf, requireVersion } from '../cases/caseAccess.js';
 import { announceChecklist, presentItem } from './checklists.js';
 import { findInCase } from '../common/lookUps.js';
+import { timeWritten } from '../common/timeWritten.js';
 
 function changeItem(item, values) {
   announceChecklist(item.caseId);
@@ -14,14 +15,17 @@ function changeItem(item, values) {
 }
 
 /** Any refusal comes before the first write. */
-function storeAnswer(member, before, { version, value: typed }) {
+function storeAnswer(member, before, { version, value: typed, writtenAt }) {
   const { value, error } = readAnswer(before, typed);
   if (error) throw invalidField('value', error);
   // Agreeing with what is stored is no conflict, whether a colleague got there first or an earlier reply was lost.
   if (value === before.value) return before;
   requireVersion(before, version, presentItem);
 
-  const author = value === null ? { answeredBy: null, answeredAt: null } : { answeredBy: member.id, answeredAt: now() };
+  const author =
+    value === null
+      ? { answeredBy: null, answeredAt: null, writtenAt: null }
+      : { answeredBy: member.id, answeredAt: now(), writtenAt: timeWritten(writtenAt) };
   const after = changeItem(before, { ...author, value, version: version + 1 });
   const changes = { answer: { from: formatAnswer(before), to: formatAnswer(after) } };
   recordActivity(member, after.caseId, 'checklist_answered', { checklistItemId: after.id, subject: after.label, changes });

@@ -39,7 +39,7 @@ const describeTask = (task, { nameOf, internal }) => ({
 });
 
 const describeItem = (item, { nameOf }) => ({
-  ...pick(item, ['id', 'label', 'type', 'required', 'unit', 'min', 'max', 'value', 'photoCount', 'answeredAt']),
+  ...pick(item, ['id', 'label', 'type', 'required', 'unit', 'min', 'max', 'value', 'photoCount', 'answeredAt', 'writtenAt']),
   answeredBy: nameOf(item.answeredBy),
 });
 
@@ -48,7 +48,10 @@ const describeChecklist = ({ name, sections }, reader) => ({
   sections: sections.map(({ title, items }) => ({ title, items: items.map((item) => describeItem(item, reader)) })),
 });
 
-const describeNote = (note, { nameOf }) => ({ ...pick(note, ['id', 'body', 'taskId', 'createdAt', 'editedAt']), author: nameOf(note.createdBy) });
+const describeNote = (note, { nameOf }) => ({
+  ...pick(note, ['id', 'body', 'taskId', 'createdAt', 'writtenAt', 'editedAt']),
+  author: nameOf(note.createdBy),
+});
 
 // An image that has no preview cannot be given without its metadata, so an outsider cannot download it.
 function openStored(item, { internal }) {

@@ -18,8 +18,8 @@ import { formatNumber } from '../../utils/format';
 import { radii, sizes } from '../../utils/theme';
 import { useGoBack } from '../../utils/useGoBack';
 import MediaTab from '../Media/MediaTab';
-import UploadBadge from '../Media/UploadBadge';
 import TasksTab from '../Tasks/TasksTab';
+import UnsentMark from '../Unsent/UnsentMark';
 import { caseStatusLook } from './caseStatus';
 import InfoTab from './InfoTab';
 import { useCaseCommands } from './useCaseCommands';
@@ -48,12 +48,7 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
     { value: 'tasks', label: 'Tasks', count: openTaskCount && formatNumber(openTaskCount) },
   ];
   const tab = tabs.some(({ value }) => value === params.tab) ? params.tab : 'info';
-  const actions = (
-    <>
-      <UploadBadge />
-      <IconButton icon={mdiDotsVertical} label="More actions" tone="onBand" onPress={openMenu} />
-    </>
-  );
+  const actions = <IconButton icon={mdiDotsVertical} label="More actions" tone="onBand" onPress={openMenu} />;
   const header = (
     <>
       <StatusLine caseRecord={caseRecord} onChangeStatus={commands.status?.onPress} />
@@ -88,6 +83,7 @@ function StatusLine({ caseRecord, onChangeStatus }) {
       ) : (
         <Badge {...status} />
       )}
+      {caseRecord.unsent && caseRecord.unsent !== 'sending' && <UnsentMark state={caseRecord.unsent} />}
       {caseRecord.urgent && <UrgentBadge />}
       <Text tone="onBandMuted" numberOfLines={1} style={{ flex: 1, minWidth: 110, textAlign: 'right' }}>
         {`Owner: ${owner}`}

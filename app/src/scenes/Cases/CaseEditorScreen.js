@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { CASE_FIELD_LABELS as labels, createCaseSchema } from '@teamcase/domain/cases';
+import { CASE_FIELD_LABELS as labels } from '@teamcase/domain/cases';
 import { can } from '@teamcase/domain/permissions';
 import ChoiceField from '../../components/ChoiceField';
 import Notice from '../../components/Notice';
@@ -9,24 +9,26 @@ import { QueryState } from '../../components/States';
 import SwitchField from '../../components/SwitchField';
 import TextField from '../../components/TextField';
 import { useCase } from '../../queries/cases';
-import { useCaseActions } from '../../queries/caseActions';
 import { useMember } from '../../queries/session';
+import { createCase, updateCase } from '../../services/outbox/kinds/cases';
 import { useGoBack } from '../../utils/useGoBack';
 import { whyNot } from '../../utils/whyNot';
 import TemplatePicker from '../Checklists/TemplatePicker';
 import FormScreen from '../Forms/FormScreen';
+import { useDraftAddress } from '../Forms/useDraftAddress';
 import { useForm } from '../Forms/useForm';
 import { useMemberOptions } from '../Forms/useMemberOptions';
 import { caseStatusOptions, hasUnfinishedWork } from './caseStatus';
 import CloseCaseDialog from './CloseCaseDialog';
 
-const schema = createCaseSchema.omit({ id: true });
-
 export default function CaseEditorScreen({ navigation, route }) {
   const caseId = route.params?.caseId;
   const query = useCase(caseId);
   const goBack = useGoBack();
-  if (!caseId || query.data) return <CaseForm caseRecord={query.data} navigation={navigation} onBack={goBack} />;
+  if (!caseId || query.data)
+    return (
+      <CaseForm caseRecord={query.data} gone={query.error?.status === 404} draftId={route.params?.draftId} navigation={navigation} onBack={goBack} />
+    );
   return (
     <Screen title="Edit case" onBack={goBack}>
       <QueryState query={query} />
@@ -34,13 +36,17 @@ export default function CaseEditorScreen({ navigation, route }) {
   );
 }
 
-function CaseForm({ caseRecord, navigation, onBack }) {
+function CaseForm({ caseRecord, gone, draftId, navigation, onBack }) {
   const member = useMember();
-  const cases = useCaseActions();
   const [closing, setClosing] = useState(false);
-  const caseId = caseRecord?.id;
+  const about = caseRecord && { caseId: caseRecord.id, refCode: caseRecord.refCode };
+  const refusal = gone ? 'This case has been deleted.' : caseRecord && whyNot(member, 'editCase', caseRecord);
+  const readOnly = !!refusal;
   const form = useForm({
-    schema,
+    write: caseRecord ? updateCase : createCase,
+    input: about,
+    draftId,
+    readOnly,
     record: caseRecord,
     defaults: {
       title: '',
@@ -52,18 +58,11 @@ function CaseForm({ caseRecord, navigation, onBack }) {
       urgent: false,
       templateId: null,
     },
-    draft: {
-      key: `case/${caseId ?? 'new'}`,
-      label: caseRecord ? `Changes to ${caseRecord.refCode}` : 'New case',
-      route: { name: 'CaseEditor', params: { caseId } },
-    },
-    save: ({ id, values, changes, version }) => (version === undefined ? cases.create(id, values) : cases.update({ id, version }, changes)),
     onSaved: (saved) => navigation.popTo('CaseDetail', { caseId: saved.id }, { merge: !!caseRecord }),
   });
+  useDraftAddress(form);
   const owners = useMemberOptions(form.values.ownerMemberId);
 
-  const refusal = caseRecord && whyNot(member, 'editCase', caseRecord);
-  const readOnly = !!refusal;
   const ownerFixed = !!caseRecord && !can(member, 'changeCaseOwner', caseRecord);
   const field = (name) => ({ label: labels[name], disabled: readOnly, ...form.field(name) });
   const closesUnfinished = caseRecord && form.values.status === 'closed' && caseRecord.status !== 'closed' && hasUnfinishedWork(caseRecord);
@@ -72,11 +71,10 @@ function CaseForm({ caseRecord, navigation, onBack }) {
   return (
     <FormScreen
       form={{ ...form, submit }}
-      labels={labels}
       title={caseRecord ? `Edit ${caseRecord.refCode}` : 'New case'}
       onBack={onBack}
-      readOnly={readOnly}>
-      {readOnly && <Notice>You cannot make changes here. {refusal}</Notice>}
+      noteOn={!gone && caseRecord && can(member, 'addToCase', caseRecord) && about}
+      notice={readOnly && <Notice>You cannot make changes here. {refusal}</Notice>}>
       <TextField {...field('title')} limit={120} wraps autoFocus={!caseRecord} placeholder="What is the job?" enterKeyHint="done" />
       {!caseRecord && <TemplatePicker value={form.values.templateId} onChange={(templateId) => form.setValue('templateId', templateId)} />}
       <TextField {...field('description')} limit={5000} optional multiline />

@@ -9,7 +9,6 @@ import { useCaseList } from '../../queries/cases';
 import { useMemberName } from '../../queries/members';
 import { useMember } from '../../queries/session';
 import { useToday } from '../../utils/useToday';
-import UploadBadge from '../Media/UploadBadge';
 import ExportButton from '../Sharing/ExportButton';
 import CaseCard from './CaseCard';
 import CaseFilters from './CaseFilters';
@@ -50,12 +49,7 @@ export default function CaseListScreen({ navigation, selectedCaseId }) {
     [nameOf, today, showDue, selectedCaseId, open]
   );
 
-  const actions = (
-    <>
-      <UploadBadge />
-      <ExportButton kind="cases" filters={filters} />
-    </>
-  );
+  const actions = <ExportButton kind="cases" filters={filters} />;
   return (
     <Screen
       title="Cases"

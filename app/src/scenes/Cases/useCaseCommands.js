@@ -13,8 +13,12 @@ import { can } from '@teamcase/domain/permissions';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Menu from '../../components/Menu';
 import { useToast } from '../../components/Toast';
-import { useCaseActions } from '../../queries/caseActions';
+import { useOutbox } from '../../queries/outbox';
 import { useMember } from '../../queries/session';
+import { editOf } from '../../services/outbox/edits';
+import { keyOf } from '../../services/outbox/kinds';
+import { archiveCase, deleteCase, restoreCase, setCaseStatus } from '../../services/outbox/kinds/cases';
+import { NOT_KNOWN } from '../../services/outbox/outbox';
 import { caseStatusOptions, hasUnfinishedWork } from './caseStatus';
 import CloseCaseDialog from './CloseCaseDialog';
 import DeleteCaseDialog from './DeleteCaseDialog';
@@ -22,22 +26,26 @@ import DeleteCaseDialog from './DeleteCaseDialog';
 /** What I may do with a case, as `{ label, icon, onPress }` or false, and the dialogs that these open. */
 export function useCaseCommands(caseRecord, navigation) {
   const member = useMember();
-  const cases = useCaseActions();
+  const outbox = useOutbox();
   const toast = useToast();
   const [dialog, setDialog] = useState(null);
   const { id: caseId, refCode } = caseRecord;
 
-  async function saveStatus(from, status) {
-    try {
-      await cases.update(from, { status });
-    } catch ({ current, message }) {
-      if (!current) toast(`The status was not changed. ${message}`);
-      else if (current.status !== status) {
-        const reapply = { label: 'Reapply', onPress: () => chooseStatus(current, status) };
-        toast(`${refCode} was just changed by someone else. Its status is ${CASE_STATUS_LABELS[current.status]}.`, reapply);
-      }
-    }
+  const about = { id: caseId, caseId, refCode };
+  const withStatus = (from, status) => ({ ...editOf(from, { status }), ...about });
+
+  async function tell(sending) {
+    const { status, error } = await sending;
+    if (status === 'draft') toast('Kept as a draft. Changing a case needs a connection.');
+    if (status === 'unknown') toast(NOT_KNOWN);
+    if (status !== 'refused') return;
+    if (!error.current) return toast(`The status was not changed. ${error.message}`);
+    const entry = outbox.find(keyOf(setCaseStatus, about));
+    const reapply = { label: 'Reapply', onPress: () => tell(outbox.reapply(entry)) };
+    toast(`${refCode} was just changed by someone else. Its status is ${CASE_STATUS_LABELS[error.current.status]}.`, reapply);
   }
+
+  const saveStatus = (from, status) => void tell(outbox.send(setCaseStatus, withStatus(from, status)));
 
   function chooseStatus(from, status) {
     if (status === from.status) return;
@@ -46,12 +54,12 @@ export function useCaseCommands(caseRecord, navigation) {
   }
 
   async function remove() {
-    await cases.remove(caseRecord);
+    await outbox.run(deleteCase, about);
     navigation.popTo('Home');
     toast(`${refCode} was deleted`);
   }
 
-  const restore = () => cases.restore(caseRecord).catch(({ message }) => toast(`${refCode} was not restored. ${message}`));
+  const restore = () => outbox.run(restoreCase, about).catch(({ message }) => toast(message));
   const go = (screen) => () => navigation.navigate(screen, { caseId });
   const ask = (name) => () => setDialog(name);
   const may = (action) => can(member, action, caseRecord);
@@ -75,15 +83,13 @@ export function useCaseCommands(caseRecord, navigation) {
     <>
       <Menu visible={dialog === 'menu'} title={refCode} items={Object.values(commands)} onClose={onClose} />
       <Menu visible={dialog === 'status'} title="Change status" items={statuses} onClose={onClose} />
-      {dialog === 'close' && (
-        <CloseCaseDialog caseRecord={caseRecord} onConfirm={() => cases.update(caseRecord, { status: 'closed' })} onClose={onClose} />
-      )}
+      {dialog === 'close' && <CloseCaseDialog caseRecord={caseRecord} onConfirm={() => saveStatus(caseRecord, 'closed')} onClose={onClose} />}
       {dialog === 'archive' && (
         <ConfirmDialog
           title={`Archive ${refCode}?`}
           message="It becomes read-only, and leaves the case list and everyone's tasks. An admin can restore it."
           confirmLabel="Archive case"
-          onConfirm={() => cases.update(caseRecord, { status: 'archived' })}
+          onConfirm={() => outbox.run(archiveCase, withStatus(caseRecord, 'archived'))}
           onClose={onClose}
         />
       )}

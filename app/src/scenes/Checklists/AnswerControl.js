@@ -8,6 +8,7 @@ import Input from '../../components/Input';
 import { Inline, Stack } from '../../components/Layout';
 import Text from '../../components/Text';
 import DateInput from '../../platform/DateInput';
+import { isSecondTap } from '../../utils/isSecondTap';
 import { radii, typography } from '../../utils/theme';
 import AnswerButton from './AnswerButton';
 
@@ -42,7 +43,9 @@ export default function AnswerControl({ item, typed, error, sheet, readOnly }) {
   );
 }
 
-// Here and in Choices, a second tap takes the answer back.
+// A later tap on the chosen answer takes it back.
+const toggle = (item, value, typed, onAnswer) => () => isSecondTap(`${item.id}/${value}`) || onAnswer(value === typed ? null : value);
+
 function CheckButtons({ item, typed, readOnly, onAnswer }) {
   return (
     <Inline role="radiogroup" aria-label={item.label}>
@@ -54,7 +57,7 @@ function CheckButtons({ item, typed, readOnly, onAnswer }) {
           chosen={value === typed}
           disabled={readOnly}
           style={third}
-          onPress={() => onAnswer(value === typed ? null : value)}
+          onPress={toggle(item, value, typed, onAnswer)}
         />
       ))}
     </Inline>
@@ -71,7 +74,7 @@ function Choices({ item, typed, readOnly, onAnswer }) {
           chosen={option === typed}
           disabled={readOnly}
           style={filling}
-          onPress={() => onAnswer(option === typed ? null : option)}
+          onPress={toggle(item, option, typed, onAnswer)}
         />
       ))}
     </Inline>

@@ -8,15 +8,17 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import SwitchField from '../../components/SwitchField';
-import { useChecklistActions } from '../../queries/checklistActions';
 import { useOnline } from '../../queries/connection';
+import { useOutbox } from '../../queries/outbox';
 import { useMember } from '../../queries/session';
+import { removeChecklist, shareChecklist } from '../../services/outbox/kinds/checklists';
 
 export default function ChecklistOptions({ caseRecord, checklist, removable, onRemoved, onClose }) {
   const online = useOnline();
   const mayShare = can(useMember(), 'shareCase', caseRecord);
-  const actions = useChecklistActions(caseRecord.id);
-  const sharing = useMutation({ mutationFn: actions.share });
+  const outbox = useOutbox();
+  const about = { id: checklist.id, caseId: caseRecord.id, refCode: caseRecord.refCode };
+  const sharing = useMutation({ mutationFn: (shared) => outbox.run(shareChecklist, { ...about, values: { shared } }) });
   const [removing, setRemoving] = useState(false);
   if (removing) {
     return (
@@ -25,7 +27,7 @@ export default function ChecklistOptions({ caseRecord, checklist, removable, onR
         title="Remove this checklist?"
         message={`Its questions leave ${caseRecord.refCode} for everyone. Colleagues may have answers that are not sent yet.`}
         confirmLabel="Remove checklist"
-        onConfirm={() => actions.remove().then(onRemoved)}
+        onConfirm={() => outbox.run(removeChecklist, about).then(onRemoved)}
         onClose={onClose}
       />
     );

@@ -15,7 +15,6 @@ import { useCase } from '../../queries/cases';
 import { useChecklist } from '../../queries/checklists';
 import { useMember } from '../../queries/session';
 import { useGoBack } from '../../utils/useGoBack';
-import UploadBadge from '../Media/UploadBadge';
 import ChecklistOptions from './ChecklistOptions';
 import FindingTaskSheet from './FindingTaskSheet';
 import ItemCard, { CaseContext } from './ItemCard';
@@ -63,7 +62,7 @@ function Checklist(props) {
 
 const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklist, taskFor, navigation, onBack, ...answers }) {
   const member = useMember();
-  const { sheet, unsaved, sending, failure, items, latestItems, queuedPhotos } = answers;
+  const { sheet, unsaved, items, latestItems, queuedPhotos } = answers;
   const [showingOptions, setShowingOptions] = useState(false);
   // A filter keeps the items that matched when it was chosen, so that none slips away from under a thumb.
   const [chosen, setChosen] = useState({ name: 'all' });
@@ -103,12 +102,7 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
     { value: 'todo', label: 'To do', count: idsUnder('todo', items, unsaved).length },
     { value: 'findings', label: 'Findings', count: progress.findings },
   ];
-  const actions = (
-    <>
-      <UploadBadge />
-      {!readOnly && <IconButton icon={mdiDotsVertical} label="Checklist options" tone="onBand" onPress={() => setShowingOptions(true)} />}
-    </>
-  );
+  const actions = !readOnly && <IconButton icon={mdiDotsVertical} label="Checklist options" tone="onBand" onPress={() => setShowingOptions(true)} />;
   const whyReadOnly = archived ? caseErrors.caseArchived().message : "Only the case's owner, people with a task in it and admins can answer.";
 
   return (
@@ -119,16 +113,7 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
       onBack={onBack}
       actions={actions}
       header={<PillTabs label="Items" options={tabs} value={FILTERS[chosen.name].tab ?? chosen.name} archived={archived} onChange={chooseFilter} />}
-      footer={
-        <SaveBar
-          progress={progress}
-          unsaved={unsaved}
-          sending={sending}
-          failure={failure}
-          onSave={sheet.saveAll}
-          onReview={() => chooseFilter('troubled')}
-        />
-      }>
+      footer={<SaveBar progress={progress} unsaved={unsaved} onSave={sheet.saveAll} onReview={() => chooseFilter('troubled')} />}>
       <CaseContext value={caseRecord}>
         <List
           key={filter.name}

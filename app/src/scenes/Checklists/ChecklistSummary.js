@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { mdiAlertCircle, mdiCheckCircleOutline, mdiChevronRight, mdiClipboardPlusOutline, mdiEyeOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { v4 as uuid } from 'uuid';
 import { findingOf, formatAnswer, progressOf } from '@teamcase/domain/checklists';
 import { can } from '@teamcase/domain/permissions';
 import Badge from '../../components/Badge';
@@ -14,10 +15,11 @@ import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import Icon from '../../icons/Icon';
 import { useChecklist } from '../../queries/checklists';
-import { useChecklistActions } from '../../queries/checklistActions';
 import { useOnline } from '../../queries/connection';
+import { useOutbox } from '../../queries/outbox';
 import { useMember } from '../../queries/session';
 import { useTemplates } from '../../queries/templates';
+import { addChecklist } from '../../services/outbox/kinds/checklists';
 import { formatCount } from '../../utils/format';
 import { useAnswers } from './useAnswers';
 
@@ -65,7 +67,7 @@ function Summary({ caseRecord, checklist }) {
           {missing === 0 && answered > 0 && (
             <Badge label={answered === total ? 'Complete' : 'Nothing required left'} icon={mdiCheckCircleOutline} tone="primary" />
           )}
-          {unsavedCount > 0 && <Badge label={`${formatCount(unsavedCount, 'answer')} not saved`} tone="warning" />}
+          {unsavedCount > 0 && <Badge label={`${formatCount(unsavedCount, 'answer')} not sent`} tone="warning" />}
           {checklist.shared && <Badge label="On shared pages" icon={mdiEyeOutline} tone="info" />}
         </Inline>
       </Card>
@@ -78,21 +80,22 @@ function AddChecklist({ caseRecord }) {
   const toast = useToast();
   const online = useOnline();
   const mayAdd = can(useMember(), 'editCase', caseRecord);
-  const { add } = useChecklistActions(caseRecord.id);
+  const outbox = useOutbox();
   const templates = useTemplates().data?.filter(({ itemCount }) => itemCount > 0) ?? [];
   const [step, setStep] = useState(null);
   if (!mayAdd || templates.length === 0) return null;
 
-  async function choose(templateId) {
+  async function choose(templateId, subject) {
     setStep('adding');
-    await add(templateId).catch((error) => toast(error.message));
+    const { id: caseId, refCode } = caseRecord;
+    await outbox.run(addChecklist, { id: uuid(), slot: caseId, caseId, refCode, templateId, subject }).catch((error) => toast(error.message));
     setStep(null);
   }
   const choices = templates.map(({ id, name, itemCount }) => ({
     value: id,
     label: name,
     description: formatCount(itemCount, 'item'),
-    onPress: () => choose(id),
+    onPress: () => choose(id, name),
   }));
   return (
     <Section title="Checklist">

@@ -1,6 +1,6 @@
 import { findingOf, formatAnswer, formatRange } from '@teamcase/domain/checklists';
 import { dueShortcuts } from '@teamcase/domain/dates';
-import { createTaskSchema, TASK_FIELD_LABELS as labels } from '@teamcase/domain/tasks';
+import { TASK_FIELD_LABELS as labels } from '@teamcase/domain/tasks';
 import Button from '../../components/Button';
 import DateField from '../../components/DateField';
 import SaveButton from '../../components/SaveButton';
@@ -9,14 +9,13 @@ import Sheet from '../../components/Sheet';
 import SwitchField from '../../components/SwitchField';
 import TextField from '../../components/TextField';
 import { useToast } from '../../components/Toast';
-import { useTaskActions } from '../../queries/taskActions';
+import { createTask } from '../../services/outbox/kinds/tasks';
 import { useToday } from '../../utils/useToday';
 import FormFeedback from '../Forms/FormFeedback';
 import { useForm } from '../Forms/useForm';
 import { NOBODY, useMemberOptions } from '../Forms/useMemberOptions';
 
 const TITLE_LENGTH = 120;
-const schema = createTaskSchema.pick({ title: true, notes: true, assigneeMemberId: true, dueDate: true, urgent: true });
 
 function suggestTask(item) {
   const letters = [...`Fix: ${item.label}`];
@@ -33,13 +32,10 @@ function suggestTask(item) {
 export default function FindingTaskSheet({ caseRecord, item, onClose }) {
   const toast = useToast();
   const today = useToday();
-  const tasks = useTaskActions();
-  const caseId = caseRecord.id;
   const form = useForm({
-    schema,
+    write: createTask,
+    input: { slot: item.id, caseId: caseRecord.id, refCode: caseRecord.refCode, checklistItemId: item.id, subject: item.label },
     defaults: suggestTask(item),
-    draft: { key: `task/finding/${item.id}`, label: `Task for “${item.label}”`, route: { name: 'Checklist', params: { caseId, taskFor: item.id } } },
-    save: ({ id, values }) => tasks.create(caseId, id, { ...values, checklistItemId: item.id }),
     onSaved(task) {
       if (task) toast('Task created');
       onClose();
@@ -49,7 +45,7 @@ export default function FindingTaskSheet({ caseRecord, item, onClose }) {
   const field = (name) => ({ label: labels[name], ...form.field(name) });
   const footer = (
     <>
-      <FormFeedback form={form} labels={labels} />
+      <FormFeedback form={form} />
       <SaveButton label="Create task" online={form.online} loading={form.saving} onPress={form.submit} />
       {form.restored && <Button kind="text" label="Discard draft" onPress={form.abandon} />}
     </>

@@ -6,10 +6,12 @@ import Card from '../../components/Card';
 import { Inline, Stack } from '../../components/Layout';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import { useItemAnswer } from '../../queries/checklistActions';
+import { useItemAnswer } from '../../queries/answers';
 import { useMemberName } from '../../queries/members';
-import { formatDateTime } from '../../utils/format';
+import { useOutbox } from '../../queries/outbox';
+import { formatDateTime, formatWritten } from '../../utils/format';
 import MediaStrip from '../Media/MediaStrip';
+import UnsentMark from '../Unsent/UnsentMark';
 import AnswerControl from './AnswerControl';
 import FindingBadge from './FindingBadge';
 import FindingTasks from './FindingTasks';
@@ -20,7 +22,8 @@ export const CaseContext = createContext(null);
 
 /** `saved` is the item as the server has it. */
 function ItemCard({ saved, queuedPhotos, sheet, readOnly, onCreateTask }) {
-  const { answer, sending } = useItemAnswer(sheet, saved.id);
+  const answer = useItemAnswer(saved.id);
+  const { refusal } = answer ?? {};
   const item = withMine(saved, answer, queuedPhotos);
   const { id, label, type } = item;
   const finding = findingOf(item);
@@ -34,13 +37,19 @@ function ItemCard({ saved, queuedPhotos, sheet, readOnly, onCreateTask }) {
         {!!range && <Text tone="muted">Allowed: {range}</Text>}
       </Stack>
       {type !== 'photo' && (
-        <AnswerControl item={item} typed={answer ? answer.typed : saved.value} error={answer?.error} sheet={sheet} readOnly={readOnly} />
+        <AnswerControl
+          item={item}
+          typed={answer ? answer.input.values.value : saved.value}
+          error={refusal && !refusal.theirs ? refusal.message : undefined}
+          sheet={sheet}
+          readOnly={readOnly}
+        />
       )}
-      {answer?.conflict && <Conflict saved={saved} sheet={sheet} />}
+      {refusal?.theirs && <Conflict saved={saved} answer={answer} />}
       {/* The list reuses this card for other items, which must not inherit an open picker. */}
       {(type === 'photo' || finding || item.photoCount > 0) && <FollowUp key={id} item={item} readOnly={readOnly} onCreateTask={onCreateTask} />}
       <Inline spread style={{ minHeight: 24 }}>
-        <Standing saved={saved} item={item} answer={answer} sending={sending} />
+        <Standing saved={saved} item={item} answer={answer} />
         <FindingBadge item={item} />
       </Inline>
     </Card>
@@ -60,20 +69,23 @@ function FollowUp({ item, readOnly, onCreateTask }) {
   );
 }
 
-function Standing({ saved, item, answer, sending }) {
+function Standing({ saved, item, answer }) {
   const nameOf = useMemberName();
   const caption = (text) => (
     <Text variant="caption" tone="muted" style={{ flexShrink: 1 }}>
       {text}
     </Text>
   );
-  if (sending) return caption('Saving…');
-  if (answer || (isAnswered(item) && !isAnswered(saved))) return <Badge label="Not saved yet" tone="warning" />;
-  if (isAnswered(saved)) return caption(`${nameOf(saved.answeredBy)} · ${formatDateTime(saved.answeredAt)}`);
+  if (answer?.state === 'sending') return caption('Saving…');
+  if (answer || (isAnswered(item) && !isAnswered(saved))) return <UnsentMark state={answer?.state ?? 'waiting'} queues />;
+  if (isAnswered(saved)) return caption(`${nameOf(saved.answeredBy)} · ${formatWritten(saved.writtenAt, saved.answeredAt)}`);
   return item.required ? <Badge label="Required" tone="info" /> : caption('Optional');
 }
 
-function Conflict({ saved, sheet }) {
+function Conflict({ saved, answer }) {
+  const outbox = useOutbox();
+  // Mine goes over the answer that the person now sees, which may be newer than the one that refused it.
+  const insist = () => outbox.reapply({ ...answer, refusal: { version: saved.version, theirs: { value: saved.value } } });
   const nameOf = useMemberName();
   const theirs = isAnswered(saved)
     ? `${nameOf(saved.answeredBy)} answered “${formatAnswer(saved)}” on ${formatDateTime(saved.answeredAt)}, before yours was saved.`
@@ -82,8 +94,8 @@ function Conflict({ saved, sheet }) {
     <Stack>
       <Notice tone="danger">{theirs}</Notice>
       <Inline>
-        <Button kind="secondary" compact label="Keep theirs" style={{ flex: 1 }} onPress={() => sheet.discard(saved.id)} />
-        <Button compact label="Use mine" style={{ flex: 1 }} onPress={() => sheet.insist(saved.id)} />
+        <Button kind="secondary" compact label="Keep theirs" style={{ flex: 1 }} onPress={() => outbox.discard(answer)} />
+        <Button compact label="Use mine" style={{ flex: 1 }} onPress={insist} />
       </Inline>
     </Stack>
   );

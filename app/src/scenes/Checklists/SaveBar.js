@@ -1,44 +1,38 @@
 import { mdiCheckCircleOutline } from '@mdi/js';
 import Button from '../../components/Button';
 import { Inline, Stack } from '../../components/Layout';
-import Notice from '../../components/Notice';
 import ProgressBar from '../../components/ProgressBar';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
-import { useOnline } from '../../queries/connection';
 import { formatCount } from '../../utils/format';
 import { sizes } from '../../utils/theme';
 import { isTroubled } from './useAnswers';
 
 /** Progress, and beside it where my answers stand. It keeps its height, so that the list above never jumps. */
-export default function SaveBar({ progress, unsaved, sending, failure, onSave, onReview }) {
-  const online = useOnline();
-  const held = Object.keys(unsaved).filter((id) => !sending.includes(id));
-  const troubled = held.filter((id) => isTroubled(unsaved[id])).length;
-  const ready = held.length - troubled;
+export default function SaveBar({ progress, unsaved, onSave, onReview }) {
+  const entries = Object.values(unsaved);
+  const count = (state) => entries.filter((entry) => entry.state === state).length;
+  const troubled = entries.filter(isTroubled).length;
 
   function standing() {
-    if (!online && held.length > 0)
-      return <State tone="warning" text={`${formatCount(held.length, 'answer')} kept here`} detail="Saving needs a connection" />;
-    if (ready > 0) return <Button compact label={`Save ${formatCount(ready, 'answer')}`} onPress={onSave} />;
+    if (count('draft') > 0) return <Button compact label={`Save ${formatCount(count('draft'), 'answer')}`} onPress={onSave} />;
     if (troubled > 0) return <Button kind="danger" compact label={`Review ${formatCount(troubled, 'answer')}`} onPress={onReview} />;
-    if (sending.length > 0) return <State tone="muted" text="Saving…" />;
+    if (count('waiting') > 0)
+      return <State tone="warning" text={`${formatCount(count('waiting'), 'answer')} queued`} detail="Sent when there is signal" />;
+    if (entries.length > 0) return <State tone="muted" text="Saving…" />;
     return progress.answered > 0 && <State icon={mdiCheckCircleOutline} tone="primary" text="Answers saved" />;
   }
 
   return (
-    <>
-      {!!failure && held.length > 0 && <Notice tone="danger">{failure}</Notice>}
-      <Inline gap={16} style={{ minHeight: sizes.touch }}>
-        <Stack grow gap={6}>
-          <Text bold>{`${progress.answered} of ${progress.total} answered`}</Text>
-          <ProgressBar label="Answered" value={progress.answered / progress.total} />
-        </Stack>
-        <Inline grow style={{ justifyContent: 'flex-end' }}>
-          {standing()}
-        </Inline>
+    <Inline gap={16} style={{ minHeight: sizes.touch }}>
+      <Stack grow gap={6}>
+        <Text bold>{`${progress.answered} of ${progress.total} answered`}</Text>
+        <ProgressBar label="Answered" value={progress.answered / progress.total} />
+      </Stack>
+      <Inline grow style={{ justifyContent: 'flex-end' }}>
+        {standing()}
       </Inline>
-    </>
+    </Inline>
   );
 }
 

@@ -1,15 +1,15 @@
 import { useCallback, useMemo } from 'react';
 import { itemsOf, readAnswer } from '@teamcase/domain/checklists';
-import { useAnswerSheet } from '../../queries/checklistActions';
+import { useAnswerSheet } from '../../queries/answers';
 import { useUploads } from '../../queries/uploads';
 
 /** Whether an unsaved answer waits for the person to correct it or to settle its conflict. */
-export const isTroubled = (answer) => Boolean(answer?.error || answer?.conflict);
+export const isTroubled = (answer) => Boolean(answer?.refusal);
 
 /** The item as it will stand once my unsaved answer and queued photos have arrived. */
 export function withMine(item, answer, queuedPhotos) {
   if (!answer && !queuedPhotos) return item;
-  const value = answer ? (readAnswer(item, answer.typed).value ?? null) : item.value;
+  const value = answer ? (readAnswer(item, answer.input.values.value).value ?? null) : item.value;
   return { ...item, value, photoCount: item.photoCount + (queuedPhotos ?? 0) };
 }
 
@@ -21,7 +21,7 @@ const itemsWithMine = (checklist, unsaved, queuedPhotos) =>
  * tap a moment later, so whatever keeps a copy must take it from `latestItems()`.
  */
 export function useAnswers(caseRecord, checklist) {
-  const answers = useAnswerSheet(caseRecord, checklist.id);
+  const answers = useAnswerSheet(caseRecord);
   const uploads = useUploads();
   const { sheet, unsaved } = answers;
   const queuedPhotos = useMemo(() => {

@@ -6,7 +6,8 @@ import LeaveDialog from '../../components/LeaveDialog';
 export default function LeaveGuard({ form }) {
   const navigation = useNavigation();
   const [wayOut, setWayOut] = useState(null);
-  usePreventRemove(form.dirty, ({ data }) => setWayOut(data.action));
+  // What has set out is settled without its form.
+  usePreventRemove(form.dirty && !form.saving && !form.unconfirmed, ({ data }) => setWayOut(data.action));
   if (!wayOut) return null;
 
   const stay = () => setWayOut(null);

@@ -1,45 +1,61 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { getIn, useFormik } from 'formik';
+import { getIn, setIn, useFormik } from 'formik';
 import { v4 as uuid } from 'uuid';
 import { fieldErrors } from '@teamcase/domain/fields';
 import { useOnline } from '../../queries/connection';
-import { useDraft } from '../../queries/drafts';
-
-const same = (a, b) => JSON.stringify(a ?? '') === JSON.stringify(b ?? '');
-const differing = (values, other) => Object.keys(values).filter((name) => !same(values[name], other[name]));
-const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
+import { useEntry, useOutbox } from '../../queries/outbox';
+import { differing, editOf, pick } from '../../services/outbox/edits';
+import { keyOf, kindOf } from '../../services/outbox/kinds';
 
 /**
- * A form that never loses what is typed: Formik, a zod schema, the server's field errors, a draft, and conflicts.
- *
- * It starts from `record` (an edit) or `defaults` (a create), and no later refetch changes it. `defaults` also names the fields.
- * `save({ id, values, changes, version })` gets an id that is the same on every retry, all parsed values, those that changed, and the
- * version that they were changed from. `onSaved` gets its result. `resetOnSave` empties a form that stays on screen.
+ * A form that never loses what is typed. Each keystroke goes into a draft of `write` in the outbox, and every other field follows `record`.
+ * Without a record it creates one, from `defaults`, which also names the fields. `input` is the rest of the write's input, and `draftId`
+ * opens one of several new records. `onSaved` gets the result, also of a save that settles later.
  */
-export function useForm({ schema, defaults, record, draft: draftOptions, save, onSaved, resetOnSave }) {
+export function useForm({ write, input, defaults, record, draftId, readOnly, onSaved }) {
+  const outbox = useOutbox();
   const online = useOnline();
-  const { draft, saveDraft, clearDraft } = useDraft(draftOptions.key, draftOptions);
-  const names = Object.keys(defaults);
-  const startFrom = (source) => ({ id: source?.id ?? uuid(), version: source?.version, values: source ? pick(source, names) : defaults });
+  const [newId, setNewId] = useState(() => draftId ?? uuid());
+  useEffect(() => void (draftId && setNewId(draftId)), [draftId]);
+  const key = keyOf(write, { ...input, id: record?.id ?? newId });
+  const entry = useEntry(key);
 
-  const [base, setBase] = useState(() => draft?.base ?? startFrom(record));
-  const [initialValues] = useState(() => ({ ...base.values, ...draft?.values }));
-  const [state, setState] = useState({ restored: !!draft });
+  const names = Object.keys(defaults);
+  const stored = record ? pick(record, names) : defaults;
+  const typed = () => ({ ...stored, ...outbox.find(key)?.input.values });
+  // What can no longer be saved is not shown as if it were the record's.
+  const values = readOnly ? stored : typed();
+  const [state, setState] = useState({ restored: !!entry });
+  const storedBeforeTyping = useRef(stored);
+  if (!entry) storedBeforeTyping.current = stored;
+
+  const errorsIn = (some) => fieldErrors(write.schema.safeParse(some).error ?? { issues: [] });
+  const formik = useFormik({ initialValues: values, validate: errorsIn });
   const inputs = useRef({});
 
-  const check = (values) => schema.safeParse(values).error;
-  const formik = useFormik({
-    initialValues,
-    validateOnChange: !!state.tried,
-    validate: (values) => (check(values) ? fieldErrors(check(values)) : {}),
-  });
-  const { values } = formik;
-  const dirty = differing(values, base.values).length > 0;
+  function showErrors(errors) {
+    formik.setErrors(errors);
+    const field = inputs.current[Object.keys(errors)[0]];
+    field?.focus();
+    // With no input to bring into view, the message goes beside the save button.
+    setState({ tried: true, failure: field ? null : Object.values(errors)[0] });
+  }
 
-  useEffect(() => {
-    if (dirty) saveDraft({ base, values });
-    else clearDraft();
-  }, [dirty, base, values, saveDraft, clearDraft]);
+  function restart(nextState = {}) {
+    setNewId(uuid());
+    formik.resetForm();
+    setState(nextState);
+  }
+
+  const hear = useEffectEvent((settled, { status, result, error }) => {
+    if (keyOf(kindOf(settled), settled.input) !== key) return;
+    if (status === 'done') restart({ saved: { result } });
+    else if (status === 'discarded') restart();
+    else if (error?.fields) showErrors(error.fields);
+    else if (error?.current) setState({ tried: true, newer: error.current });
+  });
+  useEffect(() => outbox.onOutcome((...heard) => hear(...heard)), [outbox]);
+  useEffect(() => () => outbox.leave(key), [outbox, key]);
 
   // Called from an effect, so that a leave guard has seen that the form is clean before `onSaved` navigates.
   const announce = useEffectEvent((saved) => onSaved?.(saved.result));
@@ -47,75 +63,75 @@ export function useForm({ schema, defaults, record, draft: draftOptions, save, o
     if (state.saved) announce(state.saved);
   }, [state.saved]);
 
-  function restart(nextBase, nextState = {}) {
-    clearDraft();
-    setBase(nextBase);
-    formik.resetForm({ values: nextBase.values });
-    setState(nextState);
+  function inputFor(changes) {
+    if (!record) return { ...input, id: newId, values: { ...typed(), ...changes } };
+    return { ...editOf(record, changes), ...input, before: write.keepsBefore && pick(record, Object.keys(changes)) };
   }
 
-  function finish(result, typed) {
-    const kept = { id: base.id, version: result?.version, values: typed };
-    restart(resetOnSave ? startFrom() : kept, { saved: { result } });
+  function setValue(path, value) {
+    const next = setIn(typed(), path, value);
+    const [name] = path.split(/[.[]/);
+    const draft = outbox.find(key);
+    if (!record && !draft?.sent && differing(next, defaults).length === 0) outbox.discard(draft);
+    else outbox.keep(write, inputFor({ [name]: next[name] }));
+    if (state.failure) setState({ tried: true });
+    formik.setValues(next, !!state.tried);
   }
 
-  function refuse(errors) {
-    formik.setErrors(errors);
-    const input = inputs.current[Object.keys(errors)[0]];
-    input?.focus();
-    // With no input to bring into view, the message goes beside the save button.
-    setState({ tried: true, failure: input ? null : Object.values(errors)[0] });
+  function submit() {
+    if (!online) return;
+    const errors = errorsIn(typed());
+    if (Object.keys(errors).length > 0) return showErrors(errors);
+    if (record && !outbox.find(key)) return setState({ saved: { result: record } });
+    setState({ tried: true });
+    outbox.send(write, inputFor({}), { strict: true });
   }
 
-  async function send(typed, from) {
-    const { data, error: invalid } = schema.safeParse(typed);
-    if (invalid) return refuse(fieldErrors(invalid));
-    const changes = pick(data, differing(typed, from.values));
-    if (record && Object.keys(changes).length === 0) return finish(record, pick(record, names));
-    setState({ tried: true, saving: true });
-    try {
-      finish(await save({ id: from.id, values: data, changes, version: from.version }), typed);
-    } catch (error) {
-      if (error.fields) return refuse(error.fields);
-      if (!error.current) return setState({ tried: true, failure: error.message });
-      // The newer record already holds all my changes, as when only the reply to my last save was lost.
-      if (differing(changes, error.current).length === 0) return finish(error.current, typed);
-      setState({ tried: true, newer: error.current });
+  function conflictWith(newer) {
+    const { values: changes, before } = entry.input;
+    const mine = { ...storedBeforeTyping.current, ...changes, ...(before && write.merge?.(before, changes, pick(newer, Object.keys(changes)))) };
+    const fields = differing(mine, newer)
+      .filter((name) => name in newer)
+      .map((name) => ({ name, newer: newer[name], mine: mine[name], changedByMe: name in entry.refusal.theirs }));
+
+    async function reapply(keptNames) {
+      setState({ tried: true });
+      const seen = { ...entry, refusal: { version: newer.version, theirs: pick(newer, keptNames) } };
+      if (keptNames.length > 0) return outbox.reapply(seen, pick(mine, keptNames), { strict: true });
+      outbox.discard(entry);
+      setState({ saved: { result: newer } });
     }
+    return { fields, reapply, dismiss: () => setState({ tried: true }) };
   }
 
-  function reapply(keptNames) {
-    const newer = { ...startFrom(state.newer), id: base.id };
-    const merged = { ...newer.values, ...pick(values, keptNames) };
-    if (keptNames.length === 0) return finish(state.newer, merged);
-    setBase(newer);
-    formik.setValues(merged, false);
-    return send(merged, newer);
-  }
-
-  const setValue = (name, value) => !state.saving && formik.setFieldValue(name, value);
-  const conflictIn = (name) => ({ name, newer: state.newer[name], mine: values[name], changedByMe: !same(values[name], base.values[name]) });
-
+  const refusal = entry?.refusal;
   return {
+    write,
+    entry,
     values,
     errors: formik.errors,
-    dirty,
+    dirty: !!entry,
     online,
-    saving: !!state.saving,
-    failure: state.failure,
-    restored: !!state.restored && dirty,
+    readOnly,
+    saving: entry?.state === 'sending',
+    unconfirmed: entry?.state === 'waiting',
+    failure: state.failure ?? (refusal && !refusal.theirs && !(refusal.fields && state.tried) && refusal.message),
+    restored: !!state.restored && !!entry,
     setValue,
     /** The props of one field: `<TextField label="Title" {...form.field('title')} />`. */
     field: (name) => ({
       value: getIn(values, name),
       error: formik.errors[name],
       onChange: (value) => setValue(name, value),
-      ref: (input) => void (inputs.current[name] = input),
+      ref: (field) => void (inputs.current[name] = field),
     }),
-    submit: () => online && !state.saving && send(values, base),
-    discard: () => restart(startFrom(record)),
+    submit,
+    discard: () => outbox.discard(outbox.find(key)),
     /** For a record that was just deleted: drops the changes and leaves through `onSaved`. */
-    abandon: () => restart(base, { saved: {} }),
-    conflict: state.newer && { fields: differing(values, state.newer).map(conflictIn), reapply, dismiss: () => setState({ tried: true }) },
+    abandon() {
+      outbox.discard(outbox.find(key));
+      setState({ saved: {} });
+    },
+    conflict: state.newer && refusal?.theirs && conflictWith(state.newer),
   };
 }

@@ -1,22 +1,15 @@
-import { MEDIA_LIMITS, mediaChangesSchema } from '@teamcase/domain/media';
+import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import TextField from '../../components/TextField';
-import { useUpdateMedia } from '../../queries/mediaActions';
+import { captionMedia } from '../../services/outbox/kinds/media';
 import { useForm } from '../Forms/useForm';
 import SheetForm from './SheetForm';
 
 export default function CaptionSheet({ item, onClose }) {
-  const { id: mediaId, caseId } = item;
-  const updateMedia = useUpdateMedia(caseId);
   const form = useForm({
-    schema: mediaChangesSchema,
+    write: captionMedia,
+    input: { subject: item.fileName },
     defaults: { caption: '' },
     record: item,
-    draft: {
-      key: `caption/${mediaId}`,
-      label: `Caption of ${item.fileName}`,
-      route: { name: 'MediaViewer', params: { caseId, mediaId, open: 'caption' } },
-    },
-    save: ({ values }) => updateMedia.mutateAsync({ id: mediaId, caption: values.caption }),
     onSaved: onClose,
   });
   return (

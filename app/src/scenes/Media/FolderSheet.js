@@ -1,9 +1,9 @@
-import { folderSchema, isSameFolderName, MEDIA_LIMITS } from '@teamcase/domain/media';
+import { isSameFolderName, MEDIA_LIMITS } from '@teamcase/domain/media';
 import Chip from '../../components/Chip';
 import { Inline } from '../../components/Layout';
 import TextField from '../../components/TextField';
 import { useFolders } from '../../queries/media';
-import { useSaveFolder } from '../../queries/mediaActions';
+import { createFolder, renameFolder } from '../../services/outbox/kinds/media';
 import { useForm } from '../Forms/useForm';
 import SheetForm from './SheetForm';
 
@@ -12,14 +12,12 @@ const COMMON_NAMES = ['Before', 'After', 'Permits'];
 /** Renames `folder`, or without one creates a folder. */
 export default function FolderSheet({ caseId, folder, onSaved, onClose }) {
   const { data: folders = [] } = useFolders(caseId);
-  const saveFolder = useSaveFolder(caseId);
   const title = folder ? 'Rename folder' : 'New folder';
   const form = useForm({
-    schema: folderSchema,
+    write: folder ? renameFolder : createFolder,
+    input: { caseId, slot: folder ? undefined : caseId },
     defaults: { name: '' },
     record: folder,
-    draft: { key: `folder/${folder?.id ?? caseId}`, label: title, route: { name: 'CaseDetail', params: { caseId, tab: 'media' } } },
-    save: ({ id, values }) => saveFolder.mutateAsync({ id, name: values.name, isNew: !folder }),
     onSaved(saved) {
       onClose();
       onSaved?.(saved);

@@ -7,12 +7,13 @@ import { Inline, Stack } from '../../components/Layout';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
-import { formatDateTime } from '../../utils/format';
+import { formatWritten } from '../../utils/format';
 import { radii, sizes } from '../../utils/theme';
+import UnsentMark from '../Unsent/UnsentMark';
 
 /** `task` is the task that the note is on, where that needs saying. */
 export default function NoteBubble({ note, author, task, onOpenTask, onMore }) {
-  const { body, pinned, shared, createdAt, editedAt } = note;
+  const { body, pinned, shared, createdAt, writtenAt, editedAt, unsent } = note;
   return (
     <Bubble role="article" aria-label={`Note by ${author}`} $pinned={pinned}>
       <Inline gap={10} style={{ minHeight: sizes.touch }}>
@@ -20,10 +21,11 @@ export default function NoteBubble({ note, author, task, onOpenTask, onMore }) {
         <Stack grow gap={0}>
           <Text bold>{author}</Text>
           <Text variant="caption" tone="muted">
-            {formatDateTime(createdAt)}
+            {formatWritten(writtenAt, createdAt)}
             {!!editedAt && ' · edited'}
           </Text>
         </Stack>
+        {unsent && <UnsentMark state={unsent} queues />}
         {pinned && <Badge label="Pinned" icon={mdiPin} tone="warning" />}
         {onMore && <IconButton icon={mdiDotsHorizontal} tone="muted" label="Note actions" style={{ marginRight: -10 }} onPress={onMore} />}
       </Inline>

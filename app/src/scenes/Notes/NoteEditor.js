@@ -1,29 +1,26 @@
-import { NOTE_LIMITS, noteTextSchema } from '@teamcase/domain/notes';
+import { NOTE_LIMITS } from '@teamcase/domain/notes';
 import Button from '../../components/Button';
 import SaveButton from '../../components/SaveButton';
 import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
-import { useNoteActions } from '../../queries/noteActions';
 import { useMember } from '../../queries/session';
+import { updateNote } from '../../services/outbox/kinds/notes';
 import FormFeedback from '../Forms/FormFeedback';
 import { useForm } from '../Forms/useForm';
-import { editDraftKey, notesRoute } from './noteDrafts';
 
 /** Closing it keeps what was typed as a draft. */
 export default function NoteEditor({ caseRecord, taskId, note, onClose }) {
   const member = useMember();
-  const notes = useNoteActions(caseRecord.id);
   const form = useForm({
-    schema: noteTextSchema,
+    write: updateNote,
+    input: { refCode: caseRecord.refCode, taskId },
     defaults: { body: '' },
     record: note,
-    draft: { key: editDraftKey(note.id), label: `Changes to a note in ${caseRecord.refCode}`, route: notesRoute(caseRecord.id, taskId) },
-    save: ({ id, version, changes }) => notes.update({ id, version }, changes),
     onSaved: onClose,
   });
   const footer = (
     <>
-      <FormFeedback form={form} labels={{ body: 'Note' }} />
+      <FormFeedback form={form} />
       <SaveButton online={form.online} loading={form.saving} onPress={form.submit} />
       {form.dirty && <Button kind="text" label="Discard changes" onPress={form.abandon} />}
     </>

@@ -16,7 +16,8 @@ const SHOWN_NEXT = 25;
 export default function NotesSection({ caseRecord, taskId }) {
   const query = useCaseNotes(caseRecord.id);
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
-  const notes = query.data?.filter((note) => (taskId ? note.taskId === taskId : !note.pinned)) ?? [];
+  const here = query.data?.filter((note) => (taskId ? note.taskId === taskId : !note.pinned)) ?? [];
+  const notes = [...here.filter(({ isNew }) => isNew).reverse(), ...here.filter(({ isNew }) => !isNew)];
   const { bubble, dialogs } = useNoteBubbles(caseRecord, taskId, notes);
   const canAdd = can(useMember(), 'addToCase', caseRecord);
 

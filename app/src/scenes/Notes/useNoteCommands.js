@@ -7,10 +7,10 @@ import Menu from '../../components/Menu';
 import Notice from '../../components/Notice';
 import { useToast } from '../../components/Toast';
 import { useOnline } from '../../queries/connection';
-import { useDrafts } from '../../queries/drafts';
-import { useNoteActions } from '../../queries/noteActions';
+import { useOutbox, useUnsent } from '../../queries/outbox';
 import { useMember } from '../../queries/session';
-import { editDraftKey } from './noteDrafts';
+import { editOf } from '../../services/outbox/edits';
+import { deleteNote, markNote, updateNote } from '../../services/outbox/kinds/notes';
 import NoteEditor from './NoteEditor';
 
 /** What can be done to a note: `offers(note)`, `open(note)`, and the `dialogs` to render. */
@@ -18,7 +18,7 @@ export function useNoteCommands(caseRecord, taskId, notes) {
   const member = useMember();
   const online = useOnline();
   const toast = useToast();
-  const actions = useNoteActions(caseRecord.id);
+  const outbox = useOutbox();
   // The note as it was read, so that sharing refuses text that has changed since.
   const [note, setNote] = useState(null);
   const [dialog, setDialog] = useState(null);
@@ -30,7 +30,8 @@ export function useNoteCommands(caseRecord, taskId, notes) {
 
   const may = (field, which = note) => can(member, NOTE_ACTIONS[field], caseRecord, which);
   const needsConnection = online ? {} : { disabled: true, description: 'Needs a connection' };
-  const change = (changes) => () => actions.update(note, changes).catch((error) => toast(error.message));
+  const change = (changes) => () =>
+    outbox.run(markNote, { ...editOf(note, changes), refCode: caseRecord.refCode }).catch((error) => toast(error.message));
   const pinning = note?.pinned
     ? { label: 'Unpin', icon: mdiPinOffOutline }
     : { label: 'Pin to the top', icon: mdiPinOutline, description: 'Takes the place of any other pinned note.' };
@@ -48,14 +49,16 @@ export function useNoteCommands(caseRecord, taskId, notes) {
     <>
       {dialog !== 'edit' && <UnsavedEdit notes={notes} onResume={show('edit')} />}
       <Menu visible={dialog === 'menu'} title="Note" items={items ?? []} onClose={close} />
-      {dialog === 'edit' && <NoteEditor caseRecord={caseRecord} taskId={taskId} note={note} onClose={close} />}
+      {dialog === 'edit' && (
+        <NoteEditor caseRecord={caseRecord} taskId={taskId} note={notes.find(({ id }) => id === note.id) ?? note} onClose={close} />
+      )}
       {dialog === 'delete' && (
         <ConfirmDialog
           danger
           title="Delete this note?"
           message="It will be deleted for everyone."
           confirmLabel="Delete note"
-          onConfirm={() => actions.remove(note)}
+          onConfirm={() => outbox.run(deleteNote, { id: note.id, caseId: caseRecord.id, refCode: caseRecord.refCode })}
           onClose={close}
         />
       )}
@@ -65,8 +68,8 @@ export function useNoteCommands(caseRecord, taskId, notes) {
 }
 
 function UnsavedEdit({ notes, onResume }) {
-  const keys = new Set(useDrafts().drafts.map(({ key }) => key));
-  const note = notes.find(({ id }) => keys.has(editDraftKey(id)));
+  const edits = useUnsent().filter(({ kind, state }) => kind === updateNote.name && state !== 'sending');
+  const note = notes.find(({ id }) => edits.some(({ input }) => input.id === id));
   if (!note) return null;
   return (
     <Notice icon={mdiHistory} action={{ label: 'Continue', onPress: () => onResume(note) }}>

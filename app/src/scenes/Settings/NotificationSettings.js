@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { mdiBellOffOutline } from '@mdi/js';
 import { NOTIFICATION_PREF_LABELS, NOTIFICATION_PREFS, REMINDER_TIME } from '@teamcase/domain/notifications';
 import Card from '../../components/Card';
@@ -7,9 +8,11 @@ import { QueryState } from '../../components/States';
 import SwitchField from '../../components/SwitchField';
 import Text from '../../components/Text';
 import { useOnline } from '../../queries/connection';
-import { useChangeNotificationPrefs, useNotificationPermission, useNotificationPrefs } from '../../queries/notifications';
+import { useNotificationPermission, useNotificationPrefs } from '../../queries/notifications';
 import { useMember } from '../../queries/session';
 import { askForNotifications } from '../../services/notifications/notifications';
+import { useOutbox } from '../../queries/outbox';
+import { changeNotificationPrefs } from '../../services/outbox/kinds/team';
 import { formatTimeZone } from './formatTimeZone';
 
 export default function NotificationSettings() {
@@ -17,7 +20,9 @@ export default function NotificationSettings() {
   const online = useOnline();
   const permission = useNotificationPermission();
   const prefs = useNotificationPrefs();
-  const change = useChangeNotificationPrefs();
+  const outbox = useOutbox();
+  const [error, setError] = useState(null);
+  const change = (values) => outbox.run(changeNotificationPrefs, { values }).then(() => setError(null), setError);
   const hints = {
     assignedToMe: 'When someone gives me a task',
     dueTomorrow: `At ${REMINDER_TIME} (${formatTimeZone(organisation.timeZone)}) the day before`,
@@ -42,12 +47,12 @@ export default function NotificationSettings() {
               hint={hints[name]}
               value={prefs.data?.[name]}
               disabled={!online}
-              onChange={(isOn) => change.mutate({ [name]: isOn })}
+              onChange={(isOn) => change({ [name]: isOn })}
             />
           ))}
         </Card>
         {!online && <Text tone="muted">Changing these needs a connection.</Text>}
-        {change.error && <Notice tone="danger">{change.error.message}</Notice>}
+        {error && <Notice tone="danger">{error.message}</Notice>}
       </QueryState>
     </Section>
   );

@@ -1,11 +1,11 @@
-import { organisationFormSchema } from '@teamcase/domain/members';
 import { REMINDER_TIME } from '@teamcase/domain/notifications';
 import { can } from '@teamcase/domain/permissions';
 import Notice from '../../components/Notice';
 import SelectField from '../../components/SelectField';
 import TextField from '../../components/TextField';
 import { useMember } from '../../queries/session';
-import { useTeamActions, useTimeZones } from '../../queries/team';
+import { useTimeZones } from '../../queries/team';
+import { updateOrganisation } from '../../services/outbox/kinds/team';
 import { useGoBack } from '../../utils/useGoBack';
 import FormScreen from '../Forms/FormScreen';
 import { useForm } from '../Forms/useForm';
@@ -15,17 +15,15 @@ import { formatTimeZone } from './formatTimeZone';
 export default function OrganisationScreen() {
   const me = useMember();
   const goBack = useGoBack();
-  const { updateOrganisation } = useTeamActions();
   const { data: allZones = [] } = useTimeZones();
+  const readOnly = !can(me, 'manageOrganisation');
   const form = useForm({
-    schema: organisationFormSchema,
+    write: updateOrganisation,
     defaults: { name: '', timeZone: '' },
     record: me.organisation,
-    draft: { key: 'organisation', label: 'Organisation', route: { name: 'Organisation' } },
-    save: ({ changes }) => updateOrganisation(changes),
+    readOnly,
     onSaved: goBack,
   });
-  const readOnly = !can(me, 'manageOrganisation');
   const ownZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
   const zones = [...new Set([form.values.timeZone, ownZone, ...allZones])].map((zone) => ({
     value: zone,
@@ -34,7 +32,7 @@ export default function OrganisationScreen() {
   }));
 
   return (
-    <FormScreen form={form} title="Organisation" readOnly={readOnly} onBack={goBack}>
+    <FormScreen form={form} title="Organisation" onBack={goBack}>
       {readOnly && <Notice>Only the owner can change these.</Notice>}
       <TextField label="Organisation name" autoCapitalize="words" limit={60} disabled={readOnly} {...form.field('name')} />
       <SelectField

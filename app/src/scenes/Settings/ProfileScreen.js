@@ -1,6 +1,5 @@
-import { profileSchema } from '@teamcase/domain/members';
 import { useMember } from '../../queries/session';
-import { useTeamActions } from '../../queries/team';
+import { updateProfile } from '../../services/outbox/kinds/team';
 import { useGoBack } from '../../utils/useGoBack';
 import NameField from '../Auth/NameField';
 import FormScreen from '../Forms/FormScreen';
@@ -9,13 +8,10 @@ import { useForm } from '../Forms/useForm';
 export default function ProfileScreen() {
   const me = useMember();
   const goBack = useGoBack();
-  const { updateProfile } = useTeamActions();
   const form = useForm({
-    schema: profileSchema,
+    write: updateProfile,
     defaults: { displayName: '' },
     record: me,
-    draft: { key: 'profile', label: 'Profile', route: { name: 'Profile' } },
-    save: ({ values }) => updateProfile(values),
     onSaved: goBack,
   });
   return (

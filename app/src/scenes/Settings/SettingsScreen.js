@@ -12,7 +12,6 @@ import Section from '../../components/Section';
 import { useMember, useSession } from '../../queries/session';
 import { reloadSessionQuietly, switchMembership } from '../../services/session/session';
 import { formatCount } from '../../utils/format';
-import UploadBadge from '../Media/UploadBadge';
 import { formatTimeZone } from './formatTimeZone';
 import NotificationSettings from './NotificationSettings';
 import SignOut from './SignOut';
@@ -25,7 +24,7 @@ export default function SettingsScreen({ navigation }) {
   const opens = (screen) => () => navigation.navigate(screen);
 
   return (
-    <Screen title="Settings" actions={<UploadBadge />}>
+    <Screen title="Settings">
       <ScrollBody gap={24}>
         <Section title="Profile">
           <Row left={<Avatar name={me.displayName} size={48} />} title={me.displayName} subtitle={me.email} onPress={opens('Profile')} />

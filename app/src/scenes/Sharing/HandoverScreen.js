@@ -18,6 +18,7 @@ import { useCase } from '../../queries/cases';
 import { useOnline } from '../../queries/connection';
 import { useReport, useZip } from '../../queries/handover';
 import { useGoBack } from '../../utils/useGoBack';
+import UnsentInCase from '../Unsent/UnsentInCase';
 
 const AUDIENCE_OPTIONS = Object.entries(AUDIENCE_LABELS).map(([value, label]) => ({ value, label }));
 const AUDIENCES = {
@@ -60,6 +61,7 @@ export default function HandoverScreen({ route }) {
       header={<PillTabs options={AUDIENCE_OPTIONS} value={audience} archived={archived} onChange={choose} />}>
       <QueryState query={query}>
         <ScrollBody gap={10}>
+          <UnsentInCase caseId={caseId} />
           <Notice {...about.notice}>{about.scope}</Notice>
           <Format icon={mdiFileDocumentOutline} title="Report" description="A page to print or save as PDF, with tasks and captioned photos.">
             {report.error && <Notice tone="danger">{report.error.message}</Notice>}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { mdiAccountArrowRightOutline, mdiCalendarArrowRight, mdiCheck } from '@mdi/js';
+import { v4 as uuid } from 'uuid';
 import { dueShortcuts } from '@teamcase/domain/dates';
 import { plainDate } from '@teamcase/domain/fields';
 import { MAX_TASKS_PER_BULK_CHANGE, TASK_FIELD_LABELS } from '@teamcase/domain/tasks';
@@ -12,7 +13,8 @@ import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useOnline } from '../../queries/connection';
-import { useTaskActions } from '../../queries/taskActions';
+import { useOutbox } from '../../queries/outbox';
+import { changeTasks } from '../../services/outbox/kinds/tasks';
 import { formatCount } from '../../utils/format';
 import { useToday } from '../../utils/useToday';
 import { NOBODY, useMemberOptions } from '../Forms/useMemberOptions';
@@ -21,7 +23,7 @@ const dueDateSchema = plainDate(TASK_FIELD_LABELS.dueDate).nullable();
 
 /** `onChanged` gets how many tasks were changed, and the refused ones with their titles. */
 export default function BulkActions({ tasks, onClear, onChanged }) {
-  const { changeMany } = useTaskActions();
+  const outbox = useOutbox();
   const toast = useToast();
   const online = useOnline();
   const people = [NOBODY, ...useMemberOptions()];
@@ -32,14 +34,15 @@ export default function BulkActions({ tasks, onClear, onChanged }) {
   async function apply(changes, verb) {
     setWorking(true);
     try {
-      const { updated, refused } = await changeMany(tasks, changes);
+      const chosen = tasks.map(({ id, caseId, version }) => ({ id, caseId, version }));
+      const { updated, refused } = await outbox.run(changeTasks, { id: uuid(), tasks: chosen, values: changes });
       if (refused.length === 0) toast(`${counted} ${verb}`);
       onChanged({
         changedCount: updated.length,
         refused: refused.map((refusal) => ({ ...refusal, title: tasks.find(({ id }) => id === refusal.id).title })),
       });
-    } catch ({ message }) {
-      toast(`The tasks were not ${verb}. ${message}`);
+    } catch ({ code, message }) {
+      toast(code === 'unknown' ? message : `The tasks were not ${verb}. ${message}`);
     }
     setWorking(false);
   }

@@ -5,7 +5,6 @@ import PillTabs from '../../components/PillTabs';
 import Screen from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { useOpenTasks } from '../../queries/tasks';
-import UploadBadge from '../Media/UploadBadge';
 import ExportButton from '../Sharing/ExportButton';
 import DueTaskList from './DueTaskList';
 import { useTick } from './useTick';
@@ -18,14 +17,12 @@ const VIEWS = [
 const MINE = { assignee: 'me' };
 const LINGER_MS = 700;
 
+// A tick that the server lacks leaves its task in the list, marked, so that it does not pass for saved.
+const isStillMine = (task) => isOpenTask(task) || (task.unsent && task.unsent !== 'sending');
+
 export default function MyTasksScreen({ navigation, route }) {
   const view = route.params?.view === 'team' ? 'team' : 'mine';
-  const actions = (
-    <>
-      <UploadBadge />
-      <ExportButton kind="tasks" filters={view === 'team' ? { assignee: 'any' } : MINE} />
-    </>
-  );
+  const actions = <ExportButton kind="tasks" filters={view === 'team' ? { assignee: 'any' } : MINE} />;
   return (
     <Screen
       title="My Tasks"
@@ -47,7 +44,7 @@ function Mine() {
     return () => clearTimeout(timer);
   }, [held]);
 
-  const tasks = held ?? query.data?.filter(isOpenTask);
+  const tasks = held ?? query.data?.filter(isStillMine);
   function tickAndHold(task, done) {
     if (tick(task, done)) setHeld(tasks.map((other) => (other.id === task.id ? { ...task, status: done ? 'done' : 'todo' } : other)));
   }

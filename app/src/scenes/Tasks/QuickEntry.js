@@ -1,39 +1,23 @@
-import { ScrollView } from 'react-native';
-import { mdiClose, mdiPlus } from '@mdi/js';
+import { mdiPlus } from '@mdi/js';
 import styled from 'styled-components/native';
-import IconButton from '../../components/IconButton';
 import Input from '../../components/Input';
-import { Inline, Stack } from '../../components/Layout';
-import Notice from '../../components/Notice';
+import { Inline } from '../../components/Layout';
 import SendButton from '../../components/SendButton';
 import Text from '../../components/Text';
 import { useOnline } from '../../queries/connection';
+import { createTask } from '../../services/outbox/kinds/tasks';
 import { color, radii } from '../../utils/theme';
-import { useQuickEntry } from './useQuickEntry';
+import { useLine } from '../Forms/useLine';
 
 /** Adds a task from its title alone. While nothing is typed, the round button opens the whole editor. */
-export default function QuickEntry({ caseRecord, onOpenEditor }) {
+export default function QuickEntry({ caseRecord: { id: caseId, refCode }, onOpenEditor }) {
   const online = useOnline();
-  const entry = useQuickEntry(caseRecord);
+  const entry = useLine(createTask, 'title', { slot: `quick/${caseId}`, caseId, refCode });
   const typed = !!entry.text.trim();
-  const submit = () => online && typed && entry.submit();
+  const submit = () => typed && entry.submit();
   return (
     <>
-      {entry.stuck.length > 0 && (
-        <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: 160 }} contentContainerStyle={{ gap: 8 }}>
-          {entry.stuck.map((task) => (
-            <Inline key={task.id} gap={0}>
-              <Stack grow>
-                <Notice tone="danger" action={{ label: 'Retry', disabled: !online, onPress: () => entry.retry(task) }}>
-                  “{task.title}” was not added. {task.reason}
-                </Notice>
-              </Stack>
-              <IconButton icon={mdiClose} tone="muted" label={`Discard ${task.title}`} onPress={() => entry.forget(task)} />
-            </Inline>
-          ))}
-        </ScrollView>
-      )}
-      {typed && !online && <Text tone="muted">Adding a task needs a connection.</Text>}
+      {typed && !online && <Text tone="muted">Adding a task needs a connection. Until then it is kept as a draft.</Text>}
       <Inline>
         <Title
           label="Add a task"
@@ -46,11 +30,7 @@ export default function QuickEntry({ caseRecord, onOpenEditor }) {
 
           enterKeyHint="send"
         />
-        {typed ? (
-          <SendButton label="Add task" disabled={!online} onPress={submit} />
-        ) : (
-          <SendButton icon={mdiPlus} label="New task" size={28} onPress={onOpenEditor} />
-        )}
+        {typed ? <SendButton label="Add task" onPress={submit} /> : <SendButton icon={mdiPlus} label="New task" size={28} onPress={onOpenEditor} />}
       </Inline>
       {!!entry.error && (
         <Text role="alert" tone="danger">

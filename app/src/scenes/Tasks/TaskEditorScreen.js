@@ -3,7 +3,7 @@ import { mdiTrashCanOutline } from '@mdi/js';
 import { isArchived } from '@teamcase/domain/cases';
 import { dueShortcuts } from '@teamcase/domain/dates';
 import { can } from '@teamcase/domain/permissions';
-import { createTaskSchema, TASK_FIELD_LABELS as labels, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
+import { TASK_FIELD_LABELS as labels, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
 import Button from '../../components/Button';
 import ChoiceField from '../../components/ChoiceField';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -15,26 +15,28 @@ import { ErrorState, LoadingState, QueryState } from '../../components/States';
 import SwitchField from '../../components/SwitchField';
 import TextField from '../../components/TextField';
 import { useCase } from '../../queries/cases';
+import { useMemberName } from '../../queries/members';
+import { useOutbox } from '../../queries/outbox';
 import { useMember } from '../../queries/session';
-import { useTaskActions } from '../../queries/taskActions';
 import { useCaseTasks } from '../../queries/tasks';
+import { createTask, deleteTask, updateTask } from '../../services/outbox/kinds/tasks';
 import { formatDateTime } from '../../utils/format';
 import { useGoBack } from '../../utils/useGoBack';
 import { useToday } from '../../utils/useToday';
 import { whyNot } from '../../utils/whyNot';
 import TaskFinding from '../Checklists/TaskFinding';
 import FormScreen from '../Forms/FormScreen';
+import { useDraftAddress } from '../Forms/useDraftAddress';
 import { useForm } from '../Forms/useForm';
 import { NOBODY, useMemberOptions } from '../Forms/useMemberOptions';
 import TaskMedia from '../Media/TaskMedia';
 import NotesSection from '../Notes/NotesSection';
 
-const schema = createTaskSchema.omit({ id: true, checklistItemId: true });
 const defaults = { title: '', notes: '', assigneeMemberId: null, dueDate: null, status: 'todo', urgent: false };
 const statusOptions = Object.entries(TASK_STATUS_LABELS).map(([value, label]) => ({ value, label }));
 
 export default function TaskEditorScreen({ navigation, route }) {
-  const { caseId, taskId } = route.params;
+  const { caseId, taskId, draftId } = route.params;
   const caseQuery = useCase(caseId);
   const tasksQuery = useCaseTasks(caseId);
   const goBack = useGoBack();
@@ -46,7 +48,7 @@ export default function TaskEditorScreen({ navigation, route }) {
 
   if (caseQuery.data && (task || !taskId)) {
     const toCase = () => navigation.popTo('CaseDetail', { caseId, tab: 'tasks' }, { merge: true });
-    return <TaskForm caseRecord={caseQuery.data} task={task} deleted={!!task && !current} onBack={goBack} onDone={toCase} />;
+    return <TaskForm caseRecord={caseQuery.data} task={task} draftId={draftId} deleted={!!task && !current} onBack={goBack} onDone={toCase} />;
   }
   return (
     <Screen title="Task" onBack={goBack}>
@@ -57,45 +59,49 @@ export default function TaskEditorScreen({ navigation, route }) {
   );
 }
 
-function TaskForm({ caseRecord, task, deleted, onBack, onDone }) {
+function TaskForm({ caseRecord, task, draftId, deleted, onBack, onDone }) {
   const member = useMember();
   const today = useToday();
-  const tasks = useTaskActions();
+  const outbox = useOutbox();
+  const nameOf = useMemberName();
   const [deleting, setDeleting] = useState(false);
   const { id: caseId, refCode } = caseRecord;
-  const form = useForm({
-    schema,
-    defaults,
-    record: task,
-    draft: {
-      key: `task/${task?.id ?? `new/${caseId}`}`,
-      label: task ? `Changes to “${task.title}”` : `New task in ${refCode}`,
-      route: { name: 'TaskEditor', params: { caseId, taskId: task?.id } },
-    },
-    save: ({ id, values, changes, version }) => (version === undefined ? tasks.create(caseId, id, values) : tasks.update({ id, version }, changes)),
-    onSaved: onDone,
-  });
-  const assignees = [NOBODY, ...useMemberOptions(form.values.assigneeMemberId)];
-
+  const about = { caseId, refCode, subject: task?.title };
   const refusal = deleted ? 'This task has been deleted.' : whyNot(member, task ? 'editTask' : 'editCase', caseRecord, task);
   const readOnly = !!refusal;
+  const [firstAssigneeId] = useState(task?.assigneeMemberId);
+  const wasTakenOver = readOnly && !deleted && firstAssigneeId === member.id && task.assigneeMemberId !== member.id;
+  const news =
+    wasTakenOver &&
+    (task.assigneeMemberId ? `This task has been reassigned to ${nameOf(task.assigneeMemberId)}.` : 'This task is no longer assigned to you.');
+  const form = useForm({
+    write: task ? updateTask : createTask,
+    input: about,
+    draftId,
+    readOnly,
+    defaults,
+    record: task,
+    onSaved: onDone,
+  });
+  useDraftAddress(form);
+  const assignees = [NOBODY, ...useMemberOptions(form.values.assigneeMemberId)];
+
   const field = (name) => ({ label: labels[name], disabled: readOnly, ...form.field(name) });
 
   async function remove() {
-    await tasks.remove(task);
+    await outbox.run(deleteTask, { ...about, id: task.id });
     form.abandon();
   }
 
   return (
     <FormScreen
       form={form}
-      labels={labels}
       title={task ? 'Task' : 'New task'}
       subtitle={`${refCode} ${caseRecord.title}`}
       archived={isArchived(caseRecord)}
       onBack={onBack}
-      readOnly={readOnly}>
-      {readOnly && <Notice>You cannot make changes here. {refusal}</Notice>}
+      noteOn={can(member, 'addToCase', caseRecord) && { caseId, refCode, taskId: deleted ? undefined : task?.id }}
+      notice={readOnly && <Notice>{news || `You cannot make changes here. ${refusal}`}</Notice>}>
       <TextField {...field('title')} limit={120} wraps autoFocus={!task} placeholder="What needs doing?" enterKeyHint="done" />
       <TextField {...field('notes')} limit={2000} optional multiline style={{ minHeight: 76 }} />
       <SelectField {...field('assigneeMemberId')} options={assignees} />

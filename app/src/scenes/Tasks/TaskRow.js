@@ -11,6 +11,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import UrgentBadge from '../../components/UrgentBadge';
 import { radii, sizes } from '../../utils/theme';
+import UnsentMark from '../Unsent/UnsentMark';
 import DateBlock from './DateBlock';
 
 const STATUS_BADGES = { in_progress: { tone: 'primary', icon: mdiCircleHalfFull }, cancelled: { tone: 'muted', icon: mdiCancel } };
@@ -20,10 +21,12 @@ const STATUS_BADGES = { in_progress: { tone: 'primary', icon: mdiCircleHalfFull 
  * `marked` outlines the row, and `grouped` says that a heading above already tells whether it is overdue.
  */
 function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSelect }) {
-  const { title, status, dueDate, urgent, unsent } = task;
+  const { title, status, dueDate, urgent, unsent, isNew } = task;
   const open = isOpenTask(task);
   const overdue = isOverdue(task, today);
+  const adding = isNew && unsent === 'sending';
   const badges = [
+    unsent && unsent !== 'sending' && <UnsentMark key="unsent" state={unsent} />,
     overdue && !grouped && <Badge key="overdue" label="Overdue" icon={mdiClockAlertOutline} tone="danger" />,
     urgent && open && <UrgentBadge key="urgent" />,
     STATUS_BADGES[status] && <Badge key="status" label={TASK_STATUS_LABELS[status]} {...STATUS_BADGES[status]} />,
@@ -31,7 +34,7 @@ function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSe
 
   return (
     <Card selected={marked} style={frame}>
-      <Touchable heavy={!onSelect} aria-current={marked || undefined} disabled={unsent} onPress={() => onPress(task)} style={body}>
+      <Touchable heavy={!onSelect} aria-current={marked || undefined} disabled={adding} onPress={() => onPress(task)} style={body}>
         <Stack grow gap={2}>
           <Text variant="large" bold={open} tone={open ? 'text' : 'muted'} numberOfLines={3} style={!open && struck}>
             {title}
@@ -57,7 +60,10 @@ function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSe
         </Stack>
         <DateBlock date={dueDate} today={today} tone={overdue ? 'danger' : open ? 'primary' : 'muted'} />
       </Touchable>
-      <Stack style={box}>{unsent ? <Spinner label="Adding" /> : <Box task={task} marked={marked} onTick={onTick} onSelect={onSelect} />}</Stack>
+      <Stack style={box}>
+        {adding && <Spinner label="Adding" />}
+        {!isNew && <Box task={task} marked={marked} onTick={onTick} onSelect={onSelect} />}
+      </Stack>
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { mdiCheckAll, mdiEyeOffOutline, mdiEyeOutline, mdiFormatListChecks, mdiSwapVertical } from '@mdi/js';
+import { v4 as uuid } from 'uuid';
 import { can } from '@teamcase/domain/permissions';
 import { isOpenTask } from '@teamcase/domain/tasks';
 import Footer from '../../components/Footer';
@@ -12,9 +13,10 @@ import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useOnline } from '../../queries/connection';
 import { useMemberName } from '../../queries/members';
+import { useOutbox } from '../../queries/outbox';
 import { useMember } from '../../queries/session';
-import { useTaskActions } from '../../queries/taskActions';
 import { useCaseTasks } from '../../queries/tasks';
+import { moveTask } from '../../services/outbox/kinds/tasks';
 import { formatNumber } from '../../utils/format';
 import { useToday } from '../../utils/useToday';
 import QuickEntry from './QuickEntry';
@@ -29,8 +31,8 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
   const today = useToday();
   const online = useOnline();
   const toast = useToast();
-  const tick = useTick();
-  const { move } = useTaskActions();
+  const tick = useTick(caseRecord.refCode);
+  const outbox = useOutbox();
   const query = useCaseTasks(caseId);
   const [openOnly, setOpenOnly] = useState(false);
   const [reordering, setReordering] = useState(false);
@@ -38,14 +40,17 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
 
   const tasks = useMemo(() => (openOnly ? query.data?.filter(isOpenTask) : query.data) ?? [], [query.data, openOnly]);
   const markedIndex = tasks.findIndex(({ id }) => id === markedId);
-  const addedIndex = tasks.findLastIndex(({ unsent }) => unsent);
+  const addedIndex = tasks.findLastIndex(({ isNew }) => isNew);
   const list = useRef(null);
   const [laidOut, setLaidOut] = useState(false);
   useKeptInView(list, laidOut ? markedIndex : -1);
   useKeptInView(list, laidOut ? addedIndex : -1);
 
-  const edit = useCallback((task) => navigation.navigate('TaskEditor', { caseId, taskId: task?.id }), [navigation, caseId]);
-  const pick = useCallback((task) => setMarkedId(task.id), []);
+  const edit = useCallback(
+    (task) => navigation.navigate('TaskEditor', task?.isNew ? { caseId, draftId: task.id } : { caseId, taskId: task?.id }),
+    [navigation, caseId]
+  );
+  const pick = useCallback((task) => task.isNew || setMarkedId(task.id), []);
   const renderTask = useCallback(
     ({ item }) => (
       <TaskRow
@@ -61,8 +66,11 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
   );
 
   function moveMarked(to) {
-    const after = tasks[to > markedIndex ? to : to - 1];
-    move(tasks[markedIndex], after?.id ?? null).catch(({ message }) => toast(`The task was not moved. ${message}`));
+    const after = tasks.slice(0, to > markedIndex ? to + 1 : to).findLast(({ isNew }) => !isNew);
+    const { id, title } = tasks[markedIndex];
+    // Each move counts from the order that the one before it left, so none stands in for another.
+    const move = { id, caseId, refCode: caseRecord.refCode, slot: uuid(), subject: title, afterTaskId: after?.id ?? null };
+    outbox.run(moveTask, move).catch(({ message }) => toast(message));
   }
 
   function toggleReordering() {

@@ -1,37 +1,45 @@
 import { useCallback } from 'react';
 import { TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
 import { useToast } from '../../components/Toast';
-import { useOnline } from '../../queries/connection';
-import { useTaskActions } from '../../queries/taskActions';
+import { useOutbox } from '../../queries/outbox';
+import { connection } from '../../services/network/connection';
+import { editOf } from '../../services/outbox/edits';
+import { setTaskStatus } from '../../services/outbox/kinds/tasks';
+import { isSecondTap } from '../../utils/isSecondTap';
 
-/** `tick(task, done)`: shows at once, offers Undo, and says so if the server refuses. Returns whether it was sent. */
-export function useTick() {
-  const tasks = useTaskActions();
+/** `tick(task, done)`: shows at once, offers Undo, and says so if it was not saved. Returns whether the tap counted. */
+export function useTick(caseRefCode) {
+  const outbox = useOutbox();
   const toast = useToast();
-  const online = useOnline();
 
   return useCallback(
     (task, done) => {
-      async function setStatus(from, status) {
-        try {
-          await tasks.setStatus(from, status);
-        } catch ({ current, message }) {
-          if (!current) toast(`“${task.title}” was not changed. ${message}`, { label: 'Try again', onPress: () => setStatus(from, status) });
-          else if (current.status !== status) {
-            const reapply = { label: 'Reapply', onPress: () => setStatus(current, status) };
-            toast(`“${current.title}” was just changed by someone else. Its status is ${TASK_STATUS_LABELS[current.status]}.`, reapply);
-          }
-        }
-      }
+      if (isSecondTap(task.id)) return false;
+      const { title: subject, case: { refCode = caseRefCode } = {} } = task;
 
-      if (!online) {
-        toast('Changing a task needs a connection.');
-        return false;
+      async function tell(sending) {
+        const { status, error } = await sending;
+        if (status === 'unknown') toast(`No answer yet about “${subject}”. The app keeps asking.`);
+        if (status !== 'refused') return;
+        if (!error.current) return toast(`“${subject}” was not changed. ${error.message}`);
+        const reapply = () => {
+          const entry = outbox.list().find(({ kind, input, refusal }) => kind === setTaskStatus.name && input.id === task.id && refusal?.theirs);
+          if (entry) tell(outbox.reapply(entry));
+        };
+        toast(`“${subject}” was just changed by someone else. Its status is ${TASK_STATUS_LABELS[error.current.status]}.`, {
+          label: 'Reapply',
+          onPress: reapply,
+        });
       }
-      setStatus(task, done ? 'done' : 'todo');
-      toast(`${done ? 'Done' : 'Reopened'}: ${task.title}`, { label: 'Undo', onPress: () => setStatus(task, task.status) });
+      const change = (from, status) => tell(outbox.send(setTaskStatus, { ...editOf({ ...task, status: from }, { status }), subject, refCode }));
+
+      const status = done ? 'done' : 'todo';
+      change(task.status, status);
+      const undo = { label: 'Undo', onPress: () => change(status, task.status) };
+      if (connection.isOnline()) toast(`${done ? 'Done' : 'Reopened'}: ${subject}`, undo);
+      else if (outbox.list().some(({ input }) => input.id === task.id)) toast('Kept as a draft. Changing a task needs a connection.', undo);
       return true;
     },
-    [tasks, toast, online]
+    [outbox, toast, caseRefCode]
   );
 }

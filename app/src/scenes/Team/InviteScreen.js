@@ -1,11 +1,11 @@
-import { createInviteSchema, INVITE_LIFETIME_DAYS } from '@teamcase/domain/members';
+import { INVITE_LIFETIME_DAYS } from '@teamcase/domain/members';
 import { actionToManage, can } from '@teamcase/domain/permissions';
 import ChoiceField from '../../components/ChoiceField';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
 import { useToast } from '../../components/Toast';
 import { useMember } from '../../queries/session';
-import { useTeamActions } from '../../queries/team';
+import { invite } from '../../services/outbox/kinds/team';
 import { useGoBack } from '../../utils/useGoBack';
 import FormScreen from '../Forms/FormScreen';
 import { useForm } from '../Forms/useForm';
@@ -15,21 +15,20 @@ export default function InviteScreen() {
   const me = useMember();
   const toast = useToast();
   const goBack = useGoBack();
-  const { invite } = useTeamActions();
+  const roles = ROLE_OPTIONS.filter(({ value }) => can(me, actionToManage(value)));
   const form = useForm({
-    schema: createInviteSchema,
+    write: invite,
+    input: { slot: 'new' },
     defaults: { email: '', role: 'user' },
-    draft: { key: 'invite', label: 'Invite', route: { name: 'Invite' } },
-    save: ({ id, values }) => invite({ id, ...values }),
+    readOnly: roles.length === 0,
     onSaved({ email }) {
       toast(`Invited ${email}`);
       goBack();
     },
   });
-  const roles = ROLE_OPTIONS.filter(({ value }) => can(me, actionToManage(value)));
 
   return (
-    <FormScreen form={form} title="Invite someone" saveLabel="Send invite" readOnly={roles.length === 0} onBack={goBack}>
+    <FormScreen form={form} title="Invite someone" saveLabel="Send invite" onBack={goBack}>
       {roles.length === 0 ? (
         <Notice>Only admins and the owner can invite people.</Notice>
       ) : (

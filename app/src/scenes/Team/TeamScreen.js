@@ -13,7 +13,6 @@ import { useMembers } from '../../queries/members';
 import { useMember } from '../../queries/session';
 import { useInvites, useTeamActions } from '../../queries/team';
 import { formatCount } from '../../utils/format';
-import UploadBadge from '../Media/UploadBadge';
 import InviteMenu from './InviteMenu';
 import InviteRow from './InviteRow';
 import MemberMenu from './MemberMenu';
@@ -55,11 +54,8 @@ export default function TeamScreen({ navigation }) {
     </Section>
   );
 
-  const actions = (
-    <>
-      <UploadBadge />
-      {canInvite && <Button kind="band" compact icon={mdiAccountPlusOutline} label="Invite" onPress={() => navigation.navigate('Invite')} />}
-    </>
+  const actions = canInvite && (
+    <Button kind="band" compact icon={mdiAccountPlusOutline} label="Invite" onPress={() => navigation.navigate('Invite')} />
   );
 
   return (

@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { mdiLockOutline, mdiTrashCanOutline } from '@mdi/js';
 import { can } from '@teamcase/domain/permissions';
 import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
-import { EMPTY_TEMPLATE, TEMPLATE_FIELD_LABELS as labels, TEMPLATE_LIMITS, templateSchema } from '@teamcase/domain/templates';
+import { EMPTY_TEMPLATE, TEMPLATE_FIELD_LABELS as labels, TEMPLATE_LIMITS } from '@teamcase/domain/templates';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Screen from '../../components/Screen';
 import { EmptyState, QueryState } from '../../components/States';
 import TextField from '../../components/TextField';
 import { useMember } from '../../queries/session';
-import { useTemplate, useTemplateActions } from '../../queries/templates';
+import { useTemplate } from '../../queries/templates';
+import { useOutbox } from '../../queries/outbox';
+import { createTemplate, deleteTemplate, updateTemplate } from '../../services/outbox/kinds/templates';
 import { useGoBack } from '../../utils/useGoBack';
 import FormScreen from '../Forms/FormScreen';
 import { useForm } from '../Forms/useForm';
@@ -43,32 +45,26 @@ export default function TemplateEditorScreen({ navigation, route }) {
 }
 
 function TemplateForm({ template, starter, onBack, onDone }) {
-  const templates = useTemplateActions();
+  const outbox = useOutbox();
   const [deleting, setDeleting] = useState(false);
   const example = Object.hasOwn(STARTER_TEMPLATES, starter) ? STARTER_TEMPLATES[starter] : undefined;
   const form = useForm({
-    schema: templateSchema,
+    write: template ? updateTemplate : createTemplate,
+    input: template ? { subject: template.name } : { slot: starter ?? 'new', starter },
     record: template,
     defaults: example ?? EMPTY_TEMPLATE,
-    draft: {
-      key: `template/${template?.id ?? starter ?? 'new'}`,
-      label: template ? `Changes to the template “${template.name}”` : 'New template',
-      route: { name: 'TemplateEditor', params: { templateId: template?.id, starter } },
-    },
-    save: ({ id, values, changes, version }) => (version === undefined ? templates.create(id, values) : templates.update({ id, version }, changes)),
     onSaved: onDone,
   });
   const field = (name) => ({ label: labels[name], ...form.field(name) });
 
   async function remove() {
-    await templates.remove(template);
+    await outbox.run(deleteTemplate, { id: template.id, subject: template.name });
     form.abandon();
   }
 
   return (
     <FormScreen
       form={form}
-      labels={labels}
       describe={describeField}
       title={template ? 'Edit template' : 'New template'}
       saveLabel={template ? 'Save' : 'Add template'}

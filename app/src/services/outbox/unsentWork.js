@@ -1,9 +1,12 @@
 import { deviceStore } from '../device/deviceStore';
 import { session } from '../session/session';
+import { shelfOf } from './entries';
+import { oldShelfOf } from './oldDrafts';
 
 /** What this person has on the device and the server has not: for one membership, or else for all of theirs. */
 export async function countUnsentWork(memberId) {
   const memberIds = memberId ? [memberId] : session.get().memberships.map(({ id }) => id);
-  const count = async (name) => (await Promise.all(memberIds.map((id) => deviceStore(id, name).keys()))).flat().length;
-  return { drafts: await count('drafts'), uploads: await count('uploads') };
+  const count = async (listOf) => (await Promise.all(memberIds.map(listOf))).flat().length;
+  const changes = await count(async (id) => [...(await shelfOf(id).keys()), ...(await oldShelfOf(id).keys())]);
+  return { changes, uploads: await count(async (id) => (await deviceStore(id, 'uploads').entries()).filter(([, row]) => !row.cancelled)) };
 }

@@ -1,13 +1,14 @@
 import { checkForNewVersion } from '../../platform/appVersion';
 import { createStore } from '../common/createStore';
-import { openDrafts } from '../outbox/drafts';
+import { outboxOf, startOutboxes } from '../outbox/outboxes';
+import { confirmedReads } from '../sync/confirmed';
 import { startLive } from '../sync/live';
 import { createQueryClient } from '../sync/queryClient';
 import { createRefetcher } from '../sync/refetcher';
 import { openSavedReads } from '../sync/savedReads';
 import { reloadSessionQuietly, session } from './session';
 
-/** All that the app holds for the active membership, once it can be shown: `{ memberId, queryClient, drafts }`, or null. */
+/** All that the app holds for the active membership, once it can be shown: `{ memberId, queryClient, outbox }`, or null. */
 export const workspaceStore = createStore(null);
 
 /** The error that kept the app from reading its own storage, if one did. */
@@ -40,15 +41,15 @@ function followChanges(member, queryClient, latestChanges) {
 function openWorkspace(member, services) {
   const queryClient = createQueryClient();
   const savedReads = openSavedReads(member.id, queryClient);
-  const stops = [savedReads.close];
+  const stops = [savedReads.close, startOutboxes(member.id, confirmedReads(queryClient, member.id))];
   let open = true;
 
-  Promise.all([openDrafts(member.id), savedReads.firstRestored]).then(([drafts]) => {
+  Promise.all([outboxOf(member.id), savedReads.firstRestored]).then(([outbox]) => {
     if (!open) return;
     const latestChanges = createStore([]);
     const context = { member, queryClient, savedReads, onLiveChanges: latestChanges.subscribe };
     stops.push(followChanges(member, queryClient, latestChanges), ...services.map((start) => start(context)));
-    workspaceStore.set({ memberId: member.id, queryClient, drafts });
+    workspaceStore.set({ memberId: member.id, queryClient, outbox });
   }, startFailure.set);
 
   return () => {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { mdiAlertCircle, mdiCloudOffOutline, mdiCloudUploadOutline } from '@mdi/js';
 import styled from 'styled-components/native';
 import { Inline } from '../../components/Layout';
@@ -6,35 +5,32 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
 import { useOnline } from '../../queries/connection';
+import { useUnsentCount } from '../../queries/outbox';
 import { useUploads } from '../../queries/uploads';
 import { formatNumber } from '../../utils/format';
 import { radii } from '../../utils/theme';
-import UploadQueueSheet from './UploadQueueSheet';
+import { showUnsent } from './showUnsent';
 
-/** How many files are still unsent, for a screen's header. It opens the queue, and hides when there are none. */
-export default function UploadBadge() {
-  const uploads = useUploads();
-  const count = uploads.length;
+/** How much is only on this device. Online, it leaves out what is being typed or is on its way, so that it does not blink at each tap. */
+export default function UnsentBadge() {
   const online = useOnline();
-  const [open, setOpen] = useState(false);
-  const failed = uploads.filter(({ failure }) => failure).length;
+  const uploads = useUploads();
+  const count = uploads.length + useUnsentCount(({ state, typing }) => state !== 'sending' && !(typing && online));
+  const failed = uploads.filter(({ failure }) => failure).length + useUnsentCount(({ refusal }) => refusal);
+  if (count === 0) return null;
+
   const waiting = online ? { icon: mdiCloudUploadOutline, tone: 'primary' } : { icon: mdiCloudOffOutline, tone: 'warning' };
   const { icon, tone } = failed ? { icon: mdiAlertCircle, tone: 'danger' } : waiting;
 
   return (
-    <>
-      {count > 0 && (
-        <Touchable label={`Uploads: ${count} unsent${failed ? `, ${failed} failed` : ''}`} style={target} onPress={() => setOpen(true)}>
-          <Pill gap={5} $tone={tone}>
-            <Icon path={icon} size={20} tone={tone} />
-            <Text bold tone={tone} maxFontSizeMultiplier={1.4}>
-              {formatNumber(count)}
-            </Text>
-          </Pill>
-        </Touchable>
-      )}
-      {open && <UploadQueueSheet onClose={() => setOpen(false)} />}
-    </>
+    <Touchable label={`Unsent: ${count}${failed ? `, ${failed} failed` : ''}`} style={target} onPress={showUnsent}>
+      <Pill gap={5} $tone={tone}>
+        <Icon path={icon} size={20} tone={tone} />
+        <Text bold tone={tone} maxFontSizeMultiplier={1.4}>
+          {formatNumber(count)}
+        </Text>
+      </Pill>
+    </Touchable>
   );
 }
 

@@ -1,0 +1,23 @@
+import * as cases from './cases';
+import * as checklists from './checklists';
+import * as media from './media';
+import * as notes from './notes';
+import * as tasks from './tasks';
+import * as team from './team';
+import * as templates from './templates';
+
+/*
+ * Every export of these files is a kind of write. docs/writes.md says what a declaration holds.
+ * Devices store a kind's `name` with its input, so a released name stays, and its `send` must still understand the inputs of that release.
+ */
+const FILES = [cases, checklists, media, notes, tasks, team, templates];
+
+const KINDS = new Map(FILES.flatMap(Object.values).map((kind) => [kind.name, kind]));
+
+export const kindOf = (entry) => KINDS.get(entry.kind);
+
+/** Intents under one key are one entry. A `slot` stands in for the record's id, as for a form that has room for one new record. */
+export const keyOf = (kind, { slot, id }) => `${kind.name}/${slot ?? id}`;
+
+/** Entries of one lane go out one at a time, in the order in which they were made. */
+export const laneOf = (entry) => kindOf(entry).lane?.(entry.input) ?? entry.input.id ?? entry.kind;

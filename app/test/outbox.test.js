@@ -1,0 +1,284 @@
+// The real outbox against the real API, without screens. Only the link between them is faked.
+import fc from 'fast-check';
+import { v4 as uuid } from 'uuid';
+import { answer, caseWithChecklist } from '../../api/test/support/checklists';
+import { deviceStore } from '../src/services/device/deviceStore';
+import { editOf } from '../src/services/outbox/edits';
+import { archiveCase, createCase, deleteCase, restoreCase, updateCase } from '../src/services/outbox/kinds/cases';
+import { answerItem } from '../src/services/outbox/kinds/checklists';
+import { createNote } from '../src/services/outbox/kinds/notes';
+import { changeTasks, createTask, setTaskStatus, updateTask } from '../src/services/outbox/kinds/tasks';
+import { asText } from '../src/services/outbox/wording';
+import { link, startDevice, until } from './support/outboxDevice';
+import OLD_DRAFTS from './support/draftsOf1.0.0.json';
+
+const TEXT_ITEMS = ['Remarks', 'Advice'].map((label) => ({ label, type: 'text' }));
+
+async function setUp() {
+  const { owner, ben } = await backend.createTeam({ ben: 'user' });
+  const { caseId, items } = await caseWithChecklist(owner, TEXT_ITEMS);
+  const addTask = (title) => owner.post(`/cases/${caseId}/tasks`, { title, assigneeMemberId: ben.id });
+  const tasks = [await addTask('Drain'), await addTask('Refill')];
+  const read = (part) => owner.get(`/cases/${caseId}${part}`);
+  return { owner, ben, caseId, items, tasks, read, device: await startDevice(ben) };
+}
+
+const answerOf = (item, caseId, value) => ({ ...editOf(item, { value }), caseId, subject: item.label, item });
+
+describe('a lost reply', () => {
+  test('to a create, after which the assignee and the date are cleared, stores what the form shows', async () => {
+    const { ben, caseId, read, device } = await setUp();
+    const input = (values) => ({ id, caseId, values: { title: 'Flush', ...values } });
+    const id = uuid();
+    link.faults = ['loseReply', 'loseReply'];
+    expect(await device.outbox.send(createTask, input({ assigneeMemberId: ben.id, dueDate: '2031-07-20' }))).toMatchObject({ status: 'unknown' });
+    expect(await device.outbox.send(createTask, input({ assigneeMemberId: null, dueDate: null }))).toMatchObject({ status: 'done' });
+    expect((await read('/tasks')).slice(2)).toMatchObject([{ id, assigneeMemberId: null, dueDate: null }]);
+  });
+
+  test('to a tick or a bulk change is told as done, even where the change took away the right to repeat it', async () => {
+    const { owner, tasks, read, device } = await setUp();
+    link.faults = ['loseReply'];
+    const { status, result } = await device.outbox.send(setTaskStatus, editOf(tasks[0], { status: 'done' }));
+    expect([status, result.version]).toEqual(['done', 2]);
+    link.faults = ['loseReply'];
+    const bulk = await device.outbox.run(changeTasks, { id: uuid(), tasks: [result], values: { assigneeMemberId: owner.id } });
+    expect(bulk).toMatchObject({ updated: [{ version: 3 }], refused: [] });
+    link.faults = ['loseReply'];
+    expect(await device.outbox.send(updateTask, editOf(tasks[1], { assigneeMemberId: owner.id }))).toMatchObject({ status: 'done' });
+    expect(await read('/tasks')).toMatchObject([{ version: 3 }, { version: 2 }]);
+  });
+
+  test('to a tick that a colleague has since undone is a conflict, and not a second tick', async () => {
+    const { owner, tasks, read, device } = await setUp();
+    link.faults = ['loseReply', 'loseReply'];
+    await device.outbox.send(setTaskStatus, editOf(tasks[0], { status: 'done' }));
+    await device.setOnline(false);
+    await owner.patch(`/tasks/${tasks[0].id}`, { status: 'todo', version: 2 });
+    await device.setOnline(true);
+    await until(() => device.outbox.list()[0].refusal);
+    expect(device.outbox.list()[0].refusal.theirs).toEqual({ status: 'todo' });
+    expect((await read('/tasks'))[0].status).toBe('todo');
+  });
+
+  test('or a double tap on Archive, Restore or Delete is no error', async () => {
+    const { owner } = await backend.createTeam();
+    const record = await owner.post('/cases', { title: 'Pump room leak' });
+    const { outbox } = await startDevice(owner);
+    link.faults = ['loseReply'];
+    await outbox.run(archiveCase, editOf(record, { status: 'archived' }));
+    const restore = () => outbox.run(restoreCase, { id: record.id });
+    expect([...(await Promise.all([restore(), restore()])), await restore()]).toMatchObject(Array(3).fill({ status: 'open', version: 3 }));
+    link.faults = ['loseReply'];
+    await outbox.run(deleteCase, { id: record.id });
+    expect([await owner.get('/cases'), outbox.list()]).toEqual([[], []]);
+  });
+});
+
+test('the device keeps what was typed, and no other text of the record', async () => {
+  const { owner, ben, device } = await setUp();
+  const record = await owner.post('/cases', { title: 'Old title', description: 'Door code 4711' });
+  device.outbox.keep(updateCase, editOf(record, { title: 'New title' }));
+  const stored = JSON.stringify(await deviceStore(ben.id, 'outbox', { keystrokeSafe: true }).entries());
+  expect(stored).toContain('New title');
+  expect(stored).not.toMatch(/Old title|4711/);
+});
+
+test('nothing is stranded by a deleted task or a removed checklist, and notes keep the time of writing', async () => {
+  const { owner, caseId, items, tasks, read, device } = await setUp();
+  await owner.patch(`/cases/${caseId}`, { ownerMemberId: device.memberId, version: 1 });
+  await device.setOnline(false);
+  const writtenAt = Date.now() - 3600_000;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(writtenAt);
+  await device.outbox.send(createNote, { id: uuid(), caseId, taskId: tasks[0].id, values: { body: 'Valve is stiff' } });
+  clock.mockRestore();
+  await device.outbox.send(answerItem, answerOf(items[0], caseId, 'Noisy fan'));
+  await owner.delete(`/tasks/${tasks[0].id}`);
+  await owner.delete(`/cases/${caseId}/checklist`);
+  await device.setOnline(true);
+  await device.idle();
+
+  const [refused, ...others] = device.outbox.list();
+  expect([refused.refusal.code, others]).toEqual(['not_found', []]);
+  await device.outbox.replace(refused, createNote, { caseId, values: { body: asText(refused) } });
+  expect(await read('/notes')).toMatchObject([
+    { body: 'Answer to “Remarks”\nAnswer: Noisy fan', writtenAt: null },
+    { body: 'Valve is stiff', taskId: null, writtenAt: new Date(writtenAt).toISOString() },
+  ]);
+});
+
+test('drafts of 1.0.0 open whole, stay drafts, and go with Send all', async () => {
+  const { owner } = await backend.createTeam();
+  const { caseId, items, read } = await caseWithChecklist(owner, [
+    { label: 'Flue: is clear', type: 'check' },
+    { label: 'Pressure', type: 'number' },
+  ]);
+  const task = await owner.post(`/cases/${caseId}/tasks`, { title: 'Drain' });
+  const ids = { CASE: caseId, TASK: task.id, CHECK: items[0].id, NUMBER: items[1].id, ME: owner.id };
+  const drafts = JSON.parse(JSON.stringify(OLD_DRAFTS).replace(/\$([A-Z]+)/g, (_all, name) => ids[name]));
+  for (const draft of drafts) await deviceStore(owner.id, 'drafts', { keystrokeSafe: true }).set(draft.id, draft);
+
+  const device = await startDevice(owner);
+  await device.restart();
+  await device.idle();
+  expect(device.outbox.list().map((entry) => `${entry.state} | ${asText(entry, () => 'Olivia')}`)).toEqual([
+    'draft | New case\nTitle: Cracked window\nOwner: Olivia',
+    'draft | Changes to the case\nLocation: Basement',
+    'draft | Changes to “Drain”\nNotes: Use the long hose',
+    'draft | New task\nTitle: Refill',
+    'draft | New task\nTitle: Bleed',
+    'draft | Key at reception',
+    'draft | Answer to “Flue: is clear”\nAnswer: Fail',
+    'draft | Answer to “Pressure”\nAnswer: 1,5',
+    'draft | Changes to your profile\nName: Liv',
+  ]);
+  expect(await owner.get('/cases')).toHaveLength(1);
+
+  await device.outbox.sendAll();
+  expect(device.outbox.list()).toEqual([]);
+  expect(await owner.get('/cases?sort=created')).toMatchObject([{ title: 'Cracked window' }, { locationText: 'Basement' }]);
+  expect(await owner.get(`/cases/${caseId}/tasks`)).toMatchObject([{ notes: 'Use the long hose' }, { title: 'Refill' }, { title: 'Bleed' }]);
+  expect((await read()).map(({ value }) => value)).toEqual(['fail', 1.5]);
+  expect(await owner.get(`/cases/${caseId}/notes`)).toMatchObject([{ body: 'Key at reception' }]);
+});
+
+const which = fc.nat(1);
+const taps = fc.constantFrom(1, 1, 2);
+const step = (name, fields = {}) => fc.record({ name: fc.constant(name), ...fields });
+const steps = fc.array(
+  fc.oneof(
+    step('note', { taps }),
+    step('create', { which, taps, saves: fc.boolean() }),
+    step('retype', { saves: fc.boolean() }),
+    step('edit', { which, taps, saves: fc.boolean() }),
+    step('tick', { which, taps }),
+    step('answer', { which, taps }),
+    step('colleague', { which, what: fc.constantFrom('title', 'notes', 'answer', 'reopen', 'delete') }),
+    step('faults', { faults: fc.array(fc.constantFrom('loseRequest', 'loseReply', 'loseReply', 'serverFault', null), { maxLength: 5 }) }),
+    step('signal', { online: fc.boolean() }),
+    ...['restart', 'sendAll', 'refetch', 'pause', 'pause'].map((name) => step(name))
+  ),
+  { minLength: 15, maxLength: 40 }
+);
+
+test('whatever the link and a colleague do, everything arrives exactly once or is still listed, and no message is false', async () => {
+  const { owner, ben } = await backend.createTeam({ ben: 'user' });
+  const device = await startDevice(ben);
+  let count = 0;
+
+  async function day(script) {
+    const { caseId, read: readItems } = await caseWithChecklist(owner, TEXT_ITEMS, { ownerMemberId: ben.id });
+    const read = (part) => owner.get(`/cases/${caseId}/${part}?limit=200`);
+    const taskIds = [];
+    for (const title of ['Drain', 'Refill']) taskIds.push((await owner.post(`/cases/${caseId}/tasks`, { title })).id);
+    const refetch = async () => [...(await read('tasks')), ...(await readItems())].forEach(device.see);
+    await refetch();
+    const itemIds = (await readItems()).map(({ id }) => id);
+
+    // Every text is new, so the server's log says how often each arrived.
+    const text = (who) => `${who} ${(count += 1)}.`;
+    const intents = [];
+    const told = [];
+    const knownWhenEditing = new Set(['Drain', 'Refill', '', null]);
+    let lastCreate;
+
+    function intend(kind, input, { taps = 1, saves = true }) {
+      const intent = { kind, input, value: Object.values(input.values)[0], key: `${kind.name}/${input.id}` };
+      intents.push(intent);
+      if (!saves) return device.outbox.keep(kind, input);
+      for (let tap = 0; tap < taps; tap += 1) device.outbox.send(kind, input).then(({ status }) => told.push({ intent, status }));
+    }
+
+    const acts = {
+      note: (options) => intend(createNote, { id: uuid(), caseId, values: { body: text('mine') } }, options),
+      create(options) {
+        lastCreate = [[createTask, createCase][options.which], uuid()];
+        intend(lastCreate[0], { id: lastCreate[1], caseId, values: { title: text('mine') } }, options);
+      },
+      // A form is there to type in only until its save is confirmed.
+      retype(options) {
+        if (!device.outbox.list().some(({ input }) => input.id === lastCreate?.[1])) return;
+        intend(lastCreate[0], { id: lastCreate[1], caseId, values: { title: text('mine') } }, options);
+      },
+      edit(options) {
+        const task = device.seen(taskIds[options.which]);
+        knownWhenEditing.add(task.title);
+        intend(updateTask, editOf(task, { title: text('mine') }), options);
+      },
+      tick(options) {
+        const task = device.seen(taskIds[options.which]);
+        if (!intents.some(({ key }) => key === `setTaskStatus/${task.id}`)) intend(setTaskStatus, editOf(task, { status: 'done' }), options);
+      },
+      answer(options) {
+        const item = device.seen(itemIds[options.which]);
+        knownWhenEditing.add(item.value);
+        intend(answerItem, answerOf(item, caseId, text('mine')), options);
+      },
+      async colleague({ which: index, what }) {
+        const task = (await read('tasks')).find(({ id }) => id === taskIds[index]);
+        const item = (await readItems())[index];
+        const change = (values) => owner.patch(`/tasks/${task.id}`, { ...values, version: task.version });
+        const act = {
+          answer: () => answer(owner, item, text('theirs')),
+          delete: () => owner.delete(`/tasks/${task.id}`),
+          reopen: () => change({ status: 'todo' }),
+        };
+        // The device may get in between the colleague's read and write.
+        if (task) await (act[what]?.() ?? change({ [what]: text('theirs') })).catch((error) => expect(error.status).toBe(409));
+      },
+      faults: ({ faults }) => void (link.faults = [...faults]),
+      signal: ({ online }) => device.setOnline(online),
+      restart: device.restart,
+      sendAll: () => void device.outbox.sendAll(),
+      refetch,
+      pause: () => until(() => device.outbox.list().every(({ state }) => state !== 'sending')),
+    };
+    for (const next of script) await acts[next.name](next);
+
+    link.faults = [];
+    await device.setOnline(false);
+    await device.setOnline(true);
+    await device.idle();
+    await device.outbox.sendAll();
+    await device.idle();
+    await device.restart();
+
+    const listed = device.outbox.list();
+    const myLog = (await read('activity')).filter(({ actorMemberId }) => actorMemberId === ben.id);
+    const myChanges = myLog.flatMap(({ payload }) => Object.values(payload.changes ?? {}).map((change) => ({ ...change, taskId: payload.taskId })));
+    const stored = [...(await read('notes')), ...(await read('tasks')), ...(await owner.get('/cases?limit=200'))];
+    function arrivals({ kind, input, value }) {
+      if (!input.base) return stored.filter(({ body, title }) => (body ?? title) === value).length;
+      return myChanges.filter(({ to, taskId }) => to === value && (kind !== setTaskStatus || taskId === input.id)).length;
+    }
+    const lastOf = ({ key }) => intents.findLast((other) => other.key === key);
+    const entryOf = ({ key }) => listed.find(({ kind, input }) => `${kind}/${input.id}` === key);
+
+    for (const intent of intents) {
+      expect(arrivals(intent)).toBeLessThanOrEqual(1);
+      if (intent !== lastOf(intent)) continue;
+      const entry = entryOf(intent);
+      if (entry) expect(entry).toMatchObject({ state: 'refused', input: { values: intent.input.values }, refusal: { message: expect.any(String) } });
+      else expect([intent.value, arrivals(intent)]).toEqual([intent.value, 1]);
+      // What is listed as refused, with no word that it may have arrived, has not.
+      if (entry && !entry.sent) expect(arrivals(intent)).toBe(0);
+      // Only a colleague can stand in the way.
+      if (entry) expect(script.some(({ name }) => name === 'colleague')).toBe(true);
+    }
+    for (const { intent, status } of told) {
+      const thisOrLater = intents.slice(intents.indexOf(intent)).filter(({ key }) => key === intent.key);
+      if (status === 'done' && intent.input.base) expect(thisOrLater.some(arrivals)).toBe(true);
+      if (status === 'done' && !intent.input.base) expect(stored.some(({ id }) => id === intent.input.id)).toBe(true);
+    }
+    // None of a colleague's words were replaced unseen.
+    expect(myChanges.filter(({ from }) => from?.startsWith('theirs') && !knownWhenEditing.has(from))).toEqual([]);
+    await Promise.all(listed.map(device.outbox.discard));
+    await backend.moveClock(60_000);
+  }
+
+  await fc.assert(fc.asyncProperty(steps, day), {
+    seed: Number(process.env.SEED ?? 13),
+    numRuns: Number(process.env.RUNS ?? 25),
+    endOnFailure: true,
+  });
+}, 600_000);
