@@ -79,6 +79,8 @@ export async function startWorkers({ name, run, concurrency = 1 }) {
     try {
       await run(job.data);
     } catch (error) {
+      // What it was about has been deleted, perhaps with its whole organisation.
+      if (error.code === 'not_found') return;
       logFault(`job ${name}`, error);
       // pg-boss stores what is thrown, and the real error may quote someone's text.
       throw new Error('Failed; see the log');

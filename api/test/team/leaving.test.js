@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { hashEmail } from '../../src/crypto/masterKey.js';
+import { enqueue } from '../../src/db/jobQueue.js';
 import { runScript } from '../../src/db/migrate.js';
 import { asSystem, inAccounts, inOrganisation } from '../../src/db/scope.js';
 import { User } from '../../src/models/accounts.js';
 import { Invite } from '../../src/models/invite.js';
 import { respellAddresses } from '../../src/services/accounts/addresses.js';
 import { fileStore } from '../../src/services/media/files.js';
+import { INVITE_MAIL_JOB } from '../../src/services/team/inviteMail.js';
 import { eventually } from '../support/eventually.js';
 import { createTeam, newEmail, send, signIn } from '../support/people.js';
 import { examplesIn } from '../support/routeExamples.js';
@@ -56,6 +58,9 @@ test('the owner deletes the organisation by its name: key, rows and files go, an
   assert.equal((await send(server, 'GET', link.url)).status, 404);
   await assert.rejects(colleague.get('/cases'), { code: 'membership_ended' });
   assert.deepEqual((await colleague.get('/me')).memberships, []);
+  // A job that was still waiting ends quietly.
+  await asSystem(() => enqueue(INVITE_MAIL_JOB, { orgId, inviteId: caseId }));
+  await eventually(async () => (await rowsOf(`SELECT FROM pgboss.job WHERE data->>'inviteId' = '${caseId}' AND state = 'completed'`)).length > 0);
   // The removal of the old files would take the new ones.
   await assert.rejects(owner.post('/organisations', { id: orgId, name: 'Again', displayName: 'Olivia', timeZone: 'UTC' }), { code: 'id_in_use' });
 });

@@ -39,11 +39,7 @@ function composeMail(invite, inviter, { name, timeZone }) {
   };
 }
 
-// The invite, or its whole organisation, may have been deleted meanwhile.
-const withInvite = ({ orgId, inviteId }, work) =>
-  inOrganisation(orgId, async () => work(await Invite.get(inviteId))).catch((error) => {
-    if (error.code !== 'not_found') throw error;
-  });
+const withInvite = ({ orgId, inviteId }, work) => inOrganisation(orgId, async () => work(await Invite.get(inviteId)));
 
 /** Sends nothing for an invite that was cancelled or answered while its mail waited. The invite shows a mail that did not go. */
 export async function sendInviteMail(job) {
