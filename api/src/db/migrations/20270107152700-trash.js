@@ -37,11 +37,8 @@ export const up = (run) =>
          AND ("taskId" IS NULL OR EXISTS (SELECT FROM tasks t WHERE t.id = "taskId" AND t."orgId" = notifications."orgId" OFFSET 0)))
       WITH CHECK (true);
 
-    -- Lists do not have to step over a full trash, and the workload is still counted from its index alone. A status is never null:
-    -- naming it keeps these indexes to queries that name one. Without statistics the planner takes them for tiny, and would look up ids there.
-    DROP INDEX cases_by_updated, cases_by_due, tasks_by_assignee;
-    CREATE INDEX cases_by_updated ON cases ("orgId", status, "updatedAt", "refNumber") WHERE trashed IS NULL AND status IS NOT NULL;
-    CREATE INDEX cases_by_due ON cases ("orgId", status, "dueOrder", "refNumber") WHERE trashed IS NULL AND status IS NOT NULL;
+    -- The workload is still counted from its index alone.
+    DROP INDEX tasks_by_assignee;
     CREATE INDEX tasks_by_assignee ON tasks ("orgId", "assigneeMemberId", "dueOrder", "createdAt", id) INCLUDE (urgent, trashed) WHERE pending;
 
     CREATE TABLE trash_entries (
@@ -63,6 +60,11 @@ export const up = (run) =>
     CREATE INDEX trash_by_age ON trash_entries ("deletedAt");
     CALL belong_to_case('trash_entries');
 
-    -- Until then the planner would assume that nearly every row is in the trash.
-    ANALYZE cases (trashed), tasks (trashed), notes (trashed), media_items (trashed), activity_entries (trashed), checklist_items (trashed);
+    -- Until then the planner would assume that nearly every row is in the trash. Empty tables are left alone: once it knows them to be
+    -- empty, it finds every index equally good, and prepared statements keep that choice while the table grows.
+    DO $$ DECLARE target regclass; BEGIN
+      FOR target IN SELECT polrelid FROM pg_policy JOIN pg_class ON pg_class.oid = polrelid WHERE polname = 'outside_trash' AND reltuples > 0 LOOP
+        EXECUTE format('ANALYZE %s (trashed)', target);
+      END LOOP;
+    END $$;
   `);
