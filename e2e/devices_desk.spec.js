@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button, heading } from './support/locators.js';
-import { openSection, signInWithCode } from './support/steps.js';
+import { openSection, signInWithCode, storedText } from './support/steps.js';
 
 async function teamWithCases(createTeam) {
   const { owner } = await createTeam();
@@ -166,7 +166,8 @@ test('a covered list keeps its place and its few rows while it changes @long', a
   await button(page, /Inspection 28/).click();
   await expect(heading(page, 'Inspection 28')).toBeVisible();
 
-  await Promise.all([page.waitForResponse(/\/cases\?sort=/), owner.post('/cases', { title: 'Boiler service' })]);
+  await owner.post('/cases', { title: 'Boiler service' });
+  await expect.poll(() => storedText(page)).toContain('Boiler service');
   await page.goBack();
 
   await expect(button(page, /Inspection 28/)).toBeInViewport();

@@ -74,7 +74,14 @@ test('a screen that fails to draw offers a way back', async ({ createTeam, open 
   const { owner } = await createTeam();
   const page = await open(owner, { serviceWorkers: 'block' });
   await expect(page.getByText('No cases yet')).toBeVisible();
-  await page.route('**/invites', (route) => route.fulfill({ json: { ok: true, data: [null] } }));
+  await page.route('**/sync', async (route) => {
+    const json = await (await route.fetch()).json();
+    route
+      .request()
+      .postDataJSON()
+      .reads.forEach((read, at) => read.route === '/invites' && (json.data[at] = { value: [null] }));
+    await route.fulfill({ json });
+  });
   await page.getByRole('tab', { name: 'Team' }).click();
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await expectAccessible(page);

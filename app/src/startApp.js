@@ -1,17 +1,17 @@
 import { watchForNewVersion } from './platform/appVersion';
 import { startShortcuts } from './platform/keyboard';
 import { followLinksToOtherOrganisations } from './queries/otherOrganisations';
-import { startSavingAhead } from './queries/saveAhead';
 import { newVersionReady } from './services/device/appVersion';
 import { startCrashReports } from './services/crashReports/crashReports';
 import { startLinks } from './services/device/links';
 import { followNotifications, startNotifications } from './services/notifications/notifications';
 import { startSession } from './services/session/session';
+import { keepForOffline } from './services/sync/keptFiles';
 import { startUploads } from './services/uploads/uploads';
 import { followMemberships, startFailure } from './services/session/workspace';
 
 /** Each starts with `{ member, queryClient, savedReads, onLiveChanges }` when a membership becomes active, and returns its stop function. */
-const membershipServices = [startUploads, startSavingAhead, followNotifications, followLinksToOtherOrganisations];
+const membershipServices = [startUploads, keepForOffline, followNotifications, followLinksToOtherOrganisations];
 
 /** Starts all that runs outside React, and resolves a function that stops it. */
 export async function startApp() {

@@ -14,6 +14,7 @@ export function createApp(routes) {
   const app = express();
   app.set('trust proxy', config.trustProxy);
   app.set('etag', false);
+  app.locals.routes = routes;
   app.disable('x-powered-by');
   if (config.logRequests) app.use(morgan(requestLine));
 

@@ -4,14 +4,18 @@ import { WebSocketServer } from 'ws';
 import * as z from 'zod';
 import { broadcasts } from '../db/broadcast.js';
 import { asMember, readAccessToken } from '../services/accounts/sessions.js';
+import { readChangedCases } from '../services/sync/heldCases.js';
+import { logFault } from '../support/log.js';
 
 const GREETING_WAIT_MS = 10_000;
 const PING_MS = 25_000;
 const CLOSE = { goingAway: 1001, tryAgainLater: 1013, sessionRefused: 4401, membershipEnded: 4403 };
 
-const greetingSchema = z.object({ accessToken: z.string(), memberId: uuid('Member').nullish() });
+const greetingSchema = z.object({ accessToken: z.string(), memberId: uuid('Member').nullish(), withCases: z.boolean().optional() });
 
 const send = (socket, message) => socket.send(JSON.stringify(message));
+
+const noteFault = (error) => void (error instanceof Refusal || logFault('a live update', error));
 
 /** The member that a socket stands for; or undefined, with the socket closed, when the database no longer agrees. */
 async function confirm(socket) {
@@ -23,15 +27,17 @@ async function confirm(socket) {
   }
 }
 
-/** Serves /live, which tells each device the ids of what changed in its organisation. Returns a function that closes it. */
+/** Serves /live, which tells each device what changed in its organisation. Returns a function that closes it. */
 export function serveLiveUpdates(httpServer) {
   const server = new WebSocketServer({ server: httpServer, path: '/live', maxPayload: 4096 });
   const socketsByOrganisation = new Map();
+  const unsentByOrganisation = new Map();
   const greeted = () => [...socketsByOrganisation.values()].flatMap((sockets) => [...sockets]);
 
   async function greet(socket, text) {
     try {
-      const { accessToken, memberId } = greetingSchema.parse(JSON.parse(text));
+      const { accessToken, memberId, withCases } = greetingSchema.parse(JSON.parse(text));
+      socket.withCases = withCases;
       socket.caller = { ...readAccessToken(accessToken), memberId };
     } catch {
       return socket.close(CLOSE.sessionRefused);
@@ -59,19 +65,36 @@ export function serveLiveUpdates(httpServer) {
   const resync = async (socket) => (await confirm(socket)) && send(socket, { type: 'resync' });
   const resyncAll = () => greeted().forEach(resync);
 
-  async function deliver(socket, changes) {
+  async function deliver(socket, changes, current) {
     const { memberId } = socket.caller;
-    if (changes.some(({ type, id }) => type === 'member' && id === memberId) && !(await confirm(socket))) return;
+    const isShown = socket.withCases && current;
+    const isInDoubt = (isShown && !current.mayHear(socket.caller)) || changes.some(({ type, id }) => type === 'member' && id === memberId);
+    if (isInDoubt && !(await confirm(socket))) return;
     const visible = changes.filter(({ onlyFor }) => !onlyFor || onlyFor === memberId);
-    if (visible.length > 0) send(socket, { type: 'changes', changes: visible });
+    if (visible.length > 0) send(socket, { type: 'changes', changes: visible, ...(isShown && { cases: current.cases, counts: current.counts }) });
+  }
+
+  /** Cases are read once for all devices, and one batch after the other, so that an older record never follows a newer one. */
+  async function deliverInTurn(orgId, unsent) {
+    unsentByOrganisation.set(orgId, unsent);
+    while (unsent.length > 0) {
+      const changes = unsent.splice(0);
+      const sockets = [...(socketsByOrganisation.get(orgId) ?? [])];
+      const callers = sockets.filter(({ withCases }) => withCases).map(({ caller }) => caller);
+      const caseIds = [...new Set(changes.flatMap(({ caseId }) => caseId ?? []))];
+      // Without the records, devices fetch what the ids name.
+      const current = callers.length > 0 && caseIds.length > 0 && (await readChangedCases(orgId, caseIds, callers).catch(noteFault));
+      await Promise.all(sockets.map((socket) => deliver(socket, changes, current)));
+    }
+    unsentByOrganisation.delete(orgId);
   }
 
   function onBroadcast({ userId, orgId, changes, resync: tooMany }) {
     if (userId) greeted().forEach((socket) => socket.caller.userId === userId && confirm(socket));
-    for (const socket of socketsByOrganisation.get(orgId) ?? []) {
-      deliver(socket, changes);
-      if (tooMany) send(socket, { type: 'resync' });
-    }
+    if (!socketsByOrganisation.has(orgId)) return;
+    if (unsentByOrganisation.has(orgId)) unsentByOrganisation.get(orgId).push(...changes);
+    else deliverInTurn(orgId, [...changes]);
+    if (tooMany) socketsByOrganisation.get(orgId).forEach((socket) => send(socket, { type: 'resync' }));
   }
 
   // A socket lasts no longer than its token, which bounds the harm of a lost broadcast.

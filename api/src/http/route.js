@@ -3,7 +3,8 @@
  *
  * Options:
  * - `access`: 'member' (the default), 'user' (signed in, with or without an organisation), 'signed' (a member, through a signed address)
- *   or 'public'. All but 'public' run their handler in one transaction, which commits before the reply. A member's GET can only read.
+ *   or 'public'. All but 'public' run their handler in one transaction, which commits before the reply.
+ * - `onlyReads`: the default for a GET. A member's request then cannot write, sees one moment, and gets a compressed reply.
  * - `body`, `query`: zod schemas. Path parameters named `id` or `…Id` must be UUIDs.
  * - `status`: of success. `paged`: the handler returns `{ data, nextCursor }`. `bodyLimit`: in bytes.
  * - For the OpenAPI file, `reply`: the schema of `data`, or of each record on a page; `produces`: the media type of a reply that is not JSON.
@@ -13,5 +14,5 @@
  */
 export function route(signature, options, handle) {
   const [method, path] = signature.split(' ');
-  return { access: 'member', status: 200, bodyLimit: 100 * 1024, ...options, signature, method, path, handle };
+  return { access: 'member', onlyReads: method === 'GET', status: 200, bodyLimit: 100 * 1024, ...options, signature, method, path, handle };
 }

@@ -2,6 +2,7 @@ import { errors } from '@teamcase/domain/errors';
 import { parse, uuid } from '@teamcase/domain/fields';
 import express from 'express';
 import * as z from 'zod';
+import { compressReplies } from '../middleware/compressReplies.js';
 import { identifyCaller } from '../middleware/identifyCaller.js';
 import { createRateLimits } from '../middleware/rateLimits.js';
 import { successJson } from './replyJson.js';
@@ -24,11 +25,11 @@ function readBody(schema, { body = {}, headers }) {
   return parse(schema, body);
 }
 
-async function runHandler({ method, access, streams, handle }, request) {
+async function runHandler({ onlyReads, access, streams, handle }, request) {
   const { caller } = request;
   if (access === 'public') return handle(request);
   if (access === 'user') return asUser(caller, () => handle(request));
-  const options = { readOnly: method === 'GET' };
+  const options = { readOnly: onlyReads };
   if (!streams) return asMember(caller, (member) => handle({ member, ...request }), options);
   const member = await asMember(caller, (found) => found, options);
   return handle({ member, asMember: (work) => asMember({ ...caller, memberId: member.id }, work, options), ...request });
@@ -47,6 +48,7 @@ function respond(definition) {
     });
     if (res.headersSent) return;
     const reply = Buffer.from(successJson(definition.paged ? result : { data: result }));
+    res.locals.holdsSignedAddress = !!req.headers['accept-encoding'] && reply.includes('&signature=');
     res.writeHead(definition.status, { 'Content-Type': 'application/json; charset=utf-8', 'Content-Length': reply.length }).end(reply);
   };
 }
@@ -59,9 +61,11 @@ export function createRouter(definitions) {
   const routers = new Map(definitions.map(({ path }) => [firstSegment(path), express.Router()]));
   // Fewer parameters first, so that /cases/counts is not taken for /cases/:id.
   for (const definition of definitions.toSorted((a, b) => parameterNames(a.path).length - parameterNames(b.path).length)) {
-    const { method, path, access, body, bodyLimit } = definition;
+    const { method, path, access, body, bodyLimit, onlyReads, produces } = definition;
+    const compress = access === 'member' && onlyReads && !produces ? [compressReplies] : [];
     const readJson = body ? [express.json({ limit: bodyLimit })] : [];
-    routers.get(firstSegment(path))[method.toLowerCase()](path, identifyCaller[access], rateLimits[access], ...readJson, respond(definition));
+    const router = routers.get(firstSegment(path));
+    router[method.toLowerCase()](path, identifyCaller[access], rateLimits[access], ...readJson, ...compress, respond(definition));
   }
   return (req, res, next) => {
     const router = routers.get(firstSegment(req.path));

@@ -4,6 +4,7 @@ import { DataTypes } from 'sequelize';
 import { beforeCommit, now, query, queryColumn, runEarly, write } from '../db/scope.js';
 import { empty, join, ofCase, ownRows, raw, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
+import { noteRevised } from './caseRevision.js';
 import { searchedAs } from './searchBacklog.js';
 
 const { ARRAY, BOOLEAN, DATE, DATEONLY, INTEGER, TEXT, UUID } = DataTypes;
@@ -42,9 +43,9 @@ const taskSummary = (caseId) => sql`
 
 function settle(caseId, { touchedAt = null, tasksChanged }) {
   write(sql`
-    UPDATE cases SET "updatedAt" = greatest("updatedAt", ${touchedAt})
+    UPDATE cases SET "updatedAt" = greatest("updatedAt", ${touchedAt}), revision = DEFAULT
       ${tasksChanged ? sql`, ${taskSummary(caseId)}` : empty}
-    WHERE ${ownRows()} AND id = ${caseId} ${tasksChanged ? empty : sql`AND "updatedAt" < ${touchedAt}`}`);
+    WHERE ${ownRows()} AND id = ${caseId}`);
 }
 
 const owedKey = (caseId) => `case ${caseId}`;
@@ -52,9 +53,10 @@ const owedKey = (caseId) => `case ${caseId}`;
 /** What the transaction owes the case's row. It is paid in one write, however much was done in the case. */
 const owedTo = (caseId) => beforeCommit(owedKey(caseId), (owed) => settle(caseId, owed));
 
-/** Moves the case's `updatedAt`, and recounts its tasks if they changed. */
+/** Moves the case's `updatedAt` and revision, and recounts its tasks if they changed. */
 export function touchCase(caseId, { tasksChanged = false } = {}) {
   const owed = owedTo(caseId);
+  noteRevised(caseId);
   owed.touchedAt = now();
   owed.tasksChanged ||= tasksChanged;
 }

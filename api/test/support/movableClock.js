@@ -8,8 +8,9 @@ if (isMainThread && process.env.MOVABLE_CLOCK) {
   let offset = 0;
   shiftClock(() => offset);
 
-  process.on('message', (message) => {
-    offset = message.clockOffset;
+  process.on('message', async (message) => {
+    offset = message.clockOffset ?? offset;
+    if (message.cases) await (await import('./rewindCases.js'))[message.cases]();
     process.send(message);
   });
   // A test run that was interrupted leaves no server behind.

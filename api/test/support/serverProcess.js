@@ -50,6 +50,12 @@ export async function startServerProcess(settings, options) {
     now: () => Date.now() + clockOffset,
     moveClock: (milliseconds) => setClockOffset(clockOffset + milliseconds),
     resetClock: () => setClockOffset(0),
+    /** Copies all cases, and resolves a function that puts the copy back, as restoring a backup would. */
+    async rememberCases() {
+      const ask = (cases) => child.send({ cases }) && once(child, 'message');
+      await ask('remember');
+      return () => ask('rewind');
+    },
     /** Resolves `{ status, output }`. */
     stop(signal = 'SIGTERM') {
       child.kill(signal);

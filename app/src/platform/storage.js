@@ -11,9 +11,20 @@ async function withRest(key, text, part = 1) {
   return text?.length === ROW_LENGTH ? text + (await withRest(key, await rows.getItem(rowOf(key, part)), part + 1)) : text;
 }
 
-async function removeMany(keys) {
-  const removed = new Set(keys);
-  await rows.removeMany((await rows.getAllKeys()).filter((row) => removed.has(keyOf(row))));
+/** Listing every row would cost more the more there are, so this asks only whether each value goes on. */
+async function removeMany(keys, part = 0) {
+  const continued = await rows.getMany(keys.map((key) => rowOf(key, part + 1)));
+  const longer = keys.filter((key) => typeof continued[rowOf(key, part + 1)] === 'string');
+  await rows.removeMany(keys.map((key) => rowOf(key, part)));
+  if (longer.length > 0) await removeMany(longer, part + 1);
+}
+
+function setMany(texts) {
+  const parts = {};
+  for (const [key, text] of Object.entries(texts)) {
+    for (let part = 0; part * ROW_LENGTH <= text.length; part += 1) parts[rowOf(key, part)] = text.slice(part * ROW_LENGTH, (part + 1) * ROW_LENGTH);
+  }
+  return rows.setMany(parts);
 }
 
 export const storage = {
@@ -22,11 +33,8 @@ export const storage = {
     const starts = await rows.getMany(keys);
     return Object.fromEntries(await Promise.all(keys.map(async (key) => [key, await withRest(key, starts[key])])));
   },
-  setItem(key, text) {
-    const parts = {};
-    for (let part = 0; part * ROW_LENGTH <= text.length; part += 1) parts[rowOf(key, part)] = text.slice(part * ROW_LENGTH, (part + 1) * ROW_LENGTH);
-    return rows.setMany(parts);
-  },
+  setItem: (key, text) => setMany({ [key]: text }),
+  setMany,
   getAllKeys: async () => (await rows.getAllKeys()).filter((row) => row === keyOf(row)),
   removeItem: (key) => removeMany([key]),
   removeMany,

@@ -1,7 +1,6 @@
 import { http } from '../services/network/http';
 import { openOnceSwitched } from '../services/device/links';
 import { session, switchMembership } from '../services/session/session';
-import { caseQuery } from './cases';
 
 /** A link does not say which organisation its case is in. When it is in another of mine, the app goes there. Returns stop. */
 export function followLinksToOtherOrganisations({ member, queryClient }) {
@@ -15,7 +14,7 @@ export function followLinksToOtherOrganisations({ member, queryClient }) {
   return queryClient.getQueryCache().subscribe(({ query, action }) => {
     const caseId = query.meta?.caseId;
     const wasNeverHere = action?.error?.status === 404 && query.state.data === undefined && query.isActive();
-    if (!wasNeverHere || query !== queryClient.getQueryCache().find({ queryKey: caseQuery(caseId).queryKey })) return;
+    if (!wasNeverHere || query.meta?.read !== 'case') return;
     for (const other of session.get().memberships) if (other.id !== member.id) lookIn(other, caseId);
   });
 }

@@ -1,16 +1,8 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { http } from '../services/network/http';
-import { keys } from '../services/sync/keys';
 import { useConfirmed } from './confirmed';
-import { joinPages, pagedQuery } from './paging';
+import { usePagedRead } from './useRead';
 
-export const useShareLinks = (caseId) =>
-  useInfiniteQuery({
-    queryKey: keys.shareLinks(caseId),
-    ...pagedQuery(`/cases/${caseId}/share-links`),
-    select: joinPages,
-    meta: { watches: ['shareLink'], caseId },
-  });
+export const useShareLinks = (caseId) => usePagedRead('shareLinks', caseId);
 
 export function useShareLinkActions(caseId) {
   const { put } = useConfirmed();

@@ -1,31 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
 import { http } from '../services/network/http';
 import { cancelInvite, changeRole, removeMember, resendInvite } from '../services/outbox/kinds/team';
 import { reloadSessionQuietly } from '../services/session/session';
-import { keys } from '../services/sync/keys';
 import { useConfirmed } from './confirmed';
 import { useOutbox } from './outbox';
 import { useMember } from './session';
+import { useRead } from './useRead';
 
-const invitesQuery = {
-  queryKey: keys.invites(),
-  queryFn: ({ signal }) => http.get('/invites', undefined, { signal }),
-  meta: { watches: ['invite'] },
-};
-
-export const useInvites = () => useQuery(invitesQuery);
+export const useInvites = () => useRead('invites');
 
 /** `{ cases, tasks }` that would be handed over if this member left now. */
-export const useOpenWork = (memberId) =>
-  useQuery({
-    queryKey: keys.openWork(memberId),
-    queryFn: ({ signal }) => http.get(`/members/${memberId}/open-work`, undefined, { signal }),
-    gcTime: 0,
-    meta: { saved: false },
-  });
+export const useOpenWork = (memberId) => useRead('openWork', memberId, { gcTime: 0 });
 
-export const useTimeZones = () =>
-  useQuery({ queryKey: keys.timeZones(), queryFn: ({ signal }) => http.get('/time-zones', undefined, { signal }), staleTime: Infinity });
+export const useTimeZones = () => useRead('timeZones', undefined, { staleTime: Infinity });
 
 /** Each resolves once the lists show its result. They are read again after a refusal too, which mostly means that they were out of date. */
 export function useTeamActions() {

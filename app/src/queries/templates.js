@@ -1,13 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { http } from '../services/network/http';
-import { keys } from '../services/sync/keys';
+import { useRead } from './useRead';
 
-const meta = { watches: ['template'] };
+export const useTemplates = () => useRead('templates');
 
-export const templatesQuery = { queryKey: keys.templates(), queryFn: ({ signal }) => http.get('/templates', undefined, { signal }), meta };
-
-const templateQuery = (id) => ({ queryKey: keys.template(id), queryFn: ({ signal }) => http.get(`/templates/${id}`, undefined, { signal }), meta });
-
-export const useTemplates = () => useQuery(templatesQuery);
-
-export const useTemplate = (id) => useQuery({ ...templateQuery(id), enabled: !!id });
+export const useTemplate = (id) => useRead('template', id, { enabled: !!id });

@@ -2,7 +2,6 @@
 // time, and a permission or version that was checked still holds at the commit.
 import { formatRefCode } from '@teamcase/domain/cases';
 import { errors } from '@teamcase/domain/errors';
-import { currentScope } from '../../db/scope.js';
 import { Case, CASE_LOCK, lockParentCase } from '../../models/case.js';
 import { withExtras } from '../../http/replyJson.js';
 import { signAddress } from '../common/signedAddresses.js';
@@ -31,6 +30,6 @@ export function requireVersion(record, version, present = (value) => value) {
 /** The case with what a reply shows beside its columns. `matchedIn` is for search results. */
 export function presentCase(caseRecord, matchedIn) {
   const { refNumber, coverMediaId: mediaId } = caseRecord;
-  const cover = mediaId && currentScope().member ? { mediaId, thumbnailUrl: signAddress(`/files/${mediaId}/thumbnail`).url } : null;
+  const cover = mediaId ? { mediaId, thumbnailUrl: signAddress(`/files/${mediaId}/thumbnail`).url } : null;
   return withExtras(caseRecord, { refCode: formatRefCode(refNumber), cover, matchedIn });
 }

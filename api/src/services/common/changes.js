@@ -1,5 +1,6 @@
 import { broadcast } from '../../db/broadcast.js';
 import { afterCommit, currentScope } from '../../db/scope.js';
+import { reviseCase } from '../../models/caseRevision.js';
 
 // Changes are gathered briefly and sent after their commit. A NOTIFY inside the transaction would make all commits queue for one lock.
 const GATHER_MS = 20;
@@ -18,9 +19,14 @@ function flush(orgId) {
   return broadcast({ orgId, resync: true, changes: changes.filter(({ type }) => type === 'member').slice(0, MOST_CHANGES) });
 }
 
-/** Tells the organisation's open devices that a record changed, by id only: `{ type, id, caseId?, onlyFor?: memberId }`. */
+/**
+ * Tells the organisation's devices that a record changed: `{ type, id, caseId?, onlyFor?: memberId }`. Those that are open hear of it now,
+ * and the others by the case's revision.
+ */
 export function announce(change) {
   const { orgId } = currentScope();
+  // Links are no part of a case on a device, and a visit counts without locking the case.
+  if (change.caseId && change.type !== 'shareLink') reviseCase(change.caseId);
   afterCommit(() => {
     if (!gathered.has(orgId)) gathered.set(orgId, { byRecord: new Map(), timer: setTimeout(flush, GATHER_MS, orgId) });
     gathered.get(orgId).byRecord.set(`${change.type} ${change.id}`, change);

@@ -9,12 +9,16 @@ const SIGNED = /^(.+[?&]grant=([\w-]+)\.([\w-]+)\.(\d+))&signature=([\w-]{43})$/
 
 const sign = (text) => masterKeyring.hash('signed address', text);
 
+/** For the rest of this scope, addresses are null. They differ at each signing, which would make every record look changed. */
+export const leaveAddressesOut = () => (currentScope().withoutAddresses = true);
+
 /**
  * An address for a route with `access: 'signed'`, which a browser can open without a token. For five minutes it stands for the present
  * member, on this path and query alone, and only while their session and membership last.
  */
 export function signAddress(pathAndQuery) {
-  const { sessionId, member } = currentScope();
+  const { sessionId, member, withoutAddresses } = currentScope();
+  if (withoutAddresses || !member) return { url: null, expiresAt: null };
   const expires = now().getTime() + LIFETIME_MS;
   const granted = `${pathAndQuery}${pathAndQuery.includes('?') ? '&' : '?'}grant=${sessionId}.${member.id}.${expires}`;
   return { url: `${config.publicUrl}${granted}&signature=${sign(granted)}`, expiresAt: new Date(expires) };

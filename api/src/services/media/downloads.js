@@ -16,6 +16,12 @@ function requireVariant(item, variant) {
 
 export const signDownload = async (mediaId, variant) => signVariant(requireVariant(await MediaItem.get(mediaId), variant), variant);
 
+/** `{ id, url }` for each of these items that exists and has the variant. */
+export async function signDownloads({ ids, variant }) {
+  const items = [...(await MediaItem.findEach(ids)).values()].filter(({ state, parts }) => state === 'ready' && Object.hasOwn(parts, variant));
+  return items.map((item) => ({ id: item.id, url: signVariant(item, variant).url }));
+}
+
 /**
  * One variant of an item as `{ fileName, mimeType, size, inline, read(range?) }`. Call this inside a scope and `read` after it has ended:
  * `read` yields the decrypted bytes. Only our own pictures are `inline`, so that nothing a person uploaded is ever shown on our origin.

@@ -12,6 +12,8 @@ function openShelf(backing, prefix, upgrades = []) {
   const listRows = async () => (await backing.getAllKeys()).filter((row) => row.startsWith(prefix));
   const keyOf = (row) => row.slice(prefix.length);
 
+  const encode = async ([key, value]) => [prefix + key, await seal(prefix + key, JSON.stringify({ format, value }))];
+
   async function decode(row, stored) {
     const text = stored && (await unseal(row, stored));
     const envelope = text ? JSON.parse(text) : null;
@@ -28,7 +30,10 @@ function openShelf(backing, prefix, upgrades = []) {
 
   return {
     get: (key) => inTurn(async () => decode(prefix + key, await backing.getItem(prefix + key))),
-    set: (key, value) => inTurn(async () => backing.setItem(prefix + key, await seal(prefix + key, JSON.stringify({ format, value })))),
+    set: (key, value) => inTurn(async () => backing.setItem(...(await encode([key, value])))),
+    /** Takes `[key, value]` pairs, and stores all or none. */
+    setMany: (pairs) => inTurn(async () => backing.setMany(Object.fromEntries(await Promise.all(pairs.map(encode))))),
+    removeMany: (keys) => inTurn(() => backing.removeMany(keys.map((key) => prefix + key))),
     remove: (key) => inTurn(() => backing.removeItem(prefix + key)),
     keys: () => inTurn(async () => (await listRows()).map(keyOf)),
     entries: (keys) => inTurn(async () => readRows(keys ? keys.map((key) => prefix + key) : await listRows())),

@@ -69,6 +69,8 @@ function openShelf(memberId) {
     const knownMissing = item.hasThumbnail && savedNames?.has(nameOf(item.id)) === false;
     const saved = knownMissing ? null : await fileStore.find(folder, nameOf(item.id));
     if (saved || !item.hasThumbnail) return { source: saved, kept: saved };
+    // Asked for before the wait, together with its neighbours'.
+    if (!item.thumbnailUrl) await addressOf(item, 'thumbnail');
     // What has scrolled out of sight while it waited is skipped.
     const fetched = await inDownloadTurn(() => (isWanted() && !wiped ? fetchThumbnail(item) : null));
     return { source: fetched, kept: fetched && keep(item.id, fetched) };

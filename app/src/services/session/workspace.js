@@ -2,9 +2,10 @@ import { checkForNewVersion } from '../../platform/appVersion';
 import { createStore } from '../common/createStore';
 import { outboxOf, startOutboxes } from '../outbox/outboxes';
 import { confirmedReads } from '../sync/confirmed';
+import { createFreshness } from '../sync/freshness';
 import { startLive } from '../sync/live';
 import { createQueryClient } from '../sync/queryClient';
-import { createRefetcher } from '../sync/refetcher';
+import { readOptions } from '../sync/readOptions';
 import { openSavedReads } from '../sync/savedReads';
 import { reloadSessionQuietly, session } from './session';
 
@@ -15,16 +16,17 @@ export const workspaceStore = createStore(null);
 export const startFailure = createStore(null);
 
 function followChanges(member, queryClient, latestChanges) {
-  const refetcher = createRefetcher(queryClient);
+  const freshness = createFreshness(queryClient, member);
   const concernsMe = ({ type, id }) => type === 'organisation' || (type === 'member' && id === member.id);
   const stopLive = startLive(member.id, {
-    onChanges(changes) {
-      refetcher.applyChanges(changes);
+    onChanges(message) {
+      const { changes } = message;
+      freshness.applyChanges(message);
       latestChanges.set(changes);
       if (changes.some(concernsMe)) reloadSessionQuietly();
     },
     onResync() {
-      refetcher.refetchAll();
+      freshness.outdateAll();
       latestChanges.set([{ type: 'resync' }]);
       reloadSessionQuietly();
       // Updating the server drops every socket.
@@ -34,17 +36,17 @@ function followChanges(member, queryClient, latestChanges) {
   });
   return () => {
     stopLive();
-    refetcher.stop();
+    freshness.stop();
   };
 }
 
 function openWorkspace(member, services) {
   const queryClient = createQueryClient();
-  const savedReads = openSavedReads(member.id, queryClient);
+  const savedReads = openSavedReads(member.id, queryClient, readOptions);
   const stops = [savedReads.close, startOutboxes(member.id, confirmedReads(queryClient, member.id))];
   let open = true;
 
-  Promise.all([outboxOf(member.id), savedReads.firstRestored]).then(([outbox]) => {
+  outboxOf(member.id).then((outbox) => {
     if (!open) return;
     const latestChanges = createStore([]);
     const context = { member, queryClient, savedReads, onLiveChanges: latestChanges.subscribe };

@@ -1,12 +1,14 @@
 import { itemsOf } from '@teamcase/domain/checklists';
 import { ignore } from '../../utils/ignore';
-import { changeMediaList } from '../media/mediaList';
 import { thumbnailsOf } from '../media/thumbnails';
+import { forgetCases } from './forgetCases';
 import { keys } from './keys';
-import { recordsOf, updateLists } from './lists';
+import { editReads, newer, updateLists } from './lists';
+import { readOptions } from './readOptions';
+import { isOfCase } from './reads';
 
 const without = (records, { id }) => records.filter((record) => record.id !== id);
-const merged = (records, changed) => records.map((record) => (record.id === changed.id ? { ...record, ...changed } : record));
+const merged = (records, changed) => records.map((record) => (record.id === changed.id ? newer(record, changed) : record));
 const holds = (records, { id }) => records.some((record) => record.id === id);
 
 export function placeAfter(tasks, taskId, afterTaskId) {
@@ -30,91 +32,85 @@ export function withNewer(checklist, items) {
  */
 export function confirmedReads(queryClient, memberId) {
   const outdate = (...queryKeys) => Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
-  const outdateSummaries = (caseId) => void outdate(keys.allCases(), keys.case(caseId), keys.activity(caseId), keys.allTasks());
+  const sumsUpCases = ({ meta }) => meta?.read && !isOfCase(meta.read) && ['case', 'task'].some((type) => meta.watches.includes(type));
 
-  function changeTasks(caseId, change) {
-    const queryKey = keys.caseTasks(caseId);
-    queryClient.setQueryData(queryKey, (tasks) => tasks && change(tasks));
-    // A read that set out before the write would bring the old tasks back.
-    queryClient.invalidateQueries({ queryKey, refetchType: queryClient.isFetching({ queryKey }) ? 'all' : 'none' });
+  function outdateSummaries(caseId) {
+    queryClient.invalidateQueries({ predicate: sumsUpCases });
+    outdate(keys.case(caseId), keys.activity(caseId));
   }
 
-  function changePages(queryKey, caseId, change) {
-    updateLists(queryClient, queryKey, change);
-    outdate(queryKey);
+  function changePart(name, caseId, change) {
+    updateLists(queryClient, keys[name](caseId), change);
+    queryClient.invalidateQueries({ queryKey: keys[name](caseId), refetchType: 'none' });
     outdateSummaries(caseId);
+  }
+
+  /** For a read that a screen may be about to show for the first time. */
+  function putWhole(name, argument, change) {
+    const query = queryClient.getQueryCache().build(queryClient, readOptions(name, argument));
+    if (query.state.data === undefined) query.setData(change(), { manual: true });
+    editReads(queryClient, query.queryKey, change);
   }
 
   const put = {
     case(record) {
-      queryClient.setQueryData(keys.case(record.id), record);
-      updateLists(queryClient, keys.caseList(), (cases) => merged(cases, record));
+      putWhole('case', record.id, (shown) => newer(shown, record));
+      for (const queryKey of [keys.caseList(), keys.heldCases()]) updateLists(queryClient, queryKey, (cases) => merged(cases, record));
       outdateSummaries(record.id);
     },
     task(task) {
-      changeTasks(task.caseId, (tasks) => (holds(tasks, task) ? merged(tasks, task) : [...tasks, task]));
       updateLists(queryClient, keys.openTasks(), (tasks) => merged(tasks, task));
-      outdateSummaries(task.caseId);
+      changePart('caseTasks', task.caseId, (tasks) => (holds(tasks, task) ? merged(tasks, task) : [...tasks, task]));
     },
-    taskOrder: ({ id, caseId, afterTaskId }) => changeTasks(caseId, (tasks) => placeAfter(tasks, id, afterTaskId)),
+    taskOrder: ({ id, caseId, afterTaskId }) => changePart('caseTasks', caseId, (tasks) => placeAfter(tasks, id, afterTaskId)),
     note(note) {
-      const unpinned = (other) => (note.pinned && other.pinned ? { ...other, pinned: false } : other);
-      // It goes into every page, since joining the pages keeps one copy.
-      changePages(keys.notes(note.caseId), note.caseId, (notes) => [note, ...without(notes, note).map(unpinned)]);
+      const unpinned = (other) => (note.pinned && other.pinned && other.id !== note.id ? { ...other, pinned: false } : other);
+      const inOrder = (notes) => notes.map(unpinned).sort((a, b) => b.pinned - a.pinned || b.ordinal - a.ordinal);
+      changePart('notes', note.caseId, (notes) => inOrder(holds(notes, note) ? merged(notes, note) : [note, ...notes]));
     },
     checklist({ caseId, checklist }) {
-      queryClient.setQueryData(keys.checklist(caseId), (shown) => withNewer(checklist, itemsOf(shown)));
+      putWhole('checklist', caseId, (shown) => withNewer(checklist, itemsOf(shown)));
       outdateSummaries(caseId);
     },
     answers({ caseId, items }) {
-      queryClient.setQueryData(keys.checklist(caseId), (checklist) => withNewer(checklist, items));
+      editReads(queryClient, keys.checklist(caseId), (checklist) => withNewer(checklist, items));
       // For its count of unanswered items. Refetching every list at each tap would slow the next one, so live updates do that.
       outdate(keys.case(caseId));
     },
-    media: (item) => changeMediaList(queryClient, item.caseId, (items) => merged(items, item)),
+    media: (item) => changePart('media', item.caseId, (items) => merged(items, item)),
     mediaFolder({ caseId, mediaIds, folderId }) {
       const moved = new Set(mediaIds);
-      changeMediaList(queryClient, caseId, (items) => items.map((item) => (moved.has(item.id) ? { ...item, folderId } : item)));
+      changePart('media', caseId, (items) => items.map((item) => (moved.has(item.id) ? { ...item, folderId } : item)));
     },
-    folder: ({ caseId }) => outdate(keys.folders(caseId)),
-    shareLink: (link) =>
-      changePages(keys.shareLinks(link.caseId), link.caseId, (links) => (holds(links, link) ? merged(links, link) : [link, ...links])),
+    folder: ({ caseId }) => outdate(keys.folders(caseId), keys.media(caseId)),
+    shareLink: (link) => changePart('shareLinks', link.caseId, (links) => (holds(links, link) ? merged(links, link) : [link, ...links])),
     template(template) {
-      queryClient.setQueryData(keys.template(template.id), template);
+      putWhole('template', template.id, (shown) => newer(shown, template));
       outdate(keys.templates());
     },
-    notificationPrefs: (prefs) => queryClient.setQueryData(keys.notificationPrefs(), prefs),
+    notificationPrefs: (prefs) => putWhole('notificationPrefs', undefined, () => prefs),
   };
 
-  const removeThumbnail = (id) => thumbnailsOf(memberId).remove(id).catch(ignore);
-
   const remove = {
-    case({ id, coverMediaId }) {
-      [coverMediaId ?? [], recordsOf(queryClient.getQueryData(keys.media(id))).map((item) => item.id)].flat().forEach(removeThumbnail);
-      updateLists(queryClient, keys.caseList(), (cases) => without(cases, { id }));
-      updateLists(queryClient, keys.openTasks(), (tasks) => tasks.filter((task) => task.caseId !== id));
-      queryClient.removeQueries({ predicate: ({ meta }) => meta?.caseId === id });
-      outdateSummaries(id);
+    case({ id }) {
+      forgetCases(queryClient, memberId, [id]);
+      queryClient.invalidateQueries({ predicate: sumsUpCases });
     },
     task(task) {
-      changeTasks(task.caseId, (tasks) => without(tasks, task));
-      outdateSummaries(task.caseId);
+      updateLists(queryClient, keys.openTasks(), (tasks) => without(tasks, task));
+      changePart('caseTasks', task.caseId, (tasks) => without(tasks, task));
     },
-    note: (note) => changePages(keys.notes(note.caseId), note.caseId, (notes) => without(notes, note)),
+    note: (note) => changePart('notes', note.caseId, (notes) => without(notes, note)),
     media(item) {
-      changeMediaList(queryClient, item.caseId, (items) => without(items, item));
-      removeThumbnail(item.id);
-      outdateSummaries(item.caseId);
+      changePart('media', item.caseId, (items) => without(items, item));
+      thumbnailsOf(memberId).remove(item.id).catch(ignore);
     },
     folder: put.folder,
     template: () => outdate(keys.templates()),
   };
 
   const refresh = {
-    cases(caseIds) {
-      queryClient.invalidateQueries({ predicate: ({ meta }) => caseIds.includes(meta?.caseId) });
-      return outdate(keys.allCases(), keys.allTasks());
-    },
+    cases: (caseIds) => queryClient.invalidateQueries({ predicate: (query) => caseIds.includes(query.meta?.caseId) || sumsUpCases(query) }),
     team: () => outdate(keys.members(), keys.invites()),
     everything: () => queryClient.invalidateQueries(),
   };

@@ -40,10 +40,10 @@ export function startLive(memberId, { onChanges, onResync, onMembershipEnded }) 
 
   function onMessage({ data }) {
     expectMessage();
-    const { type, changes } = JSON.parse(data);
+    const { type, ...message } = JSON.parse(data);
     if (type === 'ready') retryDelay = FIRST_RETRY_MS;
     if (type === 'ready' || type === 'resync') onResync();
-    if (type === 'changes') onChanges(changes);
+    if (type === 'changes') onChanges(message);
   }
 
   async function connect({ refreshFirst } = {}) {
@@ -55,7 +55,7 @@ export function startLive(memberId, { onChanges, onResync, onMembershipEnded }) 
     if (!accessToken) return retryLater();
 
     socket = new WebSocket(http.url('/live').replace(/^http/, 'ws'));
-    socket.onopen = () => socket.send(JSON.stringify({ accessToken, memberId }));
+    socket.onopen = () => socket.send(JSON.stringify({ accessToken, memberId, withCases: true }));
     socket.onmessage = onMessage;
     socket.onclose = ({ code }) => {
       retryLater({ refreshFirst: code === TOKEN_REFUSED });

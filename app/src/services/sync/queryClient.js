@@ -15,9 +15,9 @@ export function createQueryClient() {
       queries: {
         // Live updates say when a read is out of date; this only covers a network that blocks WebSockets.
         staleTime: 30_000,
-        // The saved reads decide what is dropped.
-        gcTime: Infinity,
         retry: (failures, error) => failures < 2 && worthRetrying(error),
+        // Offline, the next attempt waits for the connection instead.
+        retryDelay: (failures) => (connection.isOnline() ? 1000 * 2 ** failures : 0),
       },
       // Writes are refused while offline, never queued.
       mutations: { networkMode: 'always', gcTime: 0 },

@@ -1,145 +1,184 @@
-import { hydrate } from '@tanstack/react-query';
-import { v5 as nameToId } from 'uuid';
+import DataLoader from 'dataloader';
 import { ignore } from '../../utils/ignore';
+import { createStore } from '../common/createStore';
 import { deviceStore } from '../device/deviceStore';
+import { isSaved } from './reads';
+import { fromRows, keysOf, readIndex, slotOf, toRows } from './savedRows';
 
-// In characters of JSON. A row has room for the most tasks or checklist items that a case can have.
-export const SAVED_LIMITS = { total: 8_000_000, row: 4_000_000, rows: 2000, listPages: 4 };
+/** Sizes are in characters of JSON. `ahead` is for my open cases, and `seen` for the others that I have looked at. */
+export const SAVED_LIMITS = { ahead: 12_000_000, seen: 4_000_000, seenCases: 100, lists: 20, listRows: 200 };
 const SAVE_DELAY_MS = 200;
-const RESTORE_BATCH = 40;
-const FIRST_READS = 'first';
-const MOST_FIRST_READS = 10;
+
+const byClient = new WeakMap();
+export const savedReadsOf = (queryClient) => byClient.get(queryClient);
 
 const shelfOf = (memberId) => deviceStore(memberId, 'reads');
-
-// A query's key can hold what someone searched for, and row keys are not sealed.
-const rowKeyOf = ({ queryHash }) => nameToId(queryHash, nameToId.URL);
-
 export const wipeSavedReads = (memberId) => shelfOf(memberId).clear();
 
-const sizeOf = (value) => JSON.stringify(value).length;
-
-/** A long list keeps as many of its first pages as fit. */
-function toRow({ queryKey, queryHash, queryType, meta, state: { data, dataUpdatedAt } }, limits) {
-  const row = { queryKey, queryHash, queryType, meta, data, updatedAt: dataUpdatedAt };
-  if (!data?.pageParams) return row;
-  let room = limits.row - sizeOf({ ...row, data: { pages: [], pageParams: data.pageParams } });
-  const pages = data.pages
-    .slice(0, meta?.caseId ? Infinity : limits.listPages)
-    .filter((page, index) => (room -= sizeOf(page) + 1) >= 0 || index === 0);
-  return { ...row, data: { pages, pageParams: data.pageParams.slice(0, pages.length) } };
-}
-
-function toDehydratedQuery({ data, updatedAt, queryKey, queryHash, queryType, meta }) {
-  const state = { data, dataUpdatedAt: updatedAt, dataUpdateCount: 1, error: null, errorUpdatedAt: 0, errorUpdateCount: 0, fetchFailureCount: 0 };
-  return { queryKey, queryHash, queryType, meta, state: { ...state, status: 'success', isInvalidated: true } };
-}
+const newestFirst = (a, b) => b.shownAt - a.shownAt;
 
 /**
- * Mirrors a membership's reads on the device, one row per query, so that a change rewrites only what changed.
- * Past the limits the oldest reads go first, and those of the cases given to `keepCases` go last.
+ * Mirrors a membership's reads on the device, and opens each when it is asked for. Reads that span cases are all opened, after the first
+ * screen's, since live changes edit them. `optionsOf` is `readOptions`.
  */
-export function openSavedReads(memberId, queryClient, limits = SAVED_LIMITS) {
+export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_LIMITS) {
   const shelf = shelfOf(memberId);
   const cache = queryClient.getQueryCache();
-  const saved = new Map();
+  const written = new WeakMap();
+  const revisions = new WeakMap();
   const changed = new Set();
-  const firstReads = new Set();
-  let keptCaseIds = new Set();
+  const version = createStore(0);
+  let entries = new Map();
+  let keptCaseIds = null;
   let timer = null;
-  let open = true;
+  let writing = Promise.resolve(true);
+  let isOpen = true;
 
-  const remember = (key, { queryHash, meta, updatedAt, data }, size) => saved.set(queryHash, { key, queryHash, meta, updatedAt, data, size });
+  const noteChange = () => version.set(version.get() + 1);
+  // A full disk costs only offline reading.
+  const removeRows = (keys) => isOpen && keys.length > 0 && shelf.removeMany(keys).catch(ignore);
 
-  // A full disk costs only offline reading, and the next fetch tries again.
-  const tolerate = (write) => write.catch(ignore);
-
-  function forget(query) {
-    changed.delete(query);
-    const entry = saved.get(query.queryHash);
-    if (saved.delete(query.queryHash)) tolerate(shelf.remove(entry.key));
+  function forget(forgotten) {
+    removeRows(forgotten.filter((entry) => entries.get(entry.slot) === entry && entries.delete(entry.slot)).flatMap(keysOf));
+    if (forgotten.length > 0) noteChange();
   }
 
-  function evict() {
-    let total = [...saved.values()].reduce((sum, { size }) => sum + size, 0);
-    const fits = () => total <= limits.total && saved.size <= limits.rows;
-    if (fits()) return;
-    const rank = ({ queryHash, meta }) => (cache.get(queryHash)?.getObserversCount() ? 2 : Number(keptCaseIds.has(meta?.caseId)));
-    for (const entry of [...saved.values()].sort((a, b) => rank(a) - rank(b) || a.updatedAt - b.updatedAt)) {
-      if (fits()) return;
-      total -= entry.size;
-      forget(entry);
-      const query = cache.get(entry.queryHash);
-      if (query?.getObserversCount() === 0) cache.remove(query);
-    }
-  }
+  const indexed = shelf.keys().then((keys) => {
+    const index = readIndex(keys);
+    entries = index.entries;
+    removeRows(index.stray);
+  }, ignore);
 
-  function saveChanged() {
-    timer = null;
-    for (const query of changed) {
-      const row = toRow(query, limits);
-      const size = sizeOf(row);
-      if (size > limits.row) forget(query);
-      else {
-        const key = rowKeyOf(row);
-        remember(key, { ...row, data: query.state.data }, size);
-        shelf.set(key, row).catch(() => saved.delete(row.queryHash));
-      }
-    }
-    changed.clear();
-    evict();
-  }
-
-  function noteFetched(query) {
-    const entry = saved.get(query.queryHash);
-    // A refetch that brought nothing new keeps the same object.
-    if (entry && entry.data === query.state.data) entry.updatedAt = query.state.dataUpdatedAt;
-    else {
-      changed.add(query);
-      timer ??= setTimeout(saveChanged, SAVE_DELAY_MS);
-    }
-  }
-
-  function noteShown(query) {
-    if (firstReads.size === MOST_FIRST_READS || firstReads.has(query)) return;
-    firstReads.add(query);
-    tolerate(shelf.set(FIRST_READS, [...firstReads].map(rowKeyOf)));
-  }
-
-  const stopListening = cache.subscribe(({ type, query, action }) => {
-    if (query.meta?.saved === false) return;
-    if (type === 'removed' || action?.error?.status === 404) forget(query);
-    else if (type === 'observerAdded') noteShown(query);
-    else if (action?.type === 'success') noteFetched(query);
-  });
-
-  async function restore(keys) {
-    const entries = (await shelf.entries(keys)).filter(([, row]) => !saved.has(row.queryHash));
-    if (!open) return;
-    entries.forEach(([key, row]) => remember(key, row, sizeOf(row)));
-    hydrate(queryClient, { queries: entries.map(([, row]) => toDehydratedQuery(row)) });
-  }
-
-  // The first screen waits only for what the first screen read last time. The rest follows in batches.
-  const firstRestored = tolerate(shelf.get(FIRST_READS).then((keys) => restore(keys ?? [])));
-  const allRestored = tolerate(
-    firstRestored.then(async () => {
-      const known = new Set([FIRST_READS, ...[...saved.values()].map(({ key }) => key)]);
-      const keys = (await shelf.keys()).filter((key) => !known.has(key));
-      while (open && keys.length) await restore(keys.splice(0, RESTORE_BATCH));
-    })
+  const loader = new DataLoader(
+    async (slots) => {
+      await indexed;
+      const found = slots.map((slot) => entries.get(slot));
+      const stored = new Map(await shelf.entries(found.filter(Boolean).flatMap(keysOf)).catch(() => []));
+      const copies = found.map((entry) => entry && fromRows(entry, stored));
+      forget(found.filter((entry, at) => entry && !copies[at]));
+      return copies;
+    },
+    { cache: false, maxBatchSize: 200, batchScheduleFn: (load) => setTimeout(load) }
   );
 
-  return {
-    firstRestored,
-    allRestored,
+  function show(query, { data }) {
+    if (!isOpen || query.state.data !== undefined) return;
+    written.set(query, data);
+    query.setData(data, { manual: true, updatedAt: 0 });
+    query.invalidate();
+  }
+
+  async function open(query) {
+    if (query.state.data !== undefined || !isSaved(query.queryKey)) return;
+    const copy = await loader.load(slotOf(query.queryKey));
+    if (copy) show(query, copy);
+  }
+
+  const listsOpened = indexed.then(async () => {
+    await new Promise((resolve) => setTimeout(resolve, SAVE_DELAY_MS));
+    const opened = new Set(cache.findAll({ predicate: ({ meta, state }) => meta?.read && state.data }).map(({ queryKey }) => slotOf(queryKey)));
+    const lists = [...entries.values()].filter(({ slot, caseId }) => !caseId && !opened.has(slot));
+    const copies = await loader.loadMany(lists.map(({ slot }) => slot));
+    copies.forEach((copy, at) => copy && isOpen && show(cache.build(queryClient, optionsOf(lists[at].name, copy.argument)), copy));
+  });
+
+  /** `{ caseId, entries, size, shownAt }` of each case that has a part on the device, by id. */
+  function cases() {
+    const found = new Map();
+    for (const entry of entries.values()) {
+      const { caseId, size, shownAt } = entry;
+      if (!caseId) continue;
+      const sum = found.get(caseId) ?? { caseId, entries: [], size: 0, shownAt: 0 };
+      found.set(caseId, { caseId, entries: [...sum.entries, entry], size: sum.size + size, shownAt: Math.max(sum.shownAt, shownAt) });
+    }
+    return found;
+  }
+
+  function makeRoom() {
+    const inUse = cache.findAll({ predicate: (query) => query.meta?.read && query.getObserversCount() > 0 });
+    const shownSlots = new Set(inUse.map(({ queryKey }) => slotOf(queryKey)));
+    const lists = [...entries.values()].filter(({ caseId, slot, name }) => !caseId && !shownSlots.has(slot) && name !== 'heldCases');
+    const surplus = lists.sort(newestFirst).slice(limits.lists);
+    queryClient.removeQueries({
+      predicate: ({ meta, queryKey }) => meta?.read && !meta.caseId && surplus.some(({ slot }) => slot === slotOf(queryKey)),
+    });
+
+    let size = 0;
+    const seen = keptCaseIds ? [...cases().values()].filter(({ caseId }) => !keptCaseIds.has(caseId)).sort(newestFirst) : [];
+    const past = seen.filter((held, at) => (size += held.size) > limits.seen || at >= limits.seenCases);
+    forget([...surplus, ...past.filter(({ caseId }) => !inUse.some(({ meta }) => meta.caseId === caseId)).flatMap((held) => held.entries)]);
+  }
+
+  const revisionOf = (query) => (revisions.get(query)?.data === query.state.data ? revisions.get(query).revision : undefined);
+
+  function rowsOf(query) {
+    const { queryKey, meta, state } = query;
+    const before = entries.get(slotOf(queryKey));
+    const isLong = !meta.caseId && state.data?.rows?.length > limits.listRows;
+    const data = isLong ? { rows: state.data.rows.slice(0, limits.listRows), more: true } : state.data;
+    const shownAt = query.getObserversCount() > 0 || !before ? Date.now() : before.shownAt;
+    written.set(query, state.data);
+    return { before, ...toRows({ queryKey, data, revision: revisionOf(query), shownAt }, before) };
+  }
+
+  /** Writes what has changed, and resolves whether the device took it. */
+  function flush() {
+    clearTimeout(timer);
+    timer = null;
+    if (!isOpen || changed.size === 0) return writing;
+    const saves = [...changed].map(rowsOf);
+    changed.clear();
+    saves.forEach(({ entry }) => entries.set(entry.slot, entry));
+    writing = shelf.setMany(saves.flatMap(({ rows }) => rows)).then(
+      () => true,
+      () => (forget(saves.map(({ entry }) => entry)), false)
+    );
+    const current = new Set(saves.flatMap(({ entry }) => keysOf(entry)));
+    removeRows(saves.flatMap(({ before }) => (before ? keysOf(before) : [])).filter((key) => !current.has(key)));
+    if (saves.some(({ before }) => !before)) makeRoom();
+    noteChange();
+    return writing;
+  }
+
+  const stopListening = cache.subscribe(({ query, action }) => {
+    if (!action || !query.meta?.read || !isSaved(query.queryKey)) return;
+    const entry = () => entries.get(slotOf(query.queryKey));
+    if ([403, 404].includes(action.error?.status)) {
+      changed.delete(query);
+      forget([entry() ?? []].flat());
+    }
+    if (action.type !== 'success') return;
+    if (written.get(query) === query.state.data && (action.manual || (entry() && entry().revision === revisionOf(query)))) return;
+    changed.add(query);
+    timer ??= setTimeout(flush, SAVE_DELAY_MS);
+  });
+
+  const savedReads = {
+    limits,
+    listsOpened,
+    open,
+    cases,
+    flush,
+    /** Changes whenever what is saved does. */
+    version,
+    peek: async (queryKey) => (await loader.load(slotOf(queryKey)))?.data,
+    /** Says that `data` is exactly what the server had at this revision of its case. */
+    noteRevision: (query, data, revision) => revisions.set(query, { data, revision }),
+    /** These never make room for others. */
     keepCases(caseIds) {
       keptCaseIds = new Set(caseIds);
+      makeRoom();
+    },
+    forgetCase(caseId) {
+      changed.forEach((query) => query.meta.caseId === caseId && changed.delete(query));
+      forget(cases().get(caseId)?.entries ?? []);
     },
     close() {
-      open = false;
+      isOpen = false;
       clearTimeout(timer);
       stopListening();
     },
   };
+  byClient.set(queryClient, savedReads);
+  return savedReads;
 }

@@ -1,0 +1,57 @@
+import { errors, invalidField, Refusal } from '@teamcase/domain/errors';
+import { PAGE_SIZE, parse } from '@teamcase/domain/fields';
+import { revisionsOf } from '../../models/caseRevision.js';
+import { leaveAddressesOut } from '../common/signedAddresses.js';
+import { leaveOutHeld } from './pieces.js';
+
+// A reply of this size takes about two seconds on a weak link, once compressed.
+const ROOM = { characters: 500_000, records: 20_000 };
+
+const isReadable = ({ method, access, streams, produces }) => method === 'GET' && access === 'member' && !streams && !produces;
+
+const caseIdOf = ({ route, id }) => (route.startsWith('/cases/:id') ? id : undefined);
+
+async function runRoute(routes, member, { route: path, id, query, rows: wanted = PAGE_SIZE.default }) {
+  const route = routes.find((candidate) => candidate.path === path && isReadable(candidate));
+  if (!route) throw errors.notFound();
+  if (path.includes(':') && !id) throw invalidField('id', 'This route needs an id.');
+  const run = (page) => route.handle({ member, params: { id }, query: route.query && parse(route.query, { ...query, ...page }) });
+  if (!route.paged) return run();
+
+  const rows = [];
+  let cursor;
+  do {
+    const page = await run({ cursor, limit: String(Math.min(PAGE_SIZE.max, wanted - rows.length)) });
+    rows.push(...page.data);
+    cursor = page.nextCursor;
+  } while (cursor && rows.length < wanted);
+  return { rows, more: !!cursor };
+}
+
+function toAnswer(error) {
+  if (!(error instanceof Refusal)) throw error;
+  return { error: { status: error.status, code: error.code, message: error.message } };
+}
+
+/**
+ * Answers the first of `reads`, as many as there is room for, each as its own route would. Neighbours that read the same case, or none,
+ * see one moment. Between them the database is free for others.
+ */
+export async function answerReads(routes, asMember, reads) {
+  const room = { ...ROOM };
+  const answers = [];
+  const next = () => room.characters > 0 && room.records > 0 && reads[answers.length];
+
+  while (next()) {
+    const caseId = caseIdOf(next());
+    await asMember(async (member) => {
+      leaveAddressesOut();
+      const revision = caseId && (await revisionsOf([caseId])).get(caseId);
+      for (let read = next(); read && caseIdOf(read) === caseId; read = next()) {
+        const answer = (value) => ({ value: leaveOutHeld(value ?? null, read.held ?? '', room), revision });
+        answers.push(await runRoute(routes, member, read).then(answer, toAnswer));
+      }
+    });
+  }
+  return answers;
+}

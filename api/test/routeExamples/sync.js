@@ -1,0 +1,7 @@
+export default async function ({ caseRecord }) {
+  return {
+    'POST /sync': { body: { reads: [{ route: '/cases/:id/notes', id: caseRecord.id, query: {}, rows: 10, held: 'AAAAAAAA' }] } },
+    'POST /media/download-urls': { body: { ids: [caseRecord.id], variant: 'thumbnail' } },
+    'GET /cases/for-offline': { query: `also=${caseRecord.id}` },
+  };
+}

@@ -1,0 +1,58 @@
+import { PAGE_SIZE } from '@teamcase/domain/fields';
+import { SYNC_LIMITS } from '@teamcase/domain/sync';
+import { withoutAddresses } from '../media/signedAddresses';
+
+const PAGE = PAGE_SIZE.default;
+const ALL = SYNC_LIMITS.rows;
+
+/** A task list changes with the tasks of a case that it shows or may now show, and with what its rows say of their case. */
+function concernsTaskList({ assignee }, rows, { record, types, member }) {
+  const shown = rows.find(({ caseId }) => caseId === record.id)?.case;
+  if (shown && Object.keys(shown).some((field) => shown[field] !== record[field])) return true;
+  return types.includes('task') && (!!shown || assignee !== 'me' || record.openAssigneeMemberIds.includes(member.id));
+}
+
+/**
+ * All that the app reads. One entry makes a GET route of the API a read that is saved on the device, follows live changes and fetches only
+ * what differs: `useRead(name, argument)`. The argument is the route's `:id`, or else its query.
+ *
+ * - `watches`: the types of live change that put it out of date. Under `/cases/:id`, only that case's changes do.
+ * - `rows`: for a paged route, how many to fetch at first. Its data is `{ rows, more }`.
+ * - `ahead`: saved before it is needed. Under `/cases/:id` that makes it a part of each case that is kept for offline work.
+ * - `saved: false`: never stored. Nor is a read whose query has a search, `q`.
+ * - `concerns(query, rows, { record, types, member })`: whether a change within the case `record` can alter it. By default any can.
+ * - `toRecord`: what to keep of each record of a list.
+ * - `search`: the source in `SEARCH_TEXTS` by which a part of a case is searched offline.
+ */
+export const READS = {
+  caseList: { route: '/cases', rows: PAGE, watches: ['case'] },
+  caseCounts: { route: '/cases/counts', watches: ['case'] },
+  heldCases: { route: '/cases/for-offline', watches: ['case'] },
+  openTasks: { route: '/tasks', rows: PAGE, watches: ['task', 'case'], concerns: concernsTaskList, ahead: { assignee: 'me' } },
+  workload: { route: '/tasks/workload', watches: ['task'] },
+
+  // Its saved copy is the one among the held cases.
+  case: { route: '/cases/:id', watches: ['case'], saved: false },
+  activity: { route: '/cases/:id/activity', rows: 15, watches: ['activity'], ahead: true },
+  caseTasks: { route: '/cases/:id/tasks', watches: ['task'], ahead: true, search: 'task' },
+  notes: { route: '/cases/:id/notes', rows: ALL, watches: ['note'], ahead: true, search: 'note' },
+  checklist: { route: '/cases/:id/checklist', watches: ['checklist'], ahead: true, search: 'checklist' },
+  media: { route: '/cases/:id/media', rows: ALL, watches: ['media', 'folder'], ahead: true, search: 'media', toRecord: withoutAddresses },
+  folders: { route: '/cases/:id/folders', watches: ['folder', 'media'], ahead: true },
+  shareLinks: { route: '/cases/:id/share-links', rows: PAGE, watches: ['shareLink'] },
+
+  members: { route: '/members', watches: ['member'], ahead: true },
+  invites: { route: '/invites', watches: ['invite'] },
+  openWork: { route: '/members/:id/open-work', watches: ['case'], saved: false },
+  templates: { route: '/templates', watches: ['template'], ahead: true },
+  template: { route: '/templates/:id', watches: ['template'] },
+  timeZones: { route: '/time-zones', watches: [], saved: false },
+  notificationPrefs: { route: '/notifications/prefs', watches: ['notification'] },
+};
+
+export const isOfCase = (name) => READS[name].route.startsWith('/cases/:id');
+
+export const isSaved = ([name, argument]) => READS[name].saved !== false && !argument?.q;
+
+/** The names of the reads that make up a case on the device. */
+export const CASE_PARTS = Object.keys(READS).filter((name) => isOfCase(name) && READS[name].ahead);

@@ -1,0 +1,140 @@
+import fc from 'fast-check';
+import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
+import { connection } from '../src/services/network/connection';
+import { isMyOpenCase } from '../src/services/sync/caseLists';
+import { confirmedReads } from '../src/services/sync/confirmed';
+import { CASE_PARTS, READS } from '../src/services/sync/reads';
+import { eventually, resetDevice, savedOn, startDevice } from './support/syncedDevice';
+
+const RUNS = Number(process.env.SYNC_RUNS ?? 2);
+const STATUSES = ['open', 'on_hold', 'closed', 'archived'];
+const LISTS = [
+  ['caseList', { sort: 'updated' }],
+  ['caseList', { sort: 'due', mine: true }],
+  ['caseList', { sort: 'created', status: 'open' }],
+  ['caseCounts', {}],
+  ['caseCounts', { mine: true }],
+  ['openTasks', { assignee: 'me' }],
+  ['openTasks', { assignee: 'any' }],
+];
+
+// Short pages, so that cases move across the end of a list.
+beforeAll(() => (READS.caseList.rows = 3));
+afterEach(resetDevice);
+
+const pick = (list, number) => list[number % list.length];
+
+/** What a read gives a device that holds nothing, through its own plain route. */
+async function fresh(person, [name, argument], shown) {
+  const { route, rows } = READS[name];
+  const query = new URLSearchParams({
+    ...(!route.includes(':id') && argument),
+    ...(rows && { limit: Math.min(200, Math.max(rows, shown?.rows?.length ?? 0)) }),
+  });
+  const { body } = await person.request('GET', `${route.replace(':id', argument)}?${query}`);
+  if (!body.ok) return body.error.code;
+  return rows ? { rows: body.data, more: !!body.nextCursor } : body.data;
+}
+
+const plain = (value) => JSON.parse(JSON.stringify(value));
+
+/** Each takes the world, one of its cases and a number. A refusal is part of the mix. */
+const STEPS = {
+  addCase: ({ owner, people, caseIds }, _, number) =>
+    owner.post('/cases', { title: `Case ${number}`, ownerMemberId: pick(people, number).id }).then(({ id }) => caseIds.push(id)),
+  async editCase({ owner, people }, id, number) {
+    const changes = pick(
+      [{ title: `Title ${number}` }, { status: pick(STATUSES, number >> 2) }, { ownerMemberId: pick(people, number >> 2).id }],
+      number
+    );
+    await owner.patch(`/cases/${id}`, { ...changes, version: (await owner.get(`/cases/${id}`)).version });
+  },
+  unarchive: ({ owner }, id) => owner.post(`/cases/${id}/restore`),
+  deleteCase: ({ owner }, id) => owner.delete(`/cases/${id}`),
+  addTask: ({ owner, people }, id, number) =>
+    owner.post(`/cases/${id}/tasks`, { title: `Task ${number}`, assigneeMemberId: pick(people, number).id, dueDate: `2027-03-1${number % 10}` }),
+  async changeTask({ owner, people }, id, number) {
+    const task = pick(await owner.get(`/cases/${id}/tasks`), number);
+    const edit = (changes) => owner.patch(`/tasks/${task.id}`, { ...changes, version: task.version });
+    const ways = [
+      () => edit({ status: 'done' }),
+      () => edit({ assigneeMemberId: pick(people, number >> 2).id }),
+      () => owner.post(`/tasks/${task.id}/move`, { afterTaskId: null }),
+      () => owner.delete(`/tasks/${task.id}`),
+    ];
+    if (task) await pick(ways, number >> 4)();
+  },
+  addNote: ({ owner }, id, number) => owner.post(`/cases/${id}/notes`, { body: `Note ${number}` }),
+  async changeNote({ owner }, id, number) {
+    const note = pick(await owner.get(`/cases/${id}/notes`), number);
+    if (note) await (number % 2 ? owner.delete(`/notes/${note.id}`) : owner.patch(`/notes/${note.id}`, { pinned: true, version: note.version }));
+  },
+  async restoreFromTrash({ owner }, _, number) {
+    const entry = pick(await owner.get('/trash'), number);
+    if (entry) await owner.post(`/trash/${entry.id}/restore`);
+  },
+  addChecklist: ({ owner, template }, id) => owner.post(`/cases/${id}/checklist`, { templateId: template.id }),
+  addFolder: ({ owner }, id, number) => owner.post(`/cases/${id}/folders`, { name: `Folder ${number}` }),
+  myNote: async ({ me, device }, id) => confirmedReads(device.queryClient, me.id).put.note(await me.post(`/cases/${id}/notes`, { body: 'Mine' })),
+  removeColleague: ({ owner, me, people }) => people.length > 2 && owner.delete(`/members/${people.pop().id}?reassignTo=${me.id}`),
+  openCase: ({ device }, id) => ['case', 'notes', 'caseTasks'].forEach((name) => device.show(name, id)),
+  openList: ({ device }, _, number) => device.show(...pick(LISTS, number)),
+  leaveScreens: ({ device }) => device.leaveScreens(),
+  pause: ({ device }) => connection.isOnline() && Promise.race([device.keeper.round(), new Promise((resolve) => setTimeout(resolve, 500))]),
+  loseSignal: () => backend.cut(),
+  regainSignal: () => (backend.restore(), connection.check()),
+  async restartApp(world) {
+    world.device.stop();
+    world.device = await startDevice();
+  },
+  backUp: async (world) => (world.rewind = await backend.rememberCases()),
+  async restoreBackup({ rewind }) {
+    backend.cut();
+    await rewind?.();
+  },
+};
+
+async function expectSameAsFresh({ me, device }) {
+  for (const observer of device.shown) {
+    const { data, error } = observer.getCurrentResult();
+    const { queryKey } = observer.options;
+    expect([queryKey, plain(error?.code ?? data ?? null)]).toEqual([queryKey, plain(await fresh(me, queryKey, data))]);
+  }
+  const saved = await savedOn(me.id);
+  const held = saved.find(([[name]]) => name === 'heldCases')[1];
+  for (const [queryKey, data] of saved.filter(([[name]]) => name !== 'heldCases')) {
+    expect([queryKey, plain(data)]).toEqual([queryKey, plain(await fresh(me, queryKey, data))]);
+  }
+  for (const { revision: _revision, ...record } of held) expect(plain(record)).toEqual(plain(await fresh(me, ['case', record.id])));
+  for (const { id } of (await me.get('/cases?limit=200')).filter((record) => isMyOpenCase(me, record))) {
+    expect(held.map((record) => record.id)).toContain(id);
+    expect(saved.filter(([[, caseId]]) => caseId === id).length).toBeGreaterThanOrEqual(CASE_PARTS.length);
+  }
+}
+
+test(
+  'after any mix of changes, restores, restarts and lost signal, a device shows and keeps what a fresh one would',
+  async () => {
+    const step = fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.nat(20), fc.nat(255));
+    const property = fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 60 }), async (steps) => {
+      const { owner, me, leaver } = await backend.createTeam({ me: 'user', leaver: 'user' });
+      const template = await owner.post('/templates', STARTER_TEMPLATES.inspection);
+      const world = { owner, me, people: [me, owner, leaver], template, caseIds: [], device: await startDevice(me) };
+      for (let number = 0; number < 6; number += 1) await STEPS.addCase(world, null, number);
+      world.device.show(...LISTS[0]);
+
+      for (const [at, [name, which, number]] of steps.entries()) {
+        try {
+          await STEPS[name](world, pick(world.caseIds, which), number);
+        } catch (error) {
+          if (!(error.status < 500)) throw error;
+        }
+        if (at % 20 < 19) continue;
+        await STEPS.regainSignal();
+        await eventually(() => expectSameAsFresh(world));
+      }
+    });
+    await fc.assert(property.afterEach(resetDevice), { seed: Number(process.env.SYNC_SEED ?? 14), numRuns: RUNS, endOnFailure: true });
+  },
+  60_000 * RUNS
+);
