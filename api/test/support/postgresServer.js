@@ -1,6 +1,6 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, cpSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -36,11 +36,12 @@ export async function runSql(url, ...statements) {
 }
 
 /** A throwaway PostgreSQL server on loopback. Its `url` signs in as a role that is not a superuser, as an operator's would. */
-export async function startPostgres() {
+export async function startPostgres({ copyOf } = {}) {
   const programs = findPrograms();
   const account = serverAccount();
   const folder = mkdtempSync(join(tmpdir(), 'teamcase-postgres-'));
-  chownSync(folder, account.uid, account.gid);
+  if (copyOf) cpSync(copyOf, folder, { recursive: true });
+  for (const name of ['.', ...readdirSync(folder, { recursive: true })]) chownSync(join(folder, name), account.uid, account.gid);
   const port = await freePort();
   const urlOf = (role, database) => `postgres://${role}@127.0.0.1:${port}/${database}`;
 
@@ -49,9 +50,10 @@ export async function startPostgres() {
   const start = () => run('pg_ctl', 'start', '--wait', '--log', join(folder, 'server.log'), '-o', options);
   const crash = () => run('pg_ctl', 'stop', '--wait', '--mode=immediate');
 
-  await run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
+  if (!copyOf) await run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
   await start();
-  await runSql(urlOf('postgres', 'postgres'), 'CREATE ROLE teamcase LOGIN CREATEDB CREATEROLE', 'CREATE DATABASE teamcase OWNER teamcase');
+  if (!copyOf)
+    await runSql(urlOf('postgres', 'postgres'), 'CREATE ROLE teamcase LOGIN CREATEDB CREATEROLE', 'CREATE DATABASE teamcase OWNER teamcase');
 
   const url = urlOf('teamcase', 'teamcase');
   return {
@@ -65,6 +67,11 @@ export async function startPostgres() {
       const name = `teamcase_${randomBytes(6).toString('hex')}`;
       await runSql(url, `CREATE DATABASE ${name}`);
       return urlOf('teamcase', name);
+    },
+    /** Shuts down, and saves the data for a later `copyOf`. */
+    async copyTo(destination) {
+      await run('pg_ctl', 'stop', '--wait', '--timeout=600');
+      cpSync(folder, destination, { recursive: true });
     },
     async stop() {
       if (existsSync(join(folder, 'postmaster.pid'))) await crash();

@@ -8,7 +8,7 @@ import { Note } from '../../models/note.js';
 import { caseIdOf, caseIdsByReference, recordsOfCases } from '../../models/searchBacklog.js';
 import { Task } from '../../models/task.js';
 
-const TABLES = { case: Case, task: Task, note: Note, media: MediaItem, checklist: ChecklistItem };
+export const SOURCE_TABLES = { case: Case, task: Task, note: Note, media: MediaItem, checklist: ChecklistItem };
 
 async function updatesOfSource(source, entries, caseIds) {
   const updates = new Map();
@@ -18,7 +18,7 @@ async function updatesOfSource(source, entries, caseIds) {
   }
   const replacedIds = [...updates.values()].flatMap(({ refNumber, replaces }) => (replaces && caseIds.get(refNumber)) || []);
   const addedIds = entries.flatMap(({ refNumber, addedId }) => (updates.get(refNumber).replaces ? [] : addedId));
-  const [ofReplaced, added] = await Promise.all([recordsOfCases(TABLES[source], replacedIds), TABLES[source].findEach(addedIds)]);
+  const [ofReplaced, added] = await Promise.all([recordsOfCases(SOURCE_TABLES[source], replacedIds), SOURCE_TABLES[source].findEach(addedIds)]);
 
   const texts = new Map([...caseIds.values()].map((id) => [id, []]));
   for (const record of [...ofReplaced, ...added.values()]) texts.get(caseIdOf(record))?.push(SEARCH_TEXTS[source](record));
