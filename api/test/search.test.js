@@ -6,12 +6,14 @@ import fc from 'fast-check';
 import { ANYWHERE, IN_NAMES } from '../../domain/test/searchExamples.js';
 import { inOrganisation, query } from '../src/db/scope.js';
 import { sql } from '../src/db/sql.js';
+import reindexCommands from '../src/commands/reindex.js';
 import { readBlock } from '../src/models/searchIndex.js';
 import { indexBacklog } from '../src/services/search/indexing.js';
+import { photo } from './media/samples.js';
 import { answer, caseWithChecklist } from './support/checklists.js';
 import { createTeam } from './support/people.js';
 import { startTestServer } from './support/testServer.js';
-import { startUpload, upload } from './support/uploads.js';
+import { startUpload, upload, withThumbnail } from './support/uploads.js';
 
 const server = await startTestServer();
 const search = async (person, q) =>
@@ -83,15 +85,31 @@ test('after any writes, the server finds what a device finds in the same cases',
   assert.ok((await inOrganisationOf(owner, () => readBlock(0))).length > 1);
 });
 
-test("a deleted case's words leave the index", async () => {
+test('what is in the trash is neither found, counted nor indexed, and is found again once restored', async () => {
   const { owner } = await createTeam(server);
-  const { id } = await owner.post('/cases', { title: 'Confidential' });
-  await owner.post(`/cases/${id}/notes`, { body: 'Whistleblower' });
-  const indexed = async () => (await indexBacklog().then(() => inOrganisationOf(owner, () => readBlock(0)))).join('');
-  assert.match(await indexed(), /whistleblower/);
-  await owner.delete(`/cases/${id}`);
-  await beforeAndAfterIndexing(async () => assert.deepEqual(await search(owner, 'whistle'), []));
-  assert.equal(await indexed(), '');
+  const { id } = await owner.post('/cases', { title: 'Job' });
+  const records = {
+    [`/tasks/${(await owner.post(`/cases/${id}/tasks`, { title: 'Gasket' })).id}`]: ['gasket', 'task'],
+    [`/notes/${(await owner.post(`/cases/${id}/notes`, { body: 'Whistle' })).id}`]: ['whistle', 'note'],
+    [`/media/${(await upload(owner, id, 'Quote.txt', Buffer.from('Text'))).id}`]: ['quote', 'media'],
+    [`/cases/${id}`]: ['whistle', 'note'],
+  };
+  const isFound = (q, source) =>
+    beforeAndAfterIndexing(async () => {
+      assert.deepEqual(await search(owner, q), source ? [[1, [source]]] : [], q);
+      assert.equal((await owner.get(`/cases/counts?q=${q}`)).counts.open, source ? 1 : 0);
+    });
+  const indexed = async () => (await inOrganisationOf(owner, () => readBlock(0))).join('');
+
+  for (const [path, [q, source]] of Object.entries(records)) {
+    await isFound(q, source);
+    assert.ok((await indexed()).includes(q));
+    await owner.delete(path);
+    await isFound(q, null);
+    assert.ok(!(await indexed()).includes(q));
+    await owner.post(`/trash/${(await owner.get('/trash'))[0].id}/restore`);
+    await isFound(q, source);
+  }
 });
 
 test('a wrong tally does not change what a search finds', async () => {
@@ -102,4 +120,29 @@ test('a wrong tally does not change what a search finds', async () => {
     assert.deepEqual(await search(owner, 'pump'), [[1, ['case']]]);
     assert.equal((await owner.get('/cases/counts?q=pump')).counts.open, 1);
   });
+});
+
+test('reindex puts right every tally, summary and shard, and changes nothing else', async () => {
+  const { owner } = await createTeam(server);
+  const { caseId, items } = await caseWithChecklist(owner);
+  await owner.post(`/cases/${caseId}/tasks`, { title: 'Gasket', assigneeMemberId: owner.id, dueDate: '2027-03-01' });
+  await withThumbnail(owner, await upload(owner, caseId, 'Plate.jpg', await photo(), { checklistItemId: items[3].id }));
+  await owner.delete(`/cases/${(await owner.post('/cases', { title: 'Gasket, by mistake' })).id}`);
+  await indexBacklog();
+  const paths = ['/cases?q=gasket', '/cases/counts', '/tasks?assignee=me', `/cases/${caseId}/checklist`, `/cases/${caseId}/activity`];
+  const read = async () => JSON.stringify(await Promise.all(paths.map((path) => owner.get(path))), (key, value) => (key === 'cover' ? 0 : value));
+  const before = await read();
+
+  await inOrganisationOf(owner, async () => {
+    await query(sql`UPDATE case_tallies SET open = 0, closed = 7, "lastRefNumber" = 0`);
+    await query(
+      sql`UPDATE cases SET "taskCount" = 9, "openTaskCount" = 0, "nextDueDate" = NULL, "coverMediaId" = NULL, "unansweredRequiredCount" = 0`
+    );
+    await query(sql`UPDATE tasks SET pending = false`);
+    await query(sql`UPDATE checklist_items SET "photoCount" = 2`);
+    await query(sql`UPDATE search_shards SET sealed = 'damaged'`);
+  });
+  await reindexCommands[0].run({}, { say() {}, progress() {} });
+  assert.equal(await read(), before);
+  assert.equal((await owner.post('/cases', { title: 'Next' })).refNumber, 3);
 });

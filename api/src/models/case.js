@@ -64,6 +64,9 @@ export function touchCase(caseId, { tasksChanged = false } = {}) {
 /** Pays now what the transaction owes the case's row. */
 export const settleCase = (caseId) => runEarly(owedKey(caseId));
 
+/** Recounts the case's tasks, and leaves its `updatedAt`. */
+export const recountTasks = (caseId) => (owedTo(caseId).tasksChanged = true);
+
 /** The case as it will stand after the commit. */
 export function rereadCase(caseId) {
   settleCase(caseId);
