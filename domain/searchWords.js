@@ -22,7 +22,7 @@ const TIGHT_GAP = /^['./_-]$/;
 const LOOSE_GAP = /^[ ()./#:-]{1,3}$/;
 
 const hasDigit = (word) => /\d/.test(word);
-const isUnspaced = (word) => word.search(UNSPACED) === 0;
+const isUnspaced = (word) => word >= '\u0e00' && word.search(UNSPACED) === 0;
 const cut = (word) => word.slice(0, LONGEST_WORD);
 const distinct = (lists) => [...new Map(lists.map((list) => [JSON.stringify(list), list])).values()];
 const withoutLeadingZeros = (word) => word.replace(/(^|\D)0+(?=\d)/g, '$1');

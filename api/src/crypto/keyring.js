@@ -44,7 +44,7 @@ export function createKeyring(secret) {
     hash: (purpose, text) => createHmac('sha256', keyFor(purpose)).update(text).digest('base64url'),
 
     /**
-     * A search term as a 52-bit number, so wide that two terms do not collide in practice. A long text has thousands of terms, and one
+     * The beginning of a word as a 52-bit number, for the search index. A block of cases has thousands of them, and one
      * call of SHA-256 with a secret prefix is several times faster than HMAC. Cutting the digest short rules out length extension.
      */
     hashTerm: (term) => parseInt(hash('sha256', termPrefix + term).slice(0, 13), 16),

@@ -14,7 +14,7 @@ const KEY_LENGTH = 3;
 /** A block's shards double in number when they pass this mean length. */
 const SHARD_LENGTH = 1200;
 
-const LINE = new RegExp(`\n([^${POSTINGS}]+)([^\n]+)`, 'g');
+const LINE = new RegExp(`\n([^\n${POSTINGS}]+)([${POSTINGS}]+)`, 'g');
 
 export const blockOf = (refNumber) => Math.floor(refNumber / CASES_PER_BLOCK);
 
@@ -40,16 +40,20 @@ function withShortBeginnings(words) {
   return all;
 }
 
-function toShards(lines, leastCount, hashOf) {
-  let [count, length] = [leastCount || 1, 0];
-  for (const [word, postings] of lines) length += word.length + postings.length;
-  while (length > count * SHARD_LENGTH) count *= 2;
+/** A Map from each word to its postings. A word that has lost all of them is left out, and one that has two lines gets one. */
+function readLines(text) {
+  const lines = new Map();
+  for (const [, word, postings] of text.matchAll(LINE))
+    lines.set(word, lines.has(word) ? [...new Set(lines.get(word) + postings)].join('') : postings);
+  return lines;
+}
 
+function toShards(lines, count, hashOf) {
   const shards = Array(count).fill('');
   const shardByKey = new Map();
   for (const [word, postings] of lines) {
     const key = keyOf(word);
-    if (!shardByKey.has(key)) shardByKey.set(key, hashOf(key) % count);
+    if (!shardByKey.has(key)) shardByKey.set(key, count > 1 ? hashOf(key) % count : 0);
     shards[shardByKey.get(key)] += `\n${word}${postings}`;
   }
   return shards;
@@ -57,19 +61,19 @@ function toShards(lines, leastCount, hashOf) {
 
 /** A block's shards after `updates`, each `{ refNumber, source, words, replaces }`. `hashOf` turns a key into a number. */
 export function updatedShards(shards, updates, hashOf) {
-  const replaced = updates.filter(({ replaces }) => replaces).map(postingOf);
-  const outdated = new RegExp(`[${replaced.join('')}]`, 'g');
-  const lines = new Map();
-  for (const [, word, postings] of shards.join('').matchAll(LINE)) {
-    const kept = postings.replace(outdated, '');
-    if (kept) lines.set(word, kept);
-  }
+  const added = new Map();
   for (const update of updates) {
     const posting = postingOf(update);
-    for (const word of withShortBeginnings(update.words)) {
-      const postings = lines.get(word) ?? '';
-      if (update.replaces || !postings.includes(posting)) lines.set(word, postings + posting);
-    }
+    for (const word of withShortBeginnings(update.words)) added.set(word, (added.get(word) ?? '') + posting);
   }
-  return toShards(lines, shards.length, hashOf);
+  const replaced = updates.filter(({ replaces }) => replaces).map(postingOf);
+  const outdated = new RegExp(`[${replaced.join('')}]`, 'g');
+
+  const merged = toShards(added, shards.length || 1, hashOf).map((addition, index) => {
+    const text = (shards[index] ?? '').replace(outdated, '') + addition;
+    return text === shards[index] ? text : toShards(readLines(text), 1)[0];
+  });
+  const length = merged.reduce((sum, text) => sum + text.length, 0);
+  const count = 2 ** Math.ceil(Math.log2(length / SHARD_LENGTH));
+  return count > merged.length ? toShards(readLines(merged.join('')), count, hashOf) : merged;
 }
