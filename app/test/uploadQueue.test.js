@@ -236,6 +236,13 @@ test('an upload that is cancelled offline after its bytes arrived is removed on 
   expect(await captions()).toEqual([]);
 });
 
+test('a file that a colleague deleted before its reply was heard does not come back', async () => {
+  await owner.delete(`/media/${(await arriveUnheard(textFile('wrong.txt'))).mediaId}`);
+  await reconnect();
+  expect(uploads()).toMatchObject([{ failure: { message: expect.stringContaining('someone has deleted it') } }]);
+  expect(await captions()).toEqual([]);
+});
+
 test('a cancelled upload that can no longer be removed says so', async () => {
   await queue.cancel(await arriveUnheard(textFile('wrong.txt')));
   await owner.patch(`/cases/${caseRecord.id}`, { status: 'archived', version: caseRecord.version });

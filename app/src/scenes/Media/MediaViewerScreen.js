@@ -118,7 +118,7 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
         </Caption>
         {item.upload && (
           <Queued role="list">
-            <UploadRow key={item.id} upload={item.upload} onCancelling={leaveItem} />
+            <UploadRow key={item.id} bare upload={item.upload} onCancelling={leaveItem} />
           </Queued>
         )}
         <ViewerActions actions={actions} />
@@ -171,7 +171,8 @@ const Queued = styled.View`
   align-self: center;
   width: 94%;
   max-width: ${sizes.dialog}px;
-  padding: 12px 16px;
+  margin-bottom: 6px;
+  padding: 10px 16px;
   border-radius: ${radii.sheet}px;
   background-color: ${color('surface')};
 `;

@@ -19,8 +19,11 @@ import Thumbnail from './Thumbnail';
 
 const PICTURE = 60;
 
-/** A queued file with its progress, and all that can be done about it. `onCancelling` is told just before it leaves the queue. */
-function UploadRow({ upload, onCancelling }) {
+/**
+ * A queued file with its progress, and all that can be done about it. It is `bare` where the file is already shown and named.
+ * `onCancelling` is told just before it leaves the queue.
+ */
+function UploadRow({ upload, bare, onCancelling }) {
   const queue = useUploadQueue();
   const percent = useUploadPercent(upload.id);
   const [dialog, setDialog] = useState(null);
@@ -41,12 +44,14 @@ function UploadRow({ upload, onCancelling }) {
 
   return (
     <Inline role="listitem" gap={12} style={{ alignItems: 'flex-start' }}>
-      <Thumbnail item={asEntry(upload)} size={PICTURE} />
+      {!bare && <Thumbnail item={asEntry(upload)} size={PICTURE} />}
       <Stack grow gap={2}>
-        <Text bold numberOfLines={1}>
-          {fileName}
-        </Text>
-        {!!edits?.caption && <Text selectable>{edits.caption}</Text>}
+        {!bare && (
+          <Text bold numberOfLines={1}>
+            {fileName}
+          </Text>
+        )}
+        {!bare && !!edits?.caption && <Text selectable>{edits.caption}</Text>}
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {formatSize(sizeBytes)} · {caseLabel}
         </Text>
@@ -63,7 +68,7 @@ function UploadRow({ upload, onCancelling }) {
         size={20}
         label={`Cancel ${fileName}`}
         style={{ marginRight: -12 }}
-        onPress={failure?.cause === 'kept' ? () => queue.cancel(upload) : () => setDialog('cancel')}
+        onPress={arrived && !edits ? () => queue.cancel(upload) : () => setDialog('cancel')}
       />
       {dialog === 'cancel' && (
         <ConfirmDialog
@@ -71,7 +76,7 @@ function UploadRow({ upload, onCancelling }) {
           title={arrived ? 'Drop your changes?' : 'Cancel this upload?'}
           message={
             arrived
-              ? `“${fileName}” has arrived, and stays in the case.`
+              ? `What you changed about “${fileName}” on this device will not be sent.`
               : `“${fileName}” will not be added to the case. A photo that was taken in the app has no other copy.`
           }
           confirmLabel={arrived ? 'Drop changes' : 'Cancel upload'}

@@ -14,7 +14,7 @@ const CASE_FAILURES = {
   case_archived: 'Its case has been archived. The file is safe on this device.',
 };
 const COPY_LOST = { cause: 'refused', message: 'The copy on this device is gone. Add the file again.' };
-const DELETED = { cause: 'refused', message: 'The file arrived, but was deleted before your changes did.' };
+const DELETED = { cause: 'refused', message: 'The file arrived, and someone has deleted it since.' };
 const CONFLICT = { cause: 'conflict', message: 'The file has arrived, but someone else changed it before your changes did.' };
 
 const same = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
@@ -28,6 +28,7 @@ async function judge(error, upload, storedBytes) {
   if (isAboutTheSession(error)) return { pause: PAUSES_MS.uncounted };
   if (error.status === 429) return { pause: PAUSES_MS.tooFast };
   if (upload.arrived && error.status === 404) return { changes: { failure: DELETED } };
+  if (error.code === 'id_in_use') return { changes: { arrived: true, failure: DELETED } };
   if (CASE_FAILURES[error.code]) return { changes: { failure: { cause: 'case', message: CASE_FAILURES[error.code] } } };
   if (isFinal(error)) return { changes: { failure: { cause: 'refused', message: error.message } } };
   if (!(await connection.check())) return { pause: 0 };
@@ -111,7 +112,7 @@ export async function withdrawUpload(queue, { id, mediaId, caseId }, { signal, o
     if (isAboutTheSession(error) || mayRetry(error)) return (await connection.check()) ? PAUSES_MS.tooFast : 0;
     if (error.status !== 404) {
       const message = `It had arrived before you cancelled it, and stays in the case. ${error.message}`;
-      return queue.amend(id, { cancelled: false, arrived: true, failure: { cause: 'kept', message } }).then(() => 0);
+      return queue.amend(id, { cancelled: false, arrived: true, failure: { cause: 'refused', message } }).then(() => 0);
     }
   }
   await queue.remove(id);

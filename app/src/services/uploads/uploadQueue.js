@@ -28,7 +28,7 @@ const copyNameOf = ({ id, copyName = id }) => copyName;
  * - `untried`, until the server may have heard of it.
  * - `arrived`, once only its edits are left to send.
  * - `edits`, the MediaItem's fields that were set on this device, such as its caption.
- * - `failure`, null or `{ cause: 'attempts' | 'refused' | 'case' | 'conflict' | 'kept', message }`.
+ * - `failure`, null or `{ cause: 'attempts' | 'refused' | 'case' | 'conflict', message }`.
  * - `cancelled`, while the server has yet to be told so.
  */
 export function openUploadQueue(memberId) {
