@@ -77,7 +77,7 @@ function JoinSheet({ invite, onClose }) {
   });
   const footer = <SaveButton label="Join" online={online} loading={form.submitting} onPress={form.submit} />;
   return (
-    <Sheet title={`Join ${invite.organisationName}`} onClose={onClose} footer={footer}>
+    <Sheet title={`Join ${invite.organisationName}`} busy={form.submitting} onClose={onClose} footer={footer}>
       <NameField autoFocus {...form.field('displayName')} />
       {form.failure && <Notice tone="danger">{form.failure}</Notice>}
     </Sheet>

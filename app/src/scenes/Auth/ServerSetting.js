@@ -30,7 +30,11 @@ function ServerSheet({ onChanged, onClose }) {
     },
   });
   return (
-    <Sheet title="Your team's server" onClose={onClose} footer={<Button label="Use this server" loading={form.submitting} onPress={form.submit} />}>
+    <Sheet
+      title="Your team's server"
+      busy={form.submitting}
+      onClose={onClose}
+      footer={<Button label="Use this server" loading={form.submitting} onPress={form.submit} />}>
       <TextField
         label="Server address"
         hint="The address that your team opens in a browser, such as cases.example.com."

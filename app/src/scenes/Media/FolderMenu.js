@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { mdiDeleteOutline, mdiPencilOutline } from '@mdi/js';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Menu from '../../components/Menu';
-import { useDeleteFolder } from '../../queries/mediaActions';
+import { useOutbox } from '../../queries/outbox';
+import { deleteFolder } from '../../services/outbox/kinds/media';
 import FolderSheet from './FolderSheet';
 
 export default function FolderMenu({ caseId, folder, visible, onClose }) {
-  const deleteFolder = useDeleteFolder(caseId);
+  const outbox = useOutbox();
   const [step, setStep] = useState(null);
   const finish = () => setStep(null);
   const items = [
@@ -23,7 +24,7 @@ export default function FolderMenu({ caseId, folder, visible, onClose }) {
           title={`Delete “${folder.name}”?`}
           message="Its photos and files stay in the case, outside any folder."
           confirmLabel="Delete folder"
-          onConfirm={() => deleteFolder.mutateAsync(folder.id)}
+          onConfirm={() => outbox.run(deleteFolder, { id: folder.id, caseId })}
           onClose={finish}
         />
       )}

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { formatSize } from '@teamcase/domain/fileSize';
 import { canMoveMedia } from '@teamcase/domain/media';
 import { can } from '@teamcase/domain/permissions';
@@ -7,10 +8,11 @@ import SelectField from '../../components/SelectField';
 import Text from '../../components/Text';
 import { useOnline } from '../../queries/connection';
 import { useFolders } from '../../queries/media';
-import { useMoveMedia, useUpdateMedia } from '../../queries/mediaActions';
 import { useMemberName } from '../../queries/members';
+import { useOutbox } from '../../queries/outbox';
 import { useMember } from '../../queries/session';
 import { useCaseTasks } from '../../queries/tasks';
+import { linkMedia, moveMedia } from '../../services/outbox/kinds/media';
 import { formatMoment } from './describeMedia';
 
 /** What is known about an item, and where it belongs. A new folder or task is saved as soon as it is chosen. */
@@ -20,22 +22,24 @@ export default function MediaDetails({ caseRecord, item }) {
   const nameOfMember = useMemberName();
   const { data: folders = [] } = useFolders(item.caseId);
   const { data: tasks = [] } = useCaseTasks(item.caseId);
-  const moveMedia = useMoveMedia(item.caseId);
-  const updateMedia = useUpdateMedia(item.caseId);
-  const error = moveMedia.error ?? updateMedia.error;
+  const outbox = useOutbox();
+  const about = { id: item.id, caseId: item.caseId, refCode: caseRecord.refCode, subject: item.fileName };
+  const moving = useMutation({ mutationFn: (folderId) => outbox.run(moveMedia, { ...about, mediaIds: [item.id], folderId }) });
+  const linking = useMutation({ mutationFn: (taskId) => outbox.run(linkMedia, { ...about, values: { taskId } }) });
+  const error = moving.error ?? linking.error;
 
   const links = [
     {
       label: 'Folder',
-      value: moveMedia.isPending ? moveMedia.variables.folderId : item.folderId,
+      value: moving.isPending ? moving.variables : item.folderId,
       options: [{ value: null, label: 'No folder' }, ...folders.map(({ id, name }) => ({ value: id, label: name }))],
-      onChange: canMoveMedia(member, caseRecord, item) && ((folderId) => moveMedia.mutate({ mediaIds: [item.id], folderId })),
+      onChange: canMoveMedia(member, caseRecord, item) && moving.mutate,
     },
     {
       label: 'Task',
-      value: updateMedia.isPending ? updateMedia.variables.taskId : item.taskId,
+      value: linking.isPending ? linking.variables : item.taskId,
       options: [{ value: null, label: 'No task' }, ...tasks.map(({ id, title }) => ({ value: id, label: title }))],
-      onChange: can(member, 'editMedia', caseRecord, item) && ((taskId) => updateMedia.mutate({ id: item.id, taskId })),
+      onChange: can(member, 'editMedia', caseRecord, item) && linking.mutate,
     },
   ];
   const isEditable = ({ onChange, options }) => online && !item.upload && !item.gone && onChange && options.length > 1;

@@ -15,9 +15,11 @@ import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { OPEN_LABEL } from '../../platform/opener';
 import { useCase } from '../../queries/cases';
-import { useDeleteMedia, useOpenOriginal } from '../../queries/mediaActions';
+import { useOpenOriginal } from '../../queries/mediaActions';
 import { useMemberName } from '../../queries/members';
+import { useOutbox } from '../../queries/outbox';
 import { useMember } from '../../queries/session';
+import { deleteMedia } from '../../services/outbox/kinds/media';
 import { formatNumber } from '../../utils/format';
 import { color, radii, sizes } from '../../utils/theme';
 import { useGoBack } from '../../utils/useGoBack';
@@ -67,7 +69,7 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
   const [{ name: sheet, upload: captioned }, setOpened] = useState({ name: firstSheet, upload: item.upload });
   const setSheet = (name) => setOpened({ name, upload: item.upload });
   const openOriginal = useOpenOriginal();
-  const deleteMedia = useDeleteMedia(caseRecord.id);
+  const outbox = useOutbox();
   const member = useMember();
   const canEdit = !item.upload && can(member, 'editMedia', caseRecord, item);
   const wide = width >= SIDE_PANEL_FROM;
@@ -77,7 +79,8 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
   const leaveItem = () => (items.length > 1 ? show(items[index + 1] ?? items[index - 1]) : onBack());
 
   async function deleteItem() {
-    await deleteMedia.mutateAsync({ id: item.id, onDeleted: leaveItem });
+    await outbox.run(deleteMedia, { id: item.id, caseId: caseRecord.id, refCode: caseRecord.refCode, subject: item.fileName });
+    leaveItem();
     toast(`${item.fileName} deleted`);
   }
 

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { mdiClose, mdiFolderMoveOutline, mdiFolderOffOutline, mdiFolderOutline, mdiFolderPlusOutline } from '@mdi/js';
+import { useMutation } from '@tanstack/react-query';
 import styled from 'styled-components/native';
+import { v4 as uuid } from 'uuid';
 import IconButton from '../../components/IconButton';
 import { Inline } from '../../components/Layout';
 import Menu from '../../components/Menu';
@@ -8,7 +10,8 @@ import SaveButton from '../../components/SaveButton';
 import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useOnline } from '../../queries/connection';
-import { useMoveMedia } from '../../queries/mediaActions';
+import { useOutbox } from '../../queries/outbox';
+import { moveMedia } from '../../services/outbox/kinds/media';
 import { formatCount, formatNumber } from '../../utils/format';
 import { color } from '../../utils/theme';
 import { useBottomInset } from '../../utils/useBottomInset';
@@ -18,13 +21,14 @@ import FolderSheet from './FolderSheet';
 export default function SelectionBar({ caseId, mediaIds, folders, canCreateFolder, onDone }) {
   const online = useOnline();
   const toast = useToast();
-  const moveMedia = useMoveMedia(caseId);
+  const outbox = useOutbox();
+  const moving = useMutation({ mutationFn: (folderId) => outbox.run(moveMedia, { id: uuid(), caseId, mediaIds, folderId }) });
   const [step, setStep] = useState(null);
   const finish = () => setStep(null);
 
   async function moveTo(folder) {
     try {
-      await moveMedia.mutateAsync({ mediaIds, folderId: folder?.id ?? null });
+      await moving.mutateAsync(folder?.id ?? null);
       const moved = formatCount(mediaIds.length, 'item');
       toast(folder ? `${moved} moved to ${folder.name}` : `${moved} no longer in a folder`);
       onDone();
@@ -51,7 +55,7 @@ export default function SelectionBar({ caseId, mediaIds, folders, canCreateFolde
         icon={mdiFolderMoveOutline}
         online={online}
         disabled={mediaIds.length === 0}
-        loading={moveMedia.isPending}
+        loading={moving.isPending}
         style={{ flexShrink: 1 }}
         onPress={() => setStep('choose')}
       />

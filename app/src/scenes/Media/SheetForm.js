@@ -13,7 +13,7 @@ export default function SheetForm({ form, title, saveLabel, onClose, children })
     <>
       <FormFeedback form={form} />
       <SaveButton label={saveLabel} online={form.online} loading={form.saving} onPress={form.submit} />
-      <Button label={form.dirty ? 'Discard' : 'Cancel'} kind="text" onPress={discard} />
+      <Button label={form.dirty ? 'Discard' : 'Cancel'} kind="text" disabled={form.saving} onPress={discard} />
     </>
   );
   return (

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { mdiLinkPlus, mdiLinkVariant } from '@mdi/js';
+import { v4 as uuid } from 'uuid';
 import { isArchived } from '@teamcase/domain/cases';
 import { can } from '@teamcase/domain/permissions';
 import { linkState } from '@teamcase/domain/sharing';
@@ -12,8 +13,10 @@ import { EmptyState } from '../../components/States';
 import { useToast } from '../../components/Toast';
 import { useCase } from '../../queries/cases';
 import { useOnline } from '../../queries/connection';
+import { useOutbox } from '../../queries/outbox';
 import { useMember } from '../../queries/session';
-import { useShareLinkActions, useShareLinks } from '../../queries/shareLinks';
+import { useShareLinks } from '../../queries/shareLinks';
+import { createShareLink, revokeShareLink } from '../../services/outbox/kinds/sharing';
 import { useGoBack } from '../../utils/useGoBack';
 import LinkCard from './LinkCard';
 import NewLinkSheet from './NewLinkSheet';
@@ -24,7 +27,7 @@ export default function ShareLinksScreen({ route }) {
   const { caseId } = route.params;
   const { data: caseRecord } = useCase(caseId);
   const query = useShareLinks(caseId);
-  const links = useShareLinkActions(caseId);
+  const outbox = useOutbox();
   const member = useMember();
   const online = useOnline();
   const toast = useToast();
@@ -36,14 +39,19 @@ export default function ShareLinksScreen({ route }) {
   // The server cannot give an address again, so those made here are remembered until the screen is left.
   const [urls, setUrls] = useState({});
 
-  async function create(values) {
-    const { id, url } = await links.create(values);
-    setUrls((earlier) => ({ ...earlier, [id]: url }));
-    await copy(url);
-  }
+  const about = { caseId, refCode: caseRecord?.refCode };
+  // One slot for the case, so that asking again after a lost reply goes on with the same link.
+  const create = (values) => outbox.run(createShareLink, { ...about, id: uuid(), slot: caseId, values });
+  const hear = useEffectEvent(({ kind, input }, { status, result }) => {
+    if (kind !== createShareLink.name || input.caseId !== caseId || status !== 'done') return;
+    setUrls((earlier) => ({ ...earlier, [result.id]: result.url }));
+    setCreating(false);
+    copy(result.url);
+  });
+  useEffect(() => outbox.onOutcome((...heard) => hear(...heard)), [outbox]);
 
   async function revoke() {
-    await links.revoke(revoking);
+    await outbox.run(revokeShareLink, { ...about, id: revoking.id });
     toast('Link revoked');
   }
 

@@ -1,4 +1,5 @@
 import { TEMPLATE_FIELD_LABELS, templateSchema } from '@teamcase/domain/templates';
+import { mergeTemplate } from '../../templates/mergeTemplate';
 import { create, destroy, edit } from '../requests';
 
 const pathOf = ({ id }) => `/templates/${id}`;
@@ -24,6 +25,7 @@ export const updateTemplate = {
   ...form,
   name: 'updateTemplate',
   keepsBefore: true,
+  merge: mergeTemplate,
   describe: ({ subject }) => `Changes to the template “${subject}”`,
   route: ({ id }) => ['TemplateEditor', { templateId: id }],
   send: (attempt) => edit(attempt, pathOf(attempt)),
