@@ -26,7 +26,9 @@ test('the second of two captions of one photo asks which to keep @long', async (
 test("an item's options outlast a change of type, and two admins' edits of one template are both kept @long", async ({ createTeam, open }) => {
   const { owner, ada } = await createTeam({ ada: 'admin' });
   const checks = Array.from({ length: 25 }, (_, index) => ({ label: `Check ${index + 1}`, type: 'check' }));
-  const sectionsWith = (first) => [{ title: 'Site', items: [{ label: first, type: 'text' }, { label: 'Fuel', type: 'choice', options: ['Gas', 'Oil'] }, ...checks] }];
+  const sectionsWith = (first) => [
+    { title: 'Site', items: [{ label: first, type: 'text' }, { label: 'Fuel', type: 'choice', options: ['Gas', 'Oil'] }, ...checks] },
+  ];
   const { id } = await owner.post('/templates', { name: 'Boiler check', sections: sectionsWith('Make') });
   const page = await open(ada, { path: `/template-editor/${id}` });
   const sheet = page.getByRole('dialog');
@@ -43,7 +45,6 @@ test("an item's options outlast a change of type, and two admins' edits of one t
   await expect(promptOf(page).getByTestId('difference')).toHaveText([', Pellets']);
   await expect(promptOf(page)).not.toContainText('Check 20');
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/team/scratch/truth/prompt.png' });
   await button(page, 'Reapply my changes').click();
   await expect
     .poll(async () => (await owner.get(`/templates/${id}`)).sections[0].items.slice(0, 2))

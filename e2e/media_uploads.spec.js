@@ -185,6 +185,19 @@ test('photos queued for a case that is then deleted can go to another case @long
   await expect.poll(() => stored(other)).toHaveLength(2);
 });
 
+test('a file whose case was archived goes on by itself when the case is restored @long', async ({ open }) => {
+  const page = await open(owner, { path });
+  await queueOffline(page, [jpeg('valve.jpg', await photo())]);
+  await owner.patch(`/cases/${caseRecord.id}`, { status: 'archived', version: 1 });
+  await page.context().setOffline(false);
+  await expect(tile(page, 'valve.jpg, Failed')).toBeVisible();
+  await page.getByRole('tab', { name: 'Info' }).click();
+  await expect(page.getByText('read-only until an admin restores it')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await expect.poll(stored).toHaveLength(1);
+});
+
 test('a photo queued on Monday and sent on Wednesday shows as taken on Monday @long', async ({ open, server }) => {
   const page = await open(owner, { path });
   const monday = Date.now();

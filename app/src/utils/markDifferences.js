@@ -7,8 +7,8 @@ const MOST_EDITS = 500;
 function shorten(text, { isFirst, isLast }) {
   if (text.length <= CONTEXT * 3) return text;
   const gap = text.includes('\n') ? '\n' : ' ';
-  const start = isFirst ? '' : text.slice(0, CONTEXT).replace(/\s\S*$/, '');
-  const end = isLast ? '' : text.slice(-CONTEXT).replace(/^\S*\s/, '');
+  const start = isFirst ? '' : text.slice(0, CONTEXT).replace(/\n.*$|\s\S*$/, '');
+  const end = isLast ? '' : text.slice(-CONTEXT).replace(/^.*\n|^\S*\s/, '');
   return [start, '…', end].filter(Boolean).join(gap);
 }
 

@@ -47,7 +47,7 @@ export default function FindingTaskSheet({ caseRecord, item, onClose }) {
     <>
       <FormFeedback form={form} />
       <SaveButton label="Create task" online={form.online} loading={form.saving} onPress={form.submit} />
-      {form.restored && <Button kind="text" label="Discard draft" onPress={form.abandon} />}
+      {form.restored && <Button kind="text" label="Discard draft" disabled={form.saving} onPress={form.abandon} />}
     </>
   );
   return (

@@ -22,7 +22,7 @@ export default function FormScreen({ form, describe, saveLabel, notice, noteOn, 
         {notice}
         {readOnly && form.dirty && <StrandedChanges form={form} noteOn={noteOn} />}
         {form.restored && !readOnly && (
-          <Notice icon={mdiHistory} action={{ label: 'Discard draft', onPress: form.discard }}>
+          <Notice icon={mdiHistory} action={{ label: 'Discard draft', disabled: form.saving, onPress: form.discard }}>
             Your unsaved draft is back.
           </Notice>
         )}

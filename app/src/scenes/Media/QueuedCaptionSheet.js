@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { MEDIA_FIELDS } from '@teamcase/domain/media';
 import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
@@ -7,23 +8,33 @@ import { useUploadQueue } from '../../queries/uploads';
 
 const { label, limit, schema } = MEDIA_FIELDS.caption;
 
-/** Needs no connection: the caption travels with its file. Closing the sheet keeps what was typed, and only Cancel drops it. */
+/** Needs no connection: the caption travels with its file. Closing the sheet or leaving the app keeps what was typed. */
 export default function QueuedCaptionSheet({ upload, onClose }) {
   const queue = useUploadQueue();
   const earlier = upload.edits?.caption ?? null;
   const [text, setText] = useState(earlier);
   const [error, setError] = useState(null);
+  const kept = useRef(earlier);
 
-  async function save() {
+  /** Resolves why the text could not be kept, if it could not. */
+  async function keep() {
     const { data: caption, error: invalid } = schema.safeParse(text);
-    if (invalid) return setError(invalid.issues[0].message);
+    if (invalid) return invalid.issues[0].message;
     try {
-      if (caption !== earlier) await queue.edit(upload, { caption });
-      return onClose();
+      if (caption !== kept.current) await queue.edit(upload, { caption });
+      kept.current = caption;
+      return null;
     } catch {
-      return setError('There is no room on this device to keep the caption.');
+      return 'There is no room on this device to keep the caption.';
     }
   }
+
+  const save = () => keep().then((problem) => (problem ? setError(problem) : onClose()));
+  const keepOnLeaving = useEffectEvent((state) => state !== 'active' && keep());
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => keepOnLeaving(state));
+    return () => subscription.remove();
+  }, []);
 
   const footer = (
     <>

@@ -22,7 +22,7 @@ export default function NoteEditor({ caseRecord, taskId, note, onClose }) {
     <>
       <FormFeedback form={form} />
       <SaveButton online={form.online} loading={form.saving} onPress={form.submit} />
-      {form.dirty && <Button kind="text" label="Discard changes" onPress={form.abandon} />}
+      {form.dirty && <Button kind="text" label="Discard changes" disabled={form.saving} onPress={form.abandon} />}
     </>
   );
   const hint = note.shared && note.sharedBy !== member.id && 'Your edit takes this note off shared pages until it is marked again.';
