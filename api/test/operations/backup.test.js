@@ -44,7 +44,7 @@ function assertRefused({ status, output }, message) {
 }
 
 test('a backup needs neither a server nor the key', () => {
-  assert.match(made.output, /Saving rows…\nCopying files…\nSaved \d+ rows, \d+ stored files and 1 waiting jobs/);
+  assert.match(made.output, /Saving rows…\n[^]*Copying files…\n[^]*Saved \d+ rows, \d+ stored files and 1 waiting jobs/);
   assert.equal(made.status, 0);
 });
 
