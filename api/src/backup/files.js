@@ -58,16 +58,21 @@ export async function* saveFiles(storage, folder, progress, earlier) {
   }, TOGETHER);
 }
 
-/** Checks a backup's files against its rows. Resolves the `count` of those that are absent or of the wrong size, and some `examples`. */
+/**
+ * Checks a backup's files against its rows. Resolves the `count` of objects that are absent or of the wrong size, and `examples`: whose
+ * the first ones are, each with its folder in the store.
+ */
 export async function findMissingFiles(folder, tables) {
-  const missing = { count: 0, examples: [] };
+  const missing = { count: 0, examples: new Map(), hasMore: false };
   for (const [table, filesOf] of Object.entries(FILES_BY_TABLE).filter(([name]) => name in tables)) {
     await Readable.from(valuesOf(folder, tableList(table)))
       .flatMap((row) => filesOf(row))
       .forEach(async (file) => {
         const saved = await fs.stat(savedFile(folder, file.key)).catch(() => null);
         if (saved?.size === sealedSize(file.size)) return;
-        if (++missing.count <= MOST_EXAMPLES) missing.examples.push(file);
+        missing.count += 1;
+        if (missing.examples.size < MOST_EXAMPLES) missing.examples.set(file.of, path.posix.dirname(file.key));
+        else missing.hasMore ||= !missing.examples.has(file.of);
       }, TOGETHER);
   }
   return missing;
