@@ -1,4 +1,5 @@
 import { createStore, delMany, get, promisifyRequest, setMany } from 'idb-keyval';
+import { ignore } from '../utils/ignore';
 
 const store = createStore('teamcase-files-v1', 'files');
 const keyOf = (folder, name) => `${folder}/${name}`;
@@ -18,6 +19,8 @@ export const discard = async () => {};
 
 export const readStart = async (blob, length) => new Uint8Array(await blob.slice(0, length).arrayBuffer());
 
+let persisting;
+
 export const fileStore = {
   // Bytes are stored, not the File: that only points at the disk, and Safari's private windows refuse to store Blobs.
   async keep(folder, name, blob) {
@@ -32,6 +35,6 @@ export const fileStore = {
   remove: (folder, name) => delMany([keyOf(folder, name), keyOf(indexOf(folder), name)], store),
   list: (folder) => store('readonly', (files) => promisifyRequest(files.getAll(rangeOf(indexOf(folder))))),
   clear: (folder) => delMany([rangeOf(folder), rangeOf(indexOf(folder))], store),
-  /** Without this a browser that is short of space may empty the storage. */
-  askToPersist: () => navigator.storage?.persist?.(),
+  /** Without this a browser that is short of space may empty the storage. Asked once a visit, since Firefox puts it to the person. */
+  askToPersist: () => void (persisting ??= navigator.storage?.persist?.().catch(ignore)),
 };
