@@ -1,12 +1,13 @@
 // What only a phone does to the app: links, time zones, Hermes, and the system's pickers and viewers.
-import { readFileSync } from 'node:fs';
+import { readFileSync, utimesSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Linking } from 'react-native';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import Share from 'react-native-share';
 import sharp from 'sharp';
 import { signOut } from '../src/services/session/session';
-import { disk, listTemporaryFiles, purgeTemporaryFiles } from './support/device/disk';
+import { disk, listTemporaryFiles, purgeTemporaryFiles, writeTemporaryFile } from './support/device/disk';
 import { link } from './support/device/network';
 import { person } from './support/device/pickers';
 import { runOnAndroid, setAppState } from './support/device/system';
@@ -98,6 +99,32 @@ describe('photos and files', () => {
     await addFrom('Choose from photo library', [{ bytes: null }, { bytes: await photo() }]);
     await screen.findByText(/If it is stored online, download it first/);
     expect(await arrivals(1)).toMatchObject([{ capturedAt: '2026-07-20T07:30:00.000Z' }]);
+    await waitFor(() => expect(listTemporaryFiles()).toEqual([]));
+  });
+
+  test('a photo reaches its case though Android closed the app behind the camera, and older leftovers go', async () => {
+    runOnAndroid();
+    await openMediaTab();
+    const bytes = await photo();
+    const [leftover, foreign] = ['rn_image_picker_lib_temp_old.jpg', 'http-cache/journal'].map((name) => writeTemporaryFile(name, bytes));
+    [leftover, dirname(foreign)].forEach((file) => utimesSync(file, 1, 1));
+    person.staysInCamera = true;
+    await addFrom('Take a photo', [{ bytes }]);
+    await waitFor(() => expect(listTemporaryFiles()).toHaveLength(3));
+
+    await cleanupAsync();
+    await renderApp();
+    expect((await arrivals(1))[0].bytes).toEqual(bytes);
+    await waitFor(() => expect(listTemporaryFiles()).toEqual([foreign]));
+  });
+
+  test("signing out removes the copies that Android's picker keeps to itself", async () => {
+    runOnAndroid();
+    await openMediaTab();
+    await addFrom('Choose from photo library', [{ name: 'valve.jpg', bytes: await photo() }]);
+    await arrivals(1);
+    expect(listTemporaryFiles()).not.toEqual([]);
+    await act(signOut);
     await waitFor(() => expect(listTemporaryFiles()).toEqual([]));
   });
 

@@ -43,6 +43,19 @@ export async function discard(path) {
   if (temporaryFolders().some((folder) => path?.startsWith(`${folder}/`))) await unlink(path).catch(ignore);
 }
 
+/** `{ source, name, size, savedAt, isFolder }` of each entry. The library's own `lstat` crashes on iOS if one vanishes meanwhile. */
+async function listFolder(folder) {
+  const describe = async (name) => {
+    const { size, lastModified, type } = await fs.stat(`${folder}/${name}`);
+    return { source: `${folder}/${name}`, name, size, savedAt: Number(lastModified), isFolder: type === 'directory' };
+  };
+  if (!(await fs.exists(folder))) return [];
+  return (await Promise.all((await fs.ls(folder)).map((name) => describe(name).catch(() => [])))).flat();
+}
+
+export const listCache = () => listFolder(fs.dirs.CacheDir);
+export const listIosTemporary = async () => (Platform.OS === 'ios' ? listFolder(iosTemporaryFolder()) : []);
+
 export async function readStart(path, length) {
   const start = temporaryPath();
   try {
@@ -66,10 +79,7 @@ export const fileStore = {
   },
   find: async (folder, name) => ((await fs.exists(pathOf(folder, name))) ? pathOf(folder, name) : null),
   remove: (folder, name) => unlink(pathOf(folder, name)),
-  async list(folder) {
-    if (!(await fs.exists(`${root()}/${folder}`))) return [];
-    return (await fs.lstat(`${root()}/${folder}`)).map(({ filename, lastModified }) => ({ name: filename, savedAt: Number(lastModified) }));
-  },
+  list: (folder) => listFolder(`${root()}/${folder}`),
   clear: (folder) => unlink(`${root()}/${folder}`),
   askToPersist: ignore,
 };

@@ -11,7 +11,6 @@ import { sourceOfUri } from './files';
 const NO_CAMERA = 'This device has no camera that the app can use.';
 
 function fromImagePicker({ assets = [], errorCode, errorMessage }, { named }) {
-  if (errorCode === 'permission') return { denied: true };
   if (errorCode) throw new Error(errorCode === 'camera_unavailable' ? NO_CAMERA : (errorMessage ?? 'The photos could not be read. Try again.'));
   const files = assets.map(({ uri, fileName, type, timestamp }) => ({
     // iCloud did not deliver a photo that has no address.
@@ -24,11 +23,13 @@ function fromImagePicker({ assets = [], errorCode, errorMessage }, { named }) {
   return { files };
 }
 
-export async function takePhoto() {
+/** `beforeLeaving()` is awaited where the camera is another app, behind which this one may be closed. */
+export async function takePhoto({ beforeLeaving }) {
   // The image picker does not ask: after a refusal, iOS would show a black viewfinder.
   const access = await request(Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA);
   if (access === RESULTS.UNAVAILABLE) throw new Error(NO_CAMERA);
   if (access !== RESULTS.GRANTED) return { denied: true };
+  if (Platform.OS === 'android') await beforeLeaving();
   return fromImagePicker(await launchCamera({ mediaType: 'photo' }), { named: false });
 }
 

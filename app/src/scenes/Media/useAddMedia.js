@@ -5,14 +5,15 @@ import Menu from '../../components/Menu';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
-import { openAppSettings, pickFiles, pickFromLibrary, takePhoto } from '../../platform/pickers';
+import { openAppSettings, pickFiles, pickFromLibrary } from '../../platform/pickers';
 import { useUploadQueue } from '../../queries/uploads';
+import { takePhotoFor } from '../../services/uploads/pickRecovery';
 
 const SOURCES = [
   {
     label: 'Take a photo',
     icon: mdiCameraOutline,
-    pick: takePhoto,
+    pick: takePhotoFor,
     denied: { title: 'Camera access is off', why: 'Team Case needs the camera to take photos for this case. It uses it only when you take one.' },
   },
   { label: 'Choose from photo library', icon: mdiImageMultipleOutline, pick: pickFromLibrary },
@@ -32,7 +33,7 @@ export function useAddMedia(caseRecord) {
 
   async function pickFrom(source) {
     try {
-      const result = await source.pick();
+      const result = await source.pick({ memberId: queue.memberId, caseRecord, links: menu.links });
       if (result.denied) setDenied(source.denied);
       else if (result.files.length) await addFiles(result.files, menu.links);
     } catch (error) {

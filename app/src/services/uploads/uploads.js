@@ -3,6 +3,7 @@ import { addToMediaList } from '../media/mediaList';
 import { withoutAddresses } from '../media/signedAddresses';
 import { sessionStore } from '../session/sessionStore';
 import { confirmedReads } from '../sync/confirmed';
+import { startPickRecovery } from './pickRecovery';
 import { startSending } from './sender';
 import { openUploadQueue } from './uploadQueue';
 
@@ -37,5 +38,6 @@ export function startUploads({ member, queryClient, onLiveChanges }) {
   const stopWatching = onLiveChanges((changes) =>
     retryStranded(uploadQueueOf(member.id), (caseId) => changes.some(({ type, id }) => type === 'resync' || (type === 'case' && id === caseId)))
   );
-  return () => [...stops, stopWatching].forEach((stop) => stop());
+  const stopRecovery = startPickRecovery(uploadQueueOf);
+  return () => [...stops, stopWatching, stopRecovery].forEach((stop) => stop());
 }

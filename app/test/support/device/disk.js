@@ -38,7 +38,7 @@ const disk = {
   getConstants: getFolders,
   exists: (file, callback) => callback(fs.existsSync(file)),
   stat: withCallback(describeFile),
-  lstat: withCallback((folder) => fs.readdirSync(folder).map((name) => describeFile(path.join(folder, name)))),
+  ls: async (folder) => fs.readdirSync(folder),
   cp: withCallback((from, to) => fs.copyFileSync(from, to, fs.constants.COPYFILE_EXCL)),
   mv: withCallback((from, to) => fs.renameSync(from, to)),
   unlink: withCallback((file) => fs.rmSync(file, { recursive: true })),
