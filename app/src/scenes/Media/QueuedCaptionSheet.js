@@ -21,7 +21,7 @@ export default function QueuedCaptionSheet({ upload, onClose }) {
     const { data: caption, error: invalid } = schema.safeParse(text);
     if (invalid) return invalid.issues[0].message;
     try {
-      if (caption !== kept.current) await queue.edit(upload, { caption });
+      if (caption !== kept.current) await queue.edit({ ...upload, edits: { ...upload.edits, caption: kept.current } }, { caption });
       kept.current = caption;
       return null;
     } catch {
