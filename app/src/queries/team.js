@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { http } from '../services/network/http';
 import { cancelInvite, changeRole, removeMember, resendInvite } from '../services/outbox/kinds/team';
 import { reloadSessionQuietly } from '../services/session/session';
@@ -11,7 +12,8 @@ export const useInvites = () => useRead('invites');
 /** `{ cases, tasks }` that would be handed over if this member left now. */
 export const useOpenWork = (memberId) => useRead('openWork', memberId, { gcTime: 0 });
 
-export const useTimeZones = () => useRead('timeZones', undefined, { staleTime: Infinity });
+export const useTimeZones = () =>
+  useQuery({ queryKey: ['timeZones'], queryFn: ({ signal }) => http.get('/time-zones', undefined, { signal }), staleTime: Infinity });
 
 /** Each resolves once the lists show its result. They are read again after a refusal too, which mostly means that they were out of date. */
 export function useTeamActions() {

@@ -72,7 +72,7 @@ export function createFreshness(queryClient, member) {
       const isPassing = (query) => query.meta?.read && !isSaved(query.queryKey) && query.getObserversCount() === 0;
       queryClient.removeQueries({ predicate: isPassing });
       cache.getAll().forEach((query) => fetchedAt.delete(query));
-      outdate(({ meta }) => meta.watches.length > 0);
+      outdate(() => true);
     },
     stop: () => clearTimeout(timer),
   };

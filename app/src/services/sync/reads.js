@@ -13,7 +13,7 @@ function concernsTaskList({ assignee }, rows, { record, types, member }) {
 }
 
 /**
- * All that the app reads. One entry makes a GET route of the API a read that is saved on the device, follows live changes and fetches only
+ * All that the app reads. One entry makes a member's GET route a read that is saved on the device, follows live changes and fetches only
  * what differs: `useRead(name, argument)`. The argument is the route's `:id`, or else its query.
  *
  * - `watches`: the types of live change that put it out of date. Under `/cases/:id`, only that case's changes do.
@@ -46,7 +46,6 @@ export const READS = {
   openWork: { route: '/members/:id/open-work', watches: ['case'], saved: false },
   templates: { route: '/templates', watches: ['template'], ahead: true },
   template: { route: '/templates/:id', watches: ['template'] },
-  timeZones: { route: '/time-zones', watches: [], saved: false },
   notificationPrefs: { route: '/notifications/prefs', watches: ['notification'] },
 };
 
