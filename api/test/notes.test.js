@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { caseWithChecklist } from './support/checklists.js';
 import { createTeam, readAll } from './support/people.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -95,4 +96,18 @@ test("a task's notes stay in the case when it is deleted, and an archived case t
   await cleo.patch(`/cases/${id}`, { version: 1, status: 'archived' });
   await assert.rejects(add('Late'), { status: 422 });
   await assert.rejects(change(ada, note, { body: 'Late' }), { status: 422 });
+});
+
+test('a note and an answer keep the time at which they were written, unless it lies ahead', async () => {
+  const { add } = await newCase();
+  const { items } = await caseWithChecklist(owner);
+  const answerAt = (item, writtenAt) =>
+    owner.patch(`/checklist-items/${item.id}`, { version: item.version, value: item.value ? null : 'pass', writtenAt });
+  const [early, late] = ['2020-07-20T09:30:00+02:00', '2999-01-01T00:00:00Z'];
+
+  const [note, answered] = [await add('Written below ground', { writtenAt: early }), await answerAt(items[0], early)];
+  assert.deepEqual([note.writtenAt, answered.writtenAt], Array(2).fill('2020-07-20T07:30:00.000Z'));
+  assert.ok(note.createdAt > '2021' && answered.answeredAt > '2021');
+  assert.deepEqual([(await add('From a fast clock', { writtenAt: late })).writtenAt, (await answerAt(answered, early)).writtenAt], [null, null]);
+  await assert.rejects(add('Undated', { writtenAt: 'yesterday' }), /Time written must be a date and time/);
 });

@@ -49,6 +49,15 @@ describe('a lost reply', () => {
     expect(await read('/tasks')).toMatchObject([{ version: 3 }, { version: 2 }]);
   });
 
+  test('to a bulk change leaves the part that was refused listed', async () => {
+    const { owner, tasks, device } = await setUp();
+    await owner.patch(`/tasks/${tasks[1].id}`, { title: 'Top up', version: 1 });
+    link.faults = ['loseReply', 'loseReply'];
+    await expect(device.outbox.run(changeTasks, { id: uuid(), tasks, values: { status: 'done' } })).rejects.toThrow('may or may not');
+    await device.idle();
+    expect(device.outbox.list()).toMatchObject([{ refusal: { message: expect.stringContaining('Changed: 1. Not changed: 1.') } }]);
+  });
+
   test('to a tick that a colleague has since undone is a conflict, and not a second tick', async () => {
     const { owner, tasks, read, device } = await setUp();
     link.faults = ['loseReply', 'loseReply'];

@@ -74,7 +74,7 @@ export default function UnsentSheet({ navigation, onClose }) {
 function CaseGroup({ caseId, rows, onOpen }) {
   const { data: record } = useCase(caseId);
   const storedLabel = rows.find(({ label }) => label)?.label ?? 'A case';
-  const heading = !caseId ? 'Not in a case yet' : record ? `${record.refCode} · ${record.title}` : storedLabel;
+  const heading = !caseId ? 'New cases and other work' : record ? `${record.refCode} · ${record.title}` : storedLabel;
   const uploads = rows.filter(({ upload }) => upload);
   return (
     <Stack role="region" aria-label={heading} gap={10}>

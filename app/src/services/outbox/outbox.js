@@ -98,7 +98,8 @@ export async function openOutbox(memberId, confirmed) {
     async run(kind, input, options) {
       const { status, result, error } = await send(kind, input, options);
       if (status === 'refused') throw Object.assign(new Error(error.message), pick(error, ['code', 'fields', 'current']));
-      if (status === 'unknown') throw Object.assign(new Error(NOT_KNOWN), { code: 'unknown' });
+      if (status === 'draft') throw new Error('This needs a connection, and is kept as a draft.');
+      if (status === 'unknown' || (status === 'queued' && !kind.offline)) throw Object.assign(new Error(NOT_KNOWN), { code: 'unknown' });
       return result;
     },
 
@@ -141,7 +142,8 @@ export async function openOutbox(memberId, confirmed) {
     },
 
     /** Puts another write in the place of one that cannot go where it was meant to. */
-    replace(entry, kind, input) {
+    async replace(entry, kind, input) {
+      if (!entries.byId(entry.id)) return { status: 'discarded' };
       const sending = send(kind, { ...input, id: uuid(), slot: undefined });
       discard(entry);
       return sending;

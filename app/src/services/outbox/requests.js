@@ -38,7 +38,9 @@ export async function create(attempt, listPath, recordPath, extra) {
   const { api, id, values, sent, version, imported } = attempt;
   // It exists, and the person has settled a conflict over it.
   if (version) return edit(attempt, recordPath);
-  const record = await api.post(listPath, { id, ...values, ...extra });
+  const record = await api.post(listPath, { id, ...values, ...extra }).catch((error) => {
+    throw error.code === 'id_in_use' ? Object.assign(error, { message: 'This arrived, and has since been deleted.' }) : error;
+  });
   // A draft of release 1.0.0 does not say what it had sent.
   const retyped = (name) => name in record && ((imported && values[name]) || sent?.[name]?.some((mark) => mark !== fingerprint(values[name])));
   const names = differing(values, record).filter(retyped);

@@ -1,4 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
+import { ignore } from '../../utils/ignore';
 import { connection } from '../network/connection';
 import { attempt, invalid, parse, refusalOf } from './attempt';
 import { fingerprintsOf, pick, trimmed, withSent } from './edits';
@@ -22,7 +23,8 @@ export function startSender({ memberId, entries, confirmed, report }) {
 
   async function show(entry, record) {
     if (!confirmed) return;
-    await kindOf(entry).show?.(confirmed, record, entry.input);
+    // The write stands even if the reads cannot be brought up to date now.
+    await Promise.resolve(kindOf(entry).show?.(confirmed, record, entry.input)).catch(ignore);
     // Screens hear of new data a moment later. Until then the entry must stay, or the old value would flash up.
     await new Promise((resolve) => notifyManager.schedule(resolve));
   }
@@ -50,6 +52,9 @@ export function startSender({ memberId, entries, confirmed, report }) {
       const rest = trimmed({ ...latest.input, version, base: { ...latest.input.base, ...fingerprintsOf(values) } });
       if (rest) return entries.put({ ...latest, input: rest, sent: undefined });
     }
+    // Nobody is waiting for this reply any more, so the part that was refused has to stay in sight.
+    const message = latest.state === 'waiting' && kindOf(entry).unmet?.(outcome.result);
+    if (message) return entries.put({ ...latest, state: 'refused', refusal: { message } });
     report(latest, outcome);
     return entries.remove(latest);
   }

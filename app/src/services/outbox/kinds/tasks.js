@@ -82,5 +82,6 @@ export const changeTasks = {
     }
     return { updated: [...result.updated, ...arrived], refused: result.refused.filter(({ id }) => !arrived.some((task) => task.id === id)) };
   },
+  unmet: ({ updated, refused }) => refused.length > 0 && `Changed: ${updated.length}. Not changed: ${refused.length}. ${refused[0].message}`,
   show: ({ refresh }, _result, { tasks }) => refresh.cases(caseIdsOf(tasks)),
 };
