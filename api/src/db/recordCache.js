@@ -9,8 +9,8 @@ export const ROW_VERSION = 'concat(id, xmin)';
 
 const idOfVersion = (version) => version.slice(0, 36);
 
-// A record is held twice, as an object and as JSON, at up to two bytes a letter.
-const bytesOf = (row) => 2000 + 4 * row.sealed.length;
+// A record is held as an object and as JSON, with and without a reply's extras, at up to two bytes a letter.
+const bytesOf = (row) => 3000 + 6 * row.sealed.length;
 
 const records = new LRUCache({ maxSize: 32 * 2 ** 20, ttl: 5 * 60_000, ttlResolution: 1000 });
 // Otherwise the text of a deleted record could stay in memory for as long as the server is quiet.

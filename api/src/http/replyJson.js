@@ -2,26 +2,28 @@
 // "Speed tricks" in docs/performance.md.
 import { deepFreeze } from '../support/deepFreeze.js';
 
-// Neither is enumerable, so a changed copy does not inherit it.
+// Not enumerable, so a changed copy does not inherit it.
 const KEPT = Symbol('kept JSON');
-const PARTS = Symbol('shared record and extras');
+
+const keeping = (record, text) => Object.defineProperty(record, KEPT, { value: { text, lastExtras: undefined, lastShown: undefined } });
 
 /** Makes a record safe for many requests to share. */
-export const shareRecord = (record) => deepFreeze(Object.defineProperty(record, KEPT, { value: { text: undefined } }));
+export const shareRecord = (record) => deepFreeze(keeping(record));
 
-/** `{ ...record, ...extras }`, which for a shared record is frozen and keeps the use of its JSON. */
-export function withExtras(record, extras) {
-  const shown = { ...record, ...extras };
-  if (!record[KEPT] || Object.keys(extras).some((name) => Object.hasOwn(record, name))) return shown;
-  return Object.freeze(Object.defineProperty(shown, PARTS, { value: [record, { ...extras }] }));
-}
+const itemText = (item) => (item?.[KEPT] ? (item[KEPT].text ??= JSON.stringify(item)) : (JSON.stringify(item) ?? 'null'));
 
 const joinObjects = (first, second) => (second === '{}' ? first : `${first.slice(0, -1)},${second.slice(1)}`);
 
-function itemText(item) {
-  if (item?.[KEPT]) return (item[KEPT].text ??= JSON.stringify(item));
-  if (item?.[PARTS]) return joinObjects(itemText(item[PARTS][0]), JSON.stringify(item[PARTS][1]));
-  return JSON.stringify(item) ?? 'null';
+/** `{ ...record, ...extras }`. For a shared record that is shared too, and the extras are frozen with it. */
+export function withExtras(record, extras) {
+  const kept = record[KEPT];
+  if (!kept || Object.keys(extras).some((name) => Object.hasOwn(record, name))) return { ...record, ...extras };
+  const text = JSON.stringify(extras);
+  if (kept.lastExtras !== text) {
+    kept.lastExtras = text;
+    kept.lastShown = Object.freeze(keeping({ ...record, ...deepFreeze(extras) }, joinObjects(itemText(record), text)));
+  }
+  return kept.lastShown;
 }
 
 const dataText = (data) => (Array.isArray(data) ? `[${data.map(itemText).join(',')}]` : itemText(data));
