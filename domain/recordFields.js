@@ -24,6 +24,9 @@ export const labelsOf = (fields) => mapFields(fields, ({ label }) => label);
 
 export const initialValues = (fields) => mapFields(fields, ({ initial }) => initial);
 
+/** What a form for a new record starts with. */
+export const blankForm = (fields) => mapFields(fields, ({ initial, sealed }) => (sealed ? '' : initial));
+
 /** Takes any of the fields, and requires none. */
 export const changesSchema = (fields) => z.object(mapFields(fields, ({ schema }) => schema)).partial();
 

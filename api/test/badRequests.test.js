@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { loadFolder } from '../src/support/loadFolder.js';
-import { asMember, readAccessToken } from '../src/services/accounts/sessions.js';
+import { enterAsMember, readAccessToken } from '../src/services/accounts/sessions.js';
 import { signAddress } from '../src/services/common/signedAddresses.js';
 import { createTeam, send } from './support/people.js';
 import { examplesIn, pathOf } from './support/routeExamples.js';
@@ -25,7 +25,7 @@ async function newWorld() {
 
 async function attempt(route, owner, request) {
   let address = pathOf(route, request);
-  if (route.access === 'signed') address = (await asMember(readAccessToken(owner.accessToken), () => signAddress(address))).url;
+  if (route.access === 'signed') address = (await enterAsMember(readAccessToken(owner.accessToken), () => signAddress(address))).url;
   const headers = { ...owner.headers(), ...(route.body && { 'Content-Type': 'application/json' }), ...request.headers };
   return send(server, route.method, address, request.body, headers);
 }

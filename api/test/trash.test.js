@@ -4,7 +4,7 @@ import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
 import { asSystem, inOrganisation, query } from '../src/db/scope.js';
 import { raw, sql } from '../src/db/sql.js';
 import { Case } from '../src/models/case.js';
-import { asMember, readAccessToken } from '../src/services/accounts/sessions.js';
+import { enterAsMember, readAccessToken } from '../src/services/accounts/sessions.js';
 import { trashCases } from '../src/services/cases/caseRemoval.js';
 import { signAddress } from '../src/services/common/signedAddresses.js';
 import { loadFolder } from '../src/support/loadFolder.js';
@@ -66,7 +66,7 @@ describe('every route, with records in the trash', () => {
 
       for (const person of [team.owner, team.colleague]) {
         let path = pathOf(route, example);
-        if (route.access === 'signed') path = (await asMember(readAccessToken(person.accessToken), () => signAddress(path))).url;
+        if (route.access === 'signed') path = (await enterAsMember(readAccessToken(person.accessToken), () => signAddress(path))).url;
         const { status, body } = await person.request(route.method, path, example.body, example.headers);
         if (mentions(example.params).length > 0) assert.equal(status, 404, route.signature);
         assert.ok(status < 500, route.signature);
@@ -218,7 +218,7 @@ test('users see and restore only what they deleted, and only admins delete for g
 test('many cases go in one step, and emptying keeps what was deleted later', async () => {
   const { owner, caseId } = await setUp(server);
   const many = await Promise.all(Array.from({ length: 105 }, (_, index) => owner.post('/cases', { title: `Imported ${index}` })));
-  await asMember(readAccessToken(owner.accessToken), async (member) => trashCases(member, [...(await Case.findEach(ids(many))).values()]));
+  await enterAsMember(readAccessToken(owner.accessToken), async (member) => trashCases(member, [...(await Case.findEach(ids(many))).values()]));
   assert.deepEqual([ids(await owner.get('/cases')), (await owner.get('/cases/counts')).counts.open], [[caseId], 1]);
   const [{ deletedAt }] = await owner.get('/trash');
   await owner.delete(`/cases/${caseId}`);

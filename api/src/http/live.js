@@ -3,7 +3,7 @@ import { uuid } from '@teamcase/domain/fields';
 import { WebSocketServer } from 'ws';
 import * as z from 'zod';
 import { broadcasts } from '../db/broadcast.js';
-import { asMember, readAccessToken } from '../services/accounts/sessions.js';
+import { enterAsMember, readAccessToken } from '../services/accounts/sessions.js';
 import { readChangedCases } from '../services/sync/heldCases.js';
 import { logFault } from '../support/log.js';
 
@@ -20,7 +20,7 @@ const noteFault = (error) => void (error instanceof Refusal || logFault('a live 
 /** The member that a socket stands for; or undefined, with the socket closed, when the database no longer agrees. */
 async function confirm(socket) {
   try {
-    return await asMember(socket.caller, (member) => member);
+    return await enterAsMember(socket.caller, (member) => member);
   } catch (error) {
     if (!(error instanceof Refusal)) return socket.close(CLOSE.tryAgainLater);
     return socket.close(error.status === 401 ? CLOSE.sessionRefused : CLOSE.membershipEnded);

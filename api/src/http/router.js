@@ -6,7 +6,7 @@ import { compressReplies } from '../middleware/compressReplies.js';
 import { identifyCaller } from '../middleware/identifyCaller.js';
 import { createRateLimits } from '../middleware/rateLimits.js';
 import { successJson } from './replyJson.js';
-import { asMember, asUser } from '../services/accounts/sessions.js';
+import { enterAsMember, enterAsUser } from '../services/accounts/sessions.js';
 
 export const parameterNames = (path) => [...path.matchAll(/:(\w+)/g)].map(([, name]) => name);
 
@@ -28,11 +28,11 @@ function readBody(schema, { body = {}, headers }) {
 async function runHandler({ onlyReads, access, streams, handle }, request) {
   const { caller } = request;
   if (access === 'public') return handle(request);
-  if (access === 'user') return asUser(caller, () => handle(request));
+  if (access === 'user') return enterAsUser(caller, () => handle(request));
   const options = { readOnly: onlyReads };
-  if (!streams) return asMember(caller, (member) => handle({ member, ...request }), options);
-  const member = await asMember(caller, (found) => found, options);
-  return handle({ member, asMember: (work) => asMember({ ...caller, memberId: member.id }, work, options), ...request });
+  if (!streams) return enterAsMember(caller, (member) => handle({ member, ...request }), options);
+  const member = await enterAsMember(caller, (found) => found, options);
+  return handle({ member, asMember: (work) => enterAsMember({ ...caller, memberId: member.id }, work, options), ...request });
 }
 
 function respond(definition) {
@@ -53,22 +53,15 @@ function respond(definition) {
   };
 }
 
-const firstSegment = (path) => path.split('/', 2)[1]?.toLowerCase();
-
 export function createRouter(definitions) {
   const rateLimits = createRateLimits();
-  // Express tries its routes one by one, so each first segment of a path gets a router of its own.
-  const routers = new Map(definitions.map(({ path }) => [firstSegment(path), express.Router()]));
+  const router = express.Router();
   // Fewer parameters first, so that /cases/counts is not taken for /cases/:id.
   for (const definition of definitions.toSorted((a, b) => parameterNames(a.path).length - parameterNames(b.path).length)) {
     const { method, path, access, body, bodyLimit, onlyReads, produces } = definition;
     const compress = access === 'member' && onlyReads && !produces ? [compressReplies] : [];
     const readJson = body ? [express.json({ limit: bodyLimit })] : [];
-    const router = routers.get(firstSegment(path));
     router[method.toLowerCase()](path, identifyCaller[access], rateLimits[access], ...readJson, ...compress, respond(definition));
   }
-  return (req, res, next) => {
-    const router = routers.get(firstSegment(req.path));
-    return router ? router(req, res, next) : next();
-  };
+  return router;
 }

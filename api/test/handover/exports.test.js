@@ -7,7 +7,7 @@ import { MediaItem } from '../../src/models/mediaItem.js';
 import { openCasesCsv, openTasksCsv } from '../../src/services/handover/csv.js';
 import { EXPORT_PAGE } from '../../src/services/handover/pagesOf.js';
 import { fileStore, keyOfPart } from '../../src/services/media/files.js';
-import { asMember, readAccessToken } from '../../src/services/accounts/sessions.js';
+import { enterAsMember, readAccessToken } from '../../src/services/accounts/sessions.js';
 import { photo, quarters, video } from '../media/samples.js';
 import { setUp } from '../media/setUp.js';
 import { startTestServer } from '../support/testServer.js';
@@ -135,7 +135,7 @@ test('a record that is edited between two pages is exported exactly once', async
     [openCasesCsv, cases, 'cases', { urgent: true }],
     [openTasksCsv, tasks, 'tasks', { dueDate: '2020-01-01' }],
   ]) {
-    const { chunks } = await open((work) => asMember(readAccessToken(owner.accessToken), work, { readOnly: true }), { assignee: 'any' });
+    const { chunks } = await open((work) => enterAsMember(readAccessToken(owner.accessToken), work, { readOnly: true }), { assignee: 'any' });
     let text = (await chunks.next()).value + (await chunks.next()).value;
     const waiting = records.find(({ title }) => !text.includes(title));
     await owner.patch(`/${path}/${waiting.id}`, { version: 1, ...change });

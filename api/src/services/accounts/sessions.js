@@ -33,10 +33,10 @@ export function readAccessToken(accessToken) {
 }
 
 /** Runs `work(member)` in the caller's organisation, once their session and membership are found to stand. */
-export const asMember = inMembership;
+export const enterAsMember = inMembership;
 
 /** Runs `work` among the account tables, once the caller's session is found to stand. */
-export const asUser = ({ sessionId }, work) =>
+export const enterAsUser = ({ sessionId }, work) =>
   inAccounts(async () => {
     if (!(await Session.find(sessionId))) throw accountErrors.sessionEnded();
     return work();

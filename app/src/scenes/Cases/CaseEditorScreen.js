@@ -1,5 +1,6 @@
+import { blankForm } from '@teamcase/domain/recordFields';
 import { useState } from 'react';
-import { CASE_FIELD_LABELS as labels } from '@teamcase/domain/cases';
+import { CASE_FIELDS } from '@teamcase/domain/cases';
 import { can } from '@teamcase/domain/permissions';
 import ChoiceField from '../../components/ChoiceField';
 import Notice from '../../components/Notice';
@@ -48,23 +49,14 @@ function CaseForm({ caseRecord, gone, draftId, navigation, onBack }) {
     draftId,
     readOnly,
     record: caseRecord,
-    defaults: {
-      title: '',
-      description: '',
-      locationText: '',
-      externalRef: '',
-      ownerMemberId: member.id,
-      status: 'open',
-      urgent: false,
-      templateId: null,
-    },
+    defaults: { ...blankForm(CASE_FIELDS), ownerMemberId: member.id, templateId: null },
     onSaved: (saved) => navigation.popTo('CaseDetail', { caseId: saved.id }, { merge: !!caseRecord }),
   });
   useDraftAddress(form);
   const owners = useMemberOptions(form.values.ownerMemberId);
 
   const ownerFixed = !!caseRecord && !can(member, 'changeCaseOwner', caseRecord);
-  const field = (name) => ({ label: labels[name], disabled: readOnly, ...form.field(name) });
+  const field = (name) => ({ label: CASE_FIELDS[name].label, limit: CASE_FIELDS[name].limit, disabled: readOnly, ...form.field(name) });
   const closesUnfinished = caseRecord && form.values.status === 'closed' && caseRecord.status !== 'closed' && hasUnfinishedWork(caseRecord);
   const submit = closesUnfinished ? () => setClosing(true) : form.submit;
 
@@ -75,11 +67,11 @@ function CaseForm({ caseRecord, gone, draftId, navigation, onBack }) {
       onBack={onBack}
       noteOn={!gone && caseRecord && can(member, 'addToCase', caseRecord) && about}
       notice={readOnly && <Notice>You cannot make changes here. {refusal}</Notice>}>
-      <TextField {...field('title')} limit={120} wraps autoFocus={!caseRecord} placeholder="What is the job?" enterKeyHint="done" />
+      <TextField {...field('title')} wraps autoFocus={!caseRecord} placeholder="What is the job?" enterKeyHint="done" />
       {!caseRecord && <TemplatePicker value={form.values.templateId} onChange={(templateId) => form.setValue('templateId', templateId)} />}
-      <TextField {...field('description')} limit={5000} optional multiline />
-      <TextField {...field('locationText')} limit={200} optional />
-      <TextField {...field('externalRef')} limit={200} optional autoCorrect={false} />
+      <TextField {...field('description')} optional multiline />
+      <TextField {...field('locationText')} optional />
+      <TextField {...field('externalRef')} optional autoCorrect={false} />
       <SelectField
         {...field('ownerMemberId')}
         options={owners}

@@ -19,6 +19,7 @@ import { editOf } from '../../services/outbox/edits';
 import { keyOf } from '../../services/outbox/kinds';
 import { archiveCase, deleteCase, restoreCase, setCaseStatus } from '../../services/outbox/kinds/cases';
 import { NOT_KNOWN } from '../../services/outbox/outbox';
+import { useOfferUndo } from '../Trash/useRestore';
 import { caseStatusOptions, hasUnfinishedWork } from './caseStatus';
 import CloseCaseDialog from './CloseCaseDialog';
 import DeleteCaseDialog from './DeleteCaseDialog';
@@ -28,6 +29,7 @@ export function useCaseCommands(caseRecord, navigation) {
   const member = useMember();
   const outbox = useOutbox();
   const toast = useToast();
+  const offerUndo = useOfferUndo();
   const [dialog, setDialog] = useState(null);
   const { id: caseId, refCode } = caseRecord;
 
@@ -56,7 +58,7 @@ export function useCaseCommands(caseRecord, navigation) {
   async function remove() {
     await outbox.run(deleteCase, about);
     navigation.popTo('Home');
-    toast(`${refCode} was deleted`);
+    offerUndo(`${refCode} was deleted`, { ...about, type: 'case', subject: caseRecord.title });
   }
 
   const restore = () => outbox.run(restoreCase, about).catch(({ message }) => toast(message));

@@ -1,6 +1,6 @@
 import { findingOf, formatAnswer, formatRange } from '@teamcase/domain/checklists';
 import { dueShortcuts } from '@teamcase/domain/dates';
-import { TASK_FIELD_LABELS as labels } from '@teamcase/domain/tasks';
+import { TASK_FIELD_LABELS as labels, TASK_FIELDS } from '@teamcase/domain/tasks';
 import Button from '../../components/Button';
 import DateField from '../../components/DateField';
 import SaveButton from '../../components/SaveButton';
@@ -15,7 +15,7 @@ import FormFeedback from '../Forms/FormFeedback';
 import { useForm } from '../Forms/useForm';
 import { NOBODY, useMemberOptions } from '../Forms/useMemberOptions';
 
-const TITLE_LENGTH = 120;
+const TITLE_LENGTH = TASK_FIELDS.title.limit;
 
 function suggestTask(item) {
   const letters = [...`Fix: ${item.label}`];
@@ -56,7 +56,7 @@ export default function FindingTaskSheet({ caseRecord, item, onClose }) {
       <SelectField {...field('assigneeMemberId')} options={assignees} />
       <DateField {...field('dueDate')} optional shortcuts={dueShortcuts(today)} />
       <SwitchField {...field('urgent')} />
-      <TextField {...field('notes')} limit={2000} optional multiline />
+      <TextField {...field('notes')} limit={TASK_FIELDS.notes.limit} optional multiline />
     </Sheet>
   );
 }

@@ -24,6 +24,7 @@ import { formatNumber } from '../../utils/format';
 import { color, radii, sizes } from '../../utils/theme';
 import { useGoBack } from '../../utils/useGoBack';
 import { useWidth } from '../../utils/useWidth';
+import { KEPT_IN_TRASH, useOfferUndo } from '../Trash/useRestore';
 import CaptionSheet from './CaptionSheet';
 import { formatMoment, nameOf } from './describeMedia';
 import MediaDetails from './MediaDetails';
@@ -62,6 +63,7 @@ function ViewedItem({ route: { params }, navigation }) {
 function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
   const item = items[index];
   const toast = useToast();
+  const offerUndo = useOfferUndo();
   const insets = useSafeAreaInsets();
   const nameOfMember = useMemberName();
   const [width, onLayout] = useWidth();
@@ -81,7 +83,7 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
   async function deleteItem() {
     await outbox.run(deleteMedia, { id: item.id, caseId: caseRecord.id, refCode: caseRecord.refCode, subject: item.fileName });
     leaveItem();
-    toast(`${item.fileName} deleted`);
+    offerUndo(`${item.fileName} deleted`, { type: 'media', id: item.id, caseId: caseRecord.id, subject: item.fileName });
   }
 
   const actions = [
@@ -147,7 +149,7 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
         <ConfirmDialog
           danger
           title="Delete this file?"
-          message={`“${nameOf(item)}” will be deleted for everyone. This cannot be undone.`}
+          message={`“${nameOf(item)}” will be deleted for everyone. ${KEPT_IN_TRASH}`}
           confirmLabel="Delete"
           onConfirm={deleteItem}
           onClose={closeSheet}

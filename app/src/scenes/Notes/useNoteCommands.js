@@ -11,6 +11,7 @@ import { useOutbox, useUnsent } from '../../queries/outbox';
 import { useMember } from '../../queries/session';
 import { editOf } from '../../services/outbox/edits';
 import { deleteNote, markNote, updateNote } from '../../services/outbox/kinds/notes';
+import { KEPT_IN_TRASH, useOfferUndo } from '../Trash/useRestore';
 import NoteEditor from './NoteEditor';
 
 /** What can be done to a note: `offers(note)`, `open(note)`, and the `dialogs` to render. */
@@ -18,6 +19,7 @@ export function useNoteCommands(caseRecord, taskId, notes) {
   const member = useMember();
   const online = useOnline();
   const toast = useToast();
+  const offerUndo = useOfferUndo();
   const outbox = useOutbox();
   // The note as it was read, so that sharing refuses text that has changed since.
   const [note, setNote] = useState(null);
@@ -32,6 +34,13 @@ export function useNoteCommands(caseRecord, taskId, notes) {
   const needsConnection = online ? {} : { disabled: true, description: 'Needs a connection' };
   const change = (changes) => () =>
     outbox.run(markNote, { ...editOf(note, changes), refCode: caseRecord.refCode }).catch((error) => toast(error.message));
+
+  async function remove() {
+    const about = { id: note.id, caseId: caseRecord.id, refCode: caseRecord.refCode };
+    await outbox.run(deleteNote, about);
+    offerUndo('Note deleted', { ...about, type: 'note' });
+  }
+
   const pinning = note?.pinned
     ? { label: 'Unpin', icon: mdiPinOffOutline }
     : { label: 'Pin to the top', icon: mdiPinOutline, description: 'Takes the place of any other pinned note.' };
@@ -56,9 +65,9 @@ export function useNoteCommands(caseRecord, taskId, notes) {
         <ConfirmDialog
           danger
           title="Delete this note?"
-          message="It will be deleted for everyone."
+          message={`It will be deleted for everyone. ${KEPT_IN_TRASH}`}
           confirmLabel="Delete note"
-          onConfirm={() => outbox.run(deleteNote, { id: note.id, caseId: caseRecord.id, refCode: caseRecord.refCode })}
+          onConfirm={remove}
           onClose={close}
         />
       )}

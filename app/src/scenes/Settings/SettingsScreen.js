@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { mdiClipboardListOutline, mdiDomain, mdiEmailOutline, mdiPlus, mdiSwapHorizontal } from '@mdi/js';
+import { mdiClipboardListOutline, mdiDomain, mdiEmailOutline, mdiPlus, mdiSwapHorizontal, mdiTrashCanOutline } from '@mdi/js';
 import { useFocusEffect } from '@react-navigation/native';
 import { ROLE_LABELS } from '@teamcase/domain/members';
 import { can } from '@teamcase/domain/permissions';
@@ -40,6 +40,7 @@ export default function SettingsScreen({ navigation }) {
           {can(me, 'manageTemplates') && (
             <Row icon={mdiClipboardListOutline} title="Templates" subtitle="Tasks and checklists for new cases" onPress={opens('Templates')} />
           )}
+          <Row icon={mdiTrashCanOutline} title="Trash" subtitle="Restore what was deleted" onPress={opens('Trash')} />
           {memberships.length > 1 && <OrganisationSwitcher memberships={memberships} currentId={me.id} />}
           <Row
             icon={mdiEmailOutline}

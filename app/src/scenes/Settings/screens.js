@@ -1,7 +1,9 @@
+import TrashScreen from '../Trash/TrashScreen';
 import OrganisationScreen from './OrganisationScreen';
 import ProfileScreen from './ProfileScreen';
 
 export default [
   { name: 'Profile', component: ProfileScreen, path: 'settings/profile', options: { title: 'Profile' } },
   { name: 'Organisation', component: OrganisationScreen, path: 'settings/organisation', options: { title: 'Organisation' } },
+  { name: 'Trash', component: TrashScreen, path: 'settings/trash', options: { title: 'Trash' } },
 ];

@@ -1,9 +1,10 @@
+import { blankForm } from '@teamcase/domain/recordFields';
 import { useState } from 'react';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { isArchived } from '@teamcase/domain/cases';
 import { dueShortcuts } from '@teamcase/domain/dates';
 import { can } from '@teamcase/domain/permissions';
-import { TASK_FIELD_LABELS as labels, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
+import { TASK_FIELDS, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
 import Button from '../../components/Button';
 import ChoiceField from '../../components/ChoiceField';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -31,8 +32,9 @@ import { useForm } from '../Forms/useForm';
 import { NOBODY, useMemberOptions } from '../Forms/useMemberOptions';
 import TaskMedia from '../Media/TaskMedia';
 import NotesSection from '../Notes/NotesSection';
+import { KEPT_IN_TRASH, useOfferUndo } from '../Trash/useRestore';
 
-const defaults = { title: '', notes: '', assigneeMemberId: null, dueDate: null, status: 'todo', urgent: false };
+const defaults = blankForm(TASK_FIELDS);
 const statusOptions = Object.entries(TASK_STATUS_LABELS).map(([value, label]) => ({ value, label }));
 
 export default function TaskEditorScreen({ navigation, route }) {
@@ -64,6 +66,7 @@ function TaskForm({ caseRecord, task, draftId, deleted, onBack, onDone }) {
   const today = useToday();
   const outbox = useOutbox();
   const nameOf = useMemberName();
+  const offerUndo = useOfferUndo();
   const [deleting, setDeleting] = useState(false);
   const { id: caseId, refCode } = caseRecord;
   const about = { caseId, refCode, subject: task?.title };
@@ -86,11 +89,12 @@ function TaskForm({ caseRecord, task, draftId, deleted, onBack, onDone }) {
   useDraftAddress(form);
   const assignees = [NOBODY, ...useMemberOptions(form.values.assigneeMemberId)];
 
-  const field = (name) => ({ label: labels[name], disabled: readOnly, ...form.field(name) });
+  const field = (name) => ({ label: TASK_FIELDS[name].label, limit: TASK_FIELDS[name].limit, disabled: readOnly, ...form.field(name) });
 
   async function remove() {
     await outbox.run(deleteTask, { ...about, id: task.id });
     form.abandon();
+    offerUndo('Task deleted', { ...about, type: 'task', id: task.id });
   }
 
   return (
@@ -102,8 +106,8 @@ function TaskForm({ caseRecord, task, draftId, deleted, onBack, onDone }) {
       onBack={onBack}
       noteOn={can(member, 'addToCase', caseRecord) && { caseId, refCode, taskId: deleted ? undefined : task?.id }}
       notice={readOnly && <Notice>{news || `You cannot make changes here. ${refusal}`}</Notice>}>
-      <TextField {...field('title')} limit={120} wraps autoFocus={!task} placeholder="What needs doing?" enterKeyHint="done" />
-      <TextField {...field('notes')} limit={2000} optional multiline style={{ minHeight: 76 }} />
+      <TextField {...field('title')} wraps autoFocus={!task} placeholder="What needs doing?" enterKeyHint="done" />
+      <TextField {...field('notes')} optional multiline style={{ minHeight: 76 }} />
       <SelectField {...field('assigneeMemberId')} options={assignees} />
       <DateField {...field('dueDate')} optional shortcuts={dueShortcuts(today)} />
       <ChoiceField {...field('status')} options={statusOptions} hint={task?.completedAt && `Completed ${formatDateTime(task.completedAt)}`} />
@@ -122,7 +126,7 @@ function TaskForm({ caseRecord, task, draftId, deleted, onBack, onDone }) {
         <ConfirmDialog
           danger
           title="Delete this task?"
-          message={`“${task.title}” will be deleted for everyone.`}
+          message={`“${task.title}” will be deleted for everyone. ${KEPT_IN_TRASH}`}
           confirmLabel="Delete task"
           onConfirm={remove}
           onClose={() => setDeleting(false)}

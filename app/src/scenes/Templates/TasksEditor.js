@@ -1,3 +1,4 @@
+import { TASK_FIELDS } from '@teamcase/domain/tasks';
 import { useCallback, useState } from 'react';
 import { mdiCheckboxBlankCircleOutline, mdiPlus } from '@mdi/js';
 import { TEMPLATE_LIMITS, templateTaskSchema } from '@teamcase/domain/templates';
@@ -72,7 +73,7 @@ export default function TasksEditor({ form }) {
           onClose={() => setEditing(null)}>
           {(field) => (
             <>
-              <TextField label="Title" {...field('title')} wraps limit={120} autoFocus={editing.isNew} />
+              <TextField label="Title" {...field('title')} wraps limit={TASK_FIELDS.title.limit} autoFocus={editing.isNew} />
               <TextField
                 label="Due after how many days"
                 {...field('dueInDays')}

@@ -21,6 +21,7 @@ function concernsTaskList({ assignee }, rows, { record, types, member }) {
  * - `ahead`: saved before it is needed. Under `/cases/:id` that makes it a part of each case that is kept for offline work.
  * - `saved: false`: never stored. Nor is a read whose query has a search, `q`.
  * - `concerns(query, rows, { record, types, member })`: whether a change within the case `record` can alter it. By default any can.
+ * - `ofDeleted`: its rows stay when their case is deleted.
  * - `toRecord`: what to keep of each record of a list.
  * - `search`: the source in `SEARCH_TEXTS` by which a part of a case is searched offline.
  */
@@ -46,6 +47,7 @@ export const READS = {
   openWork: { route: '/members/:id/open-work', watches: ['case'], saved: false },
   templates: { route: '/templates', watches: ['template'], ahead: true },
   template: { route: '/templates/:id', watches: ['template'] },
+  trash: { route: '/trash', rows: PAGE, watches: ['trash', 'case'], saved: false, ofDeleted: true },
   notificationPrefs: { route: '/notifications/prefs', watches: ['notification'] },
 };
 

@@ -1,0 +1,3 @@
+import { usePagedRead } from './useRead';
+
+export const useTrash = () => usePagedRead('trash');
