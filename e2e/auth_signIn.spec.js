@@ -147,10 +147,10 @@ test('when the server ends a session, saved cases are erased and drafts wait for
   await expect.poll(() => storedText(page)).not.toContain('Pump room leak');
 
   await signInWithCode(page, server, ben.email);
-  await button(page, 'New case').click();
-  await expect(page.getByLabel('Title')).toHaveValue('');
+  await expect(button(page, /Pump room leak/)).toBeVisible();
+  await expect(button(page, /^Unsent:/)).toBeHidden();
   await ben.post('/auth/sign-out-elsewhere');
   await signInWithCode(page, server, owner.email);
-  await button(page, 'New case').click();
-  await expect(page.getByLabel('Title')).toHaveValue('Half a thought');
+  await button(page, 'Unsent: 1').click();
+  await expect(page.getByRole('dialog')).toContainText('Half a thought');
 });
