@@ -1,6 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { secureStore } from '../src/platform/secureStore';
 import { storage } from '../src/platform/storage';
 import { deviceStore } from '../src/services/device/deviceStore';
+
+beforeAll(() => secureStore.set('storageKey', 'BwcHBwcHBwcHBwcHBwcHBwcHBwcHBwcHBwcHBwcHBwc='));
 
 afterEach(async () => {
   await storage.removeMany(await storage.getAllKeys());
@@ -14,8 +17,14 @@ describe('the device store', () => {
     expect(await deviceStore('ada', 'drafts').entries()).toEqual([['one', note]]);
     expect(await deviceStore('ben', 'drafts').entries()).toEqual([]);
     const sealed = await storage.getItem('member/ada/drafts/one');
-    expect(sealed).toMatch(/^v1\./);
-    expect(Buffer.from(sealed.slice(3), 'base64').toString()).not.toContain('Válvula');
+    expect(sealed).toMatch(/^v2\./);
+    expect(Buffer.from(sealed.split('.').at(-1), 'base64').toString()).not.toContain('Válvula');
+  });
+
+  test('opens what 1.0.0 sealed, in its own row only', async () => {
+    const sealed = 'v1.kUd599PZV4Vqpbbebo062ep7YFIS1Dci4QUWc0siGKi5naWNM+ZPQW98ajGX31ETLDfu6cCT9/SOyyngepQEFEJ44VRl8l+PEaTlyPn7VMv61j9x8FwxXDUwutg=';
+    await Promise.all(['one', 'two'].map((key) => storage.setItem(`member/ada/drafts/${key}`, sealed)));
+    expect(await deviceStore('ada', 'drafts').entries()).toEqual([['one', note]]);
   });
 
   test('does not open a value that was cut short or moved to another row', async () => {
