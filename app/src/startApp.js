@@ -6,7 +6,7 @@ import { startCrashReports } from './services/crashReports/crashReports';
 import { startLinks } from './services/device/links';
 import { followNotifications, startNotifications } from './services/notifications/notifications';
 import { startSession } from './services/session/session';
-import { keepForOffline } from './services/sync/keptFiles';
+import { keepForOffline } from './services/sync/keepForOffline';
 import { startUploads } from './services/uploads/uploads';
 import { followMemberships, startFailure } from './services/session/workspace';
 

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
+import { storage } from '../src/platform/storage';
 import { connection } from '../src/services/network/connection';
+import { http } from '../src/services/network/http';
+import { createNote } from '../src/services/outbox/kinds/notes';
+import { workspaceStore } from '../src/services/session/workspace';
 import { isMyOpenCase } from '../src/services/sync/caseLists';
 import { confirmedReads } from '../src/services/sync/confirmed';
 import { CASE_PARTS, READS } from '../src/services/sync/reads';
@@ -20,7 +24,7 @@ const LISTS = [
 
 // Short pages, so that cases move across the end of a list.
 beforeAll(() => (READS.caseList.rows = 3));
-afterEach(resetDevice);
+afterEach(() => (jest.restoreAllMocks(), resetDevice()));
 
 const pick = (list, number) => list[number % list.length];
 
@@ -138,3 +142,80 @@ test(
   },
   60_000 * RUNS
 );
+
+/** The reads that the device asks for from now on. */
+function watchReads() {
+  const post = jest.spyOn(http, 'post');
+  return () => post.mock.calls.flatMap(([, body]) => body?.reads ?? []);
+}
+
+async function settle(device) {
+  await device.keeper.round();
+  await device.keeper.round();
+}
+
+test("saving ahead stops at its budget, and then a colleague's change in another case costs no request", async () => {
+  const { owner, me } = await backend.createTeam({ me: 'user' });
+  const ids = [];
+  for (let number = 0; number < 12; number += 1) {
+    ids.unshift((await owner.post('/cases', { title: `Case ${number}`, ownerMemberId: me.id })).id);
+    await owner.post(`/cases/${ids[0]}/notes`, { body: 'x'.repeat(5000) });
+  }
+  const device = await startDevice(me, { limits: { ahead: 38_000, seen: 0 } });
+  const list = device.show('caseList', { sort: 'updated' });
+  await eventually(() => expect([...device.savedReads.cases().keys()].sort()).toEqual(ids.slice(0, 6).sort()));
+  await settle(device);
+
+  const reads = watchReads();
+  const other = await owner.post('/cases', { title: 'Not mine' });
+  await owner.post(`/cases/${other.id}/notes`, { body: 'Unrelated' });
+  const { updatedAt } = await owner.get(`/cases/${other.id}`);
+  await eventually(() => expect(list.getCurrentResult().data.rows[0]).toMatchObject({ id: other.id, updatedAt }));
+  await settle(device);
+  expect(reads()).toEqual([]);
+});
+
+test('a list too large for one reply arrives whole, a change rewrites one piece of it, and a restart does not open it', async () => {
+  const { owner } = await backend.createTeam();
+  const { id } = await owner.post('/cases', { title: 'Long job' });
+  const notes = await Promise.all(Array.from({ length: 130 }, () => owner.post(`/cases/${id}/notes`, { body: 'x'.repeat(5000) })));
+  let device = await startDevice(owner);
+  const shown = device.show('notes', id);
+  await eventually(() => expect(shown.getCurrentResult().data).toMatchObject({ rows: { length: 130 }, more: false }));
+  await settle(device);
+
+  const setMany = jest.spyOn(storage, 'setMany');
+  await owner.patch(`/notes/${notes[60].id}`, { body: 'Changed', version: 1 });
+  await eventually(async () => expect(JSON.stringify(await device.savedReads.peek(['notes', id]))).toContain('Changed'));
+  expect(JSON.stringify(setMany.mock.calls).length).toBeLessThan(200_000);
+
+  await settle(device);
+  device.stop();
+  const [getMany, reads] = [jest.spyOn(storage, 'getMany'), watchReads()];
+  device = await startDevice();
+  await settle(device);
+  expect(JSON.stringify([getMany.mock.calls, reads()])).not.toMatch(/notes/);
+});
+
+test('after the server is restored from a backup, a device drops what is gone and keeps its unsent work', async () => {
+  const { owner } = await backend.createTeam();
+  const kept = await owner.post('/cases', { title: 'Before the backup' });
+  const rewind = await backend.rememberCases();
+  const lost = await owner.post('/cases', { title: 'After the backup' });
+  await owner.post(`/cases/${kept.id}/notes`, { body: 'After the backup' });
+  await startDevice(owner);
+  const savedText = async () => JSON.stringify(await savedOn(owner.id));
+  await eventually(async () => expect((await savedText()).match(/"body":"After the backup"/)).not.toBeNull());
+
+  backend.cut();
+  await connection.check();
+  const { outbox } = workspaceStore.get();
+  for (const { id: caseId, refCode } of [kept, lost])
+    await outbox.send(createNote, { id: crypto.randomUUID(), caseId, refCode, values: { body: 'Written offline' } });
+  await rewind();
+  await STEPS.regainSignal();
+
+  await eventually(async () => expect(await savedText()).not.toContain('After the backup'));
+  await eventually(async () => expect(await owner.get(`/cases/${kept.id}/notes`)).toMatchObject([{ body: 'Written offline' }]));
+  await eventually(() => expect(outbox.list()).toMatchObject([{ input: { caseId: lost.id, values: { body: 'Written offline' } } }]));
+});

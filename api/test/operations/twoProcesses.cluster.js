@@ -1,6 +1,7 @@
 // Two servers on one PostgreSQL database and one S3 bucket. `npm run test:cluster` runs this.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import pg from 'pg';
 import { migrationNames } from '../../src/db/migrate.js';
 import { photo } from '../media/samples.js';
 import { startSeaweed } from '../s3/seaweed.js';
@@ -44,6 +45,25 @@ test('references stay consecutive, and one edit of a version wins', async () => 
   );
   const edits = await onBoth(20, 'PATCH', `/cases/${cases[0].id}`, { version: 1, title: 'Mine' });
   assert.deepEqual(edits.map(({ status }) => status).sort(), [200, ...Array(19).fill(409)]);
+});
+
+test('a device learns of a write that began before its last read and committed after it', async () => {
+  const { owner } = await createTeam(first);
+  const [slow, quick] = [await owner.post('/cases', { title: 'Slow' }), await owner.post('/cases', { title: 'Quick' })];
+  const blocker = new pg.Client(postgres.url);
+  await blocker.connect();
+  await blocker.query(`BEGIN; SELECT FROM cases WHERE id = '${slow.id}' FOR UPDATE`);
+  const writing = through(second, owner, 'POST', `/cases/${slow.id}/notes`, { body: 'Late' });
+  await eventually(async () => (await runSql(postgres.url, 'SELECT FROM pg_locks WHERE NOT granted')).length > 0);
+  await owner.post(`/cases/${quick.id}/notes`, { body: 'Early' });
+  const readHeld = async (held) => (await owner.post('/sync', { reads: [{ route: '/cases/for-offline', held }] }))[0].value.pieces;
+  const before = await readHeld();
+
+  await blocker.end();
+  await writing;
+  const [[, [changed]], unchanged] = await readHeld(before.map(([tag]) => tag).join(''));
+  assert.deepEqual([changed.id, unchanged], [slow.id, 1]);
+  assert.notEqual(changed.revision, before[0][1][0].revision);
 });
 
 test('a change and a removal made on one server reach a device on the other', async () => {

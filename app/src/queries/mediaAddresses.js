@@ -1,4 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { releaseUri, uriOf } from '../platform/files';
+import { keptFilesOf } from '../services/media/keptFiles';
 import { addressOf, newAddress } from '../services/media/signedAddresses';
 import { thumbnailsOf } from '../services/media/thumbnails';
 import { useOnline } from './connection';
@@ -37,9 +39,34 @@ export function useThumbnail({ id, caseId, mimeType, hasThumbnail, thumbnailUrl,
   return uri ?? (missing ? null : undefined);
 }
 
-/** A signed address of an item's 'preview' or 'original'. Call `renew` when it is refused; `failed` says that a new one did not help. */
-export function useSignedAddress({ id, caseId }, variant) {
-  const online = useOnline();
+/** The local address of a file that is kept on the device. Undefined while it is looked for, null when it is not there. */
+function useKeptUri({ id, caseId, mimeType, width, height, hasThumbnail }, variant) {
+  const kept = keptFilesOf(useMember().id);
+  const [found, setFound] = useState(null);
+  useEffect(() => {
+    let wanted = true;
+    const finding = kept.find({ id, caseId, mimeType, width, height, hasThumbnail }, variant).then(
+      (source) => source && uriOf(source),
+      () => null
+    );
+    finding.then((uri) => wanted && setFound({ id, uri }));
+    return () => {
+      wanted = false;
+      finding.then((uri) => uri && releaseUri(uri));
+    };
+  }, [kept, id, caseId, mimeType, width, height, hasThumbnail, variant]);
+  return found?.id === id ? found.uri : undefined;
+}
+
+/**
+ * An address of an item's 'preview' or 'original': that of its kept copy, or a signed one. Call `renew` when it is refused; `failed` says
+ * that a new one did not help, and `needsConnection` that there is no copy.
+ */
+export function useSignedAddress(item, variant) {
+  const { id, caseId } = item;
+  const keptUri = useKeptUri(item, variant);
+  const needsConnection = keptUri === null;
+  const online = useOnline() && needsConnection;
   const [url, setUrl] = useState(null);
   const [refused, setRefused] = useState(undefined);
   const [failed, setFailed] = useState(false);
@@ -65,5 +92,5 @@ export function useSignedAddress({ id, caseId }, variant) {
     return setRefused(url);
   }, [url]);
 
-  return { url, renew, failed };
+  return keptUri ? { url: keptUri, renew: () => setFailed(true), failed } : { url, renew, failed, needsConnection };
 }

@@ -7,7 +7,7 @@ import { useMember } from './session';
 const isArrival = ({ query, action }) => action?.type === 'success' && query.meta?.read;
 
 /** A number that grows as reads arrive: after a cold start most are opened a moment after the first screen. */
-function useArrivals(enabled) {
+export function useArrivals(enabled) {
   const queryClient = useQueryClient();
   const [arrivals, noteArrival] = useReducer((count) => count + 1, 0);
   useEffect(() => {

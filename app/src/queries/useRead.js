@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { hashKey, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keys } from '../services/sync/keys';
 import { readOptions } from '../services/sync/readOptions';
 import { ignore } from '../utils/ignore';
 
@@ -10,7 +11,7 @@ export const useRead = (name, argument, options) => useQuery({ ...readOptions(na
 export function usePagedRead(name, argument, options) {
   const cache = useQueryClient().getQueryCache();
   const { data, ...query } = useRead(name, argument, options);
-  const source = cache.find({ queryKey: readOptions(name, argument).queryKey });
+  const source = cache.get(hashKey(keys[name](argument)));
   // A failure shows in the query's state.
   const fetchNextPage = useCallback(() => source.fetch(undefined, { meta: { more: true }, cancelRefetch: true }).catch(ignore), [source]);
   const isFetchingNextPage = query.isFetching && !!source?.state.fetchMeta?.more;

@@ -29,7 +29,7 @@ export async function resetDevice() {
 }
 
 /** The app's reads, live updates and saved data, without its screens. `show(name, argument)` stands for a screen, and returns its observer. */
-export async function startDevice(person, { limits, service } = {}) {
+export async function startDevice(person, { limits } = {}) {
   if (person) await signIn({ email: person.email, code: (await backend.requestCode(person.email)).code });
   const device = { shown: [] };
   function keep(context) {
@@ -37,7 +37,7 @@ export async function startDevice(person, { limits, service } = {}) {
     Object.assign(device, context, { keeper: startKeeper({ ...context, pace: { delayMs: 50, gapMs: 50 } }) });
     return device.keeper.stop;
   }
-  const stops = [followMemberships([service ? (context) => service(Object.assign(device, context)) : keep]), await startSession()];
+  const stops = [followMemberships([keep]), await startSession()];
   await eventually(() => expect(workspaceStore.get()).not.toBeNull());
 
   // As the app's provider does, so that paused reads go on when the connection returns.

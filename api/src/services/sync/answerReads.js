@@ -34,24 +34,25 @@ function toAnswer(error) {
 }
 
 /**
- * Answers the first of `reads`, as many as there is room for, each as its own route would. Neighbours that read the same case, or none,
- * see one moment. Between them the database is free for others.
+ * Answers the first of `reads`, as many as there is room for, each as its own route would. Neighbours that read the same case share a
+ * transaction with its revision. Between transactions the database is free for others.
  */
 export async function answerReads(routes, asMember, reads) {
   const room = { ...ROOM };
   const answers = [];
   const next = () => room.characters > 0 && room.records > 0 && reads[answers.length];
 
-  while (next()) {
+  async function answerNext(member) {
+    leaveAddressesOut();
     const caseId = caseIdOf(next());
-    await asMember(async (member) => {
-      leaveAddressesOut();
-      const revision = caseId && (await revisionsOf([caseId])).get(caseId);
-      for (let read = next(); read && caseIdOf(read) === caseId; read = next()) {
-        const answer = (value) => ({ value: leaveOutHeld(value ?? null, read.held ?? '', room), revision });
-        answers.push(await runRoute(routes, member, read).then(answer, toAnswer));
-      }
-    });
+    const revision = caseId && (await revisionsOf([caseId])).get(caseId);
+    do {
+      const read = next();
+      const answer = (value) => ({ value: leaveOutHeld(value ?? null, read.held ?? '', room), revision });
+      answers.push(await runRoute(routes, member, read).then(answer, toAnswer));
+    } while (caseId && next() && caseIdOf(next()) === caseId);
   }
+
+  while (next()) await asMember(answerNext);
   return answers;
 }

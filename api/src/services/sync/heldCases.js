@@ -17,7 +17,8 @@ export async function listHeldCases(member, { also = [] }) {
 /** What a live message shows of some cases, read once for all devices, and `mayHear(caller)`, which says whose access still stands. */
 export const readChangedCases = (orgId, caseIds, callers) =>
   inOrganisation(orgId, async () => {
-    const [cases, revisions, counts] = await Promise.all([Case.findEach(caseIds), revisionsOf(caseIds), readTally()]);
+    // Revisions first: a write may commit between the two, and an old record must not go out under the new revision.
+    const [revisions, cases, counts] = await Promise.all([revisionsOf(caseIds), Case.findEach(caseIds), readTally()]);
     const sessionIds = callers.map(({ sessionId }) => sessionId);
     const standing = await asSystem(() => standingSessions(orgId, sessionIds));
     return { cases: withRevisions([...cases.values()], revisions), counts, mayHear: ({ sessionId }) => standing.has(sessionId) };

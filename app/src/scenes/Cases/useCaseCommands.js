@@ -2,6 +2,7 @@ import { useState } from 'react';
 import {
   mdiArchiveArrowUpOutline,
   mdiArchiveOutline,
+  mdiCellphoneArrowDown,
   mdiFileDocumentOutline,
   mdiPencilOutline,
   mdiShareVariantOutline,
@@ -14,11 +15,13 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import Menu from '../../components/Menu';
 import { useToast } from '../../components/Toast';
 import { useOutbox } from '../../queries/outbox';
+import { useKeptCase } from '../../queries/savedOnDevice';
 import { useMember } from '../../queries/session';
 import { editOf } from '../../services/outbox/edits';
 import { keyOf } from '../../services/outbox/kinds';
 import { archiveCase, deleteCase, restoreCase, setCaseStatus } from '../../services/outbox/kinds/cases';
 import { NOT_KNOWN } from '../../services/outbox/outbox';
+import KeepCaseDialog from '../Offline/KeepCaseDialog';
 import { useOfferUndo } from '../Trash/useRestore';
 import { caseStatusOptions, hasUnfinishedWork } from './caseStatus';
 import CloseCaseDialog from './CloseCaseDialog';
@@ -32,6 +35,7 @@ export function useCaseCommands(caseRecord, navigation) {
   const offerUndo = useOfferUndo();
   const [dialog, setDialog] = useState(null);
   const { id: caseId, refCode } = caseRecord;
+  const { isKept } = useKeptCase(caseId);
 
   const about = { id: caseId, caseId, refCode };
   const withStatus = (from, status) => ({ ...editOf(from, { status }), ...about });
@@ -70,6 +74,7 @@ export function useCaseCommands(caseRecord, navigation) {
     status: may('editCase') && { label: 'Change status', icon: mdiSwapHorizontal, onPress: ask('status') },
     share: may('manageShareLinks') && { label: 'Share', icon: mdiShareVariantOutline, onPress: go('ShareLinks') },
     report: { label: 'Report and export', icon: mdiFileDocumentOutline, onPress: go('Handover') },
+    keep: { label: isKept ? 'Stop keeping on this device' : 'Keep on this device', icon: mdiCellphoneArrowDown, onPress: ask('keep') },
     archive: may('archiveCase') && { label: 'Archive', icon: mdiArchiveOutline, onPress: ask('archive') },
     restore: isArchived(caseRecord) && may('restoreCase') && { label: 'Restore', icon: mdiArchiveArrowUpOutline, onPress: restore },
     remove: may('deleteCase') && { label: 'Delete case', icon: mdiTrashCanOutline, danger: true, onPress: ask('delete') },
@@ -95,6 +100,7 @@ export function useCaseCommands(caseRecord, navigation) {
           onClose={onClose}
         />
       )}
+      {dialog === 'keep' && <KeepCaseDialog caseRecord={caseRecord} onClose={onClose} />}
       {dialog === 'delete' && <DeleteCaseDialog caseRecord={caseRecord} onConfirm={remove} onClose={onClose} />}
     </>
   );

@@ -25,9 +25,9 @@ function Picture(props) {
   const { item, zoomStyle, screenReaderProps } = props;
   const online = useOnline();
   const thumbnail = useThumbnail(item);
-  const { url, renew, failed } = useSignedAddress(item, 'preview');
+  const { url, renew, failed, needsConnection } = useSignedAddress(item, 'preview');
   const [sharp, setSharp] = useState(false);
-  const givenUp = !sharp && (failed || !online);
+  const givenUp = !sharp && (failed || (!online && needsConnection));
   if (givenUp && !thumbnail) return <FileCard {...props} />;
 
   return (

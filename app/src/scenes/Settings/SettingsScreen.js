@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { mdiClipboardListOutline, mdiDomain, mdiEmailOutline, mdiPlus, mdiSwapHorizontal, mdiTrashCanOutline } from '@mdi/js';
+import { mdiCellphoneArrowDown, mdiClipboardListOutline, mdiDomain, mdiEmailOutline, mdiPlus, mdiSwapHorizontal, mdiTrashCanOutline } from '@mdi/js';
 import { useFocusEffect } from '@react-navigation/native';
 import { ROLE_LABELS } from '@teamcase/domain/members';
 import { can } from '@teamcase/domain/permissions';
@@ -30,6 +30,9 @@ export default function SettingsScreen({ navigation }) {
           <Row left={<Avatar name={me.displayName} size={48} />} title={me.displayName} subtitle={me.email} onPress={opens('Profile')} />
         </Section>
         <NotificationSettings />
+        <Section title="Offline">
+          <Row icon={mdiCellphoneArrowDown} title="On this device" subtitle="The cases that open without a connection" onPress={opens('OnDevice')} />
+        </Section>
         <Section title="Organisation">
           <Row
             icon={mdiDomain}

@@ -2,6 +2,8 @@ import { discard, readStart } from '../../platform/files';
 import { openFile } from '../../platform/opener';
 import { fetchBytes } from '../../platform/transfers';
 import { RequestError } from '../network/transport';
+import { sessionStore } from '../session/sessionStore';
+import { keptFilesOf } from './keptFiles';
 import { newAddress } from './signedAddresses';
 import { whileMoving } from './stallGuard';
 
@@ -19,7 +21,8 @@ export async function download(url, options) {
   throw new RequestError({ ...(refusal ?? REFUSED), status });
 }
 
-export async function openOriginal({ id, fileName, mimeType }, options) {
-  const url = await newAddress(id, 'original');
-  await openFile({ fileName, mimeType, download: () => download(url, options) });
+export async function openOriginal(item, options) {
+  const { id, fileName, mimeType } = item;
+  const copy = await keptFilesOf(sessionStore.get().member.id).find(item, 'original');
+  await openFile({ fileName, mimeType, download: async () => copy ?? download(await newAddress(id, 'original'), options) });
 }

@@ -94,7 +94,17 @@ function openShelf(memberId) {
       const showable = sourcesAreInMemory ? source : await kept;
       if (showable && !wiped) show(item.id, showable);
     },
-    saveAhead: async (item) => (await obtain(item, () => true)).kept,
+    /** Fetches those that are missing one by one, so that anything on screen gets in between. */
+    async saveAhead(items, isWanted) {
+      if (!savedNames) await trim();
+      const missing = items.filter(({ id, hasThumbnail }) => hasThumbnail && !savedNames.has(nameOf(id)));
+      await Promise.allSettled(missing.map((item) => addressOf(item, 'thumbnail')));
+      for (const item of missing) {
+        // One that has been deleted meanwhile must not hold up the others.
+        const obtained = isWanted() && (await obtain(item, isWanted).catch((error) => (error.status === 404 ? null : Promise.reject(error))));
+        await obtained?.kept;
+      }
+    },
     /** For a picture made on this device, which then never needs downloading. */
     keep,
     async copy(id, newId) {

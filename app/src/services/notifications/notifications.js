@@ -8,11 +8,10 @@ import { http, RequestError } from '../network/http';
 import { session } from '../session/session';
 import { deliver, renewSchedule, withdrawAll } from './delivery';
 
-// In a busy team tasks change all the time, and few of the changes move my reminders.
+// My tasks often change several at a time.
 const RESCHEDULE_PAUSE_MS = 2000;
 // The live connection covers only the open organisation.
 const OTHER_ORGANISATIONS_MS = 60_000;
-const MOVES_REMINDERS = ['task', 'case', 'organisation'];
 
 /** `{ memberId, caseId?, taskId? }` of the notification that was tapped, until the screens have followed it; or null. */
 export const tappedNotification = createStore(null);
@@ -66,22 +65,28 @@ async function registerDevice(member) {
 }
 
 /** Runs while a membership is active. */
-export function followNotifications({ member, onLiveChanges }) {
+export function followNotifications({ member, queryClient, onLiveChanges }) {
   let pause = null;
   const syncAfterPause = () => {
     pause = null;
     sync();
   };
+  const reschedule = () => pushGateway.canSchedule && (pause ??= setTimeout(syncAfterPause, RESCHEDULE_PAUSE_MS));
   registerDevice(member).catch(reportError);
   const polling = setInterval(() => session.get().memberships.length > 1 && sync(), OTHER_ORGANISATIONS_MS);
   const stopFollowing = onLiveChanges((changes) => {
     const types = changes.map(({ type }) => type);
     if (types.includes('notification') || types.includes('resync')) sync();
-    else if (pushGateway.canSchedule && types.some((type) => MOVES_REMINDERS.includes(type)))
-      pause ??= setTimeout(syncAfterPause, RESCHEDULE_PAUSE_MS);
+    else if (types.includes('organisation')) reschedule();
   });
+  // Reminders follow my own tasks, so the rest of the team's changes cost no request.
+  const isMyTasks = ({ queryKey: [name, filters] }) => name === 'openTasks' && filters.assignee === 'me';
+  const stopWatching = queryClient
+    .getQueryCache()
+    .subscribe(({ query, action }) => ['invalidate', 'success'].includes(action?.type) && isMyTasks(query) && reschedule());
   return () => {
     stopFollowing();
+    stopWatching();
     clearTimeout(pause);
     clearInterval(polling);
   };

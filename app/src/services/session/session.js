@@ -6,6 +6,7 @@ import { connection } from '../network/connection';
 import { deviceSettings } from '../device/deviceStore';
 import { isServerAt } from '../network/exchange';
 import { handleRefusals, http } from '../network/http';
+import { wipeKeptFiles } from '../media/keptFiles';
 import { wipeThumbnails } from '../media/thumbnails';
 import { wipeSavedReads } from '../sync/savedReads';
 import { loadServerUrl, saveServerUrl } from '../network/serverAddress';
@@ -18,7 +19,7 @@ const SESSION_ENDED = 'Your session has ended. Sign in again: your drafts and wa
 
 export const session = { get: sessionStore.get, subscribe: sessionStore.subscribe };
 
-const wipeReads = (memberId) => Promise.all([wipeSavedReads(memberId), wipeThumbnails(memberId)]);
+const wipeReads = (memberId) => Promise.all([wipeSavedReads(memberId), wipeThumbnails(memberId), wipeKeptFiles(memberId)]);
 
 /** Shows an account, or nobody, and wipes the saved reads of each membership that is no longer theirs. */
 async function show(account, { memberId = sessionStore.get().member?.id, notice = null } = {}) {

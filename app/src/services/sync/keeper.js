@@ -12,6 +12,8 @@ import { CASE_PARTS, isOfCase, isSaved, READS } from './reads';
 const PACE = { delayMs: 1000, gapMs: 10_000 };
 const BATCH = { firstCases: 5, mostCases: Math.floor(SYNC_LIMITS.reads / CASE_PARTS.length), size: 500_000 };
 
+const NONE_CHOSEN = { load: async () => [] };
+
 function outside(ids, cases) {
   const held = new Set(cases.map(({ id }) => id));
   return ids.filter((id) => !held.has(id));
@@ -27,9 +29,9 @@ function withinBudget(cases, saved, budget) {
 /**
  * Keeps all that the device has saved current, and saves my open cases before I need them, as far as the budget goes.
  * A case's revision says whether anything in it has changed, so those in which nothing has are neither fetched nor opened.
- * `onCases(caseIds)` follows each round, with the cases that are kept. Returns `{ round, stop }`.
+ * The cases that `chosen.load()` names are kept whatever the budget. `onCases(caseIds)` follows each round, with the cases that are kept. Returns `{ round, stop }`.
  */
-export function startKeeper({ member, queryClient, savedReads, onCases = ignore, pace = PACE }) {
+export function startKeeper({ member, queryClient, savedReads, chosen = NONE_CHOSEN, onCases = ignore, pace = PACE }) {
   const cache = queryClient.getQueryCache();
   const tried = new Set();
   let timer = null;
@@ -60,14 +62,16 @@ export function startKeeper({ member, queryClient, savedReads, onCases = ignore,
   }
 
   /** The server lists my open cases by itself. The others are named, and one that it then leaves out has been deleted. */
-  async function refreshHeldCases() {
-    const savedIds = () => [...savedReads.cases().keys()];
+  async function refreshHeldCases(chosenIds) {
+    const savedIds = () => [...new Set([...chosenIds, ...savedReads.cases().keys()])];
     for (let tries = 0; tries < 2; tries += 1) {
       if (!needsFetch(keys.heldCases()) && outside(savedIds(), heldCases()).length === 0) return;
       const mine = heldCases().filter((record) => isMyOpenCase(member, record));
       const named = outside(savedIds(), mine).slice(0, SYNC_LIMITS.otherCases);
       const cases = await fetchRead('heldCases', undefined, { also: named.join() });
-      forgetCases(queryClient, member.id, outside(named, cases));
+      const gone = outside(named, cases);
+      forgetCases(queryClient, member.id, gone);
+      for (const id of gone) if (chosenIds.delete(id)) await chosen.release(id);
     }
   }
 
@@ -85,14 +89,16 @@ export function startKeeper({ member, queryClient, savedReads, onCases = ignore,
   }
 
   /** Goes through my open cases, the last changed first, and stops where the budget is spent. */
-  async function saveAhead() {
+  async function saveAhead(chosenIds) {
     const { ahead: budget } = savedReads.limits;
-    const mine = heldCases().filter((record) => isMyOpenCase(member, record));
-    savedReads.keepCases(mine.sort(CASE_COMPARATORS.updated).map(({ id }) => id));
+    const always = heldCases().filter(({ id }) => chosenIds.has(id));
+    const mine = heldCases().filter((record) => isMyOpenCase(member, record) && !chosenIds.has(record.id));
+    savedReads.keepCases([...always, ...mine.sort(CASE_COMPARATORS.updated)].map(({ id }) => id));
     let saved = savedReads.cases();
     let batchLength = BATCH.firstCases;
     for (;;) {
-      const kept = withinBudget(mine, saved, budget);
+      const fitting = withinBudget(mine, saved, budget);
+      const kept = [...always, ...fitting];
       const due = kept
         .map((record) => partsToFetch(record, saved.get(record.id), true))
         .filter((parts) => parts.length > 0 && !tried.has(parts[0][1]));
@@ -100,17 +106,18 @@ export function startKeeper({ member, queryClient, savedReads, onCases = ignore,
       await fetchParts(due.slice(0, batchLength).flat());
       saved = savedReads.cases();
       // Sizes are known only afterwards, so the next batch goes by the cases so far.
-      const used = kept.reduce((sum, { id }) => sum + (saved.get(id)?.size ?? 0), 0);
-      const usualSize = used / kept.filter(({ id }) => saved.has(id)).length || Infinity;
+      const used = fitting.reduce((sum, { id }) => sum + (saved.get(id)?.size ?? 0), 0);
+      const usualSize = used / fitting.filter(({ id }) => saved.has(id)).length || Infinity;
       batchLength = Math.max(1, Math.min(BATCH.mostCases, Math.floor(Math.min(BATCH.size, budget - used) / usualSize)));
     }
   }
 
   async function keepAll() {
     await savedReads.flush();
-    await Promise.all([refreshLists(), refreshHeldCases()]);
+    const chosenIds = new Set(await chosen.load());
+    await Promise.all([refreshLists(), refreshHeldCases(chosenIds)]);
     tried.clear();
-    const kept = await saveAhead();
+    const kept = await saveAhead(chosenIds);
     savedReads.keepCases(kept);
     const saved = savedReads.cases();
     const keptIds = new Set(kept);

@@ -3,7 +3,7 @@ import { ignore } from '../../utils/ignore';
 import { createStore } from '../common/createStore';
 import { deviceStore } from '../device/deviceStore';
 import { isSaved } from './reads';
-import { fromRows, keysOf, readIndex, slotOf, toRows } from './savedRows';
+import { fromRows, groupByCase, keysOf, readIndex, slotOf, toRows } from './savedRows';
 
 /** Sizes are in characters of JSON. `ahead` is for my open cases, and `seen` for the others that I have looked at. */
 export const SAVED_LIMITS = { ahead: 12_000_000, seen: 4_000_000, seenCases: 100, lists: 20, listRows: 200 };
@@ -29,12 +29,17 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
   const changed = new Set();
   const version = createStore(0);
   let entries = new Map();
+  let byCase = null;
   let keptCaseIds = null;
   let timer = null;
   let writing = Promise.resolve(true);
   let isOpen = true;
 
-  const noteChange = () => version.set(version.get() + 1);
+  function noteChange() {
+    byCase = null;
+    version.set(version.get() + 1);
+  }
+
   // A full disk costs only offline reading.
   const removeRows = (keys) => isOpen && keys.length > 0 && shelf.removeMany(keys).catch(ignore);
 
@@ -47,6 +52,7 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     const index = readIndex(keys);
     entries = index.entries;
     removeRows(index.stray);
+    noteChange();
   }, ignore);
 
   const loader = new DataLoader(
@@ -82,17 +88,7 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     copies.forEach((copy, at) => copy && isOpen && show(cache.build(queryClient, optionsOf(lists[at].name, copy.argument)), copy));
   });
 
-  /** `{ caseId, entries, size, shownAt }` of each case that has a part on the device, by id. */
-  function cases() {
-    const found = new Map();
-    for (const entry of entries.values()) {
-      const { caseId, size, shownAt } = entry;
-      if (!caseId) continue;
-      const sum = found.get(caseId) ?? { caseId, entries: [], size: 0, shownAt: 0 };
-      found.set(caseId, { caseId, entries: [...sum.entries, entry], size: sum.size + size, shownAt: Math.max(sum.shownAt, shownAt) });
-    }
-    return found;
-  }
+  const cases = () => (byCase ??= groupByCase(entries.values()));
 
   function makeRoom() {
     const inUse = cache.findAll({ predicate: (query) => query.meta?.read && query.getObserversCount() > 0 });
@@ -135,8 +131,8 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     );
     const current = new Set(saves.flatMap(({ entry }) => keysOf(entry)));
     removeRows(saves.flatMap(({ before }) => (before ? keysOf(before) : [])).filter((key) => !current.has(key)));
-    if (saves.some(({ before }) => !before)) makeRoom();
     noteChange();
+    if (saves.some(({ before }) => !before)) makeRoom();
     return writing;
   }
 
@@ -157,6 +153,7 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     limits,
     listsOpened,
     open,
+    /** See `groupByCase`. */
     cases,
     flush,
     /** Changes whenever what is saved does. */

@@ -36,6 +36,18 @@ export function readIndex(keys) {
   return { entries, stray };
 }
 
+/** `{ caseId, entries, size, shownAt }` of each case that has a part among the entries, by id. */
+export function groupByCase(entries) {
+  const cases = new Map();
+  for (const entry of entries) {
+    const { caseId, size, shownAt } = entry;
+    if (!caseId) continue;
+    const sum = cases.get(caseId) ?? { entries: [], size: 0, shownAt: 0 };
+    cases.set(caseId, { caseId, entries: [...sum.entries, entry], size: sum.size + size, shownAt: Math.max(sum.shownAt, shownAt) });
+  }
+  return cases;
+}
+
 export const keysOf = ({ key, slot, tags }) => [key, ...[...tags].map((tag) => pieceKeyOf(slot, tag))];
 
 /** The `entry` of a read, and the `rows` to write for it, given the entry that it had `before`. */
