@@ -43,8 +43,18 @@ export function holdsTerm(words, term) {
 
 // "Holders" is an array with an element for each case: the bits of those of its sources that hold something, and 0 if none does.
 
-export const holdersOfBoth = (first, second) => first.map((bits, index) => (bits && second[index] ? bits | second[index] : 0));
-const holdersOfEither = (first, second) => first.map((bits, index) => bits | second[index]);
+// Over 100,000 cases, these loops are several times faster than `map`.
+export function holdersOfBoth(first, second) {
+  const both = first.slice();
+  for (let at = 0; at < both.length; at += 1) if (both[at]) both[at] = second[at] && both[at] | second[at];
+  return both;
+}
+
+function holdersOfEither(first, second) {
+  const either = first.slice();
+  for (let at = 0; at < either.length; at += 1) either[at] |= second[at];
+  return either;
+}
 
 /** For one of `searchParts`, given the holders of each of its terms. */
 export const holdersOfPart = (part, holdersOfTerm) => part.map((terms) => terms.map(holdersOfTerm).reduce(holdersOfBoth)).reduce(holdersOfEither);

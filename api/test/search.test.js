@@ -57,7 +57,7 @@ test('after any writes, the server finds what a device finds in the same cases',
   const cases = [];
   for (const title of ['One', 'Two', 'Three', 'Four']) cases.push({ record: await owner.post('/cases', { title }), notes: [], tasks: [] });
 
-  const words = ['pump', 'pumice', 'p', 'heatpump', 'roof', 'A-12', '東京'];
+  const words = ['pump', 'pumice', 'p', 'heatpump', 'roof', 'A-12', 'SN4471920385', '東京'];
   const text = fc.subarray(words, { minLength: 1, maxLength: 3 }).map((chosen) => chosen.join(' '));
   // Enough words to split a block into more shards.
   const padding = (index) => Array.from({ length: 60 }, (_, place) => `x${(index * 60 + place).toString(26)}`).join(', ');
@@ -70,7 +70,12 @@ test('after any writes, the server finds what a device finds in the same cases',
     removeNote: (it) => it.notes.length > 0 && owner.delete(`/notes/${it.notes.pop().id}`),
     index: () => indexBacklog(),
   };
-  const step = fc.tuple(fc.constantFrom(...Object.values(writes)), fc.constantFrom(0, 1, 2, 3), text, fc.oneof(text, fc.constantFrom('pu', 'x1')));
+  const step = fc.tuple(
+    fc.constantFrom(...Object.values(writes)),
+    fc.constantFrom(0, 1, 2, 3),
+    text,
+    fc.oneof(text, fc.constantFrom('pu', 'x1', 'sn4471', 'sn44719', '471920', '4719203'))
+  );
   const wordsOf = (source, records) => indexWords(records.map(SEARCH_TEXTS[source]));
 
   for (const [index, [write, place, written, q]] of fc.sample(step, { seed: 3, numRuns: 150 }).entries()) {

@@ -11,15 +11,22 @@ export const EFFORT = {
   countedAmong: 1500,
 };
 
-/** The references that match, from the newest, and the same as one bit for each. */
-function readMatches(matches) {
-  const [refNumbers, matchBits] = [[], Buffer.alloc(Math.ceil(matches.length / 8))];
-  for (let refNumber = matches.length - 1; refNumber >= 0; refNumber -= 1) {
-    if (!matches[refNumber]) continue;
-    refNumbers.push(refNumber);
-    matchBits[refNumber >> 3] |= 1 << (refNumber % 8);
+/** How many cases match, and a bit for each reference. */
+function summarise(matches) {
+  const matchBits = Buffer.alloc(Math.ceil(matches.length / 8));
+  let total = 0;
+  for (let refNumber = 0; refNumber < matches.length; refNumber += 1) {
+    if (matches[refNumber] === 0) continue;
+    total += 1;
+    matchBits[refNumber >> 3] |= 1 << (refNumber & 7);
   }
-  return { refNumbers, matchBits };
+  return { total, matchBits };
+}
+
+function newestOf(matches, most = Infinity) {
+  const refNumbers = [];
+  for (let at = matches.length - 1; at >= 0 && refNumbers.length < most; at -= 1) if (matches[at]) refNumbers.push(at);
+  return { refNumbers };
 }
 
 /** `{ ids }` of the member's cases, if the filter is theirs and they have few enough to fetch. */
@@ -30,24 +37,24 @@ async function fewOfMember(filter) {
 
 /** The row versions of one page of the cases that pass a filter. */
 export async function findCases(filter, matches, page) {
-  const { refNumbers, matchBits } = matches ? readMatches(matches) : {};
+  const { total, matchBits } = matches ? summarise(matches) : {};
   const mine = await fewOfMember(filter);
   if (mine) return pickCases({ ...filter, matchBits }, page, mine);
 
   // A walk is given as long as fetching every match would take.
-  const reach = refNumbers?.length * EFFORT.walkAdvantage;
+  const reach = total * EFFORT.walkAdvantage;
   if (!matches || reach > matches.length) return walkCases({ ...filter, matchBits }, page);
-  const likelyWalk = (page.limit * matches.length) / refNumbers.length;
+  const likelyWalk = (page.limit * matches.length) / total;
   const walked = likelyWalk < reach / 2 ? await walkCases({ ...filter, matchBits }, page, reach) : [];
-  return walked.length === page.limit ? walked : pickCases(filter, page, { refNumbers });
+  return walked.length === page.limit ? walked : pickCases(filter, page, newestOf(matches));
 }
 
 /** `{ rows: [{ status, count }], exact }`. Counts that are not exact are lower bounds. */
 export async function countMatches(filter, matches) {
-  const { refNumbers, matchBits } = matches ? readMatches(matches) : {};
+  const { total, matchBits } = matches ? summarise(matches) : {};
   const mine = await fewOfMember(filter);
-  const among = mine ?? (matches && { refNumbers: refNumbers.slice(0, EFFORT.countedAmong) });
+  const among = mine ?? (matches && newestOf(matches, EFFORT.countedAmong));
   const rows = await countCases({ ...filter, matchBits: mine && matchBits }, EFFORT.counted, among);
-  const sawAll = Boolean(mine) || !(refNumbers?.length > EFFORT.countedAmong);
-  return { rows, exact: sawAll && rows.reduce((total, { count }) => total + count, 0) < EFFORT.counted };
+  const sawAll = Boolean(mine) || !(total > EFFORT.countedAmong);
+  return { rows, exact: sawAll && rows.reduce((sum, { count }) => sum + count, 0) < EFFORT.counted };
 }

@@ -1,7 +1,7 @@
 // Moves the backlog into the index. A search reads both, so it is right before, during and after.
 import { asSystem, currentScope, inOrganisation, takeTurn } from '../../db/scope.js';
 import { removeOldEntries } from '../../models/oldSearchIndex.js';
-import { updateSearchOfCases, nextInBacklog, organisationsWithBacklog, takeFromBacklog } from '../../models/searchBacklog.js';
+import { caseIdsByReference, nextInBacklog, organisationsWithBacklog, takeFromBacklog, updateSearchOfCases } from '../../models/searchBacklog.js';
 import { readBlock, removeBlock, writeBlock } from '../../models/searchIndex.js';
 import { logFault } from '../../support/log.js';
 import { blockOf, CASES_PER_BLOCK, updatedShards } from './postings.js';
@@ -37,16 +37,20 @@ export async function indexBacklog({ forMs = Infinity } = {}) {
   const waiting = await asSystem(organisationsWithBacklog);
   while (waiting.length > 0 && performance.now() < deadline) {
     const orgId = waiting.shift();
-    const hasMore = await inOrganisation(orgId, indexNextCases).catch((error) => logFault('indexing for search', error));
-    if (hasMore === true) waiting.push(orgId);
+    try {
+      if (await inOrganisation(orgId, indexNextCases)) waiting.push(orgId);
+    } catch (error) {
+      // One that was deleted meanwhile has nothing left to index.
+      if (error.code !== 'not_found') logFault('indexing for search', error);
+    }
   }
 }
 
 /** Makes one block anew from its cases, without reading what it held. */
-export function rebuildBlock(block) {
+export async function rebuildBlock(block) {
   const refNumbers = Array.from({ length: CASES_PER_BLOCK }, (_, index) => block * CASES_PER_BLOCK + index);
   takeIndexTurn();
   removeBlock(block);
-  updateSearchOfCases(refNumbers);
-  return indexCases(block, refNumbers);
+  updateSearchOfCases([...(await caseIdsByReference(refNumbers)).keys()]);
+  await indexCases(block, refNumbers);
 }

@@ -25,7 +25,7 @@ async function openIndex(typed) {
     ]);
     const holdersOfTerm = (term, index) => {
       const found = new Uint8Array((lastBlock + 1) * CASES_PER_BLOCK);
-      for (const shard of shardsByKey[keys.indexOf(keyOf(term))]) markHolders(found, shard, term);
+      markHolders(found, shardsByKey[keys.indexOf(keyOf(term))], term);
       for (const { refNumber, source } of oldByTerm[index]) found[refNumber] |= sourceBit(source);
       for (const { refNumber, source, words, replaces } of updates) {
         if (replaces) found[refNumber] &= ~sourceBit(source);
@@ -38,6 +38,9 @@ async function openIndex(typed) {
   return { stored, holdersOf };
 }
 
+const NO_MATCHES = Buffer.alloc(CASES_PER_BLOCK);
+const hasMatchIn = (matches, block) => !NO_MATCHES.equals(matches.subarray(block * CASES_PER_BLOCK, (block + 1) * CASES_PER_BLOCK));
+
 const longestFirst = (a, b) => b[0][0].length - a[0][0].length;
 
 /** For each reference, the bits of the sources in which the search matched: 0 for a case that does not match. */
@@ -46,10 +49,10 @@ export async function findMatches(typed) {
   let [blocks, matches] = [stored, undefined];
   // Long words are the rarest, and each leaves fewer blocks to read for the next.
   for (const part of searchParts(typed).sort(longestFirst)) {
+    if (matches) blocks = blocks.filter((block) => hasMatchIn(matches, block));
     const holders = await holdersOf([...new Set(part.flat())], blocks);
     const found = holdersOfPart(part, (term) => holders.get(term));
     matches = matches ? holdersOfBoth(matches, found) : found;
-    blocks = blocks.filter((block) => matches.subarray(block * CASES_PER_BLOCK, (block + 1) * CASES_PER_BLOCK).some(Boolean));
   }
   return matches ?? new Uint8Array();
 }

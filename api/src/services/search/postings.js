@@ -5,12 +5,15 @@ import { beginningsOf, lettersOf } from '@teamcase/domain/searchWords';
 
 const FIRST_POSTING = 0xe000;
 const POSTINGS = '\ue000-\uf8ff';
-const MOST_SOURCES = 8;
+const SOURCE_BITS = 3;
+const MOST_SOURCES = 1 << SOURCE_BITS;
 /** With eight sources each, this many cases fill the private-use area. */
 export const CASES_PER_BLOCK = 800;
 
 /** A word's first letters choose its shard, so that all words that begin with a term are in one. */
 const KEY_LENGTH = 3;
+/** A team's phone or order numbers all begin alike, and would fill one shard. */
+const IDENTIFIER_KEY = /^(?=.{0,6}\d).{7}/;
 /** A block's shards double in number when they pass this mean length. */
 const SHARD_LENGTH = 1200;
 
@@ -18,25 +21,34 @@ const LINE = new RegExp(`\n([^\n${POSTINGS}]+)([${POSTINGS}]+)`, 'g');
 
 export const blockOf = (refNumber) => Math.floor(refNumber / CASES_PER_BLOCK);
 
-export const keyOf = (word) => lettersOf(word).slice(0, KEY_LENGTH);
+export const keyOf = (word) => IDENTIFIER_KEY.exec(lettersOf(word))?.[0] ?? lettersOf(word).slice(0, KEY_LENGTH);
 
 const postingOf = ({ refNumber, source }) =>
   String.fromCharCode(FIRST_POSTING + (refNumber % CASES_PER_BLOCK) * MOST_SOURCES + SOURCES.indexOf(source));
 
-/** Sets in `found`, which is indexed by reference, the bit of each source that holds the term. */
-export function markHolders(found, { block, text }, term) {
-  for (const [, postings] of text.matchAll(new RegExp(`\n(?:${beginningsOf(term).join('|')})[^${POSTINGS}]*([^\n]+)`, 'g'))) {
-    for (let at = 0; at < postings.length; at += 1) {
-      const place = postings.charCodeAt(at) - FIRST_POSTING;
-      found[block * CASES_PER_BLOCK + Math.floor(place / MOST_SOURCES)] |= 1 << (place % MOST_SOURCES);
-    }
+function mark(found, firstRefNumber, postings) {
+  for (let at = 0; at < postings.length; at += 1) {
+    const place = postings.charCodeAt(at) - FIRST_POSTING;
+    found[firstRefNumber + (place >> SOURCE_BITS)] |= 1 << (place % MOST_SOURCES);
   }
 }
 
-// A term that is shorter than a key has a line of its own.
+/** Sets in `found`, which is indexed by reference, the bit of each source that holds the term. */
+export function markHolders(found, shards, term) {
+  const line = new RegExp(`\n(?:${beginningsOf(term).join('|')})[^${POSTINGS}]*([^\n]+)`, 'g');
+  for (const { block, text } of shards) {
+    for (let match = line.exec(text); match; match = line.exec(text)) mark(found, block * CASES_PER_BLOCK, match[1]);
+  }
+}
+
+// A term that is shorter than a word's key leads to another shard, so the word's beginning needs a line there.
 function withShortBeginnings(words) {
   const all = new Set(words);
-  for (const word of words) if (word === lettersOf(word)) all.add(word.slice(0, 1)).add(word.slice(0, 2));
+  for (const word of words) {
+    const [letters, key] = [lettersOf(word), keyOf(word)];
+    if (word === letters) all.add(word.slice(0, 1)).add(word.slice(0, 2));
+    if (key.length > KEY_LENGTH) all.add(word.slice(0, word.length - letters.length + key.length - 1));
+  }
   return all;
 }
 
