@@ -176,7 +176,8 @@ test('whatever the link and a colleague do, everything arrives exactly once or i
   let count = 0;
 
   async function day(script) {
-    const { caseId, read: readItems } = await caseWithChecklist(owner, TEXT_ITEMS, { ownerMemberId: ben.id });
+    const { caseId, template, read: readItems } = await caseWithChecklist(owner, TEXT_ITEMS, { ownerMemberId: ben.id });
+    await owner.delete(`/templates/${template.id}`);
     const read = (part) => owner.get(`/cases/${caseId}/${part}?limit=200`);
     const taskIds = [];
     for (const title of ['Drain', 'Refill']) taskIds.push((await owner.post(`/cases/${caseId}/tasks`, { title })).id);
@@ -255,7 +256,7 @@ test('whatever the link and a colleague do, everything arrives exactly once or i
     const listed = device.outbox.list();
     const myLog = (await read('activity')).filter(({ actorMemberId }) => actorMemberId === ben.id);
     const myChanges = myLog.flatMap(({ payload }) => Object.values(payload.changes ?? {}).map((change) => ({ ...change, taskId: payload.taskId })));
-    const stored = [...(await read('notes')), ...(await read('tasks')), ...(await owner.get('/cases?limit=200'))];
+    const stored = [...(await read('notes')), ...(await read('tasks')), ...(await owner.get('/cases?sort=created&limit=200'))];
     function arrivals({ kind, input, value }) {
       if (!input.base) return stored.filter(({ body, title }) => (body ?? title) === value).length;
       return myChanges.filter(({ to, taskId }) => to === value && (kind !== setTaskStatus || taskId === input.id)).length;

@@ -12,6 +12,7 @@ import { kindOf } from '../../services/outbox/kinds';
 import { createNote } from '../../services/outbox/kinds/notes';
 import { asText, fieldsOf, valueInWords } from '../../services/outbox/wording';
 import { formatAgo } from '../../utils/format';
+import { sizes } from '../../utils/theme';
 import CaseChooser from '../Media/CaseChooser';
 import EntryFields from './EntryFields';
 import UnsentMark from './UnsentMark';
@@ -54,28 +55,30 @@ function EntryCard({ entry, onOpen }) {
     state !== 'sending' && discard,
   ];
   const confirmation = [
-    { label: 'Keep', onPress: () => setStep(null) },
+    { label: 'Cancel', onPress: () => setStep(null) },
     { label: 'Discard for good', kind: 'dangerText', onPress: () => outbox.discard(entry) },
   ];
 
   return (
-    <Card role="group" aria-label={title} style={{ gap: 6, paddingBottom: 4 }}>
-      <Text bold>{title}</Text>
+    <Card role="group" aria-label={title} style={{ gap: 4, paddingBottom: 4 }}>
+      <Inline style={{ alignItems: 'flex-start' }}>
+        <Text bold style={{ flex: 1 }}>
+          {title}
+        </Text>
+        <UnsentMark state={state} queues={kind.offline === 'queue'} />
+      </Inline>
       <EntryFields entry={entry} />
       {refusal && <Text tone="danger">{whyRefused(entry, nameOf)}</Text>}
       {sent && state !== 'sending' && (step === 'discarding' || state === 'draft' || refusal) && (
         <Text tone="muted">An earlier try got no answer, and may have arrived.</Text>
       )}
-      <Inline wrap>
-        <UnsentMark state={state} queues={kind.offline === 'queue'} />
-        <Text variant="caption" tone="muted">
-          {formatAgo(entry.savedAt)}
-        </Text>
-      </Inline>
-      <Inline wrap gap={0} style={{ marginHorizontal: -14 }}>
+      <Inline wrap gap={0} style={{ marginLeft: -14, minHeight: sizes.touch }}>
         {(step === 'discarding' ? confirmation : actions.filter(Boolean)).map((action) => (
           <Button key={action.label} kind="text" compact {...action} />
         ))}
+        <Text variant="caption" tone="muted" style={{ marginLeft: 'auto', paddingLeft: 14 }}>
+          {formatAgo(entry.savedAt)}
+        </Text>
       </Inline>
       {step === 'moving' && <CaseChooser title={kind.movable ? 'Move to' : 'Add as a note to'} onChoose={moveTo} onClose={() => setStep(null)} />}
     </Card>

@@ -17,9 +17,10 @@ export default function UnsentBadge() {
   const uploads = useUploads();
   const count = uploads.length + useUnsentCount(({ state, typing }) => state !== 'sending' && !(typing && online));
   const failed = uploads.filter(({ failure }) => failure).length + useUnsentCount(({ refusal }) => refusal);
+  const drafts = useUnsentCount(({ state, typing }) => state === 'draft' && !typing);
   if (count === 0) return null;
 
-  const waiting = online ? { icon: mdiCloudUploadOutline, tone: 'primary' } : { icon: mdiCloudOffOutline, tone: 'warning' };
+  const waiting = online ? { icon: mdiCloudUploadOutline, tone: drafts ? 'warning' : 'primary' } : { icon: mdiCloudOffOutline, tone: 'warning' };
   const { icon, tone } = failed ? { icon: mdiAlertCircle, tone: 'danger' } : waiting;
 
   return (
