@@ -66,7 +66,9 @@ test('a day without signal reaches the office after a restart and one tap @long'
   await expect(page.getByText('6 items of this case are still only on this device')).toBeVisible();
   await button(page, 'Unsent: 20').click();
   const mill = page.getByRole('region', { name: 'C-0001 · Mill' });
-  await expect(mill).toContainText(/New note.*Answer to “Pressure”1,5 bar.*Answer to “Flue is clear”Fail.*Mark “Service the Mill” as done.*New task/);
+  await expect(mill).toContainText(
+    /New note.*Answer to “Pressure”Queued1,5 bar.*Answer to “Flue is clear”QueuedFail.*Mark “Service the Mill” as done.*New task/
+  );
   await expect(button(page, 'Send all needs a connection')).toBeDisabled();
   await expectAccessible(page);
 

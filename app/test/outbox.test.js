@@ -93,6 +93,20 @@ test('the device keeps what was typed, and no other text of the record', async (
   expect(stored).not.toMatch(/Old title|4711/);
 });
 
+test('a restart in the middle of storing a change leaves one draft, the later one', async () => {
+  const { ben, device } = await setUp();
+  const id = uuid();
+  device.outbox.keep(createCase, { id, values: { title: 'First' } });
+  await device.restart();
+  const shelf = deviceStore(ben.id, 'outbox', { keystrokeSafe: true });
+  const [oldRow] = await shelf.entries();
+  await device.setOnline(false);
+  await device.outbox.send(createCase, { id, values: { title: 'Second' } });
+  await shelf.set(...oldRow);
+  await device.restart();
+  expect(device.outbox.list()).toMatchObject([{ input: { values: { title: 'Second' } } }]);
+});
+
 test('nothing is stranded by a deleted task or a removed checklist, and notes keep the time of writing', async () => {
   const { owner, caseId, items, tasks, read, device } = await setUp();
   await owner.patch(`/cases/${caseId}`, { ownerMemberId: device.memberId, version: 1 });

@@ -25,7 +25,10 @@ export async function openEntries(memberId) {
 
   async function adopt() {
     const [rows, otherTabs] = await Promise.all([shelf.entries(), otherOpenTabs()]);
-    const found = rows.filter(([row, entry]) => !seenRows.has(row) && !otherTabs.includes(entry.tabId) && kindOf(entry));
+    // The app may have closed between writing an entry's new row and removing its old one.
+    const replaced = new Set(rows.map(([, entry]) => entry.replaces));
+    await Promise.all(rows.filter(([row]) => replaced.has(row)).map(([row]) => shelf.remove(row)));
+    const found = rows.filter(([row, entry]) => !replaced.has(row) && !seenRows.has(row) && !otherTabs.includes(entry.tabId) && kindOf(entry));
     if (found.length === 0) return;
     found.forEach(([row]) => seenRows.add(row));
     const entries = found.map(([id, entry]) => ({ ...entry, id, state: entry.state === 'sending' ? 'waiting' : entry.state }));
@@ -42,7 +45,7 @@ export async function openEntries(memberId) {
     const row = ownRows.get(id) ?? uuid();
     ownRows.set(id, row);
     seenRows.add(row);
-    await shelf.set(row, entry);
+    await shelf.set(row, { ...entry, replaces: row === id ? undefined : id });
     if (row !== id) await shelf.remove(id);
   }
 
