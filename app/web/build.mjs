@@ -1,5 +1,5 @@
 // Builds the browser version of the app into dist/. With --best it spends some seconds more on compression.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
@@ -66,9 +66,8 @@ const filesIn = async (folder) =>
 async function listForOffline() {
   const entries = (await filesIn(staging)).sort().map(async (file) => ({
     url: path.relative(staging, file).replaceAll(path.sep, '/'),
-    revision: createHash('sha256')
-      .update(await readFile(file))
-      .digest('hex'),
+    // An asset's name holds its hash. Given a revision too, the worker would download it again past the browser's cache.
+    revision: path.basename(path.dirname(file)) === 'assets' ? null : hash('sha256', await readFile(file)),
   }));
   return Promise.all(entries);
 }
