@@ -10,13 +10,13 @@ const GATHER_MS = 10;
 // Signed addresses stay out of the cached reads, so that they are never saved and a renewal redraws nothing.
 const known = new Map();
 
-/** What screens use of a MediaItem. */
-export function withoutAddresses(item) {
-  const { id, caseId, kind, fileName, mimeType, sizeBytes, caption, uploadedBy, uploadedAt, capturedAt, folderId, taskId, checklistItemId } = item;
-  const links = { folderId, taskId, checklistItemId };
-  const picture = { width: item.width, height: item.height, hasThumbnail: Boolean(item.thumbnailKey) };
-  return { id, caseId, kind, fileName, mimeType, sizeBytes, caption, uploadedBy, uploadedAt, capturedAt, ...links, ...picture };
-}
+const SERVER_DETAILS = ['thumbnailUrl', 'previewUrl', 'urlsExpireAt', 'thumbnailKey', 'storageKey', 'orgId'];
+
+/** A MediaItem as the device keeps it. */
+export const withoutAddresses = (item) => ({
+  ...Object.fromEntries(Object.entries(item).filter(([field]) => !SERVER_DETAILS.includes(field))),
+  hasThumbnail: Boolean(item.thumbnailKey),
+});
 
 // The pictures that a screen wants in one moment share a request.
 function addressLoader(variant) {
