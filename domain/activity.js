@@ -2,7 +2,7 @@ import { CASE_FIELD_LABELS, CASE_STATUS_LABELS } from './cases.js';
 import { formatPlainDate } from './dates.js';
 import { TASK_FIELD_LABELS, TASK_STATUS_LABELS } from './tasks.js';
 
-const FIELD_LABELS = { ...CASE_FIELD_LABELS, ...TASK_FIELD_LABELS, caption: 'Caption', name: 'Name', answer: 'Answer' };
+const FIELD_LABELS = { ...CASE_FIELD_LABELS, ...TASK_FIELD_LABELS, caption: 'Caption', name: 'Name', answer: 'Answer', remark: 'Remark' };
 export const STATUS_LABELS = { ...CASE_STATUS_LABELS, ...TASK_STATUS_LABELS };
 
 const quoted = ({ subject }) => `“${subject}”`;
@@ -33,6 +33,7 @@ const PHRASES = {
   task_restored: (payload) => `restored the task ${quoted(payload)}`,
   media_added: (payload) => `added ${quoted(payload)}`,
   media_updated: (payload) => `edited ${quoted(payload)}`,
+  media_marked: (payload) => `${payload.cleared ? 'removed the markup of' : 'marked up'} ${quoted(payload)}`,
   media_moved: (payload) => (payload.subject ? `moved ${items(payload)} to ${quoted(payload)}` : `took ${items(payload)} out of their folder`),
   media_deleted: (payload) => `deleted ${quoted(payload)}`,
   media_restored: (payload) => `restored ${quoted(payload)}`,
@@ -50,8 +51,11 @@ const PHRASES = {
   checklist_added: (payload) => `added the checklist ${quoted(payload)}`,
   checklist_removed: (payload) => `removed the checklist ${quoted(payload)}`,
   checklist_answered: (payload) => `answered ${quoted(payload)}`,
+  checklist_remarked: (payload) => `wrote a remark on ${quoted(payload)}`,
   checklist_shared: () => 'put the checklist on shared pages',
   checklist_unshared: () => 'took the checklist off shared pages',
+  signature_added: (payload) => `collected the signature of ${quoted(payload)}`,
+  sign_off_reopened: (payload) => `reopened the sign-off, voiding its signatures: ${quoted(payload)}`,
   link_created: () => 'created a share link',
   link_revoked: () => 'revoked a share link',
 };
@@ -79,8 +83,10 @@ export function describeActivity({ type, actorMemberId, payload }, nameOf) {
   };
 }
 
+const isSame = (a, b) => a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
+
 /** The fields of `values` that differ from `record`, as `{ field: { from, to } }`. */
 export function diff(record, values) {
-  const changed = Object.entries(values).filter(([field, value]) => value !== undefined && value !== record[field]);
+  const changed = Object.entries(values).filter(([field, value]) => value !== undefined && !isSame(value, record[field]));
   return Object.fromEntries(changed.map(([field, to]) => [field, { from: record[field], to }]));
 }

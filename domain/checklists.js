@@ -2,25 +2,34 @@ import * as z from 'zod';
 import { boundedList } from './boundedList.js';
 import { formatPlainDate } from './dates.js';
 import { defineErrors } from './errors.js';
-import { clientId, flag, oneOf, plainDate, text, uuid, version, writtenAt } from './fields.js';
+import { clientId, flag, longText, oneOf, plainDate, text, uuid, version, writtenAt } from './fields.js';
 import { SHARED_LABEL } from './notes.js';
 import { readNumber } from './numbers.js';
 
 export const ITEM_TYPE_LABELS = { check: 'Pass or fail', text: 'Text', number: 'Number', date: 'Date', choice: 'Choice', photo: 'Photo' };
 export const CHECK_LABELS = { pass: 'Pass', fail: 'Fail', na: 'Not applicable' };
-export const ANSWER_LIMITS = { text: 2000, perRequest: 100 };
+export const ANSWER_LIMITS = { text: 2000, remark: 2000, perRequest: 100 };
 
 export const addChecklistSchema = z.object({ id: clientId, templateId: uuid('Template') });
 export const updateChecklistSchema = z.object({ shared: flag(SHARED_LABEL) });
 
-export const answerSchema = z.object({
+export const remarkSchema = z.object({ remark: longText('Remark', ANSWER_LIMITS.remark) });
+
+const answerFields = {
   version,
   writtenAt,
-  value: z.union([z.string(), z.number(), z.null()], 'Answer must be text, a number or null.'),
-});
+  value: z.union([z.string(), z.number(), z.null()], 'Answer must be text, a number or null.').optional(),
+  remark: remarkSchema.shape.remark.optional(),
+};
+const answerWith = (fields) =>
+  z
+    .object({ ...answerFields, ...fields })
+    .refine(({ value, remark }) => value !== undefined || remark !== undefined, { path: ['value'], error: 'Send an answer, a remark or both.' });
+
+export const answerSchema = answerWith();
 export const answersSchema = z.object({
   answers: boundedList(
-    z.array(answerSchema.extend({ id: uuid('Item') }), 'Send at least one answer.').min(1, 'Send at least one answer.'),
+    z.array(answerWith({ id: uuid('Item') }), 'Send at least one answer.').min(1, 'Send at least one answer.'),
     (list) => list.length > ANSWER_LIMITS.perRequest && `At most ${ANSWER_LIMITS.perRequest} answers can be saved at once.`
   ),
 });
@@ -46,11 +55,14 @@ export const itemsOf = (checklist) => checklist?.sections.flatMap((section) => s
 
 export const isAnswered = (item) => (item.type === 'photo' ? item.photoCount > 0 : item.value !== null);
 
+/** Whether anyone has recorded anything on it. */
+export const isTouched = (item) => item.value !== null || !!item.remark || item.photoCount > 0;
+
 export const isMissing = (item) => item.required && !isAnswered(item);
 
-/** 'Failed' or 'Out of range' for an answer that calls for a task; otherwise null. */
+/** 'Finding' or 'Out of range' for an answer that calls for a task; otherwise null. */
 export function findingOf({ type, value, min, max }) {
-  if (type === 'check') return value === 'fail' ? 'Failed' : null;
+  if (type === 'check') return value === 'fail' ? 'Finding' : null;
   return type === 'number' && value !== null && (value < (min ?? value) || value > (max ?? value)) ? 'Out of range' : null;
 }
 
@@ -82,10 +94,11 @@ export function formatRange({ min = null, max = null, unit }) {
 /** Every case of a template has the same questions, so a question finds a case only where it was a finding. */
 export function answerSearchTexts(item) {
   const finding = findingOf(item);
-  return [finding && `${item.label} ${finding}`, !['check', 'photo'].includes(item.type) && formatAnswer(item)].filter(Boolean);
+  const answer = item.type === 'check' ? finding && 'Failed' : item.type !== 'photo' && formatAnswer(item);
+  return [finding && `${item.label} ${finding}`, answer, item.remark].filter(Boolean);
 }
 
 export const checklistErrors = defineErrors({
   checklistExists: [422, 'This case already has a checklist.'],
-  checklistAnswered: [422, 'This checklist has answers, so it cannot be removed. Clear them first.'],
+  checklistAnswered: [422, 'This checklist has answers, remarks or photos, so it cannot be removed. Clear them first.'],
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { drawingSchema } from './drawing.js';
 import { defineErrors } from './errors.js';
 import { clientId, oneOf, pageFields, requiredText, text, uuid } from './fields.js';
 import { acceptedFileType } from './fileTypes.js';
@@ -60,6 +61,7 @@ const link = (label) => uuid(label).nullable();
 export const MEDIA_FIELDS = {
   fileName: requiredTextField('File name', MEDIA_LIMITS.fileName, { search: 'name' }),
   caption: optionalTextField('Caption', MEDIA_LIMITS.caption, { search: 'name' }),
+  markup: { label: 'Markup', initial: null, sealed: true, schema: drawingSchema('Markup').nullable() },
   folderId: clearField('Folder', link),
   taskId: clearField('Task', link),
   checklistItemId: clearField('Checklist item', link),

@@ -23,6 +23,7 @@ const RULES = {
   manageShareLinks: { ...caseOwner, whenArchived: true },
   restoreCase: { ...admins, whenArchived: true },
   deleteCase: { ...admins, whenArchived: true },
+  reopenSignOff: admins,
   editTask: {
     who: "the task's assignee or creator, the case's owner and admins",
     allows: (member, caseRecord, task) => ownsCase(member, caseRecord) || [task.assigneeMemberId, task.createdBy].includes(member.id),

@@ -27,7 +27,9 @@ export default [
   route('POST /cases/:id/checklist/answers', { summary: 'Answer several items', body: answersSchema, bodyLimit }, ({ member, params, body }) =>
     answerItems(member, params.id, body)
   ),
-  route('PATCH /checklist-items/:id', { summary: 'Answer an item', body: answerSchema, reply: ChecklistItem }, ({ member, params, body }) =>
-    answerItem(member, params.id, body)
+  route(
+    'PATCH /checklist-items/:id',
+    { summary: 'Answer an item, or write its remark', body: answerSchema, reply: ChecklistItem },
+    ({ member, params, body }) => answerItem(member, params.id, body)
   ),
 ];

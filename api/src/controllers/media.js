@@ -7,6 +7,9 @@ import { getMedia, listMedia, moveMedia, updateMedia } from '../services/media/i
 import { deleteMedia } from '../services/media/removal.js';
 import { receiveContent, startUpload } from '../services/media/uploads.js';
 
+// Holds the largest markup twice, as an edit with `previous` does.
+const bodyLimit = 256 * 1024;
+
 export default [
   route(
     'GET /cases/:id/media',
@@ -15,7 +18,7 @@ export default [
   ),
   route(
     'POST /cases/:id/media',
-    { summary: 'Start an upload, or learn how far it got', body: newMediaSchema, status: 201, reply: MediaItem },
+    { summary: 'Start an upload, or learn how far it got', body: newMediaSchema, bodyLimit, status: 201, reply: MediaItem },
     ({ member, params, body }) => startUpload(member, params.id, body)
   ),
   route(
@@ -29,7 +32,7 @@ export default [
   route('GET /media/:id', { summary: 'Read a media item', reply: MediaItem }, ({ member, params }) => getMedia(member, params.id)),
   route(
     'PATCH /media/:id',
-    { summary: "Change an item's caption, folder or task", body: updateMediaSchema, reply: MediaItem },
+    { summary: "Change an item's caption, markup, folder or task", body: updateMediaSchema, bodyLimit, reply: MediaItem },
     ({ member, params, body }) => updateMedia(member, params.id, body)
   ),
   route('DELETE /media/:id', { summary: 'Move an item to the trash, or cancel an upload', reply: MediaItem }, ({ member, params }) =>

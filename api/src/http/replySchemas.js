@@ -1,11 +1,13 @@
 // The records in replies, for the OpenAPI file. Nothing checks a reply against them at run time; api/test/openapi.test.js does.
 import { CASE_FIELDS, CASE_STATUSES } from '@teamcase/domain/cases';
 import { ITEM_TYPE_LABELS } from '@teamcase/domain/checklists';
+import { drawingSchema } from '@teamcase/domain/drawing';
 import { MEDIA_FIELDS, MEDIA_KINDS, MEDIA_STATES } from '@teamcase/domain/media';
 import { INVITE_MAIL_PROBLEMS, INVITE_ROLES, ROLES } from '@teamcase/domain/members';
 import { NOTE_FIELDS } from '@teamcase/domain/notes';
 import { sealedNames } from '@teamcase/domain/recordFields';
 import { MATCH_LABELS } from '@teamcase/domain/search';
+import { SIGNATURE_STATES, SIGNER_ROLE_LABELS, statementSchema } from '@teamcase/domain/signatures';
 import { TASK_FIELDS, TASK_STATUSES } from '@teamcase/domain/tasks';
 import { TRASH_TYPE_LABELS } from '@teamcase/domain/trash';
 import * as z from 'zod';
@@ -145,6 +147,8 @@ export const Note = record('Note', {
 
 export const Folder = record('Folder', { ...inCase, name: text, position: count, itemCount: count, createdAt: time });
 
+const Drawing = record('Drawing', drawingSchema('Drawing').shape);
+
 export const MediaItem = record('MediaItem', {
   ...inCase,
   folderId: id.nullable(),
@@ -153,6 +157,7 @@ export const MediaItem = record('MediaItem', {
   kind: z.enum(MEDIA_KINDS),
   state: z.enum(MEDIA_STATES),
   ...textsOf(MEDIA_FIELDS),
+  markup: Drawing.nullable(),
   mimeType: text,
   sizeBytes: count,
   receivedBytes: count.describe('Where an unfinished upload resumes.'),
@@ -191,6 +196,7 @@ export const ChecklistItem = record('ChecklistItem', {
   max: z.number().nullable(),
   options: z.array(text).nullable(),
   value: z.union([text, z.number()]).nullable(),
+  remark: text,
   photoCount: count,
   answeredBy: id.nullable(),
   answeredAt: time.nullable(),
@@ -201,6 +207,21 @@ export const ChecklistItem = record('ChecklistItem', {
 const sectionsOf = (item) => z.array(z.object({ title: text, items: z.array(item) }));
 
 export const Checklist = record('Checklist', { ...inCase, name: text, shared: flag, sections: sectionsOf(ChecklistItem) });
+
+export const Signature = record('Signature', {
+  ...inCase,
+  name: text,
+  role: z.enum(Object.keys(SIGNER_ROLE_LABELS)),
+  drawing: Drawing,
+  statement: statementSchema.describe('What the signer was shown.'),
+  state: z.enum(SIGNATURE_STATES).describe('It is `unmatched` while the case does not hold exactly what the statement says.'),
+  collectedBy: id,
+  signedAt: time,
+  receivedAt: time,
+  voidedBy: id.nullable(),
+  voidedAt: time.nullable(),
+  voidReason: text.nullable(),
+});
 
 export const TemplateSummary = record('TemplateSummary', {
   ...inOrganisation,

@@ -22,8 +22,8 @@ export const ChecklistItem = defineTable('checklist_items', {
     writtenAt: DATE,
     version: INTEGER,
   },
-  sealed: ['label', 'unit', 'min', 'max', 'options', 'value'],
-  defaults: { photoCount: 0, version: 1 },
+  sealed: ['label', 'unit', 'min', 'max', 'options', 'value', 'remark'],
+  defaults: { remark: '', photoCount: 0, version: 1 },
 });
 
 export const checklistOfCase = async (caseId) => (await Checklist.where(sql`"caseId" = ${caseId}`))[0];

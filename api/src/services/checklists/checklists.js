@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checklistErrors, isAnswered } from '@teamcase/domain/checklists';
+import { checklistErrors, isTouched } from '@teamcase/domain/checklists';
 import { errors, invalidField } from '@teamcase/domain/errors';
 import { authorise } from '@teamcase/domain/permissions';
 import { Case } from '../../models/case.js';
@@ -7,6 +7,7 @@ import { Checklist, ChecklistItem, checklistOfCase, itemsOfCase, recountUnanswer
 import { recordActivity } from '../cases/activity.js';
 import { findRepeat, lockCase } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
+import { requireUnsignedChecklist } from './signatureLocks.js';
 import { chosenTemplate } from './templates.js';
 
 export const announceChecklist = (caseId) => announce({ type: 'checklist', id: caseId, caseId });
@@ -68,7 +69,8 @@ export async function shareChecklist(member, caseId, { shared }) {
 /** For a checklist that was added by mistake. One with answers stays. */
 export async function removeChecklist(member, caseId) {
   const checklist = await lockChecklist(member, 'editCase', caseId);
-  if ((await itemsOfCase(caseId)).some(isAnswered)) throw checklistErrors.checklistAnswered();
+  await requireUnsignedChecklist(caseId);
+  if ((await itemsOfCase(caseId)).some(isTouched)) throw checklistErrors.checklistAnswered();
   Checklist.remove(checklist.id);
   recountUnanswered(caseId);
   logChecklist(member, checklist, 'checklist_removed');

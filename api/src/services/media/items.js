@@ -1,5 +1,5 @@
 import { diff } from '@teamcase/domain/activity';
-import { errors } from '@teamcase/domain/errors';
+import { errors, invalidField } from '@teamcase/domain/errors';
 import { canMoveMedia } from '@teamcase/domain/media';
 import { authorise } from '@teamcase/domain/permissions';
 import { Case } from '../../models/case.js';
@@ -8,6 +8,7 @@ import { MediaItem, readyMedia, readyMediaAmong } from '../../models/mediaItem.j
 import { Task } from '../../models/task.js';
 import { recordActivity } from '../cases/activity.js';
 import { lockCase, lockCaseOf } from '../cases/caseAccess.js';
+import { requireUnsignedPhoto, settleChecklist } from '../checklists/signatureLocks.js';
 import { announce } from '../common/changes.js';
 import { requireInCase } from '../common/lookUps.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
@@ -57,6 +58,9 @@ export async function updateMedia(member, mediaId, { previous = {}, ...values })
   authorise(member, 'editMedia', caseRecord, visibleTo(member, before));
   // Agreeing with what is stored is no conflict, whether a colleague got there first or an earlier reply was lost.
   const changes = diff(before, values);
+  if (changes.markup?.to && before.kind !== 'image') throw invalidField('markup', 'Only a photo can be marked up.');
+  const altersEvidence = changes.caption || changes.markup;
+  if (altersEvidence) await requireUnsignedPhoto(before);
   if (Object.keys(diff(before, previous)).some((name) => changes[name])) throw errors.versionConflict({ current: presentMedia(before) });
   const { caseId } = before;
   const [folder] = await Promise.all([
@@ -68,6 +72,8 @@ export async function updateMedia(member, mediaId, { previous = {}, ...values })
   if (isReady(after)) {
     const { caption, folderId, taskId } = changes;
     if (caption || taskId) recordActivity(member, caseId, 'media_updated', { ...aboutItem(after), changes: caption && { caption } });
+    if (changes.markup) recordActivity(member, caseId, 'media_marked', { ...aboutItem(after), cleared: !after.markup });
+    if (altersEvidence && after.checklistItemId) await settleChecklist(caseId);
     if (folderId) recordMove(member, caseId, folder, 1);
     announceMedia(after);
   }

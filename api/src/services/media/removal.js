@@ -4,12 +4,11 @@ import dayjs from 'dayjs';
 import { isBackupRunning } from '../../db/backupLock.js';
 import { enqueue } from '../../db/jobQueue.js';
 import { asSystem, inOrganisation } from '../../db/scope.js';
-import { ChecklistItem } from '../../models/checklist.js';
 import { chooseCover, MediaItem, uploadsIdleSince } from '../../models/mediaItem.js';
 import { recordActivity } from '../cases/activity.js';
-import { recountItemPhotos } from '../checklists/answers.js';
+import { placeOfPhoto, recountItemPhotos } from '../checklists/answers.js';
+import { requireUnsignedPhoto } from '../checklists/signatureLocks.js';
 import { lockCaseOf } from '../cases/caseAccess.js';
-import { findInCase } from '../common/lookUps.js';
 import { moveToTrash } from '../trash/moveToTrash.js';
 import { fileStore } from './files.js';
 import { aboutItem, announceMedia, isReady, presentMedia, unlessDeleted, visibleTo } from './items.js';
@@ -47,6 +46,7 @@ export async function deleteMedia(member, mediaId) {
   const [caseRecord, item] = await lockCaseOf(MediaItem, mediaId);
   if (isReady(visibleTo(member, item))) {
     authorise(member, 'editMedia', caseRecord, item);
+    await requireUnsignedPhoto(item);
     moveToTrash(member, 'media', [{ record: item, name: item.fileName }]);
     await logRemoval(member, item, 'media_deleted');
   } else {
@@ -55,10 +55,9 @@ export async function deleteMedia(member, mediaId) {
   return presentMedia(item);
 }
 
-/** If its folder has gone, the database has already left it to the case. Its checklist may have gone too. */
+/** If its folder has gone, the database has already left it to the case. */
 export async function reviveMedia(member, caseRecord, found) {
-  const question = await findInCase(ChecklistItem, found.checklistItemId, found.caseId);
-  const item = MediaItem.update(found, { checklistItemId: question?.id ?? null });
+  const item = MediaItem.update(found, await placeOfPhoto(found));
   await logRemoval(member, item, 'media_restored');
   await requestPreviews(item);
 }

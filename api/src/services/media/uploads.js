@@ -9,7 +9,7 @@ import { Folder } from '../../models/folder.js';
 import { MediaItem } from '../../models/mediaItem.js';
 import { Task } from '../../models/task.js';
 import { recordActivity } from '../cases/activity.js';
-import { linkableItemId, recountItemPhotos } from '../checklists/answers.js';
+import { linkableItemId, placeOfPhoto, recountItemPhotos } from '../checklists/answers.js';
 import { findRepeat, lockCase, lockCaseOf } from '../cases/caseAccess.js';
 import { allowFile } from '../common/allowances.js';
 import { findInCase } from '../common/lookUps.js';
@@ -127,7 +127,7 @@ const readOriginal = (keyring, item, start, length) =>
   buffer(readVariant(keyring, item, 'original', { start, end: Math.min(start + length, item.sizeBytes) - 1 }));
 
 async function publish(member, stored, whole) {
-  const item = MediaItem.update(stored, { ...whole, state: 'ready', kind: kindOf(whole.mimeType) });
+  const item = MediaItem.update(stored, { ...whole, ...(await placeOfPhoto(stored)), state: 'ready', kind: kindOf(whole.mimeType) });
   recordActivity(member, item.caseId, 'media_added', aboutItem(item));
   announceMedia(item);
   await recountItemPhotos(item);

@@ -5,6 +5,7 @@ import { renumberTasks, Task, taskPositions } from '../../models/task.js';
 import { attachAgain, detachFromTask } from '../../models/trash.js';
 import { recordActivity } from '../cases/activity.js';
 import { lockCaseOf } from '../cases/caseAccess.js';
+import { requireUnsignedTask, settleTask } from '../checklists/signatureLocks.js';
 import { announce } from '../common/changes.js';
 import { isActiveMember } from '../team/members.js';
 import { moveToTrash } from '../trash/moveToTrash.js';
@@ -21,6 +22,7 @@ function logRemoval(member, task, type) {
 export async function deleteTask(member, taskId) {
   const [caseRecord, task] = await lockCaseOf(Task, taskId);
   authorise(member, 'deleteTask', caseRecord, task);
+  await requireUnsignedTask(task);
   Task.update(task, { pending: false });
   moveToTrash(member, 'task', [{ record: task, name: task.title, attached: await detachFromTask(taskId) }]);
   logRemoval(member, task, 'task_deleted');
@@ -47,4 +49,5 @@ export async function reviveTask(member, caseRecord, found, { attached }) {
   attachAgain(task, attached);
   logRemoval(member, task, 'task_restored');
   await freeFromLeavers(member, caseRecord, [task]);
+  await settleTask(task);
 }

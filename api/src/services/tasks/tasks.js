@@ -10,6 +10,7 @@ import { lockParentCases, touchCase } from '../../models/case.js';
 import { renumberTasks, Task, taskExtent, taskPositions } from '../../models/task.js';
 import { recordActivity, recordChanges } from '../cases/activity.js';
 import { linkableItemId } from '../checklists/answers.js';
+import { requireUnsignedTask, settleTask } from '../checklists/signatureLocks.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
 import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.js';
@@ -70,6 +71,7 @@ export async function createTask(member, caseId, fields) {
 /** Stores an edit to a task of a locked case, with all that follows from it. The caller has checked permission and version. */
 export async function changeTask(member, caseRecord, before, values) {
   const changes = diff(before, values);
+  if (changes.title || changes.status) await requireUnsignedTask(before);
   if (changes.assigneeMemberId) await requireActiveMember('assigneeMemberId', values.assigneeMemberId);
   const wanted = { ...before, ...values };
   // A finished task keeps the name of someone who has left. Once reopened, it must not wait on them.
@@ -82,6 +84,7 @@ export async function changeTask(member, caseRecord, before, values) {
   recordTaskChanges(member, after, changes);
   announceTask(after);
   if (changes.assigneeMemberId) notifyOfAssignment(member, after);
+  if (changes.title || changes.status) await settleTask(after);
   return after;
 }
 
