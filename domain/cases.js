@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineErrors } from './errors.js';
-import { clientId, flag, oneOf, pageFields, queryFlag, text, uuid, version } from './fields.js';
+import { clientId, flag, oneOf, pageFields, plainDate, queryFlag, text, uuid, version } from './fields.js';
 import { changesSchema, clearField, labelsOf, longTextField, optionalTextField, requiredTextField } from './recordFields.js';
 import { fold } from './typedText.js';
 
@@ -34,6 +34,7 @@ export const createCaseSchema = editableFields.extend({
   title: CASE_FIELDS.title.schema,
   status: oneOf(labels.status, UNARCHIVED_STATUSES).optional(),
   templateId: uuid('Template').nullish(),
+  dueDate: plainDate('Due date').nullish(),
 });
 export const updateCaseSchema = editableFields.extend({ version });
 

@@ -27,12 +27,14 @@ export const createTaskSchema = editableFields.extend({ id: clientId, title: tas
 export const updateTaskSchema = editableFields.extend({ version });
 export const moveTaskSchema = z.object({ afterTaskId: uuid('The task to follow').nullable() });
 
+const bulkChanges = z.object(editableFields.pick({ assigneeMemberId: true, dueDate: true, status: true }).shape, 'Changes must be an object.');
+
 export const bulkTaskChangeSchema = z.object({
   tasks: z
-    .array(z.object({ id: uuid('Task'), version }), 'Choose at least one task.')
+    .array(z.object({ id: uuid('Task'), version, changes: bulkChanges.optional() }), 'Choose at least one task.')
     .min(1, 'Choose at least one task.')
     .max(MAX_TASKS_PER_BULK_CHANGE, `At most ${MAX_TASKS_PER_BULK_CHANGE} tasks can be changed at once.`),
-  changes: z.object(editableFields.pick({ assigneeMemberId: true, dueDate: true, status: true }).shape, 'Changes must be an object.'),
+  changes: bulkChanges,
 });
 
 export const taskFilterSchema = z.object({
@@ -44,6 +46,15 @@ export const taskListQuerySchema = taskFilterSchema.extend(pageFields);
 export const workloadQuerySchema = z.object({ today: plainDate('Today') });
 
 export const isOpenTask = (task) => OPEN_TASK_STATUSES.includes(task.status);
+
+/** The task that stands for a new case's due date, since a case has no date of its own. */
+export const firstTaskOf = ({ title, ownerMemberId, status, urgent }, dueDate) => ({
+  title,
+  assigneeMemberId: ownerMemberId,
+  dueDate,
+  urgent,
+  status: status === 'closed' ? 'done' : 'todo',
+});
 
 /** Done stamps the time, once; any other status clears it. */
 export const completionTime = (task, now) => (task.status === 'done' ? (task.completedAt ?? now) : null);

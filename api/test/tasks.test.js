@@ -118,6 +118,42 @@ test('a bulk change applies what it may, and says why not for the rest', async (
   assert.deepEqual(titles(await ben.get('/tasks')).sort(), ['Of another', 'Stale']);
 });
 
+test('a bulk change may differ for each task, which is how it is undone', async () => {
+  const { owner, ben, cleo, add } = await setUp();
+  const before = [await add({ title: 'A', assigneeMemberId: ben.id, dueDate: '2027-07-20' }), await add({ title: 'B' })];
+  const plan = ({ assigneeMemberId, dueDate }) => ({ assigneeMemberId, dueDate });
+  const changes = { assigneeMemberId: cleo.id, dueDate: '2027-08-01' };
+  assert.deepEqual((await owner.post('/tasks/bulk', { tasks: before, changes })).updated.map(plan), [changes, changes]);
+
+  const back = before.map((task) => ({ id: task.id, version: 2, changes: plan(task) }));
+  assert.deepEqual((await owner.post('/tasks/bulk', { tasks: back, changes: {} })).updated.map(plan), before.map(plan));
+  const stranger = [{ id: before[0].id, version: 3, changes: { assigneeMemberId: randomUUID() } }];
+  assert.equal((await owner.post('/tasks/bulk', { tasks: stranger, changes: {} })).refused[0].code, 'invalid_input');
+});
+
+test("a new case's due date becomes its owner's first task, once", async () => {
+  const { ben, cleo } = await setUp();
+  const fields = {
+    id: randomUUID(),
+    title: 'Boiler service',
+    locationText: 'Mill Lane',
+    ownerMemberId: cleo.id,
+    urgent: true,
+    dueDate: '2027-07-20',
+  };
+  for (const record of [await ben.post('/cases', fields), await ben.post('/cases', fields)]) {
+    assert.deepEqual([record.openTaskCount, record.nextDueDate, record.version], [1, '2027-07-20', 1]);
+  }
+  const mine = await cleo.get('/tasks?assignee=me');
+  assert.deepEqual(
+    mine.map((task) => [task.title, task.dueDate, task.urgent, task.case.locationText]),
+    [['Boiler service', '2027-07-20', true, 'Mill Lane']]
+  );
+  assert.equal((await ben.post('/cases', { title: 'Past job', status: 'closed', dueDate: '2020-01-01' })).openTaskCount, 0);
+  assert.equal((await ben.post('/cases', { title: 'Undated', dueDate: null })).taskCount, 0);
+  await assert.rejects(ben.post('/cases', { title: 'Wrong', dueDate: '2027-02-30' }), { status: 400 });
+});
+
 test('deleting a task updates its case and the search', async () => {
   const { owner, caseId, add } = await setUp();
   const { id } = await add({ title: 'Order gaskets' });

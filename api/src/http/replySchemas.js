@@ -127,7 +127,7 @@ export const Task = record('Task', {
 
 export const OpenTask = record('OpenTask', {
   ...Task.shape,
-  case: Case.pick({ id: true, refCode: true, title: true, ownerMemberId: true, status: true }),
+  case: Case.pick({ id: true, refCode: true, title: true, locationText: true, ownerMemberId: true, status: true }),
 });
 
 export const Note = record('Note', {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { diff } from '@teamcase/domain/activity';
 import { caseErrors, isArchived, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
 import { authorise, isAdmin } from '@teamcase/domain/permissions';
+import { firstTaskOf } from '@teamcase/domain/tasks';
 import { now } from '../../db/scope.js';
 import { Case, lockNextRefNumber, missingCaseIds, rereadCase, shiftTally } from '../../models/case.js';
 import { Organisation } from '../../models/organisation.js';
@@ -10,6 +11,7 @@ import { recordActivity, recordChanges } from './activity.js';
 import { applyTemplate } from '../checklists/applyTemplate.js';
 import { lockCase, presentCase, requireVersion } from './caseAccess.js';
 import { announce } from '../common/changes.js';
+import { addTasks } from '../tasks/tasks.js';
 import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.js';
 import { notifyOfCaseStatus } from '../notifications/occasions.js';
 
@@ -19,7 +21,7 @@ export const getCase = async (caseId) => presentCase(await Case.get(caseId));
 
 export const findMissingCases = async (ids) => ({ ids: await missingCaseIds(ids) });
 
-export async function createCase(member, { id = randomUUID(), ownerMemberId = member.id, templateId, ...fields }) {
+export async function createCase(member, { id = randomUUID(), ownerMemberId = member.id, templateId, dueDate, ...fields }) {
   // Asked together, since other creators wait for as long as this takes.
   const [refNumber, earlier, hasValidOwner] = await Promise.all([lockNextRefNumber(), Case.find(id), isActiveMember(ownerMemberId)]);
   if (earlier) return presentCase(earlier);
@@ -28,8 +30,9 @@ export async function createCase(member, { id = randomUUID(), ownerMemberId = me
   const caseRecord = Case.insert({ ...fields, id, refNumber, ownerMemberId, createdBy: member.id, createdAt: now(), updatedAt: now() });
   shiftTally(caseRecord, { to: caseRecord.status });
   recordActivity(member, id, 'case_created', { subject: caseRecord.title });
-  if (!templateId) return presentCase(caseRecord);
-  await applyTemplate(member, caseRecord, templateId);
+  if (!templateId && !dueDate) return presentCase(caseRecord);
+  if (dueDate) await addTasks(member, caseRecord, [firstTaskOf(caseRecord, dueDate)]);
+  if (templateId) await applyTemplate(member, caseRecord, templateId);
   return presentCase(await rereadCase(id));
 }
 

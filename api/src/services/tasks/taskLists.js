@@ -22,6 +22,11 @@ async function resolveAssignee(member, assignee) {
 export const openTaskIds = async (member, { assignee, urgent, dueBefore }) =>
   pendingTaskIds({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, dueBefore });
 
+/** What a task in a list says of its case. */
+function caseOfTask({ id, refNumber, title, locationText, ownerMemberId, status }) {
+  return { id, refCode: formatRefCode(refNumber), title, locationText, ownerMemberId, status };
+}
+
 /** Open tasks across cases, soonest first, each with what a list needs to know of its case. */
 export async function listOpenTasks(member, { assignee, urgent, dueBefore, cursor, limit }) {
   const after = readCursor(cursor, CURSOR);
@@ -29,9 +34,7 @@ export async function listOpenTasks(member, { assignee, urgent, dueBefore, curso
   const page = toPage(tasks, limit, (task) => [task.dueDate ?? NO_DUE_DATE, task.createdAt, task.id]);
 
   const cases = await cachedCases(page.data.map((task) => task.caseId));
-  const summaries = new Map(
-    cases.map(({ id, refNumber, title, ownerMemberId, status }) => [id, { id, refCode: formatRefCode(refNumber), title, ownerMemberId, status }])
-  );
+  const summaries = new Map(cases.map((caseRecord) => [caseRecord.id, caseOfTask(caseRecord)]));
   page.data = page.data.map((task) => withExtras(task, { case: summaries.get(task.caseId) }));
   return page;
 }

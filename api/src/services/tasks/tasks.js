@@ -101,9 +101,9 @@ export async function updateTasks(member, { tasks, changes }) {
   await lockParentCases(Task, ids);
   await requireActiveMember('assigneeMemberId', changes.assigneeMemberId);
   const result = { updated: [], refused: [] };
-  for (const { id, version } of tasks) {
+  for (const { id, version, changes: ownChanges } of tasks) {
     try {
-      result.updated.push(await updateTask(member, id, { ...changes, version }));
+      result.updated.push(await updateTask(member, id, { ...changes, ...ownChanges, version }));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       result.refused.push({ id, code: error.code, message: error.message });

@@ -31,7 +31,7 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
   const today = useToday();
   const online = useOnline();
   const toast = useToast();
-  const tick = useTick(caseRecord.refCode);
+  const tick = useTick(caseRecord);
   const outbox = useOutbox();
   const query = useCaseTasks(caseId);
   const [openOnly, setOpenOnly] = useState(false);

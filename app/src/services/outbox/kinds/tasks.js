@@ -47,6 +47,13 @@ export const setTaskStatus = {
   show,
 };
 
+export const planTask = {
+  ...setTaskStatus,
+  name: 'planTask',
+  labels: TASK_FIELD_LABELS,
+  describe: ({ subject }) => `Changes to “${subject}”`,
+};
+
 export const moveTask = {
   name: 'moveTask',
   lane: orderLane,
