@@ -1,9 +1,13 @@
+import { writeFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
+import { temporaryPath } from '../src/platform/files';
 import { storage } from '../src/platform/storage';
+import { keptFilesOf } from '../src/services/media/keptFiles';
 import { connection } from '../src/services/network/connection';
 import { http } from '../src/services/network/http';
 import { createNote } from '../src/services/outbox/kinds/notes';
+import { signOut } from '../src/services/session/session';
 import { workspaceStore } from '../src/services/session/workspace';
 import { isMyOpenCase } from '../src/services/sync/caseLists';
 import { confirmedReads } from '../src/services/sync/confirmed';
@@ -218,4 +222,18 @@ test('after the server is restored from a backup, a device drops what is gone an
   await eventually(async () => expect(await savedText()).not.toContain('After the backup'));
   await eventually(async () => expect(await owner.get(`/cases/${kept.id}/notes`)).toMatchObject([{ body: 'Written offline' }]));
   await eventually(() => expect(outbox.list()).toMatchObject([{ input: { caseId: lost.id, values: { body: 'Written offline' } } }]));
+});
+
+test('signing out wipes the cases that were kept, and their files', async () => {
+  const { owner } = await backend.createTeam();
+  const { id } = await owner.post('/cases', { title: 'Plant room' });
+  await startDevice(owner);
+  const source = temporaryPath();
+  writeFileSync(source, 'Close valve 4 first.');
+  await keptFilesOf(owner.id).keep(id);
+  await keptFilesOf(owner.id).save('manual', source);
+  const held = async () => [await keptFilesOf(owner.id).load(), await keptFilesOf(owner.id).names()];
+  expect(await held()).toEqual([[id], ['manual']]);
+  await signOut();
+  expect(await held()).toEqual([[], []]);
 });

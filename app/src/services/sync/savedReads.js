@@ -101,7 +101,8 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
 
     let size = 0;
     const seen = keptCaseIds ? [...cases().values()].filter(({ caseId }) => !keptCaseIds.has(caseId)).sort(newestFirst) : [];
-    const past = seen.filter((held, at) => (size += held.size) > limits.seen || at >= limits.seenCases);
+    // One that could never fit goes alone, and takes no others with it.
+    const past = seen.filter((held, at) => held.size > limits.seen || (size += held.size) > limits.seen || at >= limits.seenCases);
     forget([...surplus, ...past.filter(({ caseId }) => !inUse.some(({ meta }) => meta.caseId === caseId)).flatMap((held) => held.entries)]);
   }
 
