@@ -12,6 +12,8 @@ const items = ({ count }) => (count === 1 ? '1 item' : `${count} items`);
 const PHRASES = {
   case_created: () => 'created the case',
   case_updated: () => 'edited the case',
+  case_duplicated: ({ subject }) => `copied it from ${subject}`,
+  case_repeated: ({ subject }) => `set it to repeat ${subject}`,
   case_deleted: () => 'deleted the case',
   case_restored: () => 'brought the case back from the trash',
   owner_changed: ({ changes }, nameOf) => `handed the case to ${nameOf(changes.ownerMemberId.to)}`,

@@ -19,6 +19,9 @@ const RULES = {
   editCase: caseEditors,
   changeCaseOwner: caseOwner,
   archiveCase: caseOwner,
+  repeatCase: caseOwner,
+  // Takes a schedule in place of the case.
+  editSchedule: { ...caseOwner, who: "the schedule's owner and admins" },
   shareCase: caseOwner,
   manageShareLinks: { ...caseOwner, whenArchived: true },
   restoreCase: { ...admins, whenArchived: true },

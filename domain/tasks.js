@@ -41,6 +41,7 @@ export const taskFilterSchema = z.object({
   assignee: z.union([z.enum(['me', 'none', 'any']), uuid('Assignee')], 'Assignee must be me, none, any or a member id.').default('any'),
   urgent: queryFlag('Urgent').optional(),
   dueBefore: plainDate('Due before').optional(),
+  undated: queryFlag('Undated').optional(),
 });
 export const taskListQuerySchema = taskFilterSchema.extend(pageFields);
 export const workloadQuerySchema = z.object({ today: plainDate('Today') });

@@ -54,8 +54,8 @@ test('open tasks page by due date, and leave with their archived case', async ()
   assert.deepEqual(titles(await owner.get(`/tasks?assignee=${ben.id}&urgent=true`)), ['Later']);
   assert.deepEqual(titles(await owner.get('/tasks?dueBefore=2027-03-01')), ['Sooner']);
   assert.deepEqual(await owner.get('/tasks/workload?today=2027-02-15'), [
-    { assigneeMemberId: ben.id, open: 3, overdue: 1, urgent: 1 },
-    { assigneeMemberId: null, open: 1, overdue: 0, urgent: 0 },
+    { assigneeMemberId: ben.id, open: 3, overdue: 1, urgent: 1, undated: 1 },
+    { assigneeMemberId: null, open: 1, overdue: 0, urgent: 0, undated: 1 },
   ]);
 
   await owner.patch(`/cases/${caseId}`, { version: 1, status: 'archived' });

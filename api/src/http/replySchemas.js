@@ -84,6 +84,8 @@ export const Case = record('Case', {
   assigneeMemberIds: z.array(id),
   openAssigneeMemberIds: z.array(id),
   unansweredRequiredCount: count,
+  scheduleId: id.nullable().describe('The schedule that made it, or that was made from it.'),
+  occurrenceDate: date.nullable().describe('The date for which a schedule made it.'),
   coverMediaId: id.nullable(),
   cover: z.object({ mediaId: id, thumbnailUrl: text }).nullable(),
   matchedIn: z

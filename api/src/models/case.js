@@ -29,6 +29,8 @@ export const Case = defineTable('cases', {
     openAssigneeMemberIds: ARRAY(UUID),
     coverMediaId: UUID,
     unansweredRequiredCount: INTEGER,
+    scheduleId: UUID,
+    occurrenceDate: DATEONLY,
   },
   defaults: { version: 1, taskCount: 0, openTaskCount: 0, assigneeMemberIds: [], openAssigneeMemberIds: [], unansweredRequiredCount: 0 },
 });

@@ -1,3 +1,4 @@
+import { NO_DUE_DATE } from '@teamcase/domain/cases';
 import { OPEN_TASK_STATUSES, TASK_FIELDS } from '@teamcase/domain/tasks';
 import { DataTypes } from 'sequelize';
 import { query, queryColumn, write } from '../db/scope.js';
@@ -49,12 +50,13 @@ export const setTasksPending = (caseId, pending) =>
   write(sql`UPDATE tasks SET pending = ${pending} WHERE ${ofCase(caseId)} AND status = ANY(${OPEN_TASK_STATUSES})`);
 
 // `assigneeMemberId` is an id, null for unassigned, or undefined for all; `after` is `[dueOrder, createdAt, id]`.
-function pendingInOrder({ assigneeMemberId, urgent, dueAfter, dueBefore, after, limit = null }) {
+function pendingInOrder({ assigneeMemberId, urgent, undated, dueAfter, dueBefore, after, limit = null }) {
   const wanted = all(
     sql`pending`,
     assigneeMemberId === null && sql`"assigneeMemberId" IS NULL`,
     assigneeMemberId && sql`"assigneeMemberId" = ${assigneeMemberId}`,
     urgent && sql`urgent`,
+    undated && sql`"dueOrder" = ${NO_DUE_DATE}`,
     dueAfter && sql`"dueOrder" > ${dueAfter}`,
     dueBefore && sql`"dueOrder" < ${dueBefore}`,
     after && sql`("dueOrder", "createdAt", id) > (${join(after)})`
@@ -71,5 +73,5 @@ export const pendingTaskIds = (filter) => queryColumn(sql`SELECT id FROM tasks W
 export const countPendingTasks = (today) =>
   query(sql`
     SELECT "assigneeMemberId", count(*)::int AS open, count(*) FILTER (WHERE "dueOrder" < ${today})::int AS overdue,
-           count(*) FILTER (WHERE urgent)::int AS urgent
+           count(*) FILTER (WHERE urgent)::int AS urgent, count(*) FILTER (WHERE "dueOrder" = ${NO_DUE_DATE})::int AS undated
     FROM tasks WHERE ${ownRows()} AND pending GROUP BY "assigneeMemberId"`);

@@ -1,6 +1,7 @@
 // Two servers on one PostgreSQL database and one S3 bucket. `npm run test:cluster` runs this.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { datesOf, shiftDate } from '@teamcase/domain/recurrence';
 import pg from 'pg';
 import { migrationNames } from '../../src/db/migrate.js';
 import { photo } from '../media/samples.js';
@@ -32,6 +33,18 @@ test('servers that start together on an empty database both come up, and each mi
     rows.map(({ name }) => name),
     migrationNames()
   );
+});
+
+test('each occurrence of a schedule is made once', async () => {
+  const { owner } = await createTeam(first);
+  const { id: caseId, createdAt } = await owner.post('/cases', { title: 'Daily round' });
+  const firstDate = shiftDate(createdAt.slice(0, 10), 1);
+  const rhythm = { every: 1, unit: 'day', firstDate, untilDate: shiftDate(firstDate, 39), leadDays: 90 };
+  const { id } = await owner.post('/schedules', { caseId, ...rhythm });
+  await eventually(async () => (await owner.get(`/schedules/${id}`)).state === 'ended');
+  const made = (await owner.get(`/schedules/${id}/cases`)).flatMap(({ occurrenceDate }) => occurrenceDate ?? []);
+  assert.deepEqual(made.reverse(), datesOf(rhythm, { from: firstDate }));
+  for (const server of servers) assert.doesNotMatch(server.output(), /schedule/);
 });
 
 test('references stay consecutive, and one edit of a version wins', async () => {

@@ -19,8 +19,8 @@ async function resolveAssignee(member, assignee) {
 }
 
 /** The ids of all that `listOpenTasks` would page through, as they stand now. */
-export const openTaskIds = async (member, { assignee, urgent, dueBefore }) =>
-  pendingTaskIds({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, dueBefore });
+export const openTaskIds = async (member, { assignee, urgent, undated, dueBefore }) =>
+  pendingTaskIds({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, undated, dueBefore });
 
 /** What a task in a list says of its case. */
 function caseOfTask({ id, refNumber, title, locationText, ownerMemberId, status }) {
@@ -28,9 +28,16 @@ function caseOfTask({ id, refNumber, title, locationText, ownerMemberId, status 
 }
 
 /** Open tasks across cases, soonest first, each with what a list needs to know of its case. */
-export async function listOpenTasks(member, { assignee, urgent, dueBefore, cursor, limit }) {
+export async function listOpenTasks(member, { assignee, urgent, undated, dueBefore, cursor, limit }) {
   const after = readCursor(cursor, CURSOR);
-  const tasks = await pendingTasks({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, dueBefore, after, limit: limit + 1 });
+  const tasks = await pendingTasks({
+    assigneeMemberId: await resolveAssignee(member, assignee),
+    urgent,
+    undated,
+    dueBefore,
+    after,
+    limit: limit + 1,
+  });
   const page = toPage(tasks, limit, (task) => [task.dueDate ?? NO_DUE_DATE, task.createdAt, task.id]);
 
   const cases = await cachedCases(page.data.map((task) => task.caseId));

@@ -12,6 +12,7 @@ import { cancelInvitesBeyondRole } from './invites.js';
 import { lockTeamAs, requireActiveMember } from './members.js';
 import { notifyOfHandover } from '../notifications/occasions.js';
 import { revokeLinksOf } from '../handover/shareLinks.js';
+import { handOverSchedules } from '../schedules/schedules.js';
 
 async function getActiveMember(memberId) {
   const member = await Member.get(memberId);
@@ -71,6 +72,7 @@ export async function retireMember(member, leaver, receiverId) {
   await lockOpenWork(leaver.id);
   await Member.get(leaver.id, { lock: 'UPDATE' });
   const handedOver = await handOverWork(member, leaver, receiverId);
+  await handOverSchedules(leaver.id, receiverId);
   await revokeLinksOf(member, leaver.id);
   await DeviceToken.destroy({ where: { memberId: leaver.id } });
   await changeMember(leaver, { active: false });
