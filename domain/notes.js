@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { boundedList } from './boundedList.js';
 import { defineErrors } from './errors.js';
-import { clientId, flag, pageFields, uuid, version, writtenAt } from './fields.js';
+import { clientId, flag, pageFields, requiredText, uuid, version, writtenAt } from './fields.js';
+import { MOST_MENTIONS } from './mentions.js';
 import { changesSchema, clearField, requiredTextField } from './recordFields.js';
 
 export const NOTE_LIMITS = { body: 5000, perCase: 2000 };
@@ -12,9 +14,17 @@ export const NOTE_FIELDS = {
   pinned: clearField('Pinned', flag, false),
 };
 
+const tooManyMentions = ({ length }) => length > MOST_MENTIONS && `A note can mention at most ${MOST_MENTIONS} people.`;
+
+const mentionFields = {
+  mentionedMemberIds: boundedList(z.array(uuid('Member'), 'Mentioned members must be a list.'), tooManyMentions).optional(),
+  // Only needed for a name that is not, or may no longer be, the member's own.
+  mentionedAs: z.record(z.string(), requiredText('Mentioned name', 300), 'Mentioned names must be an object.').optional(),
+};
+
 export const noteTextSchema = z.object({ body: NOTE_FIELDS.body.schema });
-export const createNoteSchema = noteTextSchema.extend({ id: clientId, taskId: uuid('Task').nullish(), writtenAt });
-export const updateNoteSchema = changesSchema(NOTE_FIELDS).extend({ shared: flag(SHARED_LABEL).optional(), version });
+export const createNoteSchema = noteTextSchema.extend({ id: clientId, taskId: uuid('Task').nullish(), writtenAt, ...mentionFields });
+export const updateNoteSchema = changesSchema(NOTE_FIELDS).extend({ shared: flag(SHARED_LABEL).optional(), version, ...mentionFields });
 export const noteQuerySchema = z.object({ ...pageFields, taskId: uuid('Task').optional() });
 
 /** The permission that changing each field takes. */

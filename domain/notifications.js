@@ -1,16 +1,45 @@
 import * as z from 'zod';
+import { boundedList } from './boundedList.js';
 import { CASE_STATUS_LABELS } from './cases.js';
 import { addDays, formatPlainDate, wallClock } from './dates.js';
-import { flag, oneOf, requiredText } from './fields.js';
+import { flag, oneOf, PAGE_SIZE, requiredText, uuid } from './fields.js';
 
 export const REMINDER_TIME = '09:00';
 
-export const NOTIFICATION_PREF_LABELS = { assignedToMe: 'Assigned to me', dueTomorrow: 'Due tomorrow', caseStatusChange: 'Case status change' };
+export const INBOX_DAYS = 30;
+export const MAIL_AFTER_MINUTES = 10;
+/** The count of what is unread stops here. */
+export const MOST_UNREAD = 100;
+
+export const NOTIFICATION_PREF_LABELS = {
+  assignedToMe: 'Assigned to me',
+  dueTomorrow: 'Due tomorrow',
+  caseStatusChange: 'Case status change',
+  caseGivenToMe: 'Case given to me',
+  mentions: 'Mentions',
+  notes: 'Notes',
+  findings: 'Findings',
+  taskCompleted: 'Task completed',
+  mail: 'E-mail when I miss something',
+};
 export const NOTIFICATION_PREFS = Object.keys(NOTIFICATION_PREF_LABELS);
 
 export const notificationPrefsSchema = z
   .object(Object.fromEntries(NOTIFICATION_PREFS.map((name) => [name, flag(NOTIFICATION_PREF_LABELS[name])])))
   .partial();
+
+export const markReadSchema = z
+  .object({
+    ids: boundedList(
+      z.array(uuid('Id'), 'Ids must be a list.'),
+      ({ length }) => length > PAGE_SIZE.max && `At most ${PAGE_SIZE.max} notifications can be named at once.`
+    ),
+    until: z.iso
+      .datetime({ offset: true, error: 'Until must be a date and time with its offset, such as 2027-07-20T09:30:00Z.' })
+      .refine((value) => value >= '1900' && value < '3000', 'Until must be between the years 1900 and 2999.'),
+  })
+  .partial()
+  .refine(({ ids, until }) => ids || until, { path: ['ids'], error: 'Give ids, or until.' });
 
 export const deviceTokenSchema = z.object({ pushToken: requiredText('Push token', 4096), platform: oneOf('Platform', ['ios', 'android']) });
 
@@ -33,15 +62,55 @@ export function reminderMoment(dueDate, timeZone) {
 /** The same for the server's reminder and the one that a phone schedules, so that a device can show just one of them. */
 export const reminderKey = ({ memberId, taskId, dueDate }) => `due/${memberId}/${taskId}/${dueDate}`;
 
-const WORDING = {
-  task_assigned: ({ actor, task, caseName }) => ({
-    title: `${actor} assigned you “${task.title}”`,
-    body: task.dueDate ? `${caseName} · due ${formatPlainDate(task.dueDate)}` : caseName,
-  }),
-  task_due: ({ task, caseName, today }) => ({ title: `Due ${task.dueDate === today ? 'today' : 'tomorrow'}: ${task.title}`, body: caseName }),
-  case_status: ({ actor, caseName, status }) => ({ title: `${actor} changed a case to ${CASE_STATUS_LABELS[status]}`, body: caseName }),
-  work_handed_over: ({ actor }) => ({ title: `${actor}’s open work is now yours`, body: 'They are no longer in the team.' }),
+function dayOf(dueDate, today) {
+  if (dueDate === today) return 'today';
+  return !today || dueDate === addDays(today, 1) ? 'tomorrow' : formatPlainDate(dueDate);
+}
+
+const tasksIn = ({ task, count }) => (task ? `“${task.title}”` : `${count} tasks`);
+const casesIn = ({ count }) => (count > 1 ? `${count} cases` : 'a case');
+
+/**
+ * Each kind with the toggle (`pref`) that silences it. When one act gives a person several kinds in one case, they get the first here
+ * that they want. `mailed` words the kinds that go out by mail, and must quote nothing that a case holds.
+ */
+export const NOTIFICATION_KINDS = {
+  work_handed_over: {
+    pref: 'assignedToMe',
+    title: ({ actor }) => `${actor}’s open work is now yours`,
+    body: () => 'They are no longer in the team.',
+    mailed: ({ actor }) => `${actor} left the team, and their open work is now yours`,
+  },
+  case_assigned: {
+    pref: 'caseGivenToMe',
+    title: ({ actor, count, urgent }) => `${actor} gave you ${urgent ? 'an urgent case' : casesIn({ count })}`,
+    mailed: ({ actor, count }) => `${actor} gave you ${casesIn({ count })}`,
+  },
+  task_assigned: {
+    pref: 'assignedToMe',
+    title: (facts) => `${facts.actor} assigned you ${tasksIn(facts)}`,
+    body: ({ task, caseName }) => (task?.dueDate ? `${caseName} · due ${formatPlainDate(task.dueDate)}` : caseName),
+    mailed: ({ actor, count }) => `${actor} assigned you ${count > 1 ? `${count} tasks` : 'a task'}`,
+  },
+  mention: { pref: 'mentions', title: ({ actor }) => `${actor} mentioned you`, mailed: ({ actor }) => `${actor} mentioned you in a note` },
+  note_added: { pref: 'notes', title: ({ actor, task }) => `${actor} added a note${task ? ` to “${task.title}”` : ''}` },
+  finding: {
+    pref: 'findings',
+    title: ({ actor, item, count }) => `${actor} recorded ${count > 1 ? `${count} findings` : 'a finding'}${item ? `: ${item.label}` : ''}`,
+  },
+  case_status: { pref: 'caseStatusChange', title: (facts) => `${facts.actor} changed ${casesIn(facts)} to ${CASE_STATUS_LABELS[facts.status]}` },
+  task_done: { pref: 'taskCompleted', title: (facts) => `${facts.actor} completed ${tasksIn(facts)}` },
+  task_due: { pref: 'dueTomorrow', title: ({ task, dueDate, today }) => `Due ${dayOf(dueDate, today)}: ${task.title}` },
 };
 
 /** `{ title, body }` of a notification. */
-export const describeNotification = (type, facts) => WORDING[type](facts);
+export function describeNotification(type, facts) {
+  const { title, body } = NOTIFICATION_KINDS[type];
+  return { title: title(facts), body: body?.(facts) ?? facts.caseName ?? 'In several cases' };
+}
+
+/** What stands for a notification while another organisation is open. */
+export const describeElsewhere = (organisationName, type) => ({
+  title: `${type === 'task_due' ? 'A reminder' : 'Something new'} in ${organisationName}`,
+  body: 'Open it to switch organisation.',
+});

@@ -24,6 +24,9 @@ async function putInOutbox(mail) {
   console.log(`Mail to ${mail.to}: ${mail.subject}\n${mail.text}\n-- end of mail --`);
 }
 
+/** A name with line breaks could otherwise pass for paragraphs of ours. */
+export const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ');
+
 /** Whether the mail server turned this very mail down for good, so that trying again would not help. */
 export const wasRefused = ({ cause }) => ['RCPT TO', 'DATA'].includes(cause?.command) && cause.responseCode >= 500;
 

@@ -5,6 +5,7 @@ import { drawingSchema } from '@teamcase/domain/drawing';
 import { MEDIA_FIELDS, MEDIA_KINDS, MEDIA_STATES } from '@teamcase/domain/media';
 import { INVITE_MAIL_PROBLEMS, INVITE_ROLES, ROLES } from '@teamcase/domain/members';
 import { NOTE_FIELDS } from '@teamcase/domain/notes';
+import { MOST_UNREAD, NOTIFICATION_KINDS } from '@teamcase/domain/notifications';
 import { sealedNames } from '@teamcase/domain/recordFields';
 import { MATCH_LABELS } from '@teamcase/domain/search';
 import { SIGNATURE_STATES, SIGNER_ROLE_LABELS, statementSchema } from '@teamcase/domain/signatures';
@@ -105,10 +106,32 @@ export const ActivityEntry = record('ActivityEntry', {
   ...inCase,
   ordinal: count,
   actorMemberId: id,
+  via: z.enum(['import', 'schedule']).nullable().describe("Set for what was done in the actor's name."),
   type: text.describe('Such as case_created, status_changed, task_assigned, media_added or link_created.'),
   payload: z.looseObject({}).describe('May hold `subject`, the name of the thing, and `changes`, as `{ field: { from, to } }`.'),
   at: time,
 });
+
+export const FeedEntry = record('FeedEntry', { ...ActivityEntry.shape, case: z.object({ id, refCode: text, title: text }) });
+
+export const Notification = record('Notification', {
+  id,
+  key: text.describe('What a device remembers having shown.'),
+  type: z.enum(Object.keys(NOTIFICATION_KINDS)),
+  actorMemberId: id.nullable().describe('Null for a reminder, and for what a schedule did.'),
+  caseId: id.nullable(),
+  taskId: id.nullable(),
+  noteId: id.nullable(),
+  checklistItemId: id.nullable(),
+  count: count.describe('How many things one act concerned. Only the ids that they share are set.'),
+  title: text,
+  body: text,
+  quote: text.nullable().describe('The beginning of the note.'),
+  createdAt: time,
+  readAt: time.nullable(),
+});
+
+export const Unread = record('Unread', { count: count.describe(`It stops at ${MOST_UNREAD}.`) });
 
 export const Task = record('Task', {
   ...inCase,
@@ -144,6 +167,9 @@ export const Note = record('Note', {
   createdAt: time,
   writtenAt: time.nullable(),
   editedAt: time.nullable(),
+  editedBy: id.nullable(),
+  mentionedMemberIds: z.array(id),
+  mentionedAs: z.record(id, text).describe('For each mentioned member, the name that follows an @ in `body`.'),
   version: count,
 });
 

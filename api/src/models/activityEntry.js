@@ -1,28 +1,28 @@
 import { DataTypes } from 'sequelize';
-import { now, write } from '../db/scope.js';
-import { currentOrg, ofCase, ownRows, sql } from '../db/sql.js';
+import { now, query, write } from '../db/scope.js';
+import { all, currentOrg, join, ofCase, ownRows, raw, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
 const { DATE, INTEGER, TEXT, UUID } = DataTypes;
 
 export const ActivityEntry = defineTable('activity_entries', {
-  columns: { caseId: UUID, ordinal: INTEGER, actorMemberId: UUID, type: TEXT, at: DATE },
+  columns: { caseId: UUID, ordinal: INTEGER, actorMemberId: UUID, via: TEXT, type: TEXT, at: DATE },
   sealed: ['payload'],
 });
 
 /** Entries are numbered within their case, since several can share a time stamp. The case must be locked. */
 export const appendActivity = (entry) =>
   write(sql`
-    INSERT INTO activity_entries ("orgId", "caseId", id, "actorMemberId", type, at, sealed, ordinal)
-    VALUES (${currentOrg()}, ${entry.caseId}, ${entry.id}, ${entry.actorMemberId}, ${entry.type}, ${entry.at}, ${ActivityEntry.seal(entry)},
-            (SELECT coalesce(max(ordinal), 0) + 1 FROM activity_entries WHERE ${ofCase(entry.caseId)}))`);
+    INSERT INTO activity_entries ("orgId", "caseId", id, "actorMemberId", via, type, at, sealed, ordinal)
+    VALUES (${currentOrg()}, ${entry.caseId}, ${entry.id}, ${entry.actorMemberId}, ${entry.via}, ${entry.type}, ${entry.at},
+            ${ActivityEntry.seal(entry)}, (SELECT coalesce(max(ordinal), 0) + 1 FROM activity_entries WHERE ${ofCase(entry.caseId)}))`);
 
 /** Logs one member's `{ id, caseId, type, payload }` entries, in locked cases, with one statement. */
-export function appendActivities(actorMemberId, entries) {
+export function appendActivities(actorMemberId, entries, via) {
   const [caseIds, ids, types] = ['caseId', 'id', 'type'].map((name) => entries.map((entry) => entry[name]));
   write(sql`
-    INSERT INTO activity_entries ("orgId", "caseId", id, "actorMemberId", type, at, sealed, ordinal)
-    SELECT ${currentOrg()}, e."caseId", e.id, ${actorMemberId}, e.type, ${now()}, e.sealed,
+    INSERT INTO activity_entries ("orgId", "caseId", id, "actorMemberId", via, type, at, sealed, ordinal)
+    SELECT ${currentOrg()}, e."caseId", e.id, ${actorMemberId}, ${via}, e.type, ${now()}, e.sealed,
            row_number() OVER (PARTITION BY e."caseId" ORDER BY e.place)
              + (SELECT coalesce(max(ordinal), 0) FROM activity_entries a WHERE a.${ownRows()} AND a."caseId" = e."caseId")
     FROM unnest(${caseIds}::uuid[], ${ids}::uuid[], ${types}::text[], ${entries.map(ActivityEntry.seal)}::bytea[])
@@ -32,3 +32,19 @@ export function appendActivities(actorMemberId, entries) {
 /** Newest first, from below an ordinal. */
 export const activityOfCase = (caseId, { before = 2 ** 31 - 1, limit }) =>
   ActivityEntry.where(sql`"caseId" = ${caseId} AND ordinal < ${before} ORDER BY ordinal DESC LIMIT ${limit}`);
+
+/** Across cases, newest first, without what was imported. `after` is `[at, caseId, ordinal]`. The conditions are those of its two indexes. */
+export function activityOfTeam({ actorMemberId, after, limit }) {
+  const wanted = all(
+    actorMemberId ? sql`"actorMemberId" = ${actorMemberId} AND via IS NULL` : sql`via IS DISTINCT FROM 'import'`,
+    after && sql`(at, "caseId", ordinal) < (${join(after)})`
+  );
+  return ActivityEntry.where(sql`trashed IS NULL AND ${wanted} ORDER BY at DESC, "caseId" DESC, ordinal DESC LIMIT ${limit}`);
+}
+
+/** A Map from those of `ids` that `table` still shows to the value of one of its clear columns. */
+export async function stillShown(table, ids, column = 'id') {
+  if (ids.length === 0) return new Map();
+  const rows = await query(sql`SELECT id, ${raw(column)} AS value FROM ${raw(table.name)} WHERE ${ownRows()} AND id = ANY(${ids})`);
+  return new Map(rows.map(({ id, value }) => [id, value]));
+}

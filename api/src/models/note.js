@@ -20,9 +20,11 @@ export const Note = defineTable('notes', {
     createdAt: DATE,
     writtenAt: DATE,
     editedAt: DATE,
+    editedBy: UUID,
     version: INTEGER,
   },
-  defaults: { version: 1 },
+  sealed: ['mentionedAs'],
+  defaults: { version: 1, mentionedAs: {} },
 });
 
 /** The pinned note, then the others from the newest. `after` is `[pinned, ordinal]`. */

@@ -1,27 +1,81 @@
 import { DataTypes } from 'sequelize';
-import { asSystem, now, query, write } from '../db/scope.js';
-import { currentOrg, ownRows, sql } from '../db/sql.js';
+import { asSystem, now, query, seeingTrash, write } from '../db/scope.js';
+import { all, currentOrg, join, ofCase, ownRows, raw, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
-const { DATE, DATEONLY, TEXT, UUID } = DataTypes;
+const { DATE, DATEONLY, INTEGER, TEXT, UUID } = DataTypes;
 
 export const Notification = defineTable('notifications', {
-  columns: { memberId: UUID, type: TEXT, actorMemberId: UUID, caseId: UUID, taskId: UUID, dueDate: DATEONLY, status: TEXT, createdAt: DATE },
+  columns: {
+    memberId: UUID,
+    type: TEXT,
+    actorMemberId: UUID,
+    caseId: UUID,
+    taskId: UUID,
+    noteId: UUID,
+    checklistItemId: UUID,
+    dueDate: DATEONLY,
+    status: TEXT,
+    count: INTEGER,
+    createdAt: DATE,
+    readAt: DATE,
+  },
 });
 
 const wants = (memberId, pref) => sql`NOT EXISTS (SELECT FROM muted_notifications WHERE "memberId" = ${memberId} AND pref = ${pref})`;
 const hasDevice = (memberId) => sql`EXISTS (SELECT FROM device_tokens WHERE "memberId" = ${memberId})`;
 
-/** Does not wait, and stores nothing if the member has switched `pref` off or has left. */
-export const insertNotification = (memberId, pref, { type, actorMemberId, caseId, taskId, status }) =>
+/** Does not wait. It stores nothing if the member has left, has switched `pref` off, or has one of the toggles `unlessOn` on. */
+export function insertNotification(memberId, { pref, unlessOn, awaitsMail }, notification) {
+  const { type, actorMemberId, caseId, taskId, noteId, checklistItemId, status, count } = notification;
   write(sql`
-    INSERT INTO notifications (id, "orgId", "memberId", type, "actorMemberId", "caseId", "taskId", status, "createdAt", "awaitsPush")
-    SELECT gen_random_uuid(), m."orgId", m.id, ${type}, ${actorMemberId}, ${caseId}, ${taskId}, ${status}, ${now()}, ${hasDevice(sql`m.id`)}
-    FROM members m WHERE m.${ownRows()} AND m.id = ${memberId} AND m.active AND ${wants(sql`m.id`, pref)}`);
+    INSERT INTO notifications (id, "orgId", "memberId", type, "actorMemberId", "caseId", "taskId", "noteId", "checklistItemId", status, count,
+                               "createdAt", "awaitsMail", "awaitsPush")
+    SELECT gen_random_uuid(), m."orgId", m.id, ${type}, ${actorMemberId}, ${caseId}, ${taskId}, ${noteId}, ${checklistItemId}, ${status}, ${count},
+           ${now()}, ${awaitsMail}, ${hasDevice(sql`m.id`)}
+    FROM members m
+    WHERE ${all(
+      sql`m.${ownRows()} AND m.id = ${memberId} AND m.active AND ${wants(sql`m.id`, pref)}`,
+      ...unlessOn.map((other) => sql`NOT ${wants(sql`m.id`, other)}`)
+    )}`);
+}
 
-/** Newest first. */
-export const notificationsSince = (memberId, since, limit) =>
-  Notification.where(sql`"memberId" = ${memberId} AND "createdAt" >= ${since} ORDER BY "createdAt" DESC, id LIMIT ${limit}`);
+/** Does not wait. Deletes a case's notifications of one type, or only those that match `about`, such as `{ taskId }`. */
+export function deleteNotifications({ caseId, type, ...about }) {
+  const matches = Object.entries(about).map(([column, value]) => sql`${raw(`"${column}"`)} = ${value}`);
+  write(sql`DELETE FROM notifications WHERE ${all(ofCase(caseId), sql`type = ${type}`, ...matches)}`);
+}
+
+const ofMember = (memberId, since) => sql`"memberId" = ${memberId} AND "createdAt" >= ${since}`;
+
+/** Newest first. `after` is `[createdAt, id]`. */
+export const notificationsSince = (memberId, since, { after, limit }) =>
+  Notification.where(
+    sql`${all(ofMember(memberId, since), after && sql`("createdAt", id) < (${join(after)})`)} ORDER BY "createdAt" DESC, id DESC LIMIT ${limit}`
+  );
+
+export async function countUnread(memberId, since, most) {
+  const unread = sql`SELECT FROM notifications WHERE ${ownRows()} AND ${ofMember(memberId, since)} AND "readAt" IS NULL ORDER BY "createdAt" DESC`;
+  return (await query(sql`SELECT count(*)::int FROM (${unread} LIMIT ${most}) unread`))[0].count;
+}
+
+/** Marks those that `ids` names, and all up to the moment `until`. */
+export function markRead(memberId, { ids = [], until = null }) {
+  write(sql`
+    UPDATE notifications SET "readAt" = ${now()}
+    WHERE ${ownRows()} AND "memberId" = ${memberId} AND "readAt" IS NULL AND (id = ANY(${ids}) OR "createdAt" <= ${until})`);
+}
+
+/** `{ orgId, memberId }` of everyone with something from before a moment that waits for its mail. */
+export const locateUnmailed = (before) =>
+  asSystem(() => query(sql`SELECT DISTINCT "orgId", "memberId" FROM notifications WHERE "awaitsMail" AND "createdAt" <= ${before}`));
+
+/** Takes the ids of a member's notifications that wait for a mail, up to a moment. No other process gets the same ones. */
+export async function claimUnmailed(memberId, until) {
+  const waiting = sql`${ownRows()} AND "memberId" = ${memberId} AND "awaitsMail" AND "createdAt" <= ${until}`;
+  // Those about something in the trash too, or they would wait for ever.
+  return (await seeingTrash(() => query(sql`UPDATE notifications SET "awaitsMail" = false WHERE ${waiting} RETURNING id`))).map(({ id }) => id);
+}
 
 const ASSIGNEE = sql`t."assigneeMemberId"`;
 
@@ -55,7 +109,8 @@ export const insertReminders = (dueDate) =>
 export const locateUnpushed = () => asSystem(() => query(sql`SELECT DISTINCT "orgId" FROM notifications WHERE "awaitsPush"`));
 
 /** Takes the notifications that wait for a push. No other process gets the same ones. */
-export const claimUnpushed = () => query(sql`UPDATE notifications SET "awaitsPush" = false WHERE ${ownRows()} AND "awaitsPush" RETURNING "memberId"`);
+export const claimUnpushed = () =>
+  seeingTrash(() => query(sql`UPDATE notifications SET "awaitsPush" = false WHERE ${ownRows()} AND "awaitsPush" RETURNING "memberId"`));
 
 /** A reminder stays while its task is open, so that a clock that ran ahead and was put right does not bring it again. */
 export const deleteNotificationsOlderThan = (milliseconds) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 import { addDays, wallClock } from '@teamcase/domain/dates';
-import { reminderMoment } from '@teamcase/domain/notifications';
+import { NOTIFICATION_PREFS, reminderMoment } from '@teamcase/domain/notifications';
 import { pushGateway } from '../../src/gateways/push.js';
 import { wakeDevices } from '../../src/services/notifications/devices.js';
 import { forgetOldNotifications } from '../../src/services/notifications/inbox.js';
@@ -70,7 +70,7 @@ test('each toggle silences its own kind, for its own member', async () => {
   for (const [pref, type] of Object.entries({ assignedToMe: 'task_assigned', dueTomorrow: 'task_due', caseStatusChange: 'case_status' })) {
     const { owner, ben, cleo, caseId, dueDate, nine, assign } = await setUp();
     const prefs = await ben.patch('/notifications/prefs', { [pref]: false });
-    assert.deepEqual(prefs, { assignedToMe: true, dueTomorrow: true, caseStatusChange: true, [pref]: false });
+    assert.deepEqual(prefs, Object.fromEntries(NOTIFICATION_PREFS.map((name) => [name, name !== pref])));
     await Promise.all([assign(ben, { dueDate }), assign(cleo, { dueDate })]);
     await owner.patch(`/cases/${caseId}`, { version: 1, status: 'on_hold' });
     assert.equal((await ben.get('/notifications/upcoming')).length, pref === 'dueTomorrow' ? 0 : 1);
@@ -100,7 +100,7 @@ test('a reminder is not repeated when the clock or the time zone changes', async
   await remindedAt(nine);
   const sent = await ben.get('/notifications');
   await remindedAt(nine - 2 * HOUR);
-  setClock(nine + 30 * 24 * HOUR);
+  setClock(nine + 40 * 24 * HOUR);
   await forgetOldNotifications();
   await remindedAt(nine + HOUR);
   await owner.patch('/organisation', { timeZone: 'America/New_York' });

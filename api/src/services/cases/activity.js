@@ -7,9 +7,12 @@ import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 
 const CURSOR = cursorOf(cursorParts.count);
 
-/** Logs what a member did in a locked case, moves its `updatedAt`, and tells other devices. `domain/activity.js` lists the types. */
+/**
+ * Logs what a member did in a locked case, moves its `updatedAt`, and tells other devices. `domain/activity.js` lists the types. For work
+ * that is done in someone's name, give `member` a `via`: 'import' or 'schedule'.
+ */
 export function recordActivity(member, caseId, type, payload = {}) {
-  appendActivity({ id: randomUUID(), caseId, actorMemberId: member.id, type, payload, at: now() });
+  appendActivity({ id: randomUUID(), caseId, actorMemberId: member.id, via: member.via, type, payload, at: now() });
   touchCase(caseId);
   announce({ type: 'case', id: caseId, caseId });
   announce({ type: 'activity', id: caseId, caseId });

@@ -13,7 +13,7 @@ import { lockCase, presentCase, requireVersion } from './caseAccess.js';
 import { announce } from '../common/changes.js';
 import { addTasks } from '../tasks/tasks.js';
 import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.js';
-import { notifyOfCaseStatus } from '../notifications/occasions.js';
+import { notifyOfCase } from '../notifications/occasions.js';
 
 const ACTIVITY = { ownTypes: { ownerMemberId: 'owner_changed', status: 'status_changed' }, restType: 'case_updated' };
 
@@ -28,6 +28,7 @@ export async function createCase(member, { id = randomUUID(), ownerMemberId = me
   if (!hasValidOwner) throw notInTeam('ownerMemberId');
 
   const caseRecord = Case.insert({ ...fields, id, refNumber, ownerMemberId, createdBy: member.id, createdAt: now(), updatedAt: now() });
+  notifyOfCase(member, caseRecord);
   shiftTally(caseRecord, { to: caseRecord.status });
   recordActivity(member, id, 'case_created', { subject: caseRecord.title });
   if (!templateId && !dueDate) return presentCase(caseRecord);
@@ -58,13 +59,13 @@ export async function changeCase(member, before, values) {
   });
   if (changes.status) {
     shiftTally(after, changes.status);
-    notifyOfCaseStatus(member, after);
     if (isArchived(before) || isArchived(after)) {
       setTasksPending(after.id, !isArchived(after));
       announce({ type: 'task', id: after.id, caseId: after.id });
     }
   }
   recordChanges(member, after.id, changes, ACTIVITY);
+  notifyOfCase(member, after, before);
   announce({ type: 'case', id: after.id, caseId: after.id });
   return after;
 }

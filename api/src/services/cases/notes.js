@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { diff } from '@teamcase/domain/activity';
+import { invalidField } from '@teamcase/domain/errors';
+import { mentionsIn } from '@teamcase/domain/mentions';
 import { NOTE_ACTIONS, NOTE_LIMITS, noteErrors } from '@teamcase/domain/notes';
 import { authorise, can } from '@teamcase/domain/permissions';
 import * as z from 'zod';
 import { now } from '../../db/scope.js';
 import { Case } from '../../models/case.js';
+import { Member } from '../../models/member.js';
 import { Note, noteExtent, notesOfCase } from '../../models/note.js';
 import { Task } from '../../models/task.js';
+import { notifyOfMentions, notifyOfNote } from '../notifications/occasions.js';
 import { moveToTrash } from '../trash/moveToTrash.js';
 import { recordActivity } from './activity.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from './caseAccess.js';
@@ -19,7 +23,14 @@ const CURSOR = cursorOf(z.boolean(), cursorParts.count);
 /** How much of a note the trash shows. */
 const NAME_LENGTH = 200;
 
-const presentNote = (note) => ({ ...note, shared: note.sharedBy !== null });
+const presentNote = (note) => ({ ...note, shared: note.sharedBy !== null, mentionedMemberIds: Object.keys(note.mentionedAs) });
+
+/** A note's `mentionedAs`. Someone who left while the note waited on a device stays mentioned, and is not told. */
+async function readMentions({ mentionedMemberIds = [], mentionedAs = {} }) {
+  const members = await Member.findEach(mentionedMemberIds);
+  if (mentionedMemberIds.some((id) => !members.has(id))) throw invalidField('mentionedMemberIds', 'Mention only people who are in your team.');
+  return Object.fromEntries(mentionedMemberIds.map((id) => [id, mentionedAs[id] ?? members.get(id).displayName]));
+}
 
 // The log never quotes a note, so that one that is deleted for good leaves none of its text behind.
 function logNote(member, { id, caseId }, type, payload) {
@@ -38,7 +49,7 @@ export async function listNotes(caseId, { cursor, limit, taskId }) {
   return toPage(notes.map(presentNote), limit, (note) => [note.pinned, note.ordinal]);
 }
 
-export async function createNote(member, caseId, { id = randomUUID(), taskId = null, body, writtenAt }) {
+export async function createNote(member, caseId, { id = randomUUID(), taskId = null, body, writtenAt, ...mentions }) {
   const [caseRecord, earlier, { count, lastOrdinal }] = await Promise.all([lockCase(caseId), findRepeat(Note, id, caseId), noteExtent(caseId)]);
   if (earlier) return presentNote(earlier);
   authorise(member, 'addToCase', caseRecord);
@@ -50,12 +61,14 @@ export async function createNote(member, caseId, { id = randomUUID(), taskId = n
     caseId,
     taskId,
     body,
+    mentionedAs: await readMentions(mentions),
     ordinal: lastOrdinal + 1,
     createdBy: member.id,
     createdAt: now(),
     writtenAt: timeWritten(writtenAt),
   });
   logNote(member, note, 'note_added', task && { taskId, subject: task.title });
+  notifyOfNote(member, note, [caseRecord.ownerMemberId, task?.assigneeMemberId]);
   return presentNote(note);
 }
 
@@ -68,7 +81,7 @@ function sharerAfter(member, caseRecord, note, { body, shared }) {
 }
 
 /** The version counts changes to the text alone: pinning or sharing a note does not get in the way of its author's edit. */
-export async function updateNote(member, noteId, { version, ...asked }) {
+export async function updateNote(member, noteId, { version, mentionedMemberIds, mentionedAs, ...asked }) {
   const [caseRecord, before] = await lockCaseOf(Note, noteId);
   for (const field of Object.keys(asked)) authorise(member, NOTE_ACTIONS[field], caseRecord, before);
   requireVersion(before, version, presentNote);
@@ -76,14 +89,22 @@ export async function updateNote(member, noteId, { version, ...asked }) {
   const { shared, ...values } = asked;
   const { body = before.body } = values;
   const changes = diff(before, values);
+  // Mentions change only with the text. Those that it still holds stay.
+  const rewritten = changes.body && {
+    mentionedAs: { ...(await readMentions({ mentionedMemberIds, mentionedAs })), ...mentionsIn(body, before.mentionedAs) },
+    editedAt: now(),
+    editedBy: member.id,
+    version: before.version + 1,
+  };
   if (changes.pinned) await Note.updateWhere({ pinned: false }, { where: { caseId: before.caseId, pinned: true } });
   const note = presentNote(
     Note.update(before, {
       ...values,
-      ...(changes.body && { editedAt: now(), version: before.version + 1 }),
+      ...rewritten,
       sharedBy: sharerAfter(member, caseRecord, before, { body, shared }),
     })
   );
+  notifyOfMentions(member, note, before);
   if (changes.body) logNote(member, note, 'note_edited');
   if (changes.pinned) logNote(member, note, note.pinned ? 'note_pinned' : 'note_unpinned');
   if (note.shared !== presentNote(before).shared) logNote(member, note, note.shared ? 'note_shared' : 'note_unshared');

@@ -10,6 +10,7 @@ import { lockCase, lockCaseOf, requireVersion } from '../cases/caseAccess.js';
 import { announceChecklist, presentItem } from './checklists.js';
 import { findInCase } from '../common/lookUps.js';
 import { timeWritten } from '../common/timeWritten.js';
+import { notifyOfAnswer } from '../notifications/occasions.js';
 import { checklistSignatures, isChecklistSigned, settleChecklist, settleSignatures } from './signatureLocks.js';
 
 function changeItem(item, values) {
@@ -23,7 +24,7 @@ function authorOf(member, value, writtenAt) {
 }
 
 /** Any refusal comes before the first write. */
-function storeAnswer(member, before, signatures, { version, value: typed, remark, writtenAt }) {
+function storeAnswer(member, caseRecord, before, signatures, { version, value: typed, remark, writtenAt }) {
   const { value, error } = typed === undefined ? before : readAnswer(before, typed);
   if (error) throw invalidField('value', error);
   const changes = diff(before, { value, remark });
@@ -36,6 +37,7 @@ function storeAnswer(member, before, signatures, { version, value: typed, remark
   const log = (type, changed) => recordActivity(member, after.caseId, type, { checklistItemId: after.id, subject: after.label, changes: changed });
   if (changes.value) log('checklist_answered', { answer: { from: formatAnswer(before), to: formatAnswer(after) } });
   if (changes.remark) log('checklist_remarked', { remark: changes.remark });
+  notifyOfAnswer(member, caseRecord, after, before);
   return after;
 }
 
@@ -43,7 +45,7 @@ export async function answerItem(member, itemId, answer) {
   const [caseRecord, item] = await lockCaseOf(ChecklistItem, itemId);
   authorise(member, 'editCase', caseRecord);
   const signatures = await checklistSignatures(item.caseId);
-  const answered = storeAnswer(member, item, signatures, answer);
+  const answered = storeAnswer(member, caseRecord, item, signatures, answer);
   if (item.required) recountUnanswered(item.caseId);
   await settleSignatures(signatures);
   return presentItem(answered);
@@ -59,7 +61,7 @@ export async function answerItems(member, caseId, { answers }) {
   for (const { id, ...answer } of answers) {
     try {
       if (!items.has(id)) throw errors.notFound();
-      items.set(id, storeAnswer(member, items.get(id), signatures, answer));
+      items.set(id, storeAnswer(member, caseRecord, items.get(id), signatures, answer));
       result.saved.push(presentItem(items.get(id)));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

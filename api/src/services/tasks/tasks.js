@@ -14,7 +14,7 @@ import { requireUnsignedTask, settleTask } from '../checklists/signatureLocks.js
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
 import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.js';
-import { notifyOfAssignment } from '../notifications/occasions.js';
+import { notifyOfTask } from '../notifications/occasions.js';
 
 const NEW_TASK = initialValues(TASK_FIELDS);
 const ACTIVITY = { ownTypes: { assigneeMemberId: 'task_assigned', status: 'task_status_changed' }, restType: 'task_updated' };
@@ -43,7 +43,7 @@ function appendTasks(member, caseRecord, { count, lastPosition }, fieldsOfEach) 
     recordActivity(member, task.caseId, 'task_created', aboutTask(task));
     recordTaskChanges(member, task, diff(NEW_TASK, { assigneeMemberId: task.assigneeMemberId }));
     announceTask(task);
-    notifyOfAssignment(member, task);
+    notifyOfTask(member, task);
     return task;
   });
 }
@@ -83,7 +83,7 @@ export async function changeTask(member, caseRecord, before, values) {
   touchCase(after.caseId, { tasksChanged: SUMMARISED_FIELDS.some((field) => changes[field]) });
   recordTaskChanges(member, after, changes);
   announceTask(after);
-  if (changes.assigneeMemberId) notifyOfAssignment(member, after);
+  notifyOfTask(member, after, before);
   if (changes.title || changes.status) await settleTask(after);
   return after;
 }

@@ -3,7 +3,7 @@ import { INVITE_MAILS_PER_DAY, memberErrors } from '@teamcase/domain/members';
 import { config } from '../../config.js';
 import { enqueue } from '../../db/jobQueue.js';
 import { inOrganisation } from '../../db/scope.js';
-import { sendMail, wasRefused } from '../../gateways/mail.js';
+import { oneLine, sendMail, wasRefused } from '../../gateways/mail.js';
 import { Invite, inviteStatus } from '../../models/invite.js';
 import { Member } from '../../models/member.js';
 import { Organisation } from '../../models/organisation.js';
@@ -20,9 +20,6 @@ export async function queueInviteMail(sender, { id, orgId, email }) {
   );
   await enqueue(INVITE_MAIL_JOB, { orgId, inviteId: id });
 }
-
-// A name with line breaks could otherwise pass for paragraphs of ours.
-const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
 function composeMail(invite, inviter, { name, timeZone }) {
   const invitation = oneLine(`${inviter.displayName} invited you to ${name}`);
