@@ -58,11 +58,15 @@ export const email = z
   .overwrite(tidyAddress)
   .regex(/^[^\s\p{C}@,;:<>()[\]"\\]+@[\p{L}\p{N}\p{M}-]+(\.[\p{L}\p{N}\p{M}-]+)+$/u, 'Enter an e-mail address such as name@example.com.');
 
+/** A date and time, which comes out in UTC: PostgreSQL refuses some offsets that ISO 8601 allows. */
+export const moment = (label) =>
+  z.iso
+    .datetime({ offset: true, abort: true, error: `${label} must be a date and time with its offset, such as 2027-07-20T09:30:00Z.` })
+    .refine((value) => value >= '1900' && value < '3000', `${label} must be between the years 1900 and 2999.`)
+    .transform((value) => new Date(value).toISOString());
+
 /** When something that waited on a device was written. */
-export const writtenAt = z.iso
-  .datetime({ offset: true, error: 'Time written must be a date and time with its offset, such as 2027-07-20T09:30:00Z.' })
-  .refine((value) => value >= '1900' && value < '3000', 'Time written must be between the years 1900 and 2999.')
-  .nullish();
+export const writtenAt = moment('Time written').nullish();
 
 export const version = z.int(requiredOr('Version', 'Version must be a whole number.')).min(0, 'Version must be a whole number.');
 

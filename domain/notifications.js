@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { boundedList } from './boundedList.js';
 import { CASE_STATUS_LABELS } from './cases.js';
 import { addDays, formatPlainDate, wallClock } from './dates.js';
-import { flag, oneOf, PAGE_SIZE, requiredText, uuid } from './fields.js';
+import { flag, moment, oneOf, PAGE_SIZE, requiredText, uuid } from './fields.js';
 
 export const REMINDER_TIME = '09:00';
 
@@ -34,9 +34,7 @@ export const markReadSchema = z
       z.array(uuid('Id'), 'Ids must be a list.'),
       ({ length }) => length > PAGE_SIZE.max && `At most ${PAGE_SIZE.max} notifications can be named at once.`
     ),
-    until: z.iso
-      .datetime({ offset: true, error: 'Until must be a date and time with its offset, such as 2027-07-20T09:30:00Z.' })
-      .refine((value) => value >= '1900' && value < '3000', 'Until must be between the years 1900 and 2999.'),
+    until: moment('Until'),
   })
   .partial()
   .refine(({ ids, until }) => ids || until, { path: ['ids'], error: 'Give ids, or until.' });
@@ -44,8 +42,8 @@ export const markReadSchema = z
 export const deviceTokenSchema = z.object({ pushToken: requiredText('Push token', 4096), platform: oneOf('Platform', ['ios', 'android']) });
 
 /** The due date whose reminders are owed at this moment, or null before 09:00. */
-export function dueDateToRemind(timeZone, moment) {
-  const { date, time } = wallClock(timeZone, moment);
+export function dueDateToRemind(timeZone, at) {
+  const { date, time } = wallClock(timeZone, at);
   return time >= REMINDER_TIME ? addDays(date, 1) : null;
 }
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { pageFields, uuid } from './fields.js';
+import { moment, pageFields, uuid } from './fields.js';
 
 export const TRASH_DAYS = 30;
 
@@ -16,8 +16,5 @@ export const purgeCutOff = (moment) => new Date(moment - TRASH_DAYS * DAY_MS);
 export const trashQuerySchema = z.object({ ...pageFields, recordId: uuid('Record').optional() });
 
 export const emptyTrashSchema = z.object({
-  until: z.iso
-    .datetime({ offset: true, error: 'Until must be a date and time with its zone, such as 2026-07-20T09:30:00Z.' })
-    .refine((value) => value >= '1900' && value < '3000', 'Until must be between the years 1900 and 2999.')
-    .optional(),
+  until: moment('Until').optional(),
 });
