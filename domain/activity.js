@@ -88,6 +88,7 @@ export const runOf = ({ type, payload }, nameOf = String) => RUNS[type]?.(payloa
 export function describeValue(field, value, nameOf) {
   if (field.endsWith('MemberId')) return value ? nameOf(value) : 'Nobody';
   if (value == null || value === '') return 'None';
+  if (field === 'markup') return value.shapes.length === 1 ? '1 mark' : `${value.shapes.length} marks`;
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (field === 'status') return STATUS_LABELS[value];
   return field === 'dueDate' ? formatPlainDate(value) : String(value);

@@ -14,6 +14,9 @@ export const INKS = {
   black: { label: 'Black', color: '#14181f', edge: '#ffffff' },
 };
 
+export const MARKUP_INK = 'red';
+export const SIGNATURE_INK = 'black';
+
 const POINTS_OF_TYPE = { arrow: 2, circle: 2, text: 1, line: null };
 
 const wholeNumber = (label, least) => {
@@ -23,15 +26,15 @@ const wholeNumber = (label, least) => {
 
 const hasItsPoints = ({ type, points: { length } }) => length > 0 && length % 2 === 0 && [null, length / 2].includes(POINTS_OF_TYPE[type]);
 
+export const markText = requiredText('Text', DRAWING_LIMITS.text).overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' '));
+
 const shapeSchema = z
   .object(
     {
       type: oneOf('Shape', Object.keys(POINTS_OF_TYPE)),
       ink: oneOf('Ink', Object.keys(INKS)),
       points: z.array(wholeNumber('A coordinate', 0), 'Points must be a list of coordinates.'),
-      text: requiredText('Text', DRAWING_LIMITS.text)
-        .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' '))
-        .optional(),
+      text: markText.optional(),
     },
     'A shape must have a type, an ink and points.'
   )
@@ -60,6 +63,22 @@ export function blankDrawing({ width, height }) {
   const scaled = (side) => Math.max(1, Math.round((side / Math.max(width, height)) * DRAWING_LIMITS.edge));
   return { width: scaled(width), height: scaled(height), shapes: [] };
 }
+
+// In units. A line needs no point at every pixel, and an arrow or circle this small was a slip of the finger.
+const LEAST_STEP = 4;
+const LEAST_SIZE = 15;
+
+export const startShape = (type, ink, point) => ({ type, ink, points: POINTS_OF_TYPE[type] === 2 ? [...point, ...point] : point });
+
+/** The shape once the finger that draws it has moved to this point. */
+export function extendShape(shape, [x, y]) {
+  const { type, points } = shape;
+  if (type !== 'line') return { ...shape, points: [...points.slice(0, -2), x, y] };
+  return Math.hypot(x - points.at(-2), y - points.at(-1)) < LEAST_STEP ? shape : { ...shape, points: [...points, x, y] };
+}
+
+export const isWorthKeeping = ({ type, points: [x, y, otherX, otherY] }) =>
+  POINTS_OF_TYPE[type] !== 2 || Math.hypot(otherX - x, otherY - y) >= LEAST_SIZE;
 
 const round = (number) => Math.round(number * 10) / 10;
 const step = (command, ...numbers) => command + numbers.map(round).join(' ');

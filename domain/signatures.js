@@ -98,6 +98,4 @@ export const stillHolds = (signed, present) => same(outlineOf(signed), outlineOf
 
 export const isValid = ({ state }) => state === 'valid';
 
-export const locksChecklist = (signature) => isValid(signature) && !!signature.statement.checklist;
-
 export const locksTask = (signature, taskId) => isValid(signature) && signature.statement.tasks.some(({ id }) => id === taskId);

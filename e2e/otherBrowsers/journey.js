@@ -64,6 +64,27 @@ const STEPS = {
     });
   },
 
+  async 'sign off'({ browser, owner, type, press, see, withElement }) {
+    const [{ id }] = await owner.get('/cases');
+    const [task] = await owner.get(`/cases/${id}/tasks`);
+    await owner.patch(`/tasks/${task.id}`, { version: task.version, status: 'done' });
+    await press('Info');
+    await press('Sign off');
+    await type('Name', 'Dana Reyes');
+    await press('Continue to sign');
+    await withElement('[role=img]', 'Sign here', (origin) =>
+      browser.actions().move({ origin, x: -80, y: 20 }).press().move({ origin, x: 0, y: -30 }).move({ origin, x: 80, y: 20 }).release().perform()
+    );
+    await press('Sign');
+    await see('Dana Reyes');
+    await eventually(async () => expect(await owner.get(`/cases/${id}/signatures`)).toMatchObject([{ state: 'valid' }]));
+    const [{ drawing }] = await owner.get(`/cases/${id}/signatures`);
+    const { points } = drawing.shapes[0];
+    // The stroke lies evenly about the middle of the pad.
+    expect(Math.abs(points[0] + points.at(-2) - drawing.width)).toBeLessThan(20);
+    expect(points[0]).toBeLessThan(points.at(-2));
+  },
+
   async 'start offline'({ browser, server, press, see }) {
     await eventually(async () => {
       expect(await browser.executeScript(async () => (await navigator.serviceWorker.getRegistration())?.active?.state)).toBe('activated');

@@ -4,8 +4,10 @@ import { button } from './locators.js';
 export const jpeg = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 
 /** Goes through the source sheet that `opener` opens. */
-export async function addFiles(page, files, { source = 'Choose a file', opener = 'Add photos or files' } = {}) {
-  await page.getByRole('button', { name: opener }).click();
+export async function addFiles(scope, files, { source = 'Choose a file', opener = 'Add photos or files' } = {}) {
+  const opening = scope.getByRole('button', { name: opener });
+  const page = opening.page();
+  await opening.click();
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: source }).click();
   await (await chooser).setFiles(files);

@@ -31,9 +31,9 @@ export const photo = async (exif = {}) =>
 // How a camera stores an upright scene under each EXIF orientation: a turn, then perhaps a mirroring.
 const STORED_AS = { 1: [0], 2: [0, true], 3: [180], 4: [180, true], 5: [90, true], 6: [270], 7: [270, true], 8: [90] };
 
-export async function turnedPhoto(orientation) {
+export async function turnedPhoto(orientation, ...size) {
   const [angle, mirrored = false] = STORED_AS[orientation];
-  const turned = await (await markedImage()).rotate(angle).png().toBuffer();
+  const turned = await (await markedImage(...size)).rotate(angle).png().toBuffer();
   return sharp(turned).flop(mirrored).withMetadata({ orientation }).jpeg().toBuffer();
 }
 

@@ -3,28 +3,33 @@ import { useQueryClient } from '@tanstack/react-query';
 import { itemsOf } from '@teamcase/domain/checklists';
 import { editOf } from '../services/outbox/edits';
 import { keyOf } from '../services/outbox/kinds';
-import { answerItem } from '../services/outbox/kinds/checklists';
+import { answerItem, remarkItem } from '../services/outbox/kinds/checklists';
 import { keys } from '../services/sync/keys';
 import { useEntry, useOutbox } from './outbox';
 
+/** Where an item's remark is found among the unsaved entries. Its answer is under its id. */
+export const remarkKey = (itemId) => `${itemId}/remark`;
+
+const placeOf = ({ kind, input }) => (kind === remarkItem.name ? remarkKey(input.id) : input.id);
+
 function answerSheet(outbox, queryClient, caseId, refCode) {
-  const mine = () => outbox.list().filter(({ kind, input }) => kind === answerItem.name && input.caseId === caseId);
+  const mine = () => outbox.list().filter(({ kind, input }) => [answerItem.name, remarkItem.name].includes(kind) && input.caseId === caseId);
   let known = { entries: [], byItem: {} };
 
-  function inputFor(id, value) {
+  function inputFor(id, values) {
     const item = itemsOf(queryClient.getQueryData(keys.checklist(caseId))).find((other) => other.id === id);
     const { label, type, unit, options } = item;
-    return { ...editOf(item, { value }), caseId, refCode, subject: label, item: { type, unit, options } };
+    return { ...editOf(item, values), caseId, refCode, subject: label, item: { type, unit, options } };
   }
 
-  const finishTyping = (exceptId) => mine().forEach((entry) => entry.typing && entry.input.id !== exceptId && outbox.retry(entry));
+  const finishTyping = (except) => mine().forEach((entry) => entry.typing && placeOf(entry) !== except && outbox.retry(entry));
 
   return {
-    /** My entries by item id. It is the same object until one of them changes. */
+    /** My entries by item id or `remarkKey`. It is the same object until one of them changes. */
     unsaved() {
       const entries = mine();
       const isSame = entries.length === known.entries.length && entries.every((entry, index) => entry === known.entries[index]);
-      if (!isSame) known = { entries, byItem: Object.fromEntries(entries.map((entry) => [entry.input.id, entry])) };
+      if (!isSame) known = { entries, byItem: Object.fromEntries(entries.map((entry) => [placeOf(entry), entry])) };
       return known.byItem;
     },
     finishTyping: () => finishTyping(),
@@ -32,11 +37,15 @@ function answerSheet(outbox, queryClient, caseId, refCode) {
     /** Keeps text that is still being typed, without sending it. */
     type(id, typed) {
       finishTyping(id);
-      outbox.keep(answerItem, inputFor(id, typed));
+      outbox.keep(answerItem, inputFor(id, { value: typed }));
+    },
+    typeRemark(id, remark) {
+      finishTyping(remarkKey(id));
+      outbox.keep(remarkItem, inputFor(id, { remark }));
     },
     answer(id, typed) {
       finishTyping(id);
-      outbox.send(answerItem, inputFor(id, typed));
+      outbox.send(answerItem, inputFor(id, { value: typed }));
     },
     saveAll: () => mine().forEach((entry) => entry.state === 'draft' && outbox.retry(entry)),
   };
@@ -52,3 +61,4 @@ export function useAnswerSheet({ id: caseId, refCode }) {
 
 /** My entry for one item, at once. */
 export const useItemAnswer = (id) => useEntry(keyOf(answerItem, { id }));
+export const useItemRemark = (id) => useEntry(keyOf(remarkItem, { id }));

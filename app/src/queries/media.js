@@ -1,10 +1,11 @@
+import { useWithUnsent } from './outbox';
 import { usePagedRead, useRead } from './useRead';
 
 const NO_ITEMS = [];
 
 /** Every item of a case, newest first, as `items` beside the query, so that filters, folders, strips and the viewer work from one list. */
 export function useCaseMedia(caseId) {
-  const query = usePagedRead('media', caseId);
+  const query = useWithUnsent('media', usePagedRead('media', caseId));
   return { query, items: query.data ?? NO_ITEMS };
 }
 

@@ -20,10 +20,11 @@ export function useUploadPercent(id) {
 }
 
 /** The local address of a queued file's copy, once it is found. */
-export function useQueuedUri({ id, copyName }) {
+export function useQueuedUri({ id, copyName } = {}) {
   const queue = useUploadQueue();
   const [uri, setUri] = useState(null);
   useEffect(() => {
+    if (!id) return undefined;
     let wanted = true;
     let made = null;
     queue.sourceOf({ id, copyName }).then((source) => wanted && source && setUri((made = uriOf(source))), ignore);

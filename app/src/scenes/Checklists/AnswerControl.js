@@ -147,7 +147,7 @@ function DateAnswer({ item, typed, error, readOnly, onAnswer, onType }) {
 
 const third = { flex: 1, paddingHorizontal: 4 };
 const filling = { flexGrow: 1 };
-const paragraph = { maxHeight: 200, padding: 14, paddingTop: 15, paddingBottom: 15, textAlignVertical: 'top', fieldSizing: 'content' };
+export const paragraph = { maxHeight: 200, padding: 14, paddingTop: 15, paddingBottom: 15, textAlignVertical: 'top', fieldSizing: 'content' };
 const line = { flex: 1, minHeight: 50, paddingHorizontal: 14, borderRadius: radii.input };
 
 const Unit = styled(Text)`

@@ -1,7 +1,7 @@
 import { memo, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { mdiCheckAll, mdiClipboardTextOutline, mdiDotsVertical } from '@mdi/js';
+import { mdiCheckAll, mdiClipboardTextOutline, mdiDotsVertical, mdiLockOutline } from '@mdi/js';
 import { caseErrors, isArchived } from '@teamcase/domain/cases';
-import { findingOf, isAnswered, progressOf } from '@teamcase/domain/checklists';
+import { findingOf, isAnswered, isTouched, progressOf } from '@teamcase/domain/checklists';
 import { can } from '@teamcase/domain/permissions';
 import IconButton from '../../components/IconButton';
 import { Inline } from '../../components/Layout';
@@ -11,35 +11,49 @@ import PillTabs from '../../components/PillTabs';
 import Screen from '../../components/Screen';
 import { EmptyState, ErrorState, QueryState } from '../../components/States';
 import Text from '../../components/Text';
+import { remarkKey } from '../../queries/answers';
 import { useCase } from '../../queries/cases';
 import { useChecklist } from '../../queries/checklists';
 import { useMember } from '../../queries/session';
 import { useGoBack } from '../../utils/useGoBack';
+import { showUnsent } from '../Unsent/showUnsent';
+import SignOffSection from '../SignOff/SignOffSection';
+import { useSignOff } from '../SignOff/useSignOff';
 import ChecklistOptions from './ChecklistOptions';
 import FindingTaskSheet from './FindingTaskSheet';
 import ItemCard, { CaseContext } from './ItemCard';
 import SaveBar from './SaveBar';
-import { isTroubled, useAnswers } from './useAnswers';
+import { isTroubled } from './useAnswers';
+import { useAttachments } from './useAttachments';
 
 const FILTERS = {
   all: { matches: () => true },
-  todo: { matches: (item, answer) => !isAnswered(item) || isTroubled(answer), empty: 'Everything is answered' },
+  todo: { matches: (item, troubled) => !isAnswered(item) || troubled, empty: 'Everything is answered' },
   // Reached from the save bar, and shown under the To do tab.
-  troubled: { matches: (item, answer) => isTroubled(answer), tab: 'todo' },
-  findings: { matches: findingOf, empty: 'Nothing failed or is out of range' },
+  troubled: { matches: (item, troubled) => troubled, tab: 'todo' },
+  findings: { matches: findingOf, empty: 'No findings' },
 };
 
-const idsUnder = (name, items, unsaved) => [...items.keys()].filter((id) => FILTERS[name].matches(items.get(id), unsaved[id]));
+const idsUnder = (name, items, unsaved) =>
+  [...items.keys()].filter((id) => FILTERS[name].matches(items.get(id), isTroubled(unsaved[id]) || isTroubled(unsaved[remarkKey(id)])));
 
 export default function ChecklistScreen({ navigation, route }) {
-  const { caseId, taskFor } = route.params;
+  const { caseId, taskFor, itemId } = route.params;
   const caseQuery = useCase(caseId);
   const query = useChecklist(caseId);
   const goBack = useGoBack('CaseDetail', { caseId });
   const gone = query.error?.status === 404;
   if (caseQuery.data && query.data && !gone) {
     return (
-      <Checklist key={query.data.id} caseRecord={caseQuery.data} checklist={query.data} taskFor={taskFor} navigation={navigation} onBack={goBack} />
+      <Checklist
+        key={query.data.id}
+        caseRecord={caseQuery.data}
+        checklist={query.data}
+        taskFor={taskFor}
+        itemId={itemId}
+        navigation={navigation}
+        onBack={goBack}
+      />
     );
   }
   return (
@@ -57,12 +71,15 @@ export default function ChecklistScreen({ navigation, route }) {
 
 // Two components, so that the second is not drawn again until the answers have caught up.
 function Checklist(props) {
-  return <AnsweredChecklist {...props} {...useAnswers(props.caseRecord, props.checklist)} />;
+  const { answers, signatures, statement, isChecklistSigned } = useSignOff(props.caseRecord);
+  return <AnsweredChecklist {...props} {...answers} signatures={signatures} statement={statement} signed={isChecklistSigned} />;
 }
 
-const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklist, taskFor, navigation, onBack, ...answers }) {
+const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklist, taskFor, itemId, navigation, onBack, ...answers }) {
   const member = useMember();
-  const { sheet, unsaved, items, latestItems, queuedPhotos } = answers;
+  const { sheet, unsaved, items, latestItems, queuedPhotos, signatures, statement, signed } = answers;
+  const { withFiles, withOpenTask } = useAttachments(caseRecord.id);
+  const [correcting, setCorrecting] = useState(false);
   const [showingOptions, setShowingOptions] = useState(false);
   // A filter keeps the items that matched when it was chosen, so that none slips away from under a thumb.
   const [chosen, setChosen] = useState({ name: 'all' });
@@ -87,11 +104,23 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
   );
 
   const archived = isArchived(caseRecord);
-  const readOnly = !can(member, 'editCase', caseRecord);
+  const mayEdit = can(member, 'editCase', caseRecord);
+  // A stray tap must not alter the record of finished work.
+  const resting = caseRecord.status === 'closed' && !correcting;
+  const readOnly = !mayEdit || signed || resting;
   const createTask = useCallback((itemId) => navigation.setParams({ taskFor: itemId }), [navigation]);
   const renderRow = ({ item: row, index }) =>
     row.saved ? (
-      <ItemCard saved={row.saved} queuedPhotos={row.queuedPhotos} sheet={sheet} readOnly={readOnly} onCreateTask={createTask} />
+      <ItemCard
+        saved={row.saved}
+        queuedPhotos={row.queuedPhotos}
+        hasFiles={withFiles.has(row.id) || row.saved.photoCount > 0}
+        hasOpenTask={withOpenTask.has(row.id)}
+        sheet={sheet}
+        readOnly={readOnly}
+        signed={signed}
+        onCreateTask={mayEdit ? createTask : undefined}
+      />
     ) : (
       <SectionHeading {...row} first={index === 0} />
     );
@@ -102,8 +131,8 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
     { value: 'todo', label: 'To do', count: idsUnder('todo', items, unsaved).length },
     { value: 'findings', label: 'Findings', count: progress.findings },
   ];
-  const actions = !readOnly && <IconButton icon={mdiDotsVertical} label="Checklist options" tone="onBand" onPress={() => setShowingOptions(true)} />;
-  const whyReadOnly = archived ? caseErrors.caseArchived().message : "Only the case's owner, people with a task in it and admins can answer.";
+  const actions = mayEdit && <IconButton icon={mdiDotsVertical} label="Checklist options" tone="onBand" onPress={() => setShowingOptions(true)} />;
+  const wantedRow = filter.ids ? -1 : rows.findIndex(({ id }) => id === itemId);
 
   return (
     <Screen
@@ -113,7 +142,9 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
       onBack={onBack}
       actions={actions}
       header={<PillTabs label="Items" options={tabs} value={FILTERS[chosen.name].tab ?? chosen.name} archived={archived} onChange={chooseFilter} />}
-      footer={<SaveBar progress={progress} unsaved={unsaved} onSave={sheet.saveAll} onReview={() => chooseFilter('troubled')} />}>
+      footer={
+        <SaveBar progress={progress} unsaved={unsaved} onSave={sheet.saveAll} onReview={signed ? showUnsent : () => chooseFilter('troubled')} />
+      }>
       <CaseContext value={caseRecord}>
         <List
           key={filter.name}
@@ -121,7 +152,9 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
           renderItem={renderRow}
           getItemType={rowType}
           keyboardDismissMode="on-drag"
-          header={readOnly && <Notice>{whyReadOnly}</Notice>}
+          initialScrollIndex={wantedRow > 1 ? wantedRow : undefined}
+          header={readOnly && <WhyReadOnly {...{ archived, mayEdit, signed }} onCorrect={() => setCorrecting(true)} />}
+          footer={filter.name === 'all' && <SignOffSection caseRecord={caseRecord} signOff={{ signatures, statement }} />}
           empty={<EmptyState icon={mdiCheckAll} title={FILTERS[filter.name].empty} />}
         />
       </CaseContext>
@@ -129,7 +162,7 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
         <ChecklistOptions
           caseRecord={caseRecord}
           checklist={checklist}
-          removable={progress.answered === 0}
+          removable={!signed && ![...items.values()].some(isTouched)}
           onRemoved={onBack}
           onClose={() => setShowingOptions(false)}
         />
@@ -140,6 +173,13 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
     </Screen>
   );
 });
+
+function WhyReadOnly({ archived, mayEdit, signed, onCorrect }) {
+  if (archived) return <Notice>{caseErrors.caseArchived().message}</Notice>;
+  if (signed) return <Notice icon={mdiLockOutline}>Signed off. Answers, remarks and photos are locked until an admin reopens them.</Notice>;
+  if (!mayEdit) return <Notice>{"Only the case's owner, people with a task in it and admins can answer."}</Notice>;
+  return <Notice action={{ label: 'Change answers', onPress: onCorrect }}>This case is closed.</Notice>;
+}
 
 const rowType = (row) => row.saved?.type ?? 'heading';
 

@@ -21,19 +21,25 @@ import { useMember } from '../../queries/session';
 import { useTemplates } from '../../queries/templates';
 import { addChecklist } from '../../services/outbox/kinds/checklists';
 import { formatCount } from '../../utils/format';
-import { useAnswers } from './useAnswers';
+import SignOffSection from '../SignOff/SignOffSection';
+import { useSignOff } from '../SignOff/useSignOff';
 
 const MOST_LISTED = 3;
 
 export default function ChecklistSummary({ caseRecord }) {
   const { data: checklist } = useChecklist(caseRecord.id);
-  if (checklist === null) return <AddChecklist caseRecord={caseRecord} />;
-  return checklist ? <Summary caseRecord={caseRecord} checklist={checklist} /> : null;
+  const signOff = useSignOff(caseRecord);
+  return (
+    <>
+      {checklist === null && <AddChecklist caseRecord={caseRecord} />}
+      {checklist && <Summary caseRecord={caseRecord} checklist={checklist} {...signOff.answers} />}
+      <SignOffSection caseRecord={caseRecord} signOff={signOff} />
+    </>
+  );
 }
 
-function Summary({ caseRecord, checklist }) {
+function Summary({ caseRecord, checklist, items, unsaved }) {
   const navigation = useNavigation();
-  const { items, unsaved } = useAnswers(caseRecord, checklist);
   const { answered, total, missing } = progressOf([...items.values()]);
   const findings = [...items.values()].filter(findingOf);
   const unsavedCount = Object.keys(unsaved).length;

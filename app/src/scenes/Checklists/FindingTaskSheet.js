@@ -19,9 +19,10 @@ const TITLE_LENGTH = TASK_FIELDS.title.limit;
 
 function suggestTask(item) {
   const letters = [...`Fix: ${item.label}`];
+  const reading = item.type === 'number' && findingOf(item) && `Measured ${formatAnswer(item)}. Allowed: ${formatRange(item)}.`;
   return {
     title: letters.length > TITLE_LENGTH ? `${letters.slice(0, TITLE_LENGTH - 1).join('')}…` : letters.join(''),
-    notes: item.type === 'number' && findingOf(item) ? `Measured ${formatAnswer(item)}. Allowed: ${formatRange(item)}.` : '',
+    notes: [reading, item.remark].filter(Boolean).join('\n').slice(0, TASK_FIELDS.notes.limit),
     assigneeMemberId: null,
     dueDate: null,
     urgent: false,

@@ -1,6 +1,7 @@
 import { mdiCheckboxBlankCircleOutline, mdiCheckCircle, mdiChevronRight, mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
+import { findingOf } from '@teamcase/domain/checklists';
 import { isOpenTask, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
 import Button from '../../components/Button';
 import { Stack } from '../../components/Layout';
@@ -11,11 +12,12 @@ import { useMemberName } from '../../queries/members';
 import { useCaseTasks } from '../../queries/tasks';
 import { color, radii } from '../../utils/theme';
 
-/** The tasks that were raised from an item, and the way to raise one while none is open. */
-export default function FindingTasks({ caseId, itemId, onCreate }) {
+/** A finding's tasks, and the way to raise one while none is open. Once the item passes, only its open tasks stay. */
+export default function FindingTasks({ caseId, item, onCreate }) {
   const navigation = useNavigation();
   const nameOf = useMemberName();
-  const tasks = useCaseTasks(caseId).data?.filter((task) => task.checklistItemId === itemId) ?? [];
+  const isFinding = !!findingOf(item);
+  const tasks = useCaseTasks(caseId).data?.filter((task) => task.checklistItemId === item.id && (isFinding || isOpenTask(task))) ?? [];
   return (
     <>
       {tasks.map(({ id, title, status, assigneeMemberId }) => (
@@ -28,8 +30,8 @@ export default function FindingTasks({ caseId, itemId, onCreate }) {
           <Icon path={mdiChevronRight} tone="muted" />
         </TaskLink>
       ))}
-      {onCreate && !tasks.some(isOpenTask) && (
-        <Button kind="secondary" compact icon={mdiPlus} label="Create task" style={{ flexGrow: 1 }} onPress={() => onCreate(itemId)} />
+      {onCreate && isFinding && !tasks.some(isOpenTask) && (
+        <Button kind="secondary" compact icon={mdiPlus} label="Create task" style={{ flexGrow: 1 }} onPress={() => onCreate(item.id)} />
       )}
     </>
   );

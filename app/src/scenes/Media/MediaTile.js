@@ -36,7 +36,7 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
       onPress={choosing ? () => onPress(item) : open}
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={({ pressed }) => [styles.tile, focusRingOutside, (pressed || opening) && styles.pressed, disabled && styles.disabled]}>
-      <ThumbnailFrame uri={uri} mimeType={item.mimeType} size={size} clearBottom={labelled && !status ? 26 : 0} />
+      <ThumbnailFrame uri={uri} mimeType={item.mimeType} markup={item.markup} size={size} clearBottom={labelled && !status ? 26 : 0} />
       {labelled && (
         <View style={[styles.label, { backgroundColor: colors.mutedSoft }]}>
           <Text variant="caption" numberOfLines={showsPhoto ? 1 : 2} maxFontSizeMultiplier={1.3} center>

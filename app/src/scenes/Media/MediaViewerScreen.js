@@ -1,6 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { ScrollView, StatusBar } from 'react-native';
-import { mdiArrowLeft, mdiDeleteOutline, mdiInformationOutline, mdiPencilOutline, mdiTrayArrowDown } from '@mdi/js';
+import { mdiArrowLeft, mdiDeleteOutline, mdiDraw, mdiInformationOutline, mdiPencilOutline, mdiTrayArrowDown } from '@mdi/js';
 import { can } from '@teamcase/domain/permissions';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -24,9 +24,11 @@ import { formatNumber } from '../../utils/format';
 import { color, radii, sizes } from '../../utils/theme';
 import { useGoBack } from '../../utils/useGoBack';
 import { useWidth } from '../../utils/useWidth';
+import { useSignOff } from '../SignOff/useSignOff';
 import { KEPT_IN_TRASH, useOfferUndo } from '../Trash/useRestore';
 import CaptionSheet from './CaptionSheet';
 import { formatMoment, nameOf } from './describeMedia';
+import MarkupEditor from './MarkupEditor';
 import MediaDetails from './MediaDetails';
 import QueuedCaptionSheet from './QueuedCaptionSheet';
 import UploadRow from './UploadRow';
@@ -73,7 +75,10 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
   const openOriginal = useOpenOriginal();
   const outbox = useOutbox();
   const member = useMember();
-  const canEdit = !item.upload && can(member, 'editMedia', caseRecord, item);
+  const signed = useSignOff(caseRecord).isChecklistSigned && !!item.checklistItemId;
+  const canEdit = !item.upload && !signed && can(member, 'editMedia', caseRecord, item);
+  const canAnnotate = canEdit || (!!item.upload && !signed);
+  const canMarkUp = canAnnotate && item.kind === 'image' && !item.gone;
   const wide = width >= SIDE_PANEL_FROM;
   const closeSheet = () => setSheet(null);
 
@@ -88,17 +93,25 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
 
   const actions = [
     { label: OPEN_LABEL, icon: mdiTrayArrowDown, busy: openOriginal.isPending, onPress: open },
-    (canEdit || item.upload) && { label: 'Caption', icon: mdiPencilOutline, onPress: () => setSheet('caption') },
+    canMarkUp && { label: 'Mark up', icon: mdiDraw, onPress: () => setSheet('markup') },
+    canAnnotate && { label: 'Caption', icon: mdiPencilOutline, onPress: () => setSheet('caption') },
     !wide && { label: 'Details', icon: mdiInformationOutline, onPress: () => setSheet('details') },
     canEdit && { label: 'Delete', icon: mdiDeleteOutline, onPress: () => setSheet('delete') },
   ].filter((action) => action && !item.gone);
   const openButton = <Button label={OPEN_LABEL} aria-label={`${OPEN_LABEL} ${item.fileName}`} loading={openOriginal.isPending} onPress={open} />;
   const details = <MediaDetails key={item.id} caseRecord={caseRecord} item={item} />;
 
+  const clearOfBars = { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+  if (sheet === 'markup' && canMarkUp) {
+    return (
+      <Ground onLayout={onLayout} style={clearOfBars}>
+        <StatusBar barStyle="light-content" />
+        <MarkupEditor caseRecord={caseRecord} item={item} onClose={closeSheet} />
+      </Ground>
+    );
+  }
   return (
-    <Ground
-      onLayout={onLayout}
-      style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}>
+    <Ground onLayout={onLayout} style={clearOfBars}>
       <StatusBar barStyle="light-content" />
       <Stack grow gap={0}>
         <Inline gap={4} style={{ padding: 6, paddingRight: 16 }}>
@@ -109,6 +122,7 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
             </Text>
             <Text variant="caption" tone="onBandMuted" numberOfLines={1}>
               {formatMoment(item.capturedAt)} · {nameOfMember(item.uploadedBy ?? member.id)}
+              {signed && ' · Signed off'}
             </Text>
           </Stack>
           <Text role="status" tone="onBandMuted" style={{ marginLeft: 8 }}>

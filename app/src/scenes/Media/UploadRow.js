@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { mdiClose } from '@mdi/js';
 import { formatSize } from '@teamcase/domain/fileSize';
+import { describeValue } from '@teamcase/domain/activity';
 import { MEDIA_FIELDS } from '@teamcase/domain/media';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
@@ -108,7 +109,13 @@ function Redirection({ caseId, onClose }) {
 
 function Comparison({ upload: { id, edits, failure }, onClose }) {
   const queue = useUploadQueue();
-  const describe = ([name, newer]) => ({ name, label: MEDIA_FIELDS[name].label, newer, mine: edits[name], changedByMe: true });
+  const describe = ([name, newer]) => ({
+    name,
+    label: MEDIA_FIELDS[name].label,
+    newer: describeValue(name, newer),
+    mine: describeValue(name, edits[name]),
+    changedByMe: true,
+  });
   return (
     <ConflictDialog
       fields={Object.entries(failure.newer).map(describe)}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Animated, Image, StyleSheet, View } from 'react-native';
 import styled from 'styled-components/native';
 import { formatSize } from '@teamcase/domain/fileSize';
+import DrawingLayer from '../../components/DrawingLayer';
 import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
@@ -40,6 +41,7 @@ function Picture(props) {
       <Animated.View accessible role="img" aria-label={nameOf(item)} {...screenReaderProps} style={[StyleSheet.absoluteFill, zoomStyle]}>
         {thumbnail && <Layer source={{ uri: thumbnail }} />}
         {url && !givenUp && <Layer source={{ uri: url }} onLoad={() => setSharp(true)} onError={renew} />}
+        {(sharp || !!thumbnail) && <DrawingLayer drawing={item.markup} />}
       </Animated.View>
       {(givenUp || item.kind === 'document') && (
         <Remark>
@@ -60,6 +62,7 @@ function QueuedPicture(props) {
   return (
     <Animated.View accessible role="img" aria-label={nameOf(item)} {...screenReaderProps} style={[StyleSheet.absoluteFill, zoomStyle]}>
       {uri && <Layer source={{ uri }} onError={() => setUndecodable(uri)} />}
+      {uri && <DrawingLayer drawing={item.markup} />}
     </Animated.View>
   );
 }

@@ -9,7 +9,7 @@ import TextField from '../../components/TextField';
 import { formatCount } from '../../utils/format';
 import EntrySheet from './EntrySheet';
 import ItemFields from './ItemFields';
-import { moved, movedItem, replaced, retyped, withItems, without } from './listEdits';
+import { moved, movedItem, replaced, retyped, spread, withItems, without } from './listEdits';
 import SectionBlock from './SectionBlock';
 import { useListField } from './useListField';
 
@@ -87,7 +87,7 @@ export default function ChecklistEditor({ form }) {
 
 function EditingSheet({ section, editing: { section: at, item: index, isNew }, full, actions }) {
   const close = () => actions.edit(null);
-  const removing = (update) => () => {
+  const closing = (update) => () => {
     actions.change(update);
     close();
   };
@@ -101,9 +101,9 @@ function EditingSheet({ section, editing: { section: at, item: index, isNew }, f
         blank={!section.title.trim()}
         removeLabel={section.items.length > 0 ? `Remove with ${formatCount(section.items.length, 'item')}` : 'Remove'}
         onChange={(changed) => actions.change((sections) => replaced(sections, at, changed))}
-        onRemove={removing((sections) => without(sections, at))}
+        onRemove={closing((sections) => without(sections, at))}
         onClose={close}>
-        {(field) => <TextField label="Section title" {...field('title')} limit={TEMPLATE_LIMITS.name} autoFocus={isNew} />}
+        {(_field, line) => <TextField label="Section title" {...line('title')} limit={TEMPLATE_LIMITS.name} autoFocus={isNew} />}
       </EntrySheet>
     );
   }
@@ -116,15 +116,16 @@ function EditingSheet({ section, editing: { section: at, item: index, isNew }, f
       entry={item}
       isNew={isNew}
       blank={!item.label.trim()}
+      splits={{ name: 'label', into: (lines) => closing((sections) => withItems(sections, at, (items) => spread(items, index, 'label', lines)))() }}
       onChange={(changed) =>
         actions.change((sections) =>
           withItems(sections, at, (items) => replaced(items, index, changed.type === item.type ? changed : retyped(item, changed.type)))
         )
       }
-      onRemove={removing((sections) => withItems(sections, at, (items) => without(items, index)))}
+      onRemove={closing((sections) => withItems(sections, at, (items) => without(items, index)))}
       onAnother={!full && (() => actions.addItem(at, section.items))}
       onClose={close}>
-      {(field) => <ItemFields field={field} isNew={isNew} />}
+      {(field, line) => <ItemFields field={field} line={line} isNew={isNew} />}
     </EntrySheet>
   );
 }

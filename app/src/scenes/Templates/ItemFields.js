@@ -17,18 +17,19 @@ export const TYPE_ICONS = {
 };
 const typeOptions = Object.entries(ITEM_TYPE_LABELS).map(([value, label]) => ({ value, label, icon: TYPE_ICONS[value] }));
 
-export default function ItemFields({ field, isNew }) {
+export default function ItemFields({ field, line, isNew }) {
   const type = field('type').value;
   const bound = (name, label) => (
     <Stack grow>
-      <TextField label={label} {...field(name)} value={String(field(name).value ?? '')} optional keyboardType="numbers-and-punctuation" />
+      <TextField label={label} {...line(name)} value={String(field(name).value ?? '')} optional keyboardType="numbers-and-punctuation" />
     </Stack>
   );
   return (
     <>
       <TextField
         label="Question"
-        {...field('label')}
+        {...line('label')}
+        hint={isNew ? 'Paste a list to add an item for each line.' : undefined}
         wraps
         limit={TEMPLATE_LIMITS.label}
         autoFocus={isNew}
@@ -37,7 +38,7 @@ export default function ItemFields({ field, isNew }) {
       <ChoiceField label="Answer type" {...field('type')} options={typeOptions} />
       {type === 'number' && (
         <>
-          <TextField label="Unit" {...field('unit')} optional autoCapitalize="none" autoCorrect={false} placeholder="bar, °C, mm" />
+          <TextField label="Unit" {...line('unit')} optional autoCapitalize="none" autoCorrect={false} placeholder="bar, °C, mm" />
           <Inline gap={12} style={{ alignItems: 'flex-start' }}>
             {bound('min', 'Lowest')}
             {bound('max', 'Highest')}

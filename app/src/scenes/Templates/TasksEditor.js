@@ -9,7 +9,7 @@ import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import EntryRow from './EntryRow';
 import EntrySheet from './EntrySheet';
-import { errorUnder, moved, replaced, without } from './listEdits';
+import { errorUnder, moved, replaced, spread, without } from './listEdits';
 import { describeTask } from './templateText';
 import { useListField } from './useListField';
 
@@ -26,6 +26,10 @@ export default function TasksEditor({ form }) {
   function add() {
     change((list) => [...list, { title: '', dueInDays: null, forOwner: true }]);
     setEditing({ index: tasks.length, isNew: true });
+  }
+  function split(lines) {
+    change((list) => spread(list, editing.index, 'title', lines));
+    setEditing(null);
   }
   function remove() {
     change((list) => without(list, editing.index));
@@ -68,15 +72,16 @@ export default function TasksEditor({ form }) {
           isNew={editing.isNew}
           blank={!task.title.trim()}
           onChange={(changed) => change((list) => replaced(list, editing.index, changed))}
+          splits={{ name: 'title', into: split }}
           onRemove={remove}
           onAnother={!full && add}
           onClose={() => setEditing(null)}>
-          {(field) => (
+          {(field, line) => (
             <>
-              <TextField label="Title" {...field('title')} wraps limit={TASK_FIELDS.title.limit} autoFocus={editing.isNew} />
+              <TextField label="Title" {...line('title')} wraps limit={TASK_FIELDS.title.limit} autoFocus={editing.isNew} />
               <TextField
                 label="Due after how many days"
-                {...field('dueInDays')}
+                {...line('dueInDays')}
                 value={String(task.dueInDays ?? '')}
                 optional
                 inputMode="numeric"

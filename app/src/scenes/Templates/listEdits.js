@@ -4,6 +4,22 @@ export const replaced = (list, index, entry) => list.map((other, at) => (at === 
 
 export const inserted = (list, index, entry) => [...list.slice(0, index), entry, ...list.slice(index)];
 
+/** In place of the entry at `index`, one like it for each of `lines`, which becomes its text `name`. */
+export const spread = (list, index, name, lines) =>
+  list.flatMap((entry, at) => (at === index ? lines.map((line) => ({ ...entry, [name]: line })) : entry));
+
+/** The lines of a pasted list, without their bullets, boxes or numbers. */
+export const linesOf = (text) =>
+  text
+    .split(/[\r\n\v\u2028]+/)
+    .map((line) =>
+      line
+        .replace(/^\s*(?:(?:[-–*]|\d{1,3}[.)]|\[[ xX]?\])\s+|[•·◦▪☐□☑✓\uf0b7]\s*)+/u, '')
+        .replace(/\s+/g, ' ')
+        .trim()
+    )
+    .filter(Boolean);
+
 /** `step` is -1 for up and 1 for down. */
 export const moved = (list, index, step) => inserted(without(list, index), index + step, list[index]);
 

@@ -77,6 +77,11 @@ export function confirmedReads(queryClient, memberId) {
       // For its count of unanswered items. Refetching every list at each tap would slow the next one, so live updates do that.
       outdate(keys.case(caseId));
     },
+    // Voiding is final, and any other reply may be older than what a live update has brought.
+    signature(signature) {
+      const updated = (others) => (signature.state === 'voided' ? merged(others, signature) : others);
+      changePart('signatures', signature.caseId, (others) => (holds(others, signature) ? updated(others) : [...others, signature]));
+    },
     media: (item) => changePart('media', item.caseId, (items) => merged(items, item)),
     mediaFolder({ caseId, mediaIds, folderId }) {
       const moved = new Set(mediaIds);

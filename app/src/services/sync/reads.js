@@ -38,6 +38,7 @@ export const READS = {
   caseTasks: { route: '/cases/:id/tasks', watches: ['task'], ahead: true, search: 'task' },
   notes: { route: '/cases/:id/notes', rows: ALL, watches: ['note'], ahead: true, search: 'note' },
   checklist: { route: '/cases/:id/checklist', watches: ['checklist'], ahead: true, search: 'checklist' },
+  signatures: { route: '/cases/:id/signatures', watches: ['signature'], ahead: true },
   media: { route: '/cases/:id/media', rows: ALL, watches: ['media', 'folder'], ahead: true, search: 'media', toRecord: withoutAddresses },
   folders: { route: '/cases/:id/folders', watches: ['folder', 'media'], ahead: true },
   shareLinks: { route: '/cases/:id/share-links', rows: PAGE, watches: ['shareLink'] },

@@ -1,4 +1,4 @@
-import { CHECK_LABELS, itemsOf, readAnswer } from '@teamcase/domain/checklists';
+import { CHECK_LABELS, itemsOf, readAnswer, remarkSchema } from '@teamcase/domain/checklists';
 import { formatPlainDate } from '@teamcase/domain/dates';
 import { destroy, edit } from '../requests';
 
@@ -6,14 +6,23 @@ const pathOf = ({ caseId }) => `/cases/${caseId}/checklist`;
 const lane = ({ caseId }) => `checklist/${caseId}`;
 const show = ({ put }, checklist, { caseId }) => put.checklist({ caseId, checklist: checklist ?? null });
 
-/** Its value is what was typed or tapped, and `item` holds what reading that takes: `{ type, unit, options }`. */
-export const answerItem = {
-  name: 'answerItem',
+const itemEdit = {
   offline: 'queue',
   lane,
+  route: ({ id, caseId }) => ['Checklist', { caseId, itemId: id }],
+  send(attempt) {
+    const read = async () => itemsOf(await attempt.api.get(pathOf(attempt))).find(({ id }) => id === attempt.id);
+    return edit(attempt, `/checklist-items/${attempt.id}`, { read, extra: { writtenAt: attempt.writtenAt } });
+  },
+  show: ({ put }, item, { caseId }) => put.answers({ caseId, items: [item] }),
+};
+
+/** Its value is what was typed or tapped, and `item` holds what reading that takes: `{ type, unit, options }`. */
+export const answerItem = {
+  ...itemEdit,
+  name: 'answerItem',
   labels: { value: 'Answer' },
   describe: ({ subject }) => `Answer to “${subject}”`,
-  route: ({ caseId }) => ['Checklist', { caseId }],
   inWords(_name, value, { item }) {
     if (value === null || value === '') return 'No answer';
     if (item?.type === 'date' && !readAnswer(item, value).error) return formatPlainDate(value);
@@ -24,11 +33,14 @@ export const answerItem = {
     const { value, error } = item ? readAnswer(item, values.value) : values;
     return error ? { fields: { value: error } } : { values: { value } };
   },
-  send(attempt) {
-    const read = async () => itemsOf(await attempt.api.get(pathOf(attempt))).find(({ id }) => id === attempt.id);
-    return edit(attempt, `/checklist-items/${attempt.id}`, { read, extra: { writtenAt: attempt.writtenAt } });
-  },
-  show: ({ put }, item, { caseId }) => put.answers({ caseId, items: [item] }),
+};
+
+export const remarkItem = {
+  ...itemEdit,
+  name: 'remarkItem',
+  schema: remarkSchema,
+  labels: { remark: 'Remark' },
+  describe: ({ subject }) => `Remark on “${subject}”`,
 };
 
 export const addChecklist = {

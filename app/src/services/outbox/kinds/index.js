@@ -3,6 +3,7 @@ import * as checklists from './checklists';
 import * as media from './media';
 import * as notes from './notes';
 import * as sharing from './sharing';
+import * as signatures from './signatures';
 import * as tasks from './tasks';
 import * as team from './team';
 import * as templates from './templates';
@@ -12,7 +13,7 @@ import * as trash from './trash';
  * Every export of these files is a kind of write. docs/writes.md says what a declaration holds.
  * Devices store a kind's `name` with its input, so a released name stays, and its `send` must still understand the inputs of that release.
  */
-const FILES = [cases, checklists, media, notes, sharing, tasks, team, templates, trash];
+const FILES = [cases, checklists, media, notes, sharing, signatures, tasks, team, templates, trash];
 
 const KINDS = new Map(FILES.flatMap(Object.values).map((kind) => [kind.name, kind]));
 

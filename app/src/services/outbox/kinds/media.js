@@ -27,6 +27,18 @@ export const captionMedia = {
   show: showItem,
 };
 
+export const markUpMedia = {
+  name: 'markUpMedia',
+  offline: 'queue',
+  schema: mediaChangesSchema,
+  labels: { markup: 'Markup' },
+  describe: ({ subject }) => `Markup of ${subject}`,
+  route: ({ id, caseId }) => ['MediaViewer', { caseId, mediaId: id, open: 'markup' }],
+  preview: ({ id, values }) => ({ of: 'media', id, set: values }),
+  send: editItem,
+  show: showItem,
+};
+
 export const linkMedia = {
   name: 'linkMedia',
   describe: ({ subject }) => `Change the task of ${subject}`,
