@@ -70,9 +70,9 @@ test('a whole job, from the template to the report @long', async ({ createTeam, 
     await choose(await item(phone, 'Fire extinguishers are in date'), 'Fail');
     await addPhoto(phone, 'Fire extinguishers are in date', 'extinguisher.jpg');
     await expect(phone.getByRole('button', { name: /^Unsent:/ })).toBeVisible();
-    await (await item(phone, 'Indoor temperature')).getByRole('textbox').fill('12,5');
+    await (await item(phone, 'Indoor temperature')).getByRole('textbox').first().fill('12,5');
     await expect(await item(phone, 'Indoor temperature')).toContainText('Out of range');
-    await (await item(phone, 'Indoor temperature')).getByRole('textbox').blur();
+    await (await item(phone, 'Indoor temperature')).getByRole('textbox').first().blur();
     await expect(phone.getByText('3 answers queued')).toBeVisible();
 
     await server.restore();

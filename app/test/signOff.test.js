@@ -13,7 +13,7 @@ function draw(pad, [[x, y], ...rest]) {
     fireEvent(pad, 'responderMove', { nativeEvent: touch(0, ...point) });
     fireEvent(pad, 'responderMove', { nativeEvent: touch(1, 240, 140) });
   }
-  fireEvent(pad, 'responderRelease', { nativeEvent: {} });
+  fireEvent(pad, 'responderRelease', { preventDefault() {} });
 }
 
 test('a signature is drawn by one finger, in the units of its drawing, and locks the answers', async () => {

@@ -33,7 +33,9 @@ export default function DrawingPad({ label, drawing, type, ink, onShape, style, 
     if (type !== 'text') setShape(stroke.current.shape);
   }
 
-  function finish() {
+  function finish(event) {
+    // A browser would follow a tap with a click, on whatever `onShape` has opened.
+    event.preventDefault();
     setShape(null);
     if (isWorthKeeping(stroke.current.shape)) onShape(stroke.current.shape);
   }
