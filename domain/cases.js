@@ -12,6 +12,7 @@ export const UNARCHIVED_STATUSES = CASE_STATUSES.filter((status) => status !== '
 export const OPEN_CASE_STATUSES = ['open', 'in_progress', 'on_hold'];
 
 export const CASE_SORT_LABELS = { updated: 'Last updated', due: 'Next due', created: 'Newest' };
+export const CASE_DATE_LABELS = { created: 'Created', closed: 'Closed' };
 /** Stands in for the date of undated work, so that it sorts last. */
 export const NO_DUE_DATE = '9999-12-31';
 
@@ -41,6 +42,16 @@ export const updateCaseSchema = editableFields.extend({ version });
 export const caseFilterSchema = z.object({
   status: oneOf(labels.status, CASE_STATUSES).optional(),
   mine: queryFlag('Mine').optional(),
+  active: queryFlag('Active').optional().describe('Neither closed nor archived.'),
+  archived: queryFlag('Archived').optional().describe('Without a `status`, includes archived cases too.'),
+  owner: uuid(labels.ownerMemberId).optional(),
+  urgent: queryFlag(labels.urgent).optional(),
+  overdue: queryFlag('Overdue').optional().describe('With an open task that was due before `today`.'),
+  today: plainDate('Today').optional().describe("The organisation's date, unless given."),
+  findings: queryFlag('Has findings').optional(),
+  dated: oneOf('Dated', Object.keys(CASE_DATE_LABELS)).optional().describe('Which date `from` and `to` apply to: `created`, unless given.'),
+  from: plainDate('From').optional().describe("The first day, in the organisation's time zone."),
+  to: plainDate('To').optional().describe('The last day.'),
   q: text('Search', 200).optional(),
   sort: oneOf('Sort', Object.keys(CASE_SORT_LABELS)).default('updated'),
 });
@@ -60,6 +71,12 @@ export function parseRefCode(typed) {
 }
 
 export const isArchived = (caseRecord) => caseRecord.status === 'archived';
+
+/** The statuses that a list with these filters shows. */
+export function statusesOf({ status, active, archived }) {
+  const statuses = status ? [status] : archived ? CASE_STATUSES : UNARCHIVED_STATUSES;
+  return active ? statuses.filter((one) => OPEN_CASE_STATUSES.includes(one)) : statuses;
+}
 
 export const isMine = (member, caseRecord) => caseRecord.ownerMemberId === member.id || caseRecord.openAssigneeMemberIds.includes(member.id);
 

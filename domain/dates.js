@@ -25,6 +25,21 @@ export function wallClock(timeZone, moment = new Date()) {
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
+const QUARTER_HOUR = 15 * 60_000;
+
+/** The first moment of a day in a time zone, which a change of the clocks can make later than midnight. */
+export function startOfDay(timeZone, plainDate) {
+  // Every zone lies a whole number of quarter hours from UTC, and less than 16 hours.
+  const midnight = Date.parse(plainDate) / QUARTER_HOUR;
+  let [before, within] = [midnight - 64, midnight + 64];
+  while (within - before > 1) {
+    const middle = Math.floor((before + within) / 2);
+    if (wallClock(timeZone, middle * QUARTER_HOUR).date < plainDate) before = middle;
+    else within = middle;
+  }
+  return new Date(within * QUARTER_HOUR);
+}
+
 export const isOverdue = (task, today = toPlainDate()) => isOpenTask(task) && Boolean(task.dueDate) && task.dueDate < today;
 
 export const hasOverdueTask = (caseRecord, today = toPlainDate()) => Boolean(caseRecord.nextDueDate) && caseRecord.nextDueDate < today;

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CASE_COMPARATORS, isMine } from '@teamcase/domain/cases';
+import { wallClock } from '@teamcase/domain/dates';
 import fc from 'fast-check';
 import { EFFORT } from '../src/services/cases/caseSearch.js';
+import { answer, caseWithChecklist } from './support/checklists.js';
 import { createTeam, readAll } from './support/people.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -109,4 +111,65 @@ test('every filter, sort and page size agrees with plain filtering, whichever wa
     }
   });
   await fc.assert(agrees, { seed: 2, numRuns: 200 });
+});
+
+test('every pair of filters combines with search, counts and the export, by a walk or by an index', async (t) => {
+  const usual = { ...EFFORT };
+  t.after(() => Object.assign(EFFORT, usual));
+  const { owner, ben } = await createTeam(server, { ben: 'user' });
+  for (let index = 0; index < 12; index += 1) {
+    const fields = {
+      ...{ title: index % 5 ? 'Pump' : 'Fan', urgent: index % 2 === 0, ownerMemberId: index % 3 ? owner.id : ben.id },
+      ...{ status: index % 4 === 1 ? 'closed' : 'open', dueDate: index < 7 ? '2020-01-01' : '2999-01-01' },
+    };
+    const { items } = await caseWithChecklist(owner, [{ label: 'Safe', type: 'check' }], fields);
+    const failed = await answer(owner, items[0], 'fail');
+    if (index % 4 > 1) await answer(owner, failed, 'pass');
+  }
+  const everyCase = await owner.get('/cases');
+  assert.equal(everyCase.filter(({ findingCount }) => findingCount === 1).length, 6);
+  const filters = Object.entries({
+    'active=true': ({ status }) => status === 'open',
+    'mine=true': (record) => isMine(owner, record),
+    [`owner=${ben.id}`]: ({ ownerMemberId }) => ownerMemberId === ben.id,
+    'urgent=true': ({ urgent }) => urgent,
+    'overdue=true': ({ nextDueDate }) => nextDueDate === '2020-01-01',
+    'findings=true': ({ findingCount }) => findingCount > 0,
+    'dated=closed&from=2020-01-01': ({ status }) => status === 'closed',
+    'q=pump': ({ title }) => title === 'Pump',
+  });
+  const pairs = filters.flatMap((first, index) => filters.slice(index + 1).map((second) => [first, second]));
+  for (const [index, [[a, passesA], [b, passesB]]] of pairs.entries()) {
+    Object.assign(EFFORT, { counted: 600, reachPerRow: index % 2 ? 30 : 1, countedAmong: /^(active|mine)/.test(a) ? 1500 : 2 });
+    const expected = everyCase.filter(passesA).filter(passesB);
+    assert.deepEqual(ids(await readAll(owner, `/cases?${a}&${b}&limit=2`)), ids(expected), `${a}&${b}`);
+    const { counts } = await owner.get(`/cases/counts?${a}&${b}`);
+    assert.equal(counts.open + counts.closed, expected.length, `${a}&${b}`);
+  }
+  const { url } = await owner.get(`/cases/csv-url?owner=${ben.id}&urgent=true`);
+  assert.deepEqual((await (await fetch(new URL(url, server.url))).text()).match(/C-\d{4}/g), ['C-0007', 'C-0001']);
+  assert.deepEqual(await owner.get('/cases?active=true&status=closed'), []);
+  assert.deepEqual(await owner.get('/cases?overdue=true&today=2020-01-01'), []);
+  assert.equal((await owner.request('GET', '/cases?from=2027-02-02&to=2027-02-01')).body.error.code, 'invalid_input');
+});
+
+test("the closing date is kept through archiving and cleared by reopening, and its day is the organisation's", async () => {
+  const { owner } = await createTeam(server);
+  let record = await owner.post('/cases', { title: 'Leak' });
+  const move = async (status) => (record = await owner.patch(`/cases/${record.id}`, { version: record.version, status })).closedAt;
+  assert.equal(record.closedAt, null);
+  const closedAt = await move('closed');
+  assert.equal(closedAt, record.updatedAt);
+  assert.equal(await move('archived'), closedAt);
+
+  // These two never have the same date.
+  const [east, west] = ['Pacific/Kiritimati', 'Pacific/Pago_Pago'];
+  await owner.patch('/organisation', { timeZone: east });
+  const closedOn = (zone) => `/cases?dated=closed&from=${wallClock(zone, new Date(closedAt)).date}&to=${wallClock(zone, new Date(closedAt)).date}`;
+  assert.deepEqual(titles(await owner.get(`${closedOn(east)}&archived=true`)), ['Leak']);
+  assert.deepEqual([await owner.get(`${closedOn(west)}&archived=true`), await owner.get(closedOn(east))], [[], []]);
+
+  record = await owner.post(`/cases/${record.id}/restore`);
+  assert.equal(record.closedAt, closedAt);
+  assert.equal(await move('open'), null);
 });

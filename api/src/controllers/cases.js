@@ -13,7 +13,7 @@ export default [
   ),
   route(
     'GET /cases/counts',
-    { summary: 'Count cases by status', query: caseFilterSchema.pick({ mine: true, q: true }), reply: CaseCounts },
+    { summary: 'Count cases by status', query: caseFilterSchema.omit({ status: true, archived: true, sort: true }), reply: CaseCounts },
     ({ member, query }) => countCasesByStatus(member, query)
   ),
   route('POST /cases/missing', { summary: 'Find which of some cases no longer exist', body: caseCheckSchema, reply: MissingCases }, ({ body }) =>

@@ -29,10 +29,21 @@ export const Case = defineTable('cases', {
     openAssigneeMemberIds: ARRAY(UUID),
     coverMediaId: UUID,
     unansweredRequiredCount: INTEGER,
+    closedAt: DATE,
+    findingCount: INTEGER,
+    siteId: TEXT,
     scheduleId: UUID,
     occurrenceDate: DATEONLY,
   },
-  defaults: { version: 1, taskCount: 0, openTaskCount: 0, assigneeMemberIds: [], openAssigneeMemberIds: [], unansweredRequiredCount: 0 },
+  defaults: {
+    version: 1,
+    taskCount: 0,
+    openTaskCount: 0,
+    assigneeMemberIds: [],
+    openAssigneeMemberIds: [],
+    unansweredRequiredCount: 0,
+    findingCount: 0,
+  },
 });
 
 const taskSummary = (caseId) => sql`

@@ -5,8 +5,21 @@ import { ROW_VERSION } from '../db/recordCache.js';
 import { query, queryColumn } from '../db/scope.js';
 import { all, join, ownRows, raw, sql } from '../db/sql.js';
 
+const dateOf = ({ dated }) => raw(dated === 'closed' ? '"closedAt"' : '"createdAt"');
+
+/** The filters that have an index for each status. */
+const INDEXED_FILTERS = {
+  owner: (memberId) => sql`"ownerMemberId" = ${memberId}`,
+  urgent: () => sql`urgent`,
+  dueBefore: (day) => sql`"dueOrder" < ${day}`,
+  findings: () => sql`"findingCount" > 0`,
+  since: (moment, filter) => sql`${dateOf(filter)} >= ${moment}`,
+  until: (moment, filter) => sql`${dateOf(filter)} < ${moment}`,
+};
+
 /** What narrows the list besides its statuses. Each entry takes its value and the whole filter, and combines with search and counts. */
 const FILTERS = {
+  ...INDEXED_FILTERS,
   mine: (_, { memberId }) => sql`("ownerMemberId" = ${memberId} OR ${memberId} = ANY("openAssigneeMemberIds"))`,
   // A bit for each reference. The search was made on the same snapshot, but an empty index has no bit for every case.
   matchBits: (bits) => sql`CASE WHEN "refNumber" < ${bits.length * 8} THEN get_bit(${bits}::bytea, "refNumber") = 1 END`,
@@ -15,6 +28,8 @@ const FILTERS = {
 const conditionsOf = (filter) => Object.entries(FILTERS).flatMap(([name, conditionOf]) => (filter[name] ? conditionOf(filter[name], filter) : []));
 
 export const narrowsBeyondStatus = (filter) => conditionsOf(filter).length > 0;
+
+export const isIndexed = (filter) => Object.keys(INDEXED_FILTERS).some((name) => filter[name]);
 
 export const CASE_ORDERS = {
   updated: { columns: ['"updatedAt"', '"refNumber"'], descending: true, keyOf: (record) => [record.updatedAt, record.refNumber] },
@@ -49,6 +64,15 @@ function candidates(filter, page, { ids, refNumbers }) {
   return sql`(SELECT id, xmin, status, ${keys}, ${passes} AS passes FROM cases WHERE ${ownRows()} AND ${chosen} OFFSET 0)`;
 }
 
+/** At most `most` cases of each status that pass the filter, in no order, by whichever indexes the planner finds best. */
+function passing(filter, page, most = null) {
+  const { keys, onPage } = orderOf(page);
+  const ofStatus = (status) => sql`
+    (SELECT id, xmin, status, ${keys}, ${all(onPage)} AS passes FROM cases
+     WHERE ${all(ownRows(), sql`status = ${status}`, ...conditionsOf(filter))} ${most ? sql`LIMIT ${most}` : sql`OFFSET 0`})`;
+  return sql`(${join(filter.statuses.map(ofStatus), ' UNION ALL ')})`;
+}
+
 const pageOf = (cases, page) =>
   queryColumn(sql`SELECT ${raw(ROW_VERSION)} FROM ${cases} c WHERE passes ${orderOf(page).orderBy} LIMIT ${page.limit}`);
 
@@ -57,6 +81,13 @@ export const walkCases = (filter, page, reach = null) => pageOf(stretch(filter, 
 
 /** Sorts the cases `among` `{ ids }` or `{ refNumbers }`, and returns the first that pass the filter. */
 export const pickCases = (filter, page, among) => pageOf(candidates(filter, page, among), page);
+
+/** Fetches every case that passes a filter that `isIndexed`, and returns the first in order. */
+export const sortCases = (filter, page) => pageOf(passing(filter, page), page);
+
+/** `[{ status, count }]` for a filter that `isIndexed`. Each status is counted up to `most`. */
+export const countEachStatus = (filter, most) =>
+  query(sql`SELECT status, count(*)::int AS count FROM ${passing(filter, {}, most)} c GROUP BY status`);
 
 /** `[{ status, count }]` of at most `most` cases that pass the filter: those `among` some, or else the newest. */
 export const countCases = (filter, most, among) =>

@@ -2,14 +2,18 @@ import { DataTypes } from 'sequelize';
 import { query, write } from '../db/scope.js';
 import { ofCase, ownRows, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
-import { searchedAs } from './searchBacklog.js';
+import { shiftFindings } from './caseFacts.js';
+import { updateSearch } from './searchBacklog.js';
 
 const { BOOLEAN, DATE, INTEGER, TEXT, UUID } = DataTypes;
 
 export const Checklist = defineTable('checklists', { columns: { caseId: UUID, shared: BOOLEAN }, sealed: ['name', 'sectionTitles'] });
 
 export const ChecklistItem = defineTable('checklist_items', {
-  onWrite: searchedAs('checklist'),
+  onWrite(before, after) {
+    updateSearch('checklist', before, after);
+    shiftFindings(before, after);
+  },
   columns: {
     caseId: UUID,
     section: INTEGER,

@@ -1,8 +1,12 @@
-import { CASE_STATUSES, UNARCHIVED_STATUSES } from '@teamcase/domain/cases';
+import { CASE_STATUSES, statusesOf } from '@teamcase/domain/cases';
+import { addDays, startOfDay, wallClock } from '@teamcase/domain/dates';
+import { invalidField } from '@teamcase/domain/errors';
 import { referenceIn, sourceBit, sourcesIn } from '@teamcase/domain/search';
 import { recall } from '../../db/recordCache.js';
+import { now } from '../../db/scope.js';
 import { Case, readTally } from '../../models/case.js';
 import { CASE_ORDERS, narrowsBeyondStatus, pickCases } from '../../models/caseFinder.js';
+import { Organisation } from '../../models/organisation.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 import { findMatches } from '../search/matching.js';
 import { presentCase } from './caseAccess.js';
@@ -23,10 +27,25 @@ async function search(q) {
   return { matches, refNumber };
 }
 
+/** The filter of `caseFinder.js` for a request, whose days are the organisation's. */
+async function filterOf(member, { overdue, today, from, to, ...narrowing }) {
+  if (from > to) throw invalidField('to', 'The last day cannot be before the first.');
+  const { timeZone } = from || to || (overdue && !today) ? await Organisation.get(member.orgId) : {};
+  return {
+    ...narrowing,
+    memberId: member.id,
+    statuses: statusesOf(narrowing),
+    dueBefore: overdue && (today ?? wallClock(timeZone, now()).date),
+    since: from && startOfDay(timeZone, from),
+    until: to && startOfDay(timeZone, addDays(to, 1)),
+  };
+}
+
 /** A page of case records, with the `matches` of its search. `options` are `recall`'s. */
-export async function findCasePage(member, { status, sort, cursor, limit, q, ...narrowing }, options) {
+export async function findCasePage(member, { sort, cursor, limit, q, ...narrowing }, options) {
   const after = readCursor(cursor, CURSORS[sort]);
-  const filter = { ...narrowing, memberId: member.id, statuses: status ? [status] : UNARCHIVED_STATUSES };
+  const filter = await filterOf(member, narrowing);
+  if (filter.statuses.length === 0) return { data: [], nextCursor: null };
   const { matches, refNumber } = await search(q);
   // The case that was named comes first, and not again in its place.
   if (refNumber) matches[refNumber] = 0;
@@ -46,10 +65,12 @@ export async function listCases(member, request) {
 
 /** Counts for the status filters. When very many cases pass a search or another filter, they are lower bounds, and `exact` is false. */
 export async function countCasesByStatus(member, { q, ...narrowing }) {
-  const filter = { ...narrowing, memberId: member.id, statuses: CASE_STATUSES };
-  if (!q && !narrowsBeyondStatus(filter)) return { counts: await readTally(), exact: true };
-
+  const filter = await filterOf(member, { ...narrowing, archived: true });
+  const countsBy = (countOf) => Object.fromEntries(CASE_STATUSES.map((status) => [status, filter.statuses.includes(status) ? countOf(status) : 0]));
+  if (!q && !narrowsBeyondStatus(filter)) {
+    const tally = await readTally();
+    return { counts: countsBy((status) => tally[status]), exact: true };
+  }
   const { rows, exact } = await countMatches(filter, (await search(q)).matches);
-  const counts = Object.fromEntries(CASE_STATUSES.map((status) => [status, rows.find((row) => row.status === status)?.count ?? 0]));
-  return { counts, exact };
+  return { counts: countsBy((status) => rows.find((row) => row.status === status)?.count ?? 0), exact };
 }

@@ -1,6 +1,6 @@
 // A filter that few cases pass is answered by fetching those and sorting them. One that many pass is answered by walking the sort order
 // until the page is full. `matches` are those of `findMatches`, and undefined without a search.
-import { casesOfMember, countCases, pickCases, walkCases } from '../../models/caseFinder.js';
+import { casesOfMember, countCases, countEachStatus, isIndexed, pickCases, sortCases, walkCases } from '../../models/caseFinder.js';
 
 export const EFFORT = {
   /** A walk passes this many cases in the time that fetching one takes. */
@@ -9,6 +9,8 @@ export const EFFORT = {
   counted: 600,
   /** Counting a search looks at no more than this many of its newest matches. */
   countedAmong: 1500,
+  /** With a filter that has an index, a walk gives up after this many cases for each that the page holds. */
+  reachPerRow: 30,
 };
 
 /** How many cases match, and a bit for each reference. */
@@ -35,11 +37,19 @@ async function fewOfMember(filter) {
   return ids?.length < EFFORT.counted ? { ids } : undefined;
 }
 
+const needsIndex = (filter, total) => isIndexed(filter) && !(total <= EFFORT.countedAmong);
+
+async function walkOrSort(filter, page) {
+  const walked = await walkCases(filter, page, page.limit * EFFORT.reachPerRow);
+  return walked.length === page.limit ? walked : sortCases(filter, page);
+}
+
 /** The row versions of one page of the cases that pass a filter. */
 export async function findCases(filter, matches, page) {
   const { total, matchBits } = matches ? summarise(matches) : {};
   const mine = await fewOfMember(filter);
   if (mine) return pickCases({ ...filter, matchBits }, page, mine);
+  if (needsIndex(filter, total)) return walkOrSort({ ...filter, matchBits }, page);
 
   // A walk is given as long as fetching every match would take.
   const reach = total * EFFORT.walkAdvantage;
@@ -53,6 +63,10 @@ export async function findCases(filter, matches, page) {
 export async function countMatches(filter, matches) {
   const { total, matchBits } = matches ? summarise(matches) : {};
   const mine = await fewOfMember(filter);
+  if (!mine && needsIndex(filter, total)) {
+    const rows = await countEachStatus({ ...filter, matchBits }, EFFORT.counted);
+    return { rows, exact: rows.every(({ count }) => count < EFFORT.counted) };
+  }
   const among = mine ?? (matches && newestOf(matches, EFFORT.countedAmong));
   const rows = await countCases({ ...filter, matchBits: mine && matchBits }, EFFORT.counted, among);
   const sawAll = Boolean(mine) || !(total > EFFORT.countedAmong);

@@ -5,6 +5,7 @@ import { authorise, isAdmin } from '@teamcase/domain/permissions';
 import { firstTaskOf } from '@teamcase/domain/tasks';
 import { now } from '../../db/scope.js';
 import { Case, lockNextRefNumber, missingCaseIds, rereadCase, shiftTally } from '../../models/case.js';
+import { siteIdOf } from '../../models/caseFacts.js';
 import { Organisation } from '../../models/organisation.js';
 import { setTasksPending } from '../../models/task.js';
 import { recordActivity, recordChanges } from './activity.js';
@@ -27,7 +28,8 @@ export async function createCase(member, { id = randomUUID(), ownerMemberId = me
   if (earlier) return presentCase(earlier);
   if (!hasValidOwner) throw notInTeam('ownerMemberId');
 
-  const caseRecord = Case.insert({ ...fields, id, refNumber, ownerMemberId, createdBy: member.id, createdAt: now(), updatedAt: now() });
+  const facts = { siteId: siteIdOf(fields.locationText), closedAt: fields.status === 'closed' ? now() : null };
+  const caseRecord = Case.insert({ ...facts, ...fields, id, refNumber, ownerMemberId, createdBy: member.id, createdAt: now(), updatedAt: now() });
   notifyOfCase(member, caseRecord);
   shiftTally(caseRecord, { to: caseRecord.status });
   recordActivity(member, id, 'case_created', { subject: caseRecord.title });
@@ -44,6 +46,11 @@ export async function standInOwner(member, { status, ownerMemberId }) {
   return isAdmin(member) ? member.id : (await Organisation.get(member.orgId)).ownerId;
 }
 
+function closedAtAfter(before, values) {
+  if (isArchived(before) || isArchived(values)) return before.closedAt;
+  return values.status === 'closed' ? now() : null;
+}
+
 /** Stores an edit to a locked case, with all that follows from it. The caller has checked permission and version. */
 export async function changeCase(member, before, values) {
   const changes = diff(before, values);
@@ -53,7 +60,8 @@ export async function changeCase(member, before, values) {
 
   const after = Case.update(before, {
     ...values,
-    ...(changes.status && { statusBeforeArchive: isArchived(values) ? before.status : null }),
+    ...(changes.status && { statusBeforeArchive: isArchived(values) ? before.status : null, closedAt: closedAtAfter(before, values) }),
+    ...(changes.locationText && { siteId: siteIdOf(values.locationText) }),
     version: before.version + 1,
     updatedAt: new Date(Math.max(before.updatedAt, now())),
   });

@@ -1,9 +1,9 @@
 // Moves the backlog into the index. A search reads both, so it is right before, during and after.
-import { asSystem, currentScope, inOrganisation, takeTurn } from '../../db/scope.js';
+import { currentScope, takeTurn } from '../../db/scope.js';
 import { removeOldEntries } from '../../models/oldSearchIndex.js';
 import { caseIdsByReference, nextInBacklog, organisationsWithBacklog, takeFromBacklog, updateSearchOfCases } from '../../models/searchBacklog.js';
 import { readBlock, removeBlock, writeBlock } from '../../models/searchIndex.js';
-import { logFault } from '../../support/log.js';
+import { inTurns } from '../common/inTurns.js';
 import { blockOf, CASES_PER_BLOCK, updatedShards } from './postings.js';
 import { readUpdates } from './sources.js';
 
@@ -31,20 +31,7 @@ async function indexNextCases() {
   return waiting.length > CASES_PER_STEP || waiting.some((refNumber) => blockOf(refNumber) !== block);
 }
 
-/** Organisations take turns, a step each, until the backlog is empty or the time is up. */
-export async function indexBacklog({ forMs = Infinity } = {}) {
-  const deadline = performance.now() + forMs;
-  const waiting = await asSystem(organisationsWithBacklog);
-  while (waiting.length > 0 && performance.now() < deadline) {
-    const orgId = waiting.shift();
-    try {
-      if (await inOrganisation(orgId, indexNextCases)) waiting.push(orgId);
-    } catch (error) {
-      // One that was deleted meanwhile has nothing left to index.
-      if (error.code !== 'not_found') logFault('indexing for search', error);
-    }
-  }
-}
+export const indexBacklog = (options) => inTurns('indexing for search', organisationsWithBacklog, indexNextCases, options);
 
 /** Makes one block anew from its cases, without reading what it held. */
 export async function rebuildBlock(block) {

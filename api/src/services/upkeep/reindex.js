@@ -8,6 +8,7 @@ import { chooseCover, MediaItem } from '../../models/mediaItem.js';
 import { lockCasesBetween, recountTally } from '../../models/recount.js';
 import { recordsOfCases } from '../../models/searchBacklog.js';
 import { setTasksPending } from '../../models/task.js';
+import { workOutFacts } from '../cases/caseFacts.js';
 import { recountItemPhotos } from '../checklists/answers.js';
 import { announce } from '../common/changes.js';
 import { rebuildBlock } from '../search/indexing.js';
@@ -24,6 +25,7 @@ async function recountPhotos(caseIds) {
 async function summariseCases(first) {
   const cases = await lockCasesBetween(first, first + CASES_PER_STEP - 1);
   await recountPhotos(cases.map(({ id }) => id));
+  await workOutFacts(cases);
   for (const caseRecord of cases) {
     const { id } = caseRecord;
     setTasksPending(id, !isArchived(caseRecord));
