@@ -58,6 +58,8 @@ const PHRASES = {
   checklist_unshared: () => 'took the checklist off shared pages',
   signature_added: (payload) => `collected the signature of ${quoted(payload)}`,
   sign_off_reopened: (payload) => `reopened the sign-off, voiding its signatures: ${quoted(payload)}`,
+  marked_internal: (payload) => `marked ${payload.subject ? quoted(payload) : items(payload)} internal`,
+  unmarked_internal: (payload) => `took the internal mark off ${payload.subject ? quoted(payload) : items(payload)}`,
   link_created: () => 'created a share link',
   link_revoked: () => 'revoked a share link',
 };

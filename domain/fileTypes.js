@@ -71,14 +71,17 @@ const ALIASES = new Map(
 );
 
 // A computer runs these when they are opened, whatever type they claim to be. Scripts are text, so their content does not give them away.
-const PROGRAM_ENDINGS = new Set('apk bat cmd com command dll exe hta jar js jse lnk msi ps1 reg scr sh vbe vbs wsf'.split(' '));
+const PROGRAM_ENDINGS = `apk application appref-ms applescript bash bat cmd com command desktop dll exe hta inf iqy jar jnlp js jse lnk mobileconfig
+  msc msi pif ps1 psm1 py pyw reg scf scr settingcontent-ms sh slk url vb vbe vbs ws wsc wsf wsh zsh`;
+// Never text, so that nobody waits for 50 MB to be sent before they are told.
+const ARCHIVE_AND_SOUND_ENDINGS = '7z aac dmg flac gz iso m4a mp3 ogg opus rar tar tgz wav wma zip';
+const REFUSED_ENDINGS = new Set(`${PROGRAM_ENDINGS} ${ARCHIVE_AND_SOUND_ENDINGS}`.split(/\s+/));
 
 const TYPE_OF_ENDING = new Map(Object.entries(ENDINGS).flatMap(([mimeType, endings]) => endings.split(' ').map((ending) => [ending, mimeType])));
 
-export const ALLOWED_MIME_TYPES = Object.keys(ENDINGS);
-export const ALLOWED_ENDINGS = [...TYPE_OF_ENDING.keys()];
-
 const endingOf = (fileName) => /\.([^.]+?)[.\s]*$/.exec(fileName)?.[1].toLowerCase();
+
+export const hasKnownEnding = (fileName) => TYPE_OF_ENDING.has(endingOf(fileName));
 
 export function kindOf(mimeType) {
   const [family] = mimeType.split('/');
@@ -93,11 +96,11 @@ export function allowedMimeType(mimeType) {
 
 /**
  * `{ mimeType, kind }` for a file that may be uploaded, or null. The name counts first, because devices often report no type or a
- * wrong one. The server checks the content too, once it has it.
+ * wrong one. Trades have countless formats of text, so any other file is taken for text until the server has judged its content.
  */
 export function acceptedFileType(fileName, reportedMimeType) {
   const ending = endingOf(fileName);
-  if (PROGRAM_ENDINGS.has(ending)) return null;
-  const mimeType = TYPE_OF_ENDING.get(ending) ?? allowedMimeType(reportedMimeType);
-  return mimeType && { mimeType, kind: kindOf(mimeType) };
+  if (REFUSED_ENDINGS.has(ending)) return null;
+  const mimeType = TYPE_OF_ENDING.get(ending) ?? allowedMimeType(reportedMimeType) ?? 'text/plain';
+  return { mimeType, kind: kindOf(mimeType) };
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { drawingSchema } from './drawing.js';
 import { defineErrors } from './errors.js';
-import { clientId, oneOf, pageFields, requiredText, text, uuid } from './fields.js';
+import { clientId, flag, oneOf, pageFields, requiredText, text, uuid } from './fields.js';
 import { acceptedFileType } from './fileTypes.js';
 import { can } from './permissions.js';
 import { changesSchema, clearField, optionalTextField, requiredTextField } from './recordFields.js';
@@ -13,6 +13,8 @@ export const MEDIA_LIMITS = {
   longestEdge: 2560,
   // Above the 200 megapixels of the largest phone cameras. A larger image is kept, without a thumbnail.
   pixels: 250_000_000,
+  frameEdge: 1280,
+  frameBytes: 3 * 1024 * 1024,
   parts: 2000,
   fileName: 255,
   caption: 500,
@@ -38,6 +40,7 @@ export const mediaErrors = defineErrors({
   uploadChanged: [422, 'These bytes differ from those sent earlier for this file. Delete this upload and add the file again.'],
   tooManyParts: [422, `A file can be sent in at most ${MEDIA_LIMITS.parts} parts. Delete this upload and send larger parts.`],
   variantMissing: [404, 'This file has no preview or thumbnail.'],
+  pageMissing: [404, 'This file has no such page, or the page cannot be drawn.'],
   rangeNotSatisfiable: [416, 'The range asked for lies outside the file.'],
   folderNameTaken: [422, 'This case already has a folder with this name.'],
   tooManyFolders: [422, `A case can have at most ${MEDIA_LIMITS.foldersPerCase} folders.`],
@@ -65,6 +68,7 @@ export const MEDIA_FIELDS = {
   folderId: clearField('Folder', link),
   taskId: clearField('Task', link),
   checklistItemId: clearField('Checklist item', link),
+  internal: clearField('Internal', flag, false),
 };
 
 const capturedAtMessage = 'Capture time must be a date and time with its zone, such as 2026-07-20T09:30:00Z.';
@@ -95,17 +99,24 @@ export const mediaQuerySchema = z.object({
 
 export const mediaVariantSchema = z.object({ variant: oneOf('Variant', MEDIA_VARIANTS).default('original') });
 
-export const moveMediaSchema = z.object({
-  mediaIds: z
-    .array(uuid('Item'), 'Choose the items to move.')
-    .min(1, 'Choose the items to move.')
-    .max(MEDIA_LIMITS.move, `At most ${MEDIA_LIMITS.move} items can be moved at once.`),
-  folderId: uuid('Folder').nullable(),
-});
+const pageMessage = 'Page must be a whole number from 1.';
+export const pageSchema = z.object({ page: z.coerce.number(pageMessage).int(pageMessage).min(1, pageMessage) });
+
+export const videoFrameSchema = z.object({ jpeg: z.base64('The frame must be a JPEG in Base64.') });
+
+const chosenIds = (verb, done) =>
+  z
+    .array(uuid('Item'), `Choose the items to ${verb}.`)
+    .min(1, `Choose the items to ${verb}.`)
+    .max(MEDIA_LIMITS.move, `At most ${MEDIA_LIMITS.move} items can be ${done} at once.`);
+
+export const moveMediaSchema = z.object({ mediaIds: chosenIds('move', 'moved'), folderId: uuid('Folder').nullable() });
+export const markMediaSchema = z.object({ mediaIds: chosenIds('mark', 'marked'), internal: MEDIA_FIELDS.internal.schema });
 
 export const folderName = requiredText('Folder name', MEDIA_LIMITS.folderName);
 export const folderSchema = z.object({ name: folderName });
-export const newFolderSchema = folderSchema.extend({ id: clientId });
+export const updateFolderSchema = folderSchema.extend({ internal: MEDIA_FIELDS.internal.schema }).partial();
+export const newFolderSchema = updateFolderSchema.extend({ id: clientId, name: folderName });
 
 const comparable = (name) => name.normalize('NFC').toLowerCase();
 export const isSameFolderName = (one, other) => comparable(one) === comparable(other);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineErrors } from './errors.js';
-import { flag, oneOf, uuid } from './fields.js';
+import { flag, oneOf, queryFlag, uuid } from './fields.js';
 
 export const LINK_LIFETIMES = {
   '1h': { label: '1 hour', hours: 1 },
@@ -14,6 +14,8 @@ export const newShareLinkSchema = z.object({
   includeMedia: flag('Include media').default(false),
   retryKey: uuid('Retry key').optional(),
 });
+
+export const linkPreviewSchema = z.object({ includeMedia: queryFlag('Include media').default(false) });
 
 export const LINK_STATE_LABELS = { active: 'Active', expired: 'Expired', revoked: 'Revoked' };
 

@@ -1,4 +1,5 @@
 const task = (title, dueInDays) => ({ title, dueInDays, forOwner: true });
+const internalTask = (title, dueInDays) => ({ ...task(title, dueInDays), internal: true });
 const optional = (type, label, details) => ({ label, type, required: false, ...details });
 const required = (type, label, details) => ({ label, type, required: true, ...details });
 
@@ -8,7 +9,7 @@ export const STARTER_TEMPLATES = {
     name: 'Site inspection',
     description: 'Walk a site, record what passes and what fails, and hand over a report.',
     folders: ['Overview', 'Findings', 'Permits'],
-    tasks: [task('Arrange access to the site', 1), task('Carry out the inspection', 3), task('Send the report', 5)],
+    tasks: [internalTask('Arrange access to the site', 1), task('Carry out the inspection', 3), internalTask('Send the report', 5)],
     sections: [
       {
         title: 'Arrival',
@@ -41,7 +42,7 @@ export const STARTER_TEMPLATES = {
     name: 'Service call',
     description: 'Find the fault, fix it, and show the state before and after.',
     folders: ['Before', 'After', 'Paperwork'],
-    tasks: [task('Agree a time with the customer', 0), task('Diagnose and repair', 2), task('Confirm that the fix holds', 7)],
+    tasks: [internalTask('Agree a time with the customer', 0), task('Diagnose and repair', 2), task('Confirm that the fix holds', 7)],
     sections: [
       {
         title: 'Before the work',

@@ -16,6 +16,7 @@ export const TASK_FIELDS = {
   dueDate: clearField('Due date', (label) => plainDate(label).nullable()),
   status: clearField('Status', (label) => oneOf(label, TASK_STATUSES), 'todo'),
   urgent: clearField('Urgent', flag, false),
+  internal: clearField('Internal', flag, false),
 };
 export const TASK_FIELD_LABELS = labelsOf(TASK_FIELDS);
 

@@ -58,6 +58,7 @@ export const templateTaskSchema = z.object(
       `Days must be a whole number from 0 to ${limits.dueInDays}.`
     ),
     forOwner: flag("Assign to the case's owner").default(false),
+    internal: flag('Internal').optional(),
   },
   'A task must be an object.'
 );

@@ -8,6 +8,7 @@ test('the name decides the type, and the reported type only when the name says n
   assert.deepEqual(acceptedFileType('orders.csv', 'application/vnd.ms-excel'), { mimeType: 'text/csv', kind: 'document' });
   assert.deepEqual(acceptedFileType('clip.mov', ''), { mimeType: 'video/quicktime', kind: 'video' });
   assert.deepEqual(acceptedFileType('photo', 'Image/JPG'), { mimeType: 'image/jpeg', kind: 'image' });
+  assert.deepEqual(acceptedFileType('a', 'constructor'), { mimeType: 'text/plain', kind: 'document' });
   assert.deepEqual(acceptedFileType('v1.2 notes', 'text/plain; charset=utf-8'), { mimeType: 'text/plain', kind: 'document' });
 });
 
@@ -17,8 +18,7 @@ test('archives, sounds, programs and scripts are refused', () => {
     'a.mp3': 'audio/mpeg',
     'a.jpg.EXE': 'image/jpeg',
     'a.bat. ': 'text/plain',
-    a: 'constructor',
-    b: null,
+    'a.url': null,
   };
   for (const [fileName, mimeType] of Object.entries(refused)) assert.throws(() => checkFile({ fileName, mimeType, sizeBytes: 1 }), { status: 415 });
 });

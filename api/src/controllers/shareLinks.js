@@ -1,9 +1,11 @@
 import { pageQuerySchema } from '@teamcase/domain/fields';
-import { newShareLinkSchema } from '@teamcase/domain/sharing';
+import { linkPreviewSchema, newShareLinkSchema } from '@teamcase/domain/sharing';
 import { sendFile } from '../http/fileTransfer.js';
-import { PAGE_HEADERS, sendNotice, UNLISTED } from '../http/pages.js';
-import { ShareLink } from '../http/replySchemas.js';
+import { PAGE_HEADERS, REPORT_HEADERS, sendNotice, UNLISTED } from '../http/pages.js';
+import { ShareLink, SignedAddress } from '../http/replySchemas.js';
 import { route } from '../http/route.js';
+import { sendChunks } from '../http/streaming.js';
+import { openLinkPreview, signLinkPreview } from '../services/handover/linkPreview.js';
 import { openSharedFile, renderSharedPage } from '../services/handover/sharedPages.js';
 import { createShareLink, listShareLinks, revokeShareLink } from '../services/handover/shareLinks.js';
 
@@ -26,6 +28,16 @@ export default [
     ({ member, params, body }) => createShareLink(member, params.id, body)
   ),
   route('DELETE /share-links/:id', { summary: 'Revoke a share link', reply: ShareLink }, ({ member, params }) => revokeShareLink(member, params.id)),
+  route(
+    'GET /cases/:id/link-preview-url',
+    { summary: 'Get a signed address for what a share link would show', query: linkPreviewSchema, reply: SignedAddress },
+    ({ params, query }) => signLinkPreview(params.id, query)
+  ),
+  route(
+    'GET /cases/:id/link-preview',
+    { summary: 'What a share link would show', query: linkPreviewSchema, access: 'signed', streams: true, produces: 'text/html' },
+    async ({ asMember, params, query, req, res }) => sendChunks(req, res, REPORT_HEADERS, await openLinkPreview(asMember, params.id, query))
+  ),
   route(
     'GET /shared/:token',
     { summary: 'The page that a share link opens', access: 'public', produces: 'text/html' },

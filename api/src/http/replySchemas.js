@@ -21,6 +21,7 @@ const count = z.int();
 const flag = z.boolean();
 const time = z.iso.datetime();
 const date = z.iso.date();
+const internal = flag.describe('Its own mark. Its folder, task or checklist can keep it from clients too.');
 const inOrganisation = { id, orgId: id };
 const inCase = { ...inOrganisation, caseId: id };
 const textsOf = (fields) => Object.fromEntries(sealedNames(fields).map((name) => [name, fields[name].initial === null ? text.nullable() : text]));
@@ -143,6 +144,7 @@ export const Task = record('Task', {
   dueDate: date.nullable(),
   status: z.enum(TASK_STATUSES),
   urgent: flag,
+  internal,
   position: z.number(),
   checklistItemId: id.nullable(),
   pending: flag.describe('Open, in a case that is not archived.'),
@@ -176,7 +178,7 @@ export const Note = record('Note', {
   version: count,
 });
 
-export const Folder = record('Folder', { ...inCase, name: text, position: count, itemCount: count, createdAt: time });
+export const Folder = record('Folder', { ...inCase, name: text, internal, position: count, itemCount: count, createdAt: time });
 
 const Drawing = record('Drawing', drawingSchema('Drawing').shape);
 
@@ -194,6 +196,10 @@ export const MediaItem = record('MediaItem', {
   receivedBytes: count.describe('Where an unfinished upload resumes.'),
   width: count.nullable(),
   height: count.nullable(),
+  pageCount: count.nullable().describe('Of a PDF.'),
+  internal,
+  preparing: flag.describe('True until its pictures, or its copy for clients, have been made or given up.'),
+  clientsCanDownload: flag.describe('False for an image or video of which there is no copy without metadata.'),
   storageKey: text,
   thumbnailKey: text.nullable(),
   thumbnailUrl: text.nullable(),
@@ -270,7 +276,7 @@ const question = ChecklistItem.pick({ label: true, type: true, required: true, u
 export const Template = record('Template', {
   ...TemplateSummary.shape,
   folders: z.array(text),
-  tasks: z.array(z.object({ title: text, dueInDays: count.nullable(), forOwner: flag })),
+  tasks: z.array(z.object({ title: text, dueInDays: count.nullable(), forOwner: flag, internal: flag.optional() })),
   sections: sectionsOf(question.partial({ unit: true, min: true, max: true, options: true })),
 });
 

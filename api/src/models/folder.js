@@ -3,9 +3,13 @@ import { query } from '../db/scope.js';
 import { ofCase, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
-const { DATE, INTEGER, UUID } = DataTypes;
+const { BOOLEAN, DATE, INTEGER, UUID } = DataTypes;
 
-export const Folder = defineTable('folders', { columns: { caseId: UUID, position: INTEGER, createdAt: DATE }, sealed: ['name'] });
+export const Folder = defineTable('folders', {
+  columns: { caseId: UUID, position: INTEGER, internal: BOOLEAN, createdAt: DATE },
+  sealed: ['name'],
+  defaults: { internal: false },
+});
 
 export const foldersOfCase = (caseId) => Folder.where(sql`"caseId" = ${caseId} ORDER BY position`);
 

@@ -1,6 +1,6 @@
 import { MEDIA_FIELDS } from '@teamcase/domain/media';
 import { DataTypes } from 'sequelize';
-import { query, write } from '../db/scope.js';
+import { query, queryColumn, write } from '../db/scope.js';
 import { all, join, ofCase, ownRows, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 import { searchedAs } from './searchBacklog.js';
@@ -21,6 +21,9 @@ export const MediaItem = defineTable('media_items', {
     receivedBytes: INTEGER,
     storageKey: TEXT,
     parts: JSONB,
+    internal: BOOLEAN,
+    preparing: BOOLEAN,
+    pageCount: INTEGER,
     width: INTEGER,
     height: INTEGER,
     capturedAt: DATE,
@@ -29,7 +32,7 @@ export const MediaItem = defineTable('media_items', {
     uploadedAt: DATE,
   },
   sealed: ['mimeType'],
-  defaults: { state: 'queued' },
+  defaults: { state: 'queued', preparing: false },
 });
 
 const readyInCase = (caseId) => sql`"caseId" = ${caseId} AND state = 'ready'`;
@@ -49,6 +52,9 @@ export function readyMedia(caseId, { kind, folderId, taskId, checklistItemId, af
 
 export const readyMediaAmong = (caseId, ids) => MediaItem.where(sql`${readyInCase(caseId)} AND id = ANY(${ids})`);
 
+/** Those of these ids whose files wait for a renderer. */
+export const stillPreparing = (ids) => queryColumn(sql`SELECT id FROM media_items WHERE ${ownRows()} AND id = ANY(${ids}) AND preparing`);
+
 /** Gives a case's card its first photo, or failing that the first document that has a thumbnail. */
 export const chooseCover = (caseId) =>
   write(sql`UPDATE cases SET "coverMediaId" = (
@@ -58,3 +64,9 @@ export const chooseCover = (caseId) =>
 /** `{ id, orgId }` of unfinished uploads in every organisation, so it needs the system's scope. */
 export const uploadsIdleSince = (time) =>
   query(sql`SELECT id, "orgId" FROM media_items WHERE state <> 'ready' AND trashed IS NULL AND "uploadedAt" < ${time} LIMIT 1000`);
+
+/** `{ id, orgId }` of the newest files that wait to be prepared with no job on record, in every organisation. */
+export const filesLeftUnprepared = (limit) =>
+  query(sql`
+    SELECT id, "orgId" FROM (SELECT * FROM media_items WHERE preparing AND trashed IS NULL ORDER BY "uploadedAt" DESC LIMIT ${limit}) waiting
+    WHERE NOT EXISTS (SELECT FROM pgboss.job WHERE data->>'mediaId' = waiting.id::text AND state <> 'completed')`);

@@ -17,6 +17,7 @@ export const Task = defineTable('tasks', {
     dueDate: DATEONLY,
     status: TEXT,
     urgent: BOOLEAN,
+    internal: BOOLEAN,
     position: DOUBLE,
     checklistItemId: UUID,
     pending: BOOLEAN,

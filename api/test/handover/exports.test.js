@@ -8,7 +8,7 @@ import { openCasesCsv, openTasksCsv } from '../../src/services/handover/csv.js';
 import { EXPORT_PAGE } from '../../src/services/handover/pagesOf.js';
 import { fileStore, keyOfPart } from '../../src/services/media/files.js';
 import { enterAsMember, readAccessToken } from '../../src/services/accounts/sessions.js';
-import { photo, quarters, video } from '../media/samples.js';
+import { heic, locatedVideo, photo, quarters, video } from '../media/samples.js';
 import { setUp } from '../media/setUp.js';
 import { startTestServer } from '../support/testServer.js';
 import { unzip } from '../support/unzip.js';
@@ -23,7 +23,7 @@ test('the ZIP holds the report, the originals in their folders, and the data', a
   const { owner, ben, caseId } = await setUp(server);
   const task = await owner.post(`/cases/${caseId}/tasks`, { title: 'Dry the floor', notes: 'Door code 4711', assigneeMemberId: ben.id });
   const folder = await owner.post(`/cases/${caseId}/folders`, { name: '../Before #1' });
-  const [original, clip] = [await photo(), video(2_500_000)];
+  const [original, clip] = [await photo(), await locatedVideo('mp4', { frameBytes: 2_500_000, filmedAt: 0 })];
   await withThumbnail(owner, await upload(owner, caseId, 'Valve 100%.jpg', original, { folderId: folder.id, taskId: task.id }));
   await upload(owner, caseId, 'clip.mp4', clip);
   for (const name of ['../../Notes.txt', 'Read.txt', 'READ.TXT']) await upload(owner, caseId, name, Buffer.from(name));
@@ -38,7 +38,10 @@ test('the ZIP holds the report, the originals in their folders, and the data', a
   const data = JSON.parse(zip.get('case.json'));
   assert.deepEqual([data.formatVersion, data.case.refCode, data.tasks[0].assignee, data.tasks[0].notes], [1, 'C-0001', 'Ben', 'Door code 4711']);
   assert.deepEqual([data.files[2].fileName, data.files[2].path], ['../../Notes.txt', paths[2]]);
-  assert.equal(JSON.parse(zip.get('activity.json')).at(-1).type, 'case_created');
+  const log = JSON.parse(zip.get('activity.json'));
+  assert.equal(log.at(-1).type, 'case_created');
+  const { text, changes } = log.find(({ type }) => type === 'task_assigned');
+  assert.deepEqual([text, changes], ['Olivia assigned “Dry the floor” to Ben', [{ label: 'Assignee', from: 'Nobody', to: 'Ben' }]]);
 
   const report = zip.get('report.html').toString();
   assert.deepEqual(linksIn(report).map(decodeURIComponent), paths);
@@ -48,6 +51,18 @@ test('the ZIP holds the report, the originals in their folders, and the data', a
   assert.deepEqual([...forClient.keys()], [...paths, 'report.html', 'case.json']);
   assert.equal((await sharp(forClient.get(paths[0])).metadata()).exif, undefined);
   for (const name of ['report.html', 'case.json']) assert.doesNotMatch(forClient.get(name).toString(), /Door code|@example\.com/);
+});
+
+test("a client's ZIP waits for pictures that are still being made, and describes the copies that it holds", async () => {
+  const { owner, caseId } = await setUp(server);
+  for (const number of [1, 2, 3, 4]) await upload(owner, caseId, `IMG_${number}.heic`, await heic());
+  const zip = unzip((await fetchSigned(owner, `/cases/${caseId}/zip-url?audience=client`)).body);
+  assert.deepEqual(
+    JSON.parse(zip.get('case.json'))
+      .files.map(({ fileName, mimeType, sizeBytes }) => [fileName, mimeType, sizeBytes])
+      .sort(),
+    [1, 2, 3, 4].map((number) => [`IMG_${number}.jpg`, 'image/jpeg', zip.get(`files/IMG_${number}.jpg`).length])
+  );
 });
 
 test('a file from before 1970, as a camera with a reset clock makes, goes into the ZIP', async () => {

@@ -5,12 +5,12 @@ import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
 import sharp from 'sharp';
 import { asSystem, query } from '../../src/db/scope.js';
 import { sql } from '../../src/db/sql.js';
-import { heic, photo, quarters, taggedVideo, turnedPhoto } from '../media/samples.js';
+import { FRAME, heic, locatedVideo, photo, PLACE, quarters, turnedPhoto, video, VIDEO_ENDINGS } from '../media/samples.js';
 import { setUp } from '../media/setUp.js';
 import { readAll, send } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';
 import { unzip } from '../support/unzip.js';
-import { download, startUpload, upload, withThumbnail } from '../support/uploads.js';
+import { download, prepared, startUpload, upload, withThumbnail } from '../support/uploads.js';
 import { bytesAt, fetchSigned, linksIn, picturesIn, visit } from './pages.js';
 
 const server = await startTestServer();
@@ -171,16 +171,30 @@ test('a geotagged photo from a shared page holds no coordinates', async () => {
   assert.match((await visit(url)).text, /<strong dir="auto">damaged\.jpg/);
 });
 
-test("a phone's video leaves the team without its location, whole or in ranges", async () => {
+test('a video leaves the team as picture and sound only, whole or in ranges, and is dated by itself', async () => {
   const { owner, caseId } = await setUp(server);
-  const [original, blanked] = [taggedVideo(), taggedVideo({ blanked: true })];
-  const item = await upload(owner, caseId, 'leak.mp4', original);
-  const address = `${(await share(owner, caseId)).url}/files/${item.id}/original`;
-  assert.deepEqual(await bytesAt(address), blanked);
-  const start = original.indexOf('udta') + 2;
-  assert.deepEqual((await send(null, 'GET', address, undefined, { Range: `bytes=${start}-` })).body, blanked.subarray(start));
-  assert.deepEqual(unzip((await fetchSigned(owner, `/cases/${caseId}/zip-url?audience=client`)).body).get('files/leak.mp4'), blanked);
-  assert.deepEqual((await download(owner, item)).body, original);
+  const { url } = await share(owner, caseId);
+  for (const ending of VIDEO_ENDINGS) {
+    const original = await locatedVideo(ending, { frameBytes: 1_500_000 });
+    const item = await prepared(owner, await upload(owner, caseId, `leak.${ending}`, original, { capturedAt: '2026-07-20T09:30:00Z' }));
+    assert.deepEqual([item.capturedAt, original.includes(PLACE)], ['2022-06-24T17:38:33.000Z', true]);
+    const address = `${url}/files/${item.id}/original`;
+    const copy = await bytesAt(address);
+    assert.deepEqual([copy.includes(FRAME), copy.includes(PLACE)], [true, false], ending);
+    assert.ok((await send(null, 'GET', address, undefined, { Range: 'bytes=1000000-' })).body.equals(copy.subarray(1_000_000)));
+    assert.ok(
+      unzip((await fetchSigned(owner, `/cases/${caseId}/zip-url?audience=client`)).body)
+        .get(`files/leak.${ending}`)
+        .equals(copy)
+    );
+    assert.ok((await download(owner, item)).body.equals(original));
+  }
+
+  const unknown = await prepared(owner, await upload(owner, caseId, 'dashcam.mp4', video(5000)));
+  assert.deepEqual([unknown.clientsCanDownload, (await visit(`${url}/files/${unknown.id}/original`)).status], [false, 404]);
+  assert.match((await visit(url)).text, /<strong dir="auto">dashcam\.mp4/);
+  const zip = unzip((await fetchSigned(owner, `/cases/${caseId}/zip-url?audience=client`)).body);
+  assert.match(String(zip.get('MISSING FILES.txt')), /no copy[^]*dashcam\.mp4/);
 });
 
 test('photos of every orientation are upright in the report and on the shared page', async () => {

@@ -25,6 +25,12 @@ const FILES = [
   ['a Word file with a password', 'offer.docx', oldOffice, DOCX],
   ['a Word file whose index comes last', 'offer.docx', await zip({ 'customXml/1.bin': randomBytes(200_000), '[Content_Types].xml': types }), DOCX],
   ['a table of text named as Excel', 'export.xls', Buffer.from('ref\tcost\n'), 'text/plain'],
+  ['a GPS track', 'track.gpx', Buffer.from('<?xml version="1.0"?><gpx/>'), 'text/plain', 'application/gpx+xml'],
+  ['a CAD plan that is reported as an image', 'plan.dxf', Buffer.from('0\nSECTION\n'), 'text/plain', 'image/vnd.dxf'],
+  ["a logger's text that is reported as a video", 'meter.dat', Buffer.from('12;3.5\n'), 'text/plain', 'video/mpeg'],
+  ['a photo with an unknown ending', 'photo.xyz', await photo(), 'image/jpeg'],
+  ['a binary CAD plan', 'plan.dwg', Buffer.concat([Buffer.from('AC1027'), Buffer.alloc(5), Buffer.from([1, 2, 3])]), null],
+  ['a program with no ending', 'tool', program(), null],
   ['a program named as a photo', 'photo.jpg', program(), null],
   ['a Windows program named as text', 'notes.txt', Buffer.concat([Buffer.from('MZ'), Buffer.alloc(200)]), null],
   ['a script named as a photo', 'photo.jpg', Buffer.from('#!/bin/sh\necho hello\n'), null],
@@ -33,8 +39,8 @@ const FILES = [
   ['a sound named as a video', 'leak.mp4', Buffer.concat([Buffer.from('fffb9064', 'hex'), Buffer.alloc(400)]), null],
 ];
 
-for (const [description, fileName, bytes, expected] of FILES) {
+for (const [description, fileName, bytes, expected, reported = ''] of FILES) {
   test(`${description} is ${expected ?? 'refused'}`, async () => {
-    assert.equal(await typeOfContent(acceptedFileType(fileName, '').mimeType, async (length) => bytes.subarray(0, length)), expected);
+    assert.equal(await typeOfContent({ fileName, ...acceptedFileType(fileName, reported) }, async (length) => bytes.subarray(0, length)), expected);
   });
 }

@@ -7,13 +7,13 @@ import sharp from 'sharp';
 import { inOrganisation } from '../../src/db/scope.js';
 import { OverLimit } from '../../src/gateways/renderer/limits.js';
 import { MediaItem } from '../../src/models/mediaItem.js';
-import { openVariantForOutsiders } from '../../src/services/media/downloads.js';
+import { openVariantForClients } from '../../src/services/media/downloads.js';
 import { fileStore, keyOfPart, renderers } from '../../src/services/media/files.js';
-import { makePreviews } from '../../src/services/media/previews.js';
+import { makePreviews, resumePreparing } from '../../src/services/media/previews.js';
 import { send } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';
-import { download, upload, withThumbnail } from '../support/uploads.js';
-import { drawing, heic, pdf, photo, quarters, turnedPhoto, video } from './samples.js';
+import { download, prepared, upload, withThumbnail } from '../support/uploads.js';
+import { drawing, heic, pdf, photo, quarters, turnedPhoto, twoPagePdf, video } from './samples.js';
 import { setUp } from './setUp.js';
 
 const server = await startTestServer();
@@ -82,7 +82,7 @@ test("a photo is dated by the app, else by its camera in the organisation's zone
 test('pictures carry no metadata, and an outsider gets one in place of an original image', async () => {
   const item = await addPicture('site.jpeg', await photo());
   const record = await stored(item);
-  const shared = await inOrganisation(item.orgId, () => openVariantForOutsiders(record, 'original'));
+  const shared = await inOrganisation(item.orgId, () => openVariantForClients(record, 'original'));
   assert.ok((await sharp((await download(owner, item)).body).metadata()).exif);
   for (const bytes of [(await open(item.thumbnailUrl)).body, (await open(item.previewUrl)).body, await buffer(shared.read())]) {
     const { exif, xmp, iptc } = await sharp(bytes).metadata();
@@ -98,6 +98,31 @@ test('a damaged photo is kept without a picture, and making pictures twice chang
   assert.equal((await owner.get(`/media/${whole.id}`)).thumbnailKey, whole.thumbnailKey);
   await assert.rejects(download(owner, broken, 'thumbnail'), { status: 404, code: 'variant_missing' });
   assert.deepEqual((await download(owner, broken)).body, damaged);
+});
+
+test('a PDF is read page by page', async () => {
+  const item = await addPicture('permit.pdf', twoPagePdf());
+  const pageOf = async (page) => (await open((await owner.get(`/media/${item.id}/page-url?page=${page}`)).url)).body;
+  assert.deepEqual([item.pageCount, await quarters(await pageOf(1)), await quarters(await pageOf(2))], [2, 'rbbb', 'bbbr']);
+  await assert.rejects(pageOf(3), { status: 404, code: 'page_missing' });
+});
+
+test('a video takes its thumbnail from the first frame that a device sends, and keeps its date', async () => {
+  const item = await add('leak.mp4', video(2000));
+  const sendFrame = async (bytes, { id } = item) => owner.put(`/media/${id}/frame`, { jpeg: bytes.toString('base64') });
+  await assert.rejects(sendFrame(Buffer.from('no picture')), { status: 400 });
+  await assert.rejects(sendFrame(await photo(), await add('notes.txt', Buffer.from('text'))), { status: 400 });
+  const framed = await sendFrame(await photo({ DateTimeOriginal: '2020:01:01 10:00:00' }));
+  assert.deepEqual([await quarters((await open(framed.thumbnailUrl)).body), framed.capturedAt], ['rbbb', item.capturedAt]);
+  assert.equal((await sendFrame(await turnedPhoto(3))).thumbnailKey, framed.thumbnailKey);
+});
+
+test('files that an upgrade leaves to prepare get their turn', async () => {
+  const before = await addPicture('old.pdf', twoPagePdf());
+  await inOrganisation(before.orgId, () => MediaItem.updateWhere({ preparing: true, pageCount: null }, { where: { id: before.id } }));
+  await resumePreparing();
+  const after = await prepared(owner, before);
+  assert.deepEqual([after.pageCount, await quarters((await open(after.previewUrl)).body)], [2, 'rbbb']);
 });
 
 test('a file comes back with its name and its bytes', async () => {

@@ -7,7 +7,7 @@ import { pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 import { createRenderer, LANES } from '../../src/gateways/renderer/index.js';
 import { MEGABYTE, OverLimit } from '../../src/gateways/renderer/limits.js';
-import { bitmap, drawing, markedImage, pdf, photo, quarters } from './samples.js';
+import { bitmap, drawing, filledForm, markedImage, pdf, pdfWithoutItsFont, photo, quarters } from './samples.js';
 
 const renderer = createRenderer(LANES.slow);
 after(renderer.stop);
@@ -20,6 +20,13 @@ test('every kind of image, and a PDF, gives a picture with the right colours in 
   for (const format of ['png', 'gif', 'webp', 'avif', 'tiff']) files[`image/${format}`] = await (await markedImage())[format]().toBuffer();
   files['image/jpeg'] = await (await markedImage()).toColourspace('cmyk').jpeg().toBuffer();
   for (const [mimeType, bytes] of Object.entries(files)) assert.equal(await quarters((await render(mimeType, bytes)).thumbnail), 'rbbb', mimeType);
+});
+
+test("a PDF's picture shows what was filled in, and text whose font it lacks", async () => {
+  for (const bytes of [filledForm(), pdfWithoutItsFont()]) {
+    const { channels } = await sharp((await render('application/pdf', bytes)).preview).stats();
+    assert.ok(channels[0].mean < 250 && channels[0].mean > 150, `mean brightness ${channels[0].mean}`);
+  }
 });
 
 test('large images shrink, small ones are not enlarged, and a strip keeps a pixel', async () => {

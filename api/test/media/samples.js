@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { encode as encodeBmp } from 'bmp-ts';
+import * as bunny from 'mediabunny';
 import sharp from 'sharp';
 import yazl from 'yazl';
 
@@ -49,33 +50,69 @@ export const drawing = (extra = '') =>
      <rect width="12" height="8" fill="blue"/><rect width="6" height="4" fill="red"/>${extra}</svg>`
   );
 
-export function pdf() {
-  const content = '0 0 1 rg 0 0 120 80 re f 1 0 0 rg 0 40 60 40 re f';
+const MARKED_PAGE = '0 0 1 rg 0 0 120 80 re f 1 0 0 rg 0 40 60 40 re f';
+const stream = (content) => `<< /Length ${content.length} >>\nstream\n${content}\nendstream`;
+const page = (entries) => `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 120 80] ${entries} >>`;
+
+/** Objects are numbered from 1: the catalogue, the list of pages, the pages, then the `others`. */
+function pdfOf(pages, others, catalogue = '') {
+  const kids = pages.map((_, index) => `${index + 3} 0 R`).join(' ');
   const objects = [
-    '<< /Type /Catalog /Pages 2 0 R >>',
-    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
-    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 120 80] /Contents 4 0 R >>',
-    `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
+    `<< /Type /Catalog /Pages 2 0 R ${catalogue} >>`,
+    `<< /Type /Pages /Kids [${kids}] /Count ${pages.length} >>`,
+    ...pages,
+    ...others,
   ];
   const body = objects.map((object, index) => `${index + 1} 0 obj\n${object}\nendobj\n`).join('');
   return Buffer.from(`%PDF-1.4\n${body}trailer\n<< /Root 1 0 R >>\n%%EOF\n`);
 }
 
+export const pdf = () => pdfOf([page('/Contents 4 0 R')], [stream(MARKED_PAGE)]);
+
+/** The marked page, then the same upside down. */
+export const twoPagePdf = () => pdfOf([page('/Contents 5 0 R'), page('/Contents 5 0 R /Rotate 180')], [stream(MARKED_PAGE)]);
+
+/** Blank but for the value of a field, which has no stored appearance. */
+export const filledForm = () =>
+  pdfOf(
+    [page('/Annots [4 0 R]')],
+    ['<< /Type /Annot /Subtype /Widget /FT /Tx /T (result) /V (FAILED) /DA (/Helv 20 Tf 0 g) /F 4 /Rect [5 20 115 60] >>'],
+    '/AcroForm << /Fields [4 0 R] /NeedAppearances true /DR << /Font << /Helv << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >> >> >>'
+  );
+
+/** Blank but for two kanji in a font that it only names. */
+export const pdfWithoutItsFont = () =>
+  pdfOf(
+    [page('/Contents 4 0 R /Resources << /Font << /F 5 0 R >> >>')],
+    [
+      stream('BT /F 40 Tf 10 20 Td <65e5672c> Tj ET'),
+      '<< /Type /Font /Subtype /Type0 /BaseFont /MS-Mincho /Encoding /UniJIS-UCS2-H /DescendantFonts [6 0 R] >>',
+      '<< /Type /Font /Subtype /CIDFontType0 /BaseFont /MS-Mincho /CIDSystemInfo << /Registry (Adobe) /Ordering (Japan1) /Supplement 2 >> >>',
+    ]
+  );
+
 /** The header of an MP4 video, then noise. */
 export const video = (size) => Buffer.concat([Buffer.from('\0\0\0\x14ftypisom\0\0\0\0isom', 'latin1'), randomBytes(size - 20)]);
 
-function box(type, ...contents) {
-  const bytes = Buffer.concat([`size${type}`, ...contents].map((content) => Buffer.from(content, 'latin1')));
-  bytes.writeUInt32BE(bytes.length);
-  return bytes;
-}
+export const PLACE = '+51.5090-000.1288/';
+export const FRAME = 'The bytes of a picture';
+const VIDEO_FORMATS = { mp4: bunny.Mp4OutputFormat, mov: bunny.MovOutputFormat, webm: bunny.WebMOutputFormat, mkv: bunny.MkvOutputFormat };
+export const VIDEO_ENDINGS = Object.keys(VIDEO_FORMATS);
 
-/** An MP4 with a location where Android and iOS put it, or the same with `free` boxes in those places. */
-export function taggedVideo({ blanked } = {}) {
-  const tags = (type, content) => (blanked ? box('free', Buffer.alloc(content.length)) : box(type, content));
-  const place = '+51.5090-000.1288/';
-  const movie = box('moov', box('trak', box('tkhd', 'track'), tags('meta', box('ilst', place))), tags('udta', box('©xyz', place)));
-  return Buffer.concat([video(20), box('mdat', Buffer.alloc(100_000, 'udta')), movie]);
+/** A video with `PLACE` in its tags, in a track's name, and in a track of its own as a drone writes it. No player could decode its frames. */
+export async function locatedVideo(ending, { filmedAt = '2022-06-24T17:38:33Z', frameBytes = 100 } = {}) {
+  const output = new bunny.Output({ format: new VIDEO_FORMATS[ending](), target: new bunny.BufferTarget() });
+  const [picture, positions] = [new bunny.EncodedVideoPacketSource('vp8'), new bunny.TextSubtitleSource('webvtt')];
+  const hasPositions = output.format.getSupportedSubtitleCodecs().length > 0;
+  output.addVideoTrack(picture, { name: PLACE });
+  if (hasPositions) output.addSubtitleTrack(positions);
+  output.setMetadataTags({ comment: PLACE, creationTime: new Date(filmedAt) });
+  await output.start();
+  if (hasPositions) await positions.add(`WEBVTT\n\n00:00.000 --> 00:01.000\n${PLACE}\n`);
+  const frame = Buffer.concat([Buffer.from(`\0${FRAME}`), Buffer.alloc(frameBytes)]);
+  await picture.add(new bunny.EncodedPacket(frame, 'key', 0, 1), { decoderConfig: { codec: 'vp8', codedWidth: 120, codedHeight: 80 } });
+  await output.finalize();
+  return Buffer.from(output.target.buffer);
 }
 
 export const program = () => Buffer.concat([Buffer.from('\x7fELF\x02\x01\x01', 'latin1'), Buffer.alloc(200)]);

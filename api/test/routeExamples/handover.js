@@ -12,6 +12,8 @@ export default async function ({ owner, caseRecord }) {
     'GET /cases/:id/share-links': ofCase,
     'POST /cases/:id/share-links': { ...ofCase, body: newLink },
     'DELETE /share-links/:id': { params: { id: link.id } },
+    'GET /cases/:id/link-preview-url': { ...ofCase, query: 'includeMedia=true' },
+    'GET /cases/:id/link-preview': { ...ofCase, query: 'includeMedia=true' },
     'GET /shared/:token': { params: { token } },
     'GET /shared/:token/files/:id/:variant': { params: { token, id: randomUUID(), variant: 'thumbnail' } },
     'GET /cases/:id/report-url': forClient,

@@ -22,3 +22,10 @@ export async function download(person, { id }, variant = 'original', headers) {
   const { url } = await person.get(`/media/${id}/download-url?variant=${variant}`);
   return send(null, 'GET', url, undefined, headers);
 }
+
+/** Resolves to the item once the renderer has had its turn with it. */
+export const prepared = (person, { id }) =>
+  eventually(async () => {
+    const item = await person.get(`/media/${id}`);
+    return !item.preparing && item;
+  }, 'a prepared file');

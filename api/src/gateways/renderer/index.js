@@ -16,8 +16,11 @@ export const LANES = {
 
 const SLOW_TYPES = ['image/heic', 'image/heif', 'image/bmp', 'image/svg+xml', 'image/tiff', 'application/pdf'];
 
-/** Which renderer a type goes to, or null for one without a picture. Slow types have their own, so that no photo waits behind them. */
-export const laneFor = (mimeType) => (SLOW_TYPES.includes(mimeType) ? 'slow' : mimeType.startsWith('image/') ? 'quick' : null);
+/** Which renderer a type goes to, or null for one that is kept as it is. Slow types have their own, so that no photo waits behind them. */
+export function laneFor(mimeType) {
+  if (SLOW_TYPES.includes(mimeType) || mimeType.startsWith('video/')) return 'slow';
+  return mimeType.startsWith('image/') ? 'quick' : null;
+}
 
 // Windows has no signals, and reports a killed process as status 1.
 const wasKilled = (status, signal) => signal === 'SIGKILL' || (process.platform === 'win32' && status === 1);

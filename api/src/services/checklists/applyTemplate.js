@@ -9,8 +9,9 @@ import { chosenTemplate } from './templates.js';
 export async function applyTemplate(member, caseRecord, templateId) {
   const [template, { timeZone }] = await Promise.all([chosenTemplate(templateId), Organisation.get(member.orgId)]);
   const today = wallClock(timeZone, caseRecord.createdAt).date;
-  const tasks = template.tasks.map(({ title, dueInDays, forOwner }) => ({
+  const tasks = template.tasks.map(({ title, dueInDays, forOwner, internal = false }) => ({
     title,
+    internal,
     dueDate: dueInDays === null ? null : addDays(today, dueInDays),
     assigneeMemberId: forOwner ? caseRecord.ownerMemberId : null,
   }));

@@ -4,6 +4,7 @@ import { errors, invalidField } from '@teamcase/domain/errors';
 import { authorise } from '@teamcase/domain/permissions';
 import { Case } from '../../models/case.js';
 import { Checklist, ChecklistItem, checklistOfCase, itemsOfCase, recountUnanswered } from '../../models/checklist.js';
+import { markContents } from '../../models/internalMarks.js';
 import { recordActivity } from '../cases/activity.js';
 import { findRepeat, lockCase } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
@@ -70,7 +71,16 @@ export async function shareChecklist(member, caseId, { shared }) {
 export async function removeChecklist(member, caseId) {
   const checklist = await lockChecklist(member, 'editCase', caseId);
   await requireUnsignedChecklist(caseId);
-  if ((await itemsOfCase(caseId)).some(isTouched)) throw checklistErrors.checklistAnswered();
+  const items = await itemsOfCase(caseId);
+  if (items.some(isTouched)) throw checklistErrors.checklistAnswered();
+  if (!checklist.shared) {
+    markContents(
+      caseId,
+      'checklistItemId',
+      items.map(({ id }) => id)
+    );
+    for (const type of ['task', 'media']) announce({ type, id: caseId, caseId });
+  }
   Checklist.remove(checklist.id);
   recountUnanswered(caseId);
   logChecklist(member, checklist, 'checklist_removed');

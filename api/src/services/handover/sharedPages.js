@@ -1,12 +1,15 @@
-// What a share link opens. Each request checks the link anew, so Revoke also ends the addresses of files on a page that is still open.
+// What a share link opens. Each request checks the link anew, so Revoke, or a mark, also ends the addresses of files on a page that is still open.
+import { seenByClient } from '@teamcase/domain/clientView';
 import { errors } from '@teamcase/domain/errors';
+import { MEDIA_VARIANTS } from '@teamcase/domain/media';
 import { linkState, sharingErrors } from '@teamcase/domain/sharing';
 import { hashToken } from '../../crypto/masterKey.js';
 import { asSystem, inOrganisation, now } from '../../db/scope.js';
 import { MediaItem } from '../../models/mediaItem.js';
 import { countView, locateLink } from '../../models/shareLink.js';
 import { renderCasePage } from '../../views/casePage.js';
-import { openVariantForOutsiders } from '../media/downloads.js';
+import { openVariantForClients } from '../media/downloads.js';
+import { placesOf } from './internalMarks.js';
 import { announceLink } from './shareLinks.js';
 import { readDossier } from './dossier.js';
 
@@ -37,6 +40,7 @@ export async function renderSharedPage(token, { counts }) {
 export const openSharedFile = (token, mediaId, variant) =>
   throughLink(token, async (link) => {
     const item = link.includeMedia && (await MediaItem.find(mediaId));
-    if (!item || item.caseId !== link.caseId) throw errors.notFound();
-    return openVariantForOutsiders(item, variant);
+    if (!item || item.caseId !== link.caseId || !MEDIA_VARIANTS.includes(variant)) throw errors.notFound();
+    if (seenByClient({ ...(await placesOf(item)), media: [item] }).media.length === 0) throw errors.notFound();
+    return openVariantForClients(item, variant);
   });

@@ -1,9 +1,10 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
+import { describeActivity } from '@teamcase/domain/activity';
 import { ZipFile } from 'yazl';
 import { listActivity } from '../cases/activity.js';
 import { nullIfDamaged } from '../media/files.js';
-import { readDossier, readTeam } from './dossier.js';
+import { readFinishedDossier, readTeam } from './dossier.js';
 import { fileNames } from './addresses.js';
 import { pagesOf } from './pagesOf.js';
 import { writeReport } from './report.js';
@@ -12,6 +13,9 @@ import { createNamer } from './zipNames.js';
 // A file up to this size is kept in memory between its check and its entry. A larger one is read twice.
 const HELD_BYTES = 8 * 2 ** 20;
 const MISSING_NOTICE = 'These files belong to the case, but are missing or damaged on the server. Whoever runs it may have them in a backup.';
+const NO_COPY_NOTICE = 'These files belong to the case, but no copy of them could be made for this ZIP. Ask its sender for them.';
+
+const listed = (notice, names) => (names.length > 0 ? [notice, '', ...names, ''] : []);
 
 /** Where each file that can be downloaded goes in the ZIP, by its id. */
 function placeFiles({ contents, stored }) {
@@ -30,8 +34,9 @@ async function* writeActivity(asMember, caseId) {
   const { nameOf } = await asMember(readTeam);
   let separator = '[';
   for await (const entries of pagesOf((page) => asMember(() => listActivity(caseId, page)))) {
-    for (const { at, actorMemberId, type, payload } of entries) {
-      yield `${separator}\n${JSON.stringify({ at, actor: nameOf(actorMemberId), type, payload })}`;
+    for (const entry of entries) {
+      const { actor, phrase, changes } = describeActivity(entry, nameOf);
+      yield `${separator}\n${JSON.stringify({ at: entry.at, actor, type: entry.type, text: `${actor} ${phrase}`, changes, payload: entry.payload })}`;
       separator = ',';
     }
   }
@@ -97,11 +102,13 @@ async function* entriesOf(asMember, caseId, dossier) {
   yield { path: 'report.html', read: () => writeReport(dossier, { linkTo }) };
   yield { path: 'case.json', read: () => JSON.stringify({ ...contents, files }, null, 2) };
   if (contents.audience === 'team') yield { path: 'activity.json', read: () => writeActivity(asMember, caseId) };
-  if (missing.length > 0) yield { path: 'MISSING FILES.txt', read: () => [MISSING_NOTICE, '', ...missing, ''].join('\r\n') };
+  const withoutCopy = contents.files.filter(({ id }) => !stored.get(id).download).map(({ fileName }) => fileName);
+  const absent = [...listed(MISSING_NOTICE, missing), ...listed(NO_COPY_NOTICE, withoutCopy)];
+  if (absent.length > 0) yield { path: 'MISSING FILES.txt', read: () => absent.join('\r\n') };
 }
 
 export async function openZip(asMember, caseId, { audience }) {
-  const dossier = await asMember(() => readDossier(caseId, { audience }));
+  const dossier = await readFinishedDossier(asMember, caseId, { audience });
   const fileName = fileNames.zip(dossier.contents.case.refCode, audience);
   return { fileName, mimeType: 'application/zip', chunks: pack(entriesOf(asMember, caseId, dossier)) };
 }

@@ -1,4 +1,4 @@
-import { allowedMimeType } from '@teamcase/domain/fileTypes';
+import { allowedMimeType, hasKnownEnding } from '@teamcase/domain/fileTypes';
 import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
 
@@ -15,10 +15,10 @@ const oneAtATime = pLimit(1);
 const detect = async (bytes) => (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime;
 
 /**
- * The allowed type that a file really has, or null. `announced` comes from its name, and decides only where the content cannot.
+ * The allowed type that a file really has, or null. The type that it announced decides only where the content cannot.
  * `read(length)` resolves to the first bytes of the file.
  */
-export async function typeOfContent(announced, read) {
+export async function typeOfContent({ mimeType: announced, fileName }, read) {
   const head = await read(HEAD_BYTES);
   // Before detection, which takes a note that begins with "BM" for a bitmap, and UTF-16 for MP3.
   if (isText(head) && isTextType(announced)) return announced;
@@ -36,5 +36,5 @@ export async function typeOfContent(announced, read) {
     // Many programs export a table of text or HTML under the name of an Office file.
     if (isText(head)) return allowedMimeType(detected) ?? 'text/plain';
   }
-  return allowedMimeType(detected);
+  return allowedMimeType(detected) ?? (isText(head) && !hasKnownEnding(fileName) ? 'text/plain' : null);
 }

@@ -4,7 +4,6 @@ import { currentScope } from '../../db/scope.js';
 import { MediaItem } from '../../models/mediaItem.js';
 import { signAddress } from '../common/signedAddresses.js';
 import { readVariant, sizeOf } from './files.js';
-import { withoutVideoTags } from './videoTags.js';
 
 export const signVariant = (item, variant) => signAddress(`/files/${item.id}/${variant}`);
 
@@ -30,14 +29,18 @@ export function openVariant(item, variant) {
   requireVariant(item, variant);
   const { keyring } = currentScope();
   const file = { size: sizeOf(item, variant), read: (range) => readVariant(keyring, item, variant, range) };
-  if (variant === 'original') return { ...file, fileName: item.fileName, mimeType: item.mimeType, inline: false };
+  if (variant === 'original' || variant === 'clientCopy') return { ...file, fileName: item.fileName, mimeType: item.mimeType, inline: false };
   return { ...file, fileName: `${item.fileName.replace(/\.\w{1,5}$/, '')}.jpg`, mimeType: 'image/jpeg', inline: true };
 }
 
-/** For people outside the team. Metadata can say where something was taken, so an image's preview stands in for it, and a video loses its tags. */
-export function openVariantForOutsiders(item, variant) {
-  if (variant === 'original' && item.kind === 'image') return { ...openVariant(item, 'preview'), inline: false };
-  return withoutVideoTags(openVariant(item, variant));
-}
+// Metadata can say where something was taken, so copies without any stand in for the originals of images and videos.
+const CLIENT_DOWNLOADS = { image: 'preview', video: 'clientCopy' };
+const downloadFor = (item) => CLIENT_DOWNLOADS[item.kind] ?? 'original';
+
+/** False while the copy is being made, and for good if it cannot be. */
+export const clientsCanDownload = (item) => item.state === 'ready' && Object.hasOwn(item.parts, downloadFor(item));
+
+export const openVariantForClients = (item, variant) =>
+  variant === 'original' ? { ...openVariant(item, downloadFor(item)), inline: false } : openVariant(item, variant);
 
 export const openMedia = async (mediaId, variant) => openVariant(await MediaItem.get(mediaId), variant);

@@ -7,6 +7,9 @@ import { createRenderer, LANES } from '../../gateways/renderer/index.js';
 import { openStorage } from '../../gateways/storage/index.js';
 import { logFault } from '../../support/log.js';
 
+/** A part is read into memory whole. */
+export const PART_BYTES = 1024 * 1024;
+
 let storage;
 
 export const fileStore = () => (storage ??= openStorage(config));
@@ -24,8 +27,8 @@ export const newStorageKey = (orgId) => `${orgId}/${randomUUID()}`;
 
 export const keyOfPart = (item, part) => `${item.storageKey}/${part.name}`;
 
-/** Only an original has several parts. */
-export const sizeOf = (item, variant) => (variant === 'original' ? item.sizeBytes : item.parts[variant][0].size);
+/** An original has its size before it has all of its parts. */
+export const sizeOf = (item, variant) => (variant === 'original' ? item.sizeBytes : item.parts[variant].reduce((sum, { size }) => sum + size, 0));
 
 const identify = (item, variant, size) => ({ id: `${item.id} ${variant}`, size });
 
@@ -41,12 +44,20 @@ export function nullIfDamaged(error) {
   return null;
 }
 
-/** Stores the next part of an original, or a whole preview or thumbnail. Its name is new, so two writers never meet. */
-export async function storePart(keyring, item, variant, bytes) {
-  const [position, size] = variant === 'original' ? [item.receivedBytes, item.sizeBytes] : [0, bytes.length];
+/** Stores the next part of an original, or the part at `position` of another variant. Its name is new, so two writers never meet. */
+export async function storePart(keyring, item, variant, bytes, { position = item.receivedBytes, size = item.sizeBytes } = {}) {
   const part = { name: `${variant}-${randomUUID()}`, size: bytes.length };
   await fileStore().put(keyOfPart(item, part), sealPart(keyring, identify(item, variant, size), position, bytes));
   return part;
+}
+
+/** Stores a whole variant that was made from the original, and resolves to its parts. */
+export async function storeVariant(keyring, item, variant, bytes) {
+  const parts = [];
+  for (let position = 0; position < bytes.length; position += PART_BYTES) {
+    parts.push(await storePart(keyring, item, variant, bytes.subarray(position, position + PART_BYTES), { position, size: bytes.length }));
+  }
+  return parts;
 }
 
 /**
@@ -60,6 +71,6 @@ export async function recordParts(item, parts, record) {
     throw error;
   });
   const recorded = Object.values(current.parts).flat();
-  if (!recorded.some(({ name }) => name === parts[0].name)) await removeParts();
+  if (!recorded.some(({ name }) => name === parts[0]?.name)) await removeParts();
   return current;
 }

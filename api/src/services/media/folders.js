@@ -5,9 +5,11 @@ import { authorise } from '@teamcase/domain/permissions';
 import { now } from '../../db/scope.js';
 import { Case } from '../../models/case.js';
 import { countByFolder, Folder, foldersOfCase } from '../../models/folder.js';
+import { markContents } from '../../models/internalMarks.js';
 import { recordActivity } from '../cases/activity.js';
 import { findRepeat, lockCase, lockCaseOf } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
+import { authoriseMark, recordMark } from '../handover/internalMarks.js';
 
 const announceFolder = ({ id, caseId }) => announce({ type: 'folder', id, caseId });
 const hasName = (folders, name) => folders.some((folder) => isSameFolderName(folder.name, name));
@@ -18,9 +20,9 @@ function requireFreeName(folders, name) {
   if (hasName(folders, name)) throw mediaErrors.folderNameTaken({ fields: { name: mediaErrors.folderNameTaken().message } });
 }
 
-function appendFolder(caseId, folders, { id = randomUUID(), name }) {
+function appendFolder(caseId, folders, { id = randomUUID(), name, internal }) {
   if (folders.length >= MEDIA_LIMITS.foldersPerCase) throw mediaErrors.tooManyFolders();
-  const folder = Folder.insert({ id, caseId, name, position: (folders.at(-1)?.position ?? 0) + 1, createdAt: now() });
+  const folder = Folder.insert({ id, caseId, name, internal, position: (folders.at(-1)?.position ?? 0) + 1, createdAt: now() });
   announceFolder(folder);
   return folder;
 }
@@ -47,15 +49,20 @@ export async function createFolder(member, caseId, fields) {
   return { ...folder, itemCount: 0 };
 }
 
-export async function renameFolder(member, folderId, { name }) {
+export async function updateFolder(member, folderId, values) {
   const [caseRecord, before] = await lockCaseOf(Folder, folderId);
   authorise(member, 'editCase', caseRecord);
-  if (name === before.name) return presentFolder(before);
-  const others = (await foldersOfCase(before.caseId)).filter(({ id }) => id !== folderId);
-  requireFreeName(others, name);
-  const after = Folder.update(before, { name });
-  recordActivity(member, after.caseId, 'folder_renamed', { subject: name, changes: diff(before, { name }) });
-  announceFolder(after);
+  authoriseMark(member, caseRecord, before, values);
+  const { name, internal } = diff(before, values);
+  if (name)
+    requireFreeName(
+      (await foldersOfCase(before.caseId)).filter(({ id }) => id !== folderId),
+      name.to
+    );
+  const after = Folder.update(before, values);
+  if (name) recordActivity(member, after.caseId, 'folder_renamed', { subject: after.name, changes: { name } });
+  if (internal) recordMark(member, after.caseId, after.internal, { subject: after.name });
+  if (name || internal) announceFolder(after);
   return presentFolder(after);
 }
 
@@ -63,6 +70,7 @@ export async function renameFolder(member, folderId, { name }) {
 export async function deleteFolder(member, folderId) {
   const [caseRecord, folder] = await lockCaseOf(Folder, folderId);
   authorise(member, 'editCase', caseRecord);
+  if (folder.internal) markContents(folder.caseId, 'folderId', [folderId]);
   Folder.remove(folderId);
   recordActivity(member, folder.caseId, 'folder_deleted', { subject: folder.name });
   announceFolder(folder);

@@ -1,8 +1,8 @@
 import { finished, Transform } from 'node:stream';
 import { mediaErrors } from '@teamcase/domain/media';
 import { CHUNK_BYTES } from '../../crypto/sealedFile.js';
+import { PART_BYTES } from './files.js';
 
-const PART_BYTES = 1024 * 1024;
 // On a slow link, what has arrived is stored this often. A phone that loses its signal does not say so, and its retry resumes from here.
 const STORE_EVERY_MS = 5000;
 

@@ -3,7 +3,7 @@ import { errors, invalidField } from '@teamcase/domain/errors';
 import { canMoveMedia } from '@teamcase/domain/media';
 import { authorise } from '@teamcase/domain/permissions';
 import { Case } from '../../models/case.js';
-import { Folder } from '../../models/folder.js';
+import { Folder, foldersOfCase } from '../../models/folder.js';
 import { MediaItem, readyMedia, readyMediaAmong } from '../../models/mediaItem.js';
 import { Task } from '../../models/task.js';
 import { recordActivity } from '../cases/activity.js';
@@ -12,7 +12,8 @@ import { requireUnsignedPhoto, settleChecklist } from '../checklists/signatureLo
 import { announce } from '../common/changes.js';
 import { requireInCase } from '../common/lookUps.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
-import { signVariant } from './downloads.js';
+import { authoriseMark, recordMark, stayingInternal } from '../handover/internalMarks.js';
+import { clientsCanDownload, signVariant } from './downloads.js';
 import { keyOfPart } from './files.js';
 
 const CURSOR = cursorOf(cursorParts.time, cursorParts.id);
@@ -28,6 +29,7 @@ export function presentMedia(item) {
   fields.thumbnailUrl = thumbnail?.url ?? null;
   fields.previewUrl = parts.preview ? signVariant(item, 'preview').url : null;
   fields.urlsExpireAt = thumbnail?.expiresAt ?? null;
+  fields.clientsCanDownload = clientsCanDownload(item);
   return fields;
 }
 
@@ -56,6 +58,7 @@ const recordMove = (member, caseId, folder, count) => recordActivity(member, cas
 export async function updateMedia(member, mediaId, { previous = {}, ...values }) {
   const [caseRecord, before] = await lockCaseOf(MediaItem, mediaId);
   authorise(member, 'editMedia', caseRecord, visibleTo(member, before));
+  authoriseMark(member, caseRecord, before, values);
   // Agreeing with what is stored is no conflict, whether a colleague got there first or an earlier reply was lost.
   const changes = diff(before, values);
   if (changes.markup?.to && before.kind !== 'image') throw invalidField('markup', 'Only a photo can be marked up.');
@@ -68,27 +71,48 @@ export async function updateMedia(member, mediaId, { previous = {}, ...values })
     requireInCase(Task, 'taskId', values.taskId, caseId),
   ]);
 
-  const after = MediaItem.update(before, values);
+  const after = MediaItem.update(before, await stayingInternal(before, values));
   if (isReady(after)) {
     const { caption, folderId, taskId } = changes;
     if (caption || taskId) recordActivity(member, caseId, 'media_updated', { ...aboutItem(after), changes: caption && { caption } });
     if (changes.markup) recordActivity(member, caseId, 'media_marked', { ...aboutItem(after), cleared: !after.markup });
     if (altersEvidence && after.checklistItemId) await settleChecklist(caseId);
     if (folderId) recordMove(member, caseId, folder, 1);
+    if (changes.internal) recordMark(member, caseId, after.internal, aboutItem(after));
     announceMedia(after);
   }
   return presentMedia(after);
 }
 
-/** Moves all of the items or none. One that has been deleted meanwhile is passed over. */
-export async function moveMedia(member, caseId, { mediaIds, folderId }) {
+/** All of the items are changed or none. One that has been deleted meanwhile is passed over. */
+async function lockChosen(member, caseId, mediaIds) {
   const [caseRecord, items] = await Promise.all([lockCase(caseId), readyMediaAmong(caseId, mediaIds)]);
   if (items.length === 0) throw errors.notFound();
   if (!items.every((item) => canMoveMedia(member, caseRecord, item))) authorise(member, 'editCase', caseRecord);
+  return [caseRecord, items];
+}
+
+export async function markMedia(member, caseId, { mediaIds, internal }) {
+  const [caseRecord, items] = await lockChosen(member, caseId, mediaIds);
+  const changed = items.filter((item) => item.internal !== internal);
+  const markedIds = changed.map(({ id }) => id);
+  if (changed.length > 0) {
+    authoriseMark(member, caseRecord, changed[0], { internal });
+    await MediaItem.updateWhere({ internal }, { where: { id: markedIds } });
+    recordMark(member, caseId, internal, changed.length === 1 ? aboutItem(changed[0]) : { count: changed.length });
+    announceMedia({ id: caseId, caseId });
+  }
+  return { markedIds };
+}
+
+export async function moveMedia(member, caseId, { mediaIds, folderId }) {
+  const [, items] = await lockChosen(member, caseId, mediaIds);
   const folder = await requireInCase(Folder, 'folderId', folderId, caseId);
 
   const movedIds = items.filter((item) => item.folderId !== folderId).map((item) => item.id);
   if (movedIds.length > 0) {
+    const internalIds = (await foldersOfCase(caseId)).filter(({ internal }) => internal).map(({ id }) => id);
+    if (internalIds.length > 0) await MediaItem.updateWhere({ internal: true }, { where: { id: movedIds, folderId: internalIds } });
     await MediaItem.updateWhere({ folderId }, { where: { id: movedIds } });
     recordMove(member, caseId, folder, movedIds.length);
     announceMedia({ id: caseId, caseId });

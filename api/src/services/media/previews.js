@@ -3,65 +3,81 @@ import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 import * as z from 'zod';
 import { enqueueInTurn } from '../../db/jobQueue.js';
-import { currentScope, inOrganisation, now } from '../../db/scope.js';
+import { asSystem, currentScope, inOrganisation, now } from '../../db/scope.js';
 import { laneFor } from '../../gateways/renderer/index.js';
 import { OverLimit } from '../../gateways/renderer/limits.js';
-import { chooseCover, MediaItem } from '../../models/mediaItem.js';
+import { chooseCover, filesLeftUnprepared, MediaItem } from '../../models/mediaItem.js';
 import { Organisation } from '../../models/organisation.js';
 import { lockCaseOf } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
-import { readVariant, recordParts, renderers, storePart } from './files.js';
+import { keyOfPart, readVariant, recordParts, renderers, storeVariant } from './files.js';
 import { announceMedia, unlessDeleted } from './items.js';
+import { discardFiles } from './removal.js';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
 export const previewJob = (lane) => `make-${lane}-previews`;
 
-export const expectPreviews = (item) => renderers[laneFor(item.mimeType)]?.warmUp('previews');
+const RESUMED_AT_ONCE = 100;
+
+const workFor = ({ kind }) => (kind === 'video' ? 'video' : 'previews');
+
+export const needsPreparing = (mimeType) => laneFor(mimeType) !== null;
+
+export const expectPreviews = (item) => renderers[laneFor(item.mimeType)]?.warmUp(workFor(item));
 
 export async function requestPreviews(item, lane = laneFor(item.mimeType)) {
-  if (lane && !item.parts.thumbnail) await enqueueInTurn(previewJob(lane), { orgId: item.orgId, mediaId: item.id });
+  if (item.preparing) await enqueueInTurn(previewJob(lane), { orgId: item.orgId, mediaId: item.id });
 }
 
-async function render(lane, keyring, item) {
-  try {
-    return await renderers[lane].run('previews', { mimeType: item.mimeType }, readVariant(keyring, item, 'original'));
-  } catch (error) {
-    if (!(error instanceof OverLimit)) throw error;
-    // The slow lane has more room. A file that outgrows that too is kept without a picture.
-    if (lane === 'quick') await inOrganisation(item.orgId, () => requestPreviews(item, 'slow'));
-    return null;
+/** For files whose job has given up, and those that an upgrade has left to prepare. A few at a time, so that new uploads get their turn. */
+export async function resumePreparing() {
+  for (const { id, orgId } of await asSystem(() => filesLeftUnprepared(RESUMED_AT_ONCE))) {
+    await inOrganisation(orgId, async () => requestPreviews(await MediaItem.get(id))).catch(unlessDeleted);
   }
 }
 
 /** Safe to run twice, and for an item that has been deleted. */
 export async function makePreviews(lane, { orgId, mediaId }) {
   const [item, keyring] = await inOrganisation(orgId, async () => [await MediaItem.find(mediaId), currentScope().keyring]);
-  if (item?.state !== 'ready' || item.parts.thumbnail) return;
+  if (!item?.preparing) return;
+  let made;
+  try {
+    made = await renderers[lane].run(workFor(item), { mimeType: item.mimeType }, readVariant(keyring, item, 'original'));
+  } catch (error) {
+    if (!(error instanceof OverLimit)) throw error;
+    // The slow lane has more room. A file that outgrows that too is kept as it is.
+    if (lane === 'quick') return inOrganisation(orgId, () => requestPreviews(item, 'slow'));
+  }
+  await keepMade(keyring, item, { ...made, preparing: false }, (stored) => stored.preparing).catch(unlessDeleted);
+}
 
-  const pictures = await render(lane, keyring, item);
-  if (!pictures) return;
+/** Stores what a renderer made of an item, if that `stillWants` it by then, and resolves to the item. Call it outside any scope. */
+export async function keepMade(keyring, item, { preview, thumbnail, clientCopy, taken, ...facts }, stillWants) {
+  const parts = {};
   // One after the other: if deleting the item makes one of them fail, the other must not arrive afterwards and stay behind.
-  const preview = await storePart(keyring, item, 'preview', pictures.preview);
-  const thumbnail = await storePart(keyring, item, 'thumbnail', pictures.thumbnail);
+  for (const [variant, bytes] of Object.entries({ preview, thumbnail, clientCopy })) {
+    if (bytes) parts[variant] = await storeVariant(keyring, item, variant, bytes);
+  }
 
-  const record = async () => {
-    const [caseRecord, stored] = await lockCaseOf(MediaItem, mediaId);
-    if (stored.storageKey !== item.storageKey || stored.parts.thumbnail) return stored;
-    const capturedAt = !stored.captureTimeKnown && (await momentOf(pictures.taken));
+  async function record() {
+    const [caseRecord, stored] = await lockCaseOf(MediaItem, item.id);
+    if (stored.storageKey !== item.storageKey || !stillWants(stored)) return stored;
+    await discardFiles(Object.keys(parts).flatMap((variant) => stored.parts[variant]?.map((part) => keyOfPart(stored, part)) ?? []));
+    // Devices date a video by its file, which is often the day that it was copied.
+    const capturedAt = (!stored.captureTimeKnown || stored.kind === 'video') && (await momentOf(taken));
     const saved = MediaItem.update(stored, {
+      ...facts,
       ...(capturedAt && { capturedAt, captureTimeKnown: true }),
-      width: pictures.width,
-      height: pictures.height,
-      parts: { ...stored.parts, preview: [preview], thumbnail: [thumbnail] },
+      parts: { ...stored.parts, ...parts },
     });
     chooseCover(caseRecord.id);
     announceMedia(saved);
     announce({ type: 'case', id: caseRecord.id, caseId: caseRecord.id });
     return saved;
-  };
-  await recordParts(item, [preview, thumbnail], () => inOrganisation(orgId, record)).catch(unlessDeleted);
+  }
+  return recordParts(item, Object.values(parts).flat(), () => inOrganisation(item.orgId, record));
 }
 
 const cameraTime = z.iso.datetime({ local: true }).refine((time) => time >= '1900');

@@ -9,6 +9,7 @@ import { recordActivity } from '../cases/activity.js';
 import { placeOfPhoto, recountItemPhotos } from '../checklists/answers.js';
 import { requireUnsignedPhoto } from '../checklists/signatureLocks.js';
 import { lockCaseOf } from '../cases/caseAccess.js';
+import { stayingInternal } from '../handover/internalMarks.js';
 import { moveToTrash } from '../trash/moveToTrash.js';
 import { fileStore } from './files.js';
 import { aboutItem, announceMedia, isReady, presentMedia, unlessDeleted, visibleTo } from './items.js';
@@ -57,7 +58,7 @@ export async function deleteMedia(member, mediaId) {
 
 /** If its folder has gone, the database has already left it to the case. */
 export async function reviveMedia(member, caseRecord, found) {
-  const item = MediaItem.update(found, await placeOfPhoto(found));
+  const item = MediaItem.update(found, await stayingInternal(found, await placeOfPhoto(found)));
   await logRemoval(member, item, 'media_restored');
   await requestPreviews(item);
 }

@@ -13,11 +13,12 @@ import { linkableItemId, placeOfPhoto, recountItemPhotos } from '../checklists/a
 import { findRepeat, lockCase, lockCaseOf } from '../cases/caseAccess.js';
 import { allowFile } from '../common/allowances.js';
 import { findInCase } from '../common/lookUps.js';
+import { hasLostPlace, stayingInternal } from '../handover/internalMarks.js';
 import { typeOfContent } from './contentType.js';
 import { newStorageKey, readVariant, recordParts, storePart } from './files.js';
 import { inParts } from './inParts.js';
 import { aboutItem, announceMedia, isReady, presentMedia, visibleTo } from './items.js';
-import { expectPreviews, requestPreviews } from './previews.js';
+import { expectPreviews, needsPreparing, requestPreviews } from './previews.js';
 import { discardFiles } from './removal.js';
 
 const withoutContent = () => ({ receivedBytes: 0, storageKey: newStorageKey(currentScope().orgId), parts: { original: [] } });
@@ -50,7 +51,8 @@ export async function startUpload(member, caseId, { id = randomUUID(), capturedA
     capturedAt: capturedAt ? new Date(capturedAt) : now(),
     captureTimeKnown: Boolean(capturedAt),
   };
-  return presentMedia(MediaItem.insert({ ...fields, ...checked, ...place, ...origin, ...withoutContent() }));
+  const internal = fields.internal || hasLostPlace({ folderId, taskId, checklistItemId }, place);
+  return presentMedia(MediaItem.insert({ ...fields, ...checked, ...place, internal, ...origin, ...withoutContent() }));
 }
 
 /**
@@ -105,7 +107,7 @@ async function storeBytes(asMember, keyring, item, position, bytes) {
   const part = await storePart(keyring, item, 'original', bytes.subarray(known.length));
   const grown = { ...item, receivedBytes: item.receivedBytes + part.size, parts: { original: [...item.parts.original, part] } };
   const isWhole = grown.receivedBytes === item.sizeBytes;
-  const mimeType = isWhole && (await typeOfContent(item.mimeType, (length) => readOriginal(keyring, grown, 0, length)));
+  const mimeType = isWhole && (await typeOfContent(item, (length) => readOriginal(keyring, grown, 0, length)));
 
   let overtaken;
   const current = await recordParts(item, [part], () =>
@@ -127,7 +129,14 @@ const readOriginal = (keyring, item, start, length) =>
   buffer(readVariant(keyring, item, 'original', { start, end: Math.min(start + length, item.sizeBytes) - 1 }));
 
 async function publish(member, stored, whole) {
-  const item = MediaItem.update(stored, { ...whole, ...(await placeOfPhoto(stored)), state: 'ready', kind: kindOf(whole.mimeType) });
+  const place = await stayingInternal(stored, await placeOfPhoto(stored));
+  const item = MediaItem.update(stored, {
+    ...whole,
+    ...place,
+    state: 'ready',
+    kind: kindOf(whole.mimeType),
+    preparing: needsPreparing(whole.mimeType),
+  });
   recordActivity(member, item.caseId, 'media_added', aboutItem(item));
   announceMedia(item);
   await recountItemPhotos(item);

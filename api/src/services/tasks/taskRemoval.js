@@ -1,12 +1,14 @@
 import { authorise } from '@teamcase/domain/permissions';
 import { isOpenTask, MAX_TASKS_PER_CASE, taskErrors } from '@teamcase/domain/tasks';
 import { touchCase } from '../../models/case.js';
+import { markContents } from '../../models/internalMarks.js';
 import { renumberTasks, Task, taskPositions } from '../../models/task.js';
 import { attachAgain, detachFromTask } from '../../models/trash.js';
 import { recordActivity } from '../cases/activity.js';
 import { lockCaseOf } from '../cases/caseAccess.js';
 import { requireUnsignedTask, settleTask } from '../checklists/signatureLocks.js';
 import { announce } from '../common/changes.js';
+import { isInternal } from '../handover/internalMarks.js';
 import { isActiveMember } from '../team/members.js';
 import { moveToTrash } from '../trash/moveToTrash.js';
 import { aboutTask, announceTask, changeTask } from './tasks.js';
@@ -23,6 +25,7 @@ export async function deleteTask(member, taskId) {
   const [caseRecord, task] = await lockCaseOf(Task, taskId);
   authorise(member, 'deleteTask', caseRecord, task);
   await requireUnsignedTask(task);
+  if (await isInternal(task)) markContents(task.caseId, 'taskId', [taskId]);
   Task.update(task, { pending: false });
   moveToTrash(member, 'task', [{ record: task, name: task.title, attached: await detachFromTask(taskId) }]);
   logRemoval(member, task, 'task_deleted');

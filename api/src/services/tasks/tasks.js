@@ -13,6 +13,7 @@ import { linkableItemId } from '../checklists/answers.js';
 import { requireUnsignedTask, settleTask } from '../checklists/signatureLocks.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from '../cases/caseAccess.js';
 import { announce } from '../common/changes.js';
+import { authoriseMark } from '../handover/internalMarks.js';
 import { isActiveMember, notInTeam, requireActiveMember } from '../team/members.js';
 import { notifyOfTask } from '../notifications/occasions.js';
 
@@ -92,6 +93,7 @@ export async function updateTask(member, taskId, { version, ...values }) {
   const [caseRecord, task] = await lockCaseOf(Task, taskId);
   authorise(member, 'editTask', caseRecord, task);
   requireVersion(task, version);
+  authoriseMark(member, caseRecord, task, values);
   return changeTask(member, caseRecord, task, values);
 }
 

@@ -36,27 +36,21 @@ async function openSvg(bytes) {
   return openPixels({ data, ...info });
 }
 
-let pdfium;
-async function openPdf(bytes) {
-  pdfium ??= await (await import('@hyzyla/pdfium')).PDFiumLibrary.init();
-  const document = await pdfium.loadDocument(bytes);
-  try {
-    const page = document.getPage(0);
-    const { originalWidth, originalHeight } = page.getOriginalSize();
-    return openPixels(await page.render({ scale: DRAWING_EDGE / Math.max(originalWidth, originalHeight), render: 'bitmap' }));
-  } finally {
-    document.destroy();
-  }
-}
-
-const OPENERS = { 'image/heic': openHeic, 'image/heif': openHeic, 'image/bmp': openBmp, 'image/svg+xml': openSvg, 'application/pdf': openPdf };
+const OPENERS = { 'image/heic': openHeic, 'image/heif': openHeic, 'image/bmp': openBmp, 'image/svg+xml': openSvg };
 
 // Most images stream through the decoder, but a progressive JPEG or an interlaced PNG is held whole. Knowing that from its header
 // saves the seconds that it would take to run out of memory. A JPEG holds two bytes a sample, and may have few colour samples.
 const leastMemory = ({ isProgressive, format, width, height, channels }) => (isProgressive ? width * height * (format === 'jpeg' ? 2 : channels) : 0);
 
-async function renderPreviews(mimeType, bytes, memoryLimit) {
-  const image = await (OPENERS[mimeType] ?? open)(bytes);
+async function openFile(mimeType, bytes, page) {
+  if (mimeType !== 'application/pdf') return { image: await (OPENERS[mimeType] ?? open)(bytes) };
+  const { drawPdfPage } = await import('../pdfPages.js');
+  const { pageCount, ...pixels } = await drawPdfPage(bytes, page, DRAWING_EDGE);
+  return { image: openPixels(pixels), pageCount };
+}
+
+async function renderPreviews({ mimeType, page = 1 }, bytes, memoryLimit) {
+  const { image, pageCount } = await openFile(mimeType, bytes, page);
   const metadata = await image.metadata();
   if (leastMemory(metadata) > memoryLimit) throw new OverLimit();
   const { width, height } = metadata.autoOrient;
@@ -74,7 +68,7 @@ async function renderPreviews(mimeType, bytes, memoryLimit) {
     pixels().resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality: 75 }).toBuffer(),
     whenTaken(bytes).catch(() => null),
   ]);
-  return { preview, thumbnail, width, height, taken };
+  return { preview, thumbnail, width, height, taken, pageCount };
 }
 
 // sharp finds the EXIF block in PNG and WebP too, and wherever in a file it lies.
@@ -85,8 +79,8 @@ async function whenTaken(bytes) {
 }
 
 /**
- * `{ preview, thumbnail, width, height, taken }`, or null for a file that is damaged, locked or has too many pixels. The pictures are
- * upright JPEGs, made from bare pixels so that no metadata can carry over.
+ * `{ preview, thumbnail, width, height, taken, pageCount }`, or null for a file that is damaged, locked or has too many pixels. The
+ * pictures are upright JPEGs, made from bare pixels so that no metadata can carry over.
  */
-export default ({ mimeType }, bytes, { memoryLimit }) =>
-  renderPreviews(mimeType, bytes, memoryLimit).catch((error) => (error instanceof OverLimit ? Promise.reject(error) : null));
+export default (input, bytes, { memoryLimit }) =>
+  renderPreviews(input, bytes, memoryLimit).catch((error) => (error instanceof OverLimit ? Promise.reject(error) : null));
