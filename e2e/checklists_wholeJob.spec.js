@@ -101,12 +101,10 @@ test('a whole job, from the template to the report @long', async ({ createTeam, 
   const [{ id: caseId }] = await ada.get('/cases');
   await test.step('a colleague sees the finding on the task, and finishes the job', async () => {
     const [task] = await cleo.get('/tasks?assignee=me');
-    const tablet = await open(cleo, { size: 'tablet', path: `/cases/${caseId}/task/${task.id}` });
+    const tablet = await open(cleo, { size: 'tablet', path: `/cases/${caseId}/tasks/${task.id}` });
     await expectPictures(tablet.getByRole('group', { name: 'Photos for Fire extinguishers are in date' }));
-    await choose(tablet, 'Done');
-    await button(tablet, 'Save').click();
-    await tablet.getByRole('tab', { name: 'Info' }).click();
-    await openChecklist(tablet);
+    await button(tablet, 'Done').click();
+    await button(tablet, 'Go to the checklist').click();
     await tablet.getByRole('tab', { name: 'To do' }).click();
     await choose(await item(tablet, 'Emergency lighting works'), 'Pass');
     await choose(await item(tablet, 'No leaks or damp'), 'Not applicable');

@@ -124,7 +124,7 @@ test("on a phone the viewer swipes and pinches, and offers no changes to someone
 test('a photo is added from its task, and shows there', async ({ open }) => {
   const task = await owner.post(`/cases/${caseRecord.id}/tasks`, { title: 'Replace the valve' });
   await uploadPhotos(1);
-  const page = await open(ben, { path: `/cases/${caseRecord.id}/task/${task.id}` });
+  const page = await open(ben, { path: `/cases/${caseRecord.id}/tasks/${task.id}` });
   await addFiles(page, jpeg('valve.jpg', await photo()), { opener: 'Add photo or file', source: 'Take a photo' });
   await tile(page, 'valve.jpg').click();
   await expect(page.getByText('1 of 1')).toBeVisible();

@@ -44,14 +44,14 @@ test("a task's note that is half typed survives a restart, and then shows in its
   const { owner } = await createTeam();
   const { id } = await owner.post('/cases', { title: 'Pump room leak' });
   const task = await owner.post(`/cases/${id}/tasks`, { title: 'Close the valve' });
-  const page = await open(owner, { path: `/cases/${id}/task/${task.id}` });
+  const page = await open(owner, { path: `/cases/${id}/tasks/${task.id}` });
   await expect(composer(page)).toBeVisible();
   await composer(page).fill('Needs the long spanner');
   await page.reload();
   await expect(composer(page)).toHaveValue('Needs the long spanner');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByText('Your note is not added yet')).toBeVisible();
-  await page.goto(`/app/cases/${id}/task/${task.id}`);
+  await page.goto(`/app/cases/${id}/tasks/${task.id}`);
   await page.getByRole('button', { name: 'Add note', exact: true }).click();
   await expect(note(page, 'long spanner')).toBeVisible();
   await page.goto(`/app/cases/${id}`);

@@ -55,13 +55,15 @@ test('a due date is the same day in Auckland and Los Angeles @long', async ({ cr
   const { path, tasks } = await caseWith(owner, { title: 'Service' });
   const auckland = await open(owner, { path, timezoneId: 'Pacific/Auckland' });
   await auckland.getByRole('button', { name: /^Service/ }).click();
-  await auckland.getByLabel('Due date').fill('2031-07-20');
-  await button(auckland, 'Save').click();
-  await expect(auckland.getByRole('button', { name: /Sun 20 Jul 2031/ })).toBeVisible();
+  await button(auckland, 'Due date: None').click();
+  await auckland.getByRole('dialog').getByLabel('Due date').fill('2031-07-20');
+  await button(auckland, 'Set the date').click();
+  await expect(button(auckland, 'Due date: Sun 20 Jul 2031')).toBeVisible();
 
   const losAngeles = await open(owner, { path, timezoneId: 'America/Los_Angeles' });
   await losAngeles.getByRole('button', { name: /Sun 20 Jul 2031/ }).click();
-  await expect(losAngeles.getByLabel('Due date')).toHaveValue('2031-07-20');
+  await button(losAngeles, 'Edit').click();
+  await expect(losAngeles.getByLabel('Due date', { exact: true })).toHaveValue('2031-07-20');
   await losAngeles.getByRole('textbox', { name: 'Title' }).fill('Yearly service');
   await button(losAngeles, 'Save').click();
   await expect(losAngeles.getByRole('button', { name: /^Yearly service.*Sun 20 Jul 2031/ })).toBeVisible();
@@ -125,13 +127,15 @@ test('a half-typed date is refused, and a task is deleted only by someone who ma
   const { path, tasks } = await caseWith(owner, { title: 'Drain', assigneeMemberId: ben.id });
   const assignee = await open(ben, { path, size: 'desk' });
   await assignee.getByRole('button', { name: /^Drain/ }).click();
-  await assignee.getByLabel('Due date').pressSequentially('07');
+  await button(assignee, 'Edit').click();
+  await assignee.getByLabel('Due date', { exact: true }).pressSequentially('07');
   await button(assignee, 'Save').click();
   await expect(assignee.getByRole('alert').first()).toContainText('Due date must be a real date');
   await expect(button(assignee, 'Delete task')).toHaveCount(0);
 
   const page = await open(owner, { path });
   await page.getByRole('button', { name: /^Drain/ }).click();
+  await button(page, 'Edit').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Not worth saving');
   await button(page, 'Delete task').click();
   await button(page.getByRole('dialog'), 'Delete task').click();

@@ -4,7 +4,7 @@ import { button } from './support/locators.js';
 test('the Team view shows who holds what, and changes several tasks at once @long', async ({ createTeam, open }) => {
   const { owner, ben, cat } = await createTeam({ ben: 'user', cat: 'user' });
   const { id } = await ben.post('/cases', { title: 'Pump room leak' });
-  await ben.post(`/cases/${id}/tasks`, { title: 'Drain' });
+  const drain = await ben.post(`/cases/${id}/tasks`, { title: 'Drain' });
   await ben.post(`/cases/${id}/tasks`, { title: 'Repair', urgent: true });
   await ben.post(`/cases/${id}/tasks`, { title: 'Isolate', assigneeMemberId: cat.id, dueDate: '2020-01-01' });
   const other = await owner.post('/cases', { title: 'Roof survey' });
@@ -17,22 +17,23 @@ test('the Team view shows who holds what, and changes several tasks at once @lon
   await expectAccessible(page);
 
   await button(page, '3 Unassigned').click();
-  await button(page, 'Select all').click();
+  await button(page, 'Select 2').click();
+  await expect(page.getByRole('checkbox', { name: 'Select Hire a ladder' })).toHaveCount(0);
   await expectAccessible(page);
-  await button(page, 'Reassign').click();
-  await button(dialog, 'Cat').click();
-  await expect(dialog).toContainText('1 task was not changed');
-  await expect(dialog).toContainText('The other 2 were changed.');
-  await expect(dialog).toContainText(/Hire a ladder.*Only the task's assignee or creator/);
-  await button(dialog, 'OK').click();
-  await button(page, 'Back').click();
+  await button(page, 'Reassign or move').click();
+  await button(dialog, 'Assignee: No change').click();
+  await page.getByRole('radio', { name: 'Cat' }).click();
+  await dialog.getByLabel('Due date', { exact: true }).fill('2031-07-20');
+  await button(dialog, 'Change 2 tasks').click();
+  await expect(page.getByRole('button', { name: /^(Drain|Repair) Cat.*20 Jul 2031/ })).toHaveCount(2);
+  await expect(page.getByText('2 tasks selected')).toBeVisible();
 
-  await button(page, 'Cat 3 open 1 overdue 1 urgent').click();
-  await page.getByRole('checkbox', { name: 'Select Isolate' }).click();
-  await button(page, 'Move date').click();
-  await dialog.getByLabel('Due date').fill('2031-07-20');
-  await button(dialog, 'Set the date').click();
-  await expect(page.getByText('1 task moved')).toBeVisible();
+  await ben.patch(`/tasks/${drain.id}`, { notes: 'Use the long hose', version: 2 });
+  await button(page, 'Undo').click();
+  await expect(dialog).toContainText(/1 task was not changed.*The other task was changed.*Drain/);
+  await button(dialog, 'OK').click();
+  await expect(page.getByRole('button', { name: /^Repair Unassigned/ })).toBeVisible();
+  await expect(page.getByText('1 task selected')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Urgent' }).click();
   await page.getByRole('checkbox', { name: 'Select Repair' }).click();
@@ -41,9 +42,9 @@ test('the Team view shows who holds what, and changes several tasks at once @lon
   await expect(page.getByText('No urgent tasks here')).toBeVisible();
 
   expect(await ben.get(`/cases/${id}/tasks`)).toMatchObject([
-    { assigneeMemberId: cat.id, status: 'todo' },
-    { assigneeMemberId: cat.id, status: 'done' },
-    { dueDate: '2031-07-20' },
+    { assigneeMemberId: cat.id, dueDate: '2031-07-20', status: 'todo' },
+    { assigneeMemberId: null, dueDate: null, status: 'done' },
+    { dueDate: '2020-01-01' },
   ]);
   expect(await owner.get(`/cases/${other.id}/tasks`)).toMatchObject([{ assigneeMemberId: null }]);
 });

@@ -28,6 +28,7 @@ test('Undo brings back a note, a task, a file and a case, though each reply is l
 
   await page.getByRole('tab', { name: /^Tasks/ }).click();
   await button(page, /^Close the valve/).click();
+  await button(page, 'Edit').click();
   await button(page, 'Delete task').click();
   await inDialog(page, 'Delete task').click();
   await undo('Task', button(page, /^Close the valve/));

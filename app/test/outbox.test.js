@@ -4,7 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { answer, caseWithChecklist } from '../../api/test/support/checklists';
 import { deviceStore } from '../src/services/device/deviceStore';
 import { editOf } from '../src/services/outbox/edits';
-import { archiveCase, createCase, deleteCase, restoreCase, updateCase } from '../src/services/outbox/kinds/cases';
+import { archiveCase, createCase, deleteCase, restoreCase, setCaseStatus, updateCase } from '../src/services/outbox/kinds/cases';
 import { answerItem } from '../src/services/outbox/kinds/checklists';
 import { createNote } from '../src/services/outbox/kinds/notes';
 import { changeTasks, createTask, setTaskStatus, updateTask } from '../src/services/outbox/kinds/tasks';
@@ -24,6 +24,18 @@ async function setUp() {
 }
 
 const answerOf = (item, caseId, value) => ({ ...editOf(item, { value }), caseId, subject: item.label, item });
+
+test('a case that was closed offline lists the task that Send all could no longer finish', async () => {
+  const { owner, tasks, read, device } = await setUp();
+  const closing = { ...editOf(await read(''), { status: 'closed' }), finish: { status: 'cancelled', tasks } };
+  await owner.patch(`/tasks/${tasks[1].id}`, { status: 'in_progress', version: 1 });
+  await device.setOnline(false);
+  await device.outbox.send(setCaseStatus, closing);
+  await device.setOnline(true);
+  expect(await device.outbox.sendAll()).toMatchObject([{ status: 'refused' }]);
+  expect(device.outbox.list()).toMatchObject([{ refusal: { message: expect.stringContaining('but not 1 of its tasks') } }]);
+  expect(await read('/tasks')).toMatchObject([{ status: 'cancelled' }, { status: 'in_progress' }]);
+});
 
 describe('a lost reply', () => {
   test('to a create, after which the assignee and the date are cleared, stores what the form shows', async () => {
@@ -47,6 +59,23 @@ describe('a lost reply', () => {
     link.faults = ['loseReply'];
     expect(await device.outbox.send(updateTask, editOf(tasks[1], { assigneeMemberId: owner.id }))).toMatchObject({ status: 'done' });
     expect(await read('/tasks')).toMatchObject([{ version: 3 }, { version: 2 }]);
+  });
+
+  test.each([
+    ['closing a case', ['loseReply']],
+    ['finishing its tasks with it', [null, 'loseReply']],
+  ])('to %s finishes the tasks that were seen, and no others', async (_step, faults) => {
+    const { owner, caseId, tasks, read, device } = await setUp();
+    await owner.patch(`/tasks/${tasks[1].id}`, { title: 'Top up', version: 1 });
+    await owner.post(`/cases/${caseId}/tasks`, { title: 'Added since' });
+    link.faults = faults;
+    const { tasksLeft } = await device.outbox.run(setCaseStatus, {
+      ...editOf(await read(''), { status: 'closed' }),
+      finish: { status: 'done', tasks },
+    });
+    expect(tasksLeft).toMatchObject([{ id: tasks[1].id }]);
+    expect(await read('/tasks')).toMatchObject([{ status: 'done', version: 2 }, { status: 'todo' }, { status: 'todo' }]);
+    expect(await read('')).toMatchObject({ status: 'closed', version: 2 });
   });
 
   test('to a bulk change leaves the part that was refused listed', async () => {

@@ -11,6 +11,12 @@ export function formatDate(value) {
 /** "Tue 20 Jul 2027" */
 export const formatFullDate = (value) => dayjs(value).format('ddd D MMM YYYY');
 
+/** A plain date as "Today", "Tomorrow" or "Tue 20 Jul". */
+export function formatDay(date, today) {
+  const named = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' }[dayjs(date).diff(today, 'day')];
+  return named ?? `${dayjs(date).format('ddd')} ${formatDate(date)}`;
+}
+
 /** "20 Jul, 14:05" */
 export const formatDateTime = (value) => `${formatDate(value)}, ${dayjs(value).format('HH:mm')}`;
 

@@ -20,8 +20,10 @@ import { useGoBack } from '../../utils/useGoBack';
 import MediaTab from '../Media/MediaTab';
 import TasksTab from '../Tasks/TasksTab';
 import UnsentMark from '../Unsent/UnsentMark';
+import CaseShortcuts from './CaseShortcuts';
 import { caseStatusLook } from './caseStatus';
 import InfoTab from './InfoTab';
+import PinnedBanner from './PinnedBanner';
 import { useCaseCommands } from './useCaseCommands';
 
 export default function CaseDetailScreen({ navigation, route }) {
@@ -48,7 +50,12 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
     { value: 'tasks', label: 'Tasks', count: openTaskCount && formatNumber(openTaskCount) },
   ];
   const tab = tabs.some(({ value }) => value === params.tab) ? params.tab : 'info';
-  const actions = <IconButton icon={mdiDotsVertical} label="More actions" tone="onBand" onPress={openMenu} />;
+  const actions = (
+    <>
+      <CaseShortcuts caseRecord={caseRecord} />
+      <IconButton icon={mdiDotsVertical} label="More actions" tone="onBand" onPress={openMenu} />
+    </>
+  );
   const header = (
     <>
       <StatusLine caseRecord={caseRecord} onChangeStatus={commands.status?.onPress} />
@@ -58,6 +65,7 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
   return (
     <Screen overline={refCode} title={title} archived={archived} onBack={onBack} actions={actions} header={header}>
       <Deferred>
+        {tab !== 'info' && <PinnedBanner caseId={caseRecord.id} />}
         {tab === 'info' && <InfoTab caseRecord={caseRecord} commands={commands} />}
         {tab === 'media' && <MediaTab caseRecord={caseRecord} />}
         {tab === 'tasks' && <TasksTab caseRecord={caseRecord} focusedTaskId={params.focus} navigation={navigation} />}

@@ -6,13 +6,14 @@ import { Inline, Stack } from '../../components/Layout';
 import Notice from '../../components/Notice';
 import ScrollBody from '../../components/ScrollBody';
 import Text from '../../components/Text';
-import Icon from '../../icons/Icon';
 import { useMemberName } from '../../queries/members';
 import { formatDateTime } from '../../utils/format';
 import ChecklistSummary from '../Checklists/ChecklistSummary';
 import NotesSection from '../Notes/NotesSection';
 import PinnedNote from '../Notes/PinnedNote';
 import ActivityLog from './ActivityLog';
+import Detail from './Detail';
+import LinkedText from './LinkedText';
 
 // About what two lines of a phone's header hold.
 const LONG_TITLE = 40;
@@ -29,11 +30,7 @@ export default function InfoTab({ caseRecord, commands: { edit, status, restore,
           </Notice>
         )}
         <PinnedNote caseRecord={caseRecord} />
-        {!!description && (
-          <Text variant="large" selectable>
-            {description}
-          </Text>
-        )}
+        {!!description && <LinkedText variant="large">{description}</LinkedText>}
         <Card style={{ gap: 12 }}>
           <Detail icon={mdiFormatTitle} label={labels.title} value={title.length > LONG_TITLE && title} />
           <Detail icon={mdiMapMarkerOutline} label={labels.locationText} value={locationText} />
@@ -50,21 +47,6 @@ export default function InfoTab({ caseRecord, commands: { edit, status, restore,
       <ActivityLog caseId={caseRecord.id} />
       <Commands commands={[archive, remove]} kind="text" />
     </ScrollBody>
-  );
-}
-
-function Detail({ icon, label, value }) {
-  if (!value) return null;
-  return (
-    <Inline gap={12}>
-      <Icon path={icon} size={22} tone="primary" />
-      <Stack grow gap={0}>
-        <Text variant="caption" tone="muted">
-          {label}
-        </Text>
-        <Text selectable>{value}</Text>
-      </Stack>
-    </Inline>
   );
 }
 

@@ -14,4 +14,7 @@ export const caseStatusLook = (status) => ({ label: CASE_STATUS_LABELS[status], 
 
 export const caseStatusOptions = UNARCHIVED_STATUSES.map((value) => ({ value, label: CASE_STATUS_LABELS[value], icon: LOOKS[value].icon }));
 
+/** Whether work in it has stopped, which whoever still holds one of its tasks should know. */
+export const isAtRest = ({ status }) => !['open', 'in_progress'].includes(status);
+
 export const hasUnfinishedWork = (caseRecord) => caseRecord.openTaskCount > 0 || caseRecord.unansweredRequiredCount > 0;

@@ -41,7 +41,8 @@ export function useCaseCommands(caseRecord, navigation) {
   const withStatus = (from, status) => ({ ...editOf(from, { status }), ...about });
 
   async function tell(sending) {
-    const { status, error } = await sending;
+    const { status, result, error } = await sending;
+    if (result && setCaseStatus.unmet(result)) toast(setCaseStatus.unmet(result));
     if (status === 'draft') toast('Kept as a draft. Changing a case needs a connection.');
     if (status === 'unknown') toast(NOT_KNOWN);
     if (status !== 'refused') return;
@@ -51,7 +52,7 @@ export function useCaseCommands(caseRecord, navigation) {
     toast(`${refCode} was just changed by someone else. Its status is ${CASE_STATUS_LABELS[error.current.status]}.`, reapply);
   }
 
-  const saveStatus = (from, status) => void tell(outbox.send(setCaseStatus, withStatus(from, status)));
+  const saveStatus = (from, status, finish) => void tell(outbox.send(setCaseStatus, { ...withStatus(from, status), finish }));
 
   function chooseStatus(from, status) {
     if (status === from.status) return;
@@ -90,7 +91,9 @@ export function useCaseCommands(caseRecord, navigation) {
     <>
       <Menu visible={dialog === 'menu'} title={refCode} items={Object.values(commands)} onClose={onClose} />
       <Menu visible={dialog === 'status'} title="Change status" items={statuses} onClose={onClose} />
-      {dialog === 'close' && <CloseCaseDialog caseRecord={caseRecord} onConfirm={() => saveStatus(caseRecord, 'closed')} onClose={onClose} />}
+      {dialog === 'close' && (
+        <CloseCaseDialog caseRecord={caseRecord} onConfirm={(finish) => saveStatus(caseRecord, 'closed', finish)} onClose={onClose} />
+      )}
       {dialog === 'archive' && (
         <ConfirmDialog
           title={`Archive ${refCode}?`}

@@ -21,7 +21,7 @@ export default function FindingTasks({ caseId, item, onCreate }) {
   return (
     <>
       {tasks.map(({ id, title, status, assigneeMemberId }) => (
-        <TaskLink key={id} role="link" onPress={() => navigation.navigate('TaskEditor', { caseId, taskId: id })}>
+        <TaskLink key={id} role="link" onPress={() => navigation.navigate('Task', { caseId, taskId: id }, { pop: true })}>
           <Icon path={status === 'done' ? mdiCheckCircle : mdiCheckboxBlankCircleOutline} tone={status === 'done' ? 'primary' : 'outline'} />
           <Stack grow gap={0}>
             <Text bold>{title}</Text>

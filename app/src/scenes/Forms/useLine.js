@@ -4,7 +4,10 @@ import { useEntry, useOutbox } from '../../queries/outbox';
 import { parse } from '../../services/outbox/attempt';
 import { keyOf } from '../../services/outbox/kinds';
 
-/** One field that makes one record after another. Its text is a draft in `input.slot`, and on `submit` it empties at once. */
+/**
+ * One field that makes one record after another. Its text is a draft in `input.slot`, and on `submit` it empties at once.
+ * `type(text, others)` may give the record's other values with it.
+ */
 export function useLine(write, name, input) {
   const outbox = useOutbox();
   const key = keyOf(write, input);
@@ -14,10 +17,11 @@ export function useLine(write, name, input) {
 
   return {
     text: entry?.input.values[name] ?? '',
+    values: entry?.input.values,
     error: error ?? entry?.refusal?.message,
-    type(text) {
+    type(text, others) {
       setError(null);
-      if (text) outbox.keep(write, { ...input, id: uuid(), values: { [name]: text } });
+      if (text) outbox.keep(write, { ...input, id: uuid(), values: { ...others, [name]: text } });
       else outbox.discard(outbox.find(key));
     },
     submit() {

@@ -9,19 +9,21 @@ import { openAppSettings, pickFiles, pickFromLibrary } from '../../platform/pick
 import { useUploadQueue } from '../../queries/uploads';
 import { takePhotoFor } from '../../services/uploads/pickRecovery';
 
+const CAMERA = {
+  label: 'Take a photo',
+  icon: mdiCameraOutline,
+  pick: takePhotoFor,
+  denied: { title: 'Camera access is off', why: 'Team Case needs the camera to take photos for this case. It uses it only when you take one.' },
+};
 const SOURCES = [
-  {
-    label: 'Take a photo',
-    icon: mdiCameraOutline,
-    pick: takePhotoFor,
-    denied: { title: 'Camera access is off', why: 'Team Case needs the camera to take photos for this case. It uses it only when you take one.' },
-  },
+  CAMERA,
   { label: 'Choose from photo library', icon: mdiImageMultipleOutline, pick: pickFromLibrary },
   { label: 'Choose a file', description: 'Documents and videos up to 50 MB', icon: mdiPaperclip, pick: pickFiles },
 ];
 
 /**
  * `chooseSource(links)` offers the camera, the library and files; `addFiles(files, links)` takes files that are at hand.
+ * `takePhoto(links)` goes straight to the camera, and resolves whether a photo was added.
  * `links` may name a `folderId`, `taskId` or `checklistItemId`. Render `sheets` once.
  */
 export function useAddMedia(caseRecord) {
@@ -31,14 +33,15 @@ export function useAddMedia(caseRecord) {
   const [denied, setDenied] = useState(null);
   const addFiles = (files, links) => queue.add(files, caseRecord, links);
 
-  async function pickFrom(source) {
+  async function pickFrom(source, links) {
     try {
-      const result = await source.pick({ memberId: queue.memberId, caseRecord, links: menu.links });
+      const result = await source.pick({ memberId: queue.memberId, caseRecord, links });
       if (result.denied) setDenied(source.denied);
-      else if (result.files.length) await addFiles(result.files, menu.links);
+      else if (result.files.length) return await addFiles(result.files, links);
     } catch (error) {
       toast(error.message);
     }
+    return false;
   }
 
   const sheets = (
@@ -47,13 +50,14 @@ export function useAddMedia(caseRecord) {
         visible={menu.visible}
         title={menu.title}
         onClose={() => setMenu({ ...menu, visible: false })}
-        items={SOURCES.map((source) => ({ ...source, onPress: () => pickFrom(source) }))}
+        items={SOURCES.map((source) => ({ ...source, onPress: () => pickFrom(source, menu.links) }))}
       />
       {denied && <AccessDenied {...denied} onClose={() => setDenied(null)} />}
     </>
   );
 
-  return { chooseSource: (links, title = 'Add photos or files') => setMenu({ visible: true, links, title }), addFiles, sheets };
+  const chooseSource = (links, title = 'Add photos or files') => setMenu({ visible: true, links, title });
+  return { chooseSource, takePhoto: (links) => pickFrom(CAMERA, links), addFiles, sheets };
 }
 
 function AccessDenied({ title, why, onClose }) {

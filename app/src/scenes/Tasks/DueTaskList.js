@@ -23,7 +23,7 @@ function withHeadings(tasks, today, hasMore) {
 const rowType = (row) => (row.group ? 'heading' : 'task');
 
 /** Open tasks across cases, grouped by when they are due. Tapping one opens its case. */
-export default function DueTaskList({ query, tasks = query.data, showAssignee, selectedIds, onTick, onSelect, ...list }) {
+export default function DueTaskList({ query, tasks = query.data, showAssignee, selectedIds, onTick, onSelect, maySelect, ...list }) {
   const navigation = useNavigation();
   const nameOf = useMemberName();
   const today = useToday();
@@ -43,11 +43,11 @@ export default function DueTaskList({ query, tasks = query.data, showAssignee, s
           marked={selectedIds?.has(item.id)}
           onPress={open}
           onTick={onTick}
-          onSelect={onSelect}
+          onSelect={maySelect?.(item) ? onSelect : undefined}
         />
       );
     },
-    [showAssignee, nameOf, today, selectedIds, open, onTick, onSelect]
+    [showAssignee, nameOf, today, selectedIds, open, onTick, onSelect, maySelect]
   );
   return <PagedList query={query} data={rows} getItemType={rowType} renderItem={renderRow} {...list} />;
 }

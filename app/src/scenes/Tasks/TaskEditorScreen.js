@@ -25,13 +25,10 @@ import { formatDateTime } from '../../utils/format';
 import { useGoBack } from '../../utils/useGoBack';
 import { useToday } from '../../utils/useToday';
 import { whyNot } from '../../utils/whyNot';
-import TaskFinding from '../Checklists/TaskFinding';
 import FormScreen from '../Forms/FormScreen';
 import { useDraftAddress } from '../Forms/useDraftAddress';
 import { useForm } from '../Forms/useForm';
 import { NOBODY, useMemberOptions } from '../Forms/useMemberOptions';
-import TaskMedia from '../Media/TaskMedia';
-import NotesSection from '../Notes/NotesSection';
 import { KEPT_IN_TRASH, useOfferUndo } from '../Trash/useRestore';
 
 const defaults = blankForm(TASK_FIELDS);
@@ -100,27 +97,20 @@ function TaskForm({ caseRecord, task, draftId, deleted, onBack, onDone }) {
   return (
     <FormScreen
       form={form}
-      title={task ? 'Task' : 'New task'}
+      title={task ? 'Edit task' : 'New task'}
       subtitle={`${refCode} ${caseRecord.title}`}
       archived={isArchived(caseRecord)}
       onBack={onBack}
       noteOn={can(member, 'addToCase', caseRecord) && { caseId, refCode, taskId: deleted ? undefined : task?.id }}
       notice={readOnly && <Notice>{news || `You cannot make changes here. ${refusal}`}</Notice>}>
       <TextField {...field('title')} wraps autoFocus={!task} placeholder="What needs doing?" enterKeyHint="done" />
-      <TextField {...field('notes')} optional multiline style={{ minHeight: 76 }} />
+      <TextField {...field('notes')} optional multiline placeholder="How to do it, and what to bring" style={{ minHeight: 76 }} />
       <SelectField {...field('assigneeMemberId')} options={assignees} />
       <DateField {...field('dueDate')} optional shortcuts={dueShortcuts(today)} />
       <ChoiceField {...field('status')} options={statusOptions} hint={task?.completedAt && `Completed ${formatDateTime(task.completedAt)}`} />
       <SwitchField {...field('urgent')} hint="Flags the task in every list." />
-      {task && !deleted && (
-        <>
-          {task.checklistItemId && <TaskFinding caseRecord={caseRecord} itemId={task.checklistItemId} />}
-          <TaskMedia caseRecord={caseRecord} taskId={task.id} />
-          <NotesSection caseRecord={caseRecord} taskId={task.id} />
-          {can(member, 'deleteTask', caseRecord, task) && (
-            <Button kind="dangerText" compact icon={mdiTrashCanOutline} label="Delete task" onPress={() => setDeleting(true)} />
-          )}
-        </>
+      {task && !deleted && can(member, 'deleteTask', caseRecord, task) && (
+        <Button kind="dangerText" compact icon={mdiTrashCanOutline} label="Delete task" onPress={() => setDeleting(true)} />
       )}
       {deleting && (
         <ConfirmDialog

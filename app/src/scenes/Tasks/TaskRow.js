@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { mdiCancel, mdiCircleHalfFull, mdiClockAlertOutline } from '@mdi/js';
+import { mdiClockAlertOutline, mdiMapMarkerOutline } from '@mdi/js';
 import { isOverdue } from '@teamcase/domain/dates';
-import { isOpenTask, TASK_STATUS_LABELS } from '@teamcase/domain/tasks';
+import { isOpenTask } from '@teamcase/domain/tasks';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Checkbox from '../../components/Checkbox';
@@ -10,11 +10,15 @@ import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import UrgentBadge from '../../components/UrgentBadge';
+import Icon from '../../icons/Icon';
 import { radii, sizes } from '../../utils/theme';
+import { caseStatusLook, isAtRest } from '../Cases/caseStatus';
 import UnsentMark from '../Unsent/UnsentMark';
 import DateBlock from './DateBlock';
+import { taskStatusLook } from './taskStatus';
 
-const STATUS_BADGES = { in_progress: { tone: 'primary', icon: mdiCircleHalfFull }, cancelled: { tone: 'muted', icon: mdiCancel } };
+// The row's box tells the other two.
+const BADGED_STATUSES = ['in_progress', 'cancelled'];
 
 /**
  * `assignee` is a name to show. The box on the right ticks the task with `onTick`, or selects it with `onSelect`.
@@ -29,7 +33,8 @@ function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSe
     unsent && unsent !== 'sending' && <UnsentMark key="unsent" state={unsent} />,
     overdue && !grouped && <Badge key="overdue" label="Overdue" icon={mdiClockAlertOutline} tone="danger" />,
     urgent && open && <UrgentBadge key="urgent" />,
-    STATUS_BADGES[status] && <Badge key="status" label={TASK_STATUS_LABELS[status]} {...STATUS_BADGES[status]} />,
+    BADGED_STATUSES.includes(status) && <Badge key="status" {...taskStatusLook(status)} />,
+    task.case && isAtRest(task.case) && <CaseBadge key="case" status={task.case.status} />,
   ].filter(Boolean);
 
   return (
@@ -52,6 +57,14 @@ function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSe
               {task.case.title}
             </Text>
           )}
+          {!!task.case?.locationText && (
+            <Inline gap={4}>
+              <Icon path={mdiMapMarkerOutline} size={16} tone="muted" />
+              <Text tone="muted" numberOfLines={1} style={{ flex: 1 }}>
+                {task.case.locationText}
+              </Text>
+            </Inline>
+          )}
           {badges.length > 0 && (
             <Inline wrap gap={6} style={{ marginTop: 4 }}>
               {badges}
@@ -66,6 +79,11 @@ function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSe
       </Stack>
     </Card>
   );
+}
+
+function CaseBadge({ status }) {
+  const { label, ...look } = caseStatusLook(status);
+  return <Badge {...look} label={`Case ${label.toLowerCase()}`} />;
 }
 
 function Box({ task, marked, onTick, onSelect }) {

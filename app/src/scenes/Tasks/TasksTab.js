@@ -46,8 +46,8 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
   useKeptInView(list, laidOut ? markedIndex : -1);
   useKeptInView(list, laidOut ? addedIndex : -1);
 
-  const edit = useCallback(
-    (task) => navigation.navigate('TaskEditor', task?.isNew ? { caseId, draftId: task.id } : { caseId, taskId: task?.id }),
+  const open = useCallback(
+    ({ id, isNew }) => (isNew ? navigation.navigate('TaskEditor', { caseId, draftId: id }) : navigation.navigate('Task', { caseId, taskId: id })),
     [navigation, caseId]
   );
   const pick = useCallback((task) => task.isNew || setMarkedId(task.id), []);
@@ -58,11 +58,11 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
         assignee={item.assigneeMemberId ? nameOf(item.assigneeMemberId) : 'Unassigned'}
         today={today}
         marked={item.id === markedId}
-        onPress={reordering ? pick : edit}
+        onPress={reordering ? pick : open}
         onTick={!reordering && can(member, 'editTask', caseRecord, item) ? tick : undefined}
       />
     ),
-    [nameOf, today, markedId, reordering, pick, edit, member, caseRecord, tick]
+    [nameOf, today, markedId, reordering, pick, open, member, caseRecord, tick]
   );
 
   function moveMarked(to) {
@@ -114,7 +114,7 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
           {reordering ? (
             <ReorderBar index={markedIndex} count={tasks.length} onMove={moveMarked} onDone={toggleReordering} />
           ) : (
-            <QuickEntry caseRecord={caseRecord} onOpenEditor={() => edit()} />
+            <QuickEntry caseRecord={caseRecord} onOpenEditor={() => navigation.navigate('TaskEditor', { caseId })} />
           )}
         </Footer>
       )}

@@ -1,4 +1,3 @@
-import { useCallback, useState } from 'react';
 import { mdiCheckAll } from '@mdi/js';
 import { MAX_TASKS_PER_BULK_CHANGE } from '@teamcase/domain/tasks';
 import Button from '../../components/Button';
@@ -15,6 +14,7 @@ import ExportButton from '../Sharing/ExportButton';
 import BulkActions from './BulkActions';
 import BulkResult from './BulkResult';
 import DueTaskList from './DueTaskList';
+import { useSelection } from './useSelection';
 
 const TITLES = { any: 'Team tasks', none: 'Unassigned' };
 const FILTERS = [
@@ -31,27 +31,15 @@ export default function TeamTasksScreen({ navigation, route }) {
   const goBack = useGoBack();
   const filters = { assignee, dueBefore: only === 'overdue' ? today : undefined, urgent: only === 'urgent' || undefined };
   const query = useOpenTasks(filters);
-  const [selectedIds, setSelectedIds] = useState(new Set());
-  const [result, setResult] = useState(null);
-
-  const tasks = query.data ?? [];
-  const selected = tasks.filter(({ id }) => selectedIds.has(id));
-  const select = (some) => setSelectedIds(new Set(some.map(({ id }) => id)));
-  const toggle = useCallback(({ id }) => setSelectedIds((ids) => new Set(ids.has(id) ? [...ids].filter((other) => other !== id) : [...ids, id])), []);
+  const selection = useSelection(query.data);
 
   function filterBy(next) {
-    select([]);
+    selection.clear();
     navigation.setParams({ only: next });
   }
 
-  // What was refused stays selected, ready for another try.
-  function finish(outcome) {
-    select(outcome.refused);
-    if (outcome.refused.length > 0) setResult(outcome);
-  }
-
-  const selectable = tasks.slice(0, MAX_TASKS_PER_BULK_CHANGE);
-  const selectsAll = !query.hasNextPage && selectable.length === tasks.length;
+  const selectable = selection.editable.slice(0, MAX_TASKS_PER_BULK_CHANGE);
+  const selectsAll = !query.hasNextPage && selectable.length === selection.tasks?.length;
   const header = (
     <Inline wrap spread gap={0} style={{ marginVertical: -6 }}>
       <Inline role="radiogroup" aria-label="Show" gap={6}>
@@ -59,12 +47,12 @@ export default function TeamTasksScreen({ navigation, route }) {
           <Chip key={filter.label} role="radio" label={filter.label} selected={filter.only === only} onPress={() => filterBy(filter.only)} />
         ))}
       </Inline>
-      {tasks.length > 0 && (
+      {selectable.length > 0 && (
         <Button
           kind="text"
           compact
           label={selectsAll ? 'Select all' : `Select ${selectable.length}`}
-          onPress={() => select(selectable)}
+          onPress={() => selection.select(selectable)}
           style={{ marginRight: -8 }}
         />
       )}
@@ -78,18 +66,20 @@ export default function TeamTasksScreen({ navigation, route }) {
       actions={<ExportButton kind="tasks" filters={filters} />}>
       <DueTaskList
         query={query}
+        tasks={selection.tasks}
         header={header}
-        showAssignee={assignee === 'any'}
-        selectedIds={selectedIds}
-        onSelect={toggle}
+        showAssignee={assignee === 'any' || selection.hasChanged}
+        selectedIds={selection.ids}
+        onSelect={selection.toggle}
+        maySelect={selection.mayEdit}
         empty={<EmptyState icon={mdiCheckAll} title={`No ${only ?? 'open'} tasks here`} />}
       />
-      {selected.length > 0 && (
+      {selection.selected.length > 0 && (
         <Footer>
-          <BulkActions tasks={selected} onClear={() => select([])} onChanged={finish} />
+          <BulkActions selection={selection} />
         </Footer>
       )}
-      {result && <BulkResult {...result} onClose={() => setResult(null)} />}
+      {selection.refusal && <BulkResult {...selection.refusal} />}
     </Screen>
   );
 }

@@ -8,6 +8,8 @@ import { startSender } from './sender';
 
 export const NOT_KNOWN = 'The server has not answered, so this may or may not have gone through. The app keeps asking.';
 const NEEDS_CONNECTION = { code: 'offline', message: 'This needs a connection.' };
+// Sent from the list of unsent work, where no screen of its own would tell of a part that was refused.
+const UNATTENDED = { unattended: true };
 const OFFLINE_STATES = { queue: 'waiting', draft: 'draft' };
 
 /** Drafts, and what a fault of the server held up. */
@@ -58,7 +60,7 @@ export async function openOutbox(memberId, confirmed) {
     return { ...(earlier ?? entries.next()), kind: kind.name, input: next, savedAt: Date.now() };
   }
 
-  async function submit(entry, strict = false) {
+  async function submit(entry, { strict = false, unattended = false } = {}) {
     const { offline } = kindOf(entry);
     if (!connection.isOnline() && entries.byId(entry.id)?.state !== 'sending') {
       // What has set out before is past being a draft: the server may hold it, and only asking again can tell.
@@ -68,7 +70,7 @@ export async function openOutbox(memberId, confirmed) {
       return { status: entry.sent ? 'unknown' : state === 'draft' ? 'draft' : 'queued' };
     }
     const outcome = new Promise((resolve) => waiters.set(entry.id, [...(waiters.get(entry.id) ?? []), resolve]));
-    entries.put({ ...entry, state: 'sending', strict, refusal: undefined, typing: false });
+    entries.put({ ...entry, state: 'sending', strict, unattended, refusal: undefined, typing: false });
     sender.wake(entry);
     return outcome;
   }
@@ -76,7 +78,7 @@ export async function openOutbox(memberId, confirmed) {
   /** Resolves the outcome, and never rejects. With `strict`, any newer version is a conflict, whichever fields it changed. */
   async function send(kind, input, { strict } = {}) {
     const entry = amended(kind, input);
-    return entry ? submit(entry, strict) : { status: 'done' };
+    return entry ? submit(entry, { strict }) : { status: 'done' };
   }
 
   return {
@@ -85,7 +87,7 @@ export async function openOutbox(memberId, confirmed) {
     find,
     send,
     discard,
-    retry: async ({ id }) => (entries.byId(id) ? submit(entries.byId(id)) : { status: 'discarded' }),
+    retry: async ({ id }) => (entries.byId(id) ? submit(entries.byId(id), UNATTENDED) : { status: 'discarded' }),
     close: sender.stop,
 
     /** Hears `(entry, outcome)` of every write, also of one that settles long after it was made. Returns stop. */
@@ -130,7 +132,7 @@ export async function openOutbox(memberId, confirmed) {
         entries
           .get()
           .filter(waitsForSendAll)
-          .map(({ id }) => submit(entries.byId(id)))
+          .map(({ id }) => submit(entries.byId(id), UNATTENDED))
       );
     },
 
@@ -138,7 +140,7 @@ export async function openOutbox(memberId, confirmed) {
     reapply(entry, values = pick(entry.input.values, Object.keys(entry.refusal.theirs)), { strict } = {}) {
       const { version, theirs } = entry.refusal;
       const input = { ...entry.input, version, values, base: fingerprintsOf(theirs, Object.keys(values)), before: entry.input.before && theirs };
-      return submit({ ...entry, input, sent: undefined }, strict);
+      return submit({ ...entry, input, sent: undefined }, { strict });
     },
 
     /** Puts another write in the place of one that cannot go where it was meant to. */

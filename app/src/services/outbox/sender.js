@@ -53,8 +53,11 @@ export function startSender({ memberId, entries, confirmed, report }) {
       if (rest) return entries.put({ ...latest, input: rest, sent: undefined });
     }
     // Nobody is waiting for this reply any more, so the part that was refused has to stay in sight.
-    const message = latest.state === 'waiting' && kindOf(entry).unmet?.(outcome.result);
-    if (message) return entries.put({ ...latest, state: 'refused', refusal: { message } });
+    const message = (latest.state === 'waiting' || latest.unattended) && kindOf(entry).unmet?.(outcome.result);
+    if (message) {
+      report(latest, { status: 'refused', error: { message } });
+      return entries.put({ ...latest, state: 'refused', refusal: { message } });
+    }
     report(latest, outcome);
     return entries.remove(latest);
   }

@@ -111,6 +111,7 @@ export function openUploadQueue(memberId) {
       const { refCode } = caseRecord;
       const notTaken = messages.flatMap((message, at) => (message ? { fileName: files[at].fileName ?? 'Unnamed file', message, refCode } : []));
       if (notTaken.length > 0) refused.set([...refused.get(), ...notTaken]);
+      return notTaken.length < files.length;
     },
 
     retry: (id) => amend(id, FRESH_START),

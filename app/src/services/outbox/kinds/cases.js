@@ -1,5 +1,7 @@
 import { CASE_FIELD_LABELS, CASE_STATUS_LABELS, createCaseSchema } from '@teamcase/domain/cases';
+import { TASK_FIELD_LABELS } from '@teamcase/domain/tasks';
 import { create, destroy, edit, unlessAlready } from '../requests';
+import { changeTasks } from './tasks';
 
 const pathOf = ({ id }) => `/cases/${id}`;
 const read = (attempt) => attempt.api.get(pathOf(attempt));
@@ -7,9 +9,42 @@ const editCase = (attempt) => edit(attempt, pathOf(attempt), { read: () => read(
 const show = ({ put }, record) => put.case(record);
 const form = { offline: 'draft', schema: createCaseSchema.omit({ id: true }), labels: CASE_FIELD_LABELS, show };
 
+function tasksOf({ values, finish, move }) {
+  const finished = (values.status === 'closed' && finish?.tasks) || [];
+  return { finished, moved: (values.ownerMemberId && move?.tasks.filter(({ id }) => !finished.some((task) => task.id === id))) || [] };
+}
+
+function tasksInWords(input) {
+  const { finished, moved } = tasksOf(input);
+  const clause = (verb, { length }) => (length > 0 ? `, and ${verb} ${length} of its tasks` : '');
+  return clause(input.finish?.status === 'done' ? 'complete' : 'cancel', finished) + clause('move', moved);
+}
+
+/**
+ * An edit that takes open tasks along: `finish: { status, tasks }` if it closes the case, and `move: { tasks }` if it changes the owner.
+ * It names the tasks as the person saw them, so one that was added or changed since is left alone. Its result says which in `tasksLeft`.
+ */
+const withTasks = {
+  async send(attempt) {
+    const { values, finish } = attempt;
+    const record = await editCase(attempt);
+    const { finished, moved } = tasksOf(attempt);
+    const change = async (tasks, changes) => (tasks.length > 0 ? (await changeTasks.send({ ...attempt, tasks, values: changes })).refused : []);
+    if (finished.length + moved.length === 0) return record;
+    const refused = [...(await change(finished, { status: finish?.status })), ...(await change(moved, { assigneeMemberId: values.ownerMemberId }))];
+    return { ...record, tasksLeft: refused.filter(({ code }) => code !== 'not_found') };
+  },
+  unmet: ({ tasksLeft }) => tasksLeft?.length > 0 && `The case was changed, but not ${tasksLeft.length} of its tasks. ${tasksLeft[0].message}`,
+  show({ put, refresh }, { tasksLeft, ...record }) {
+    put.case(record);
+    if (tasksLeft) refresh.cases([record.id]);
+  },
+};
+
 export const createCase = {
   ...form,
   name: 'createCase',
+  labels: { ...CASE_FIELD_LABELS, dueDate: TASK_FIELD_LABELS.dueDate },
   // One after the other, so that references follow the order in which the cases were written.
   lane: () => 'newCases',
   describe: () => 'New case',
@@ -19,21 +54,20 @@ export const createCase = {
 
 export const updateCase = {
   ...form,
+  ...withTasks,
   name: 'updateCase',
-  describe: () => 'Changes to the case',
+  describe: (input) => `Changes to the case${tasksInWords(input)}`,
   route: ({ id }) => ['CaseEditor', { caseId: id }],
   preview: ({ id }) => ({ of: 'case', id }),
-  send: editCase,
 };
 
 export const setCaseStatus = {
+  ...withTasks,
   name: 'setCaseStatus',
   offline: 'draft',
-  describe: ({ values }) => `Change the status to ${CASE_STATUS_LABELS[values.status]}`,
+  describe: (input) => `Change the status to ${CASE_STATUS_LABELS[input.values.status]}${tasksInWords(input)}`,
   route: ({ id }) => ['CaseDetail', { caseId: id }],
   preview: ({ id, values }) => ({ of: 'case', id, set: values }),
-  send: editCase,
-  show,
 };
 
 export const archiveCase = { name: 'archiveCase', describe: () => 'Archive the case', send: editCase, show };

@@ -3,7 +3,7 @@ import { create, destroy, edit } from '../requests';
 
 const pathOf = ({ id }) => `/notes/${id}`;
 const show = ({ put }, note) => put.note(note);
-const route = ({ caseId, taskId }) => (taskId ? ['TaskEditor', { caseId, taskId }] : ['CaseDetail', { caseId, tab: 'info' }]);
+const route = ({ caseId, taskId }) => (taskId ? ['Task', { caseId, taskId }] : ['CaseDetail', { caseId, tab: 'info' }]);
 const form = { schema: noteTextSchema, labels: { body: 'Note' }, route, show };
 
 export const createNote = {

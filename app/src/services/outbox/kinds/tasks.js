@@ -72,20 +72,21 @@ export const deleteTask = {
 
 const caseIdsOf = (tasks) => [...new Set(tasks.map(({ caseId }) => caseId))];
 
-/** Its input is `{ id, tasks: [{ id, caseId, version }], values }`, and its result `{ updated, refused }`. */
+/** Its input is `{ id, tasks: [{ id, caseId, version, changes? }], values }`, and its result `{ updated, refused }`. */
 export const changeTasks = {
   name: 'changeTasks',
   lane: () => 'bulk',
   labels: TASK_FIELD_LABELS,
   describe: ({ tasks }) => (tasks.length === 1 ? 'Change 1 task' : `Change ${tasks.length} tasks`),
   async send({ api, tasks, values, sent }) {
-    const result = await api.post('/tasks/bulk', { tasks: tasks.map(({ id, version }) => ({ id, version })), changes: values });
+    const result = await api.post('/tasks/bulk', { tasks: tasks.map(({ id, version, changes }) => ({ id, version, changes })), changes: values });
     if (!sent) return result;
     // A repeat is refused for the very tasks that the first try changed.
     const doubted = new Set(result.refused.filter(({ code }) => code !== 'not_found').map(({ id }) => id));
+    const isAsWanted = (task) => differing({ ...values, ...tasks.find(({ id }) => id === task.id).changes }, task).length === 0;
     const arrived = [];
     for (const caseId of caseIdsOf(tasks.filter(({ id }) => doubted.has(id)))) {
-      arrived.push(...(await tasksOf(api, caseId)).filter((task) => doubted.has(task.id) && differing(values, task).length === 0));
+      arrived.push(...(await tasksOf(api, caseId)).filter((task) => doubted.has(task.id) && isAsWanted(task)));
     }
     return { updated: [...result.updated, ...arrived], refused: result.refused.filter(({ id }) => !arrived.some((task) => task.id === id)) };
   },
