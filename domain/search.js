@@ -5,13 +5,16 @@ import { MEDIA_FIELDS } from './media.js';
 import { NOTE_FIELDS } from './notes.js';
 import { searchTexts } from './recordFields.js';
 import { beginningsOf, searchParts } from './searchWords.js';
+import { SUGGESTED_FIELDS } from './sites.js';
 import { TASK_FIELDS } from './tasks.js';
 import { fold } from './typedText.js';
 
 export const MATCH_LABELS = { case: 'case details', task: 'tasks', note: 'notes', media: 'photos and files', checklist: 'the checklist' };
 
-/** The server's index stores a source by its place here, so add new ones at the end. It has room for eight. */
 export const SOURCES = Object.keys(MATCH_LABELS);
+
+/** The fields that suggest earlier values are indexed again by themselves. The index stores a source by its place here, and has room for eight. */
+export const INDEXED_SOURCES = ['case', 'task', 'note', 'media', 'checklist', ...SUGGESTED_FIELDS];
 
 export const NO_TEXTS = { names: [], prose: [] };
 
@@ -25,9 +28,10 @@ export const SEARCH_TEXTS = {
   note: (note) => searchTexts(NOTE_FIELDS, note),
   media: (item) => (item.state === 'ready' ? searchTexts(MEDIA_FIELDS, item) : NO_TEXTS),
   checklist: (item) => ({ names: [], prose: answerSearchTexts(item) }),
+  ...Object.fromEntries(SUGGESTED_FIELDS.map((field) => [field, (record) => ({ names: [], prose: [record[field] ?? ''] })])),
 };
 
-export const sourceBit = (source) => 1 << SOURCES.indexOf(source);
+export const sourceBit = (source) => 1 << INDEXED_SOURCES.indexOf(source);
 export const sourcesIn = (bits) => SOURCES.filter((source) => bits & sourceBit(source));
 
 /** The number of the case that a search names: by a reference alone, in any spelling, or by one as it is printed among other words. */
@@ -39,6 +43,12 @@ export function referenceIn(typed) {
 export function holdsTerm(words, term) {
   const beginnings = beginningsOf(term);
   return words.some((word) => beginnings.some((beginning) => word.startsWith(beginning)));
+}
+
+/** Whether these results of `indexWords` match a whole search. */
+export function holdsSearch(words, typed) {
+  const parts = searchParts(typed);
+  return parts.length > 0 && parts.every((part) => part.some((terms) => terms.every((term) => holdsTerm(words, term))));
 }
 
 // "Holders" is an array with an element for each case: the bits of those of its sources that hold something, and 0 if none does.

@@ -9,6 +9,7 @@ import { MOST_UNREAD, NOTIFICATION_KINDS } from '@teamcase/domain/notifications'
 import { sealedNames } from '@teamcase/domain/recordFields';
 import { MATCH_LABELS } from '@teamcase/domain/search';
 import { SIGNATURE_STATES, SIGNER_ROLE_LABELS, statementSchema } from '@teamcase/domain/signatures';
+import { SITE_LIMITS } from '@teamcase/domain/sites';
 import { TASK_FIELDS, TASK_STATUSES } from '@teamcase/domain/tasks';
 import { TRASH_TYPE_LABELS } from '@teamcase/domain/trash';
 import * as z from 'zod';
@@ -292,3 +293,17 @@ export const TrashEntry = record('TrashEntry', {
 });
 
 export const Count = record('Count', { count });
+
+export const Suggestion = record('Suggestion', {
+  id: id.describe('Of the last case with this value.'),
+  locationText: text.nullable(),
+  externalRef: text.nullable(),
+});
+
+export const EarlierCase = record('EarlierCase', {
+  ...{ id, refCode: text, title: text, status: z.enum(CASE_STATUSES), createdAt: time, findingCount: count },
+  findings: z.array(z.object({ label: text, answer: text, remark: text })).describe(`The first ${SITE_LIMITS.findings}.`),
+  pinnedNote: z
+    .object({ body: text.describe(`Its first ${SITE_LIMITS.noteLength} characters.`), mentionedAs: z.record(z.string(), text) })
+    .nullable(),
+});

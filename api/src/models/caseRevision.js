@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
 import { beforeCommit, query, write } from '../db/scope.js';
 import { ownRows, sql } from '../db/sql.js';
+import { earlierAtSite } from './siteOrder.js';
 
 // Another release may show the same case with other fields.
 const { version } = createRequire(import.meta.url)('../../../package.json');
@@ -26,9 +27,14 @@ export const reviseCase = (caseId) => owed().due.add(caseId);
 /** Says that another statement of this transaction sets `revision = DEFAULT`. */
 export const noteRevised = (caseId) => owed().revised.add(caseId);
 
-/** A Map by id, of those that exist. */
+const OUTER_CASE = { siteId: sql`c."siteId"`, createdAt: sql`c."createdAt"`, refNumber: sql`c."refNumber"` };
+
+/** A Map by id, of those that exist. A case shows the earlier ones at its site, so their revisions count towards its own. */
 export async function revisionsOf(caseIds) {
-  const rows = await query(sql`SELECT id, revision FROM cases WHERE ${ownRows()} AND id = ANY(${`{${caseIds}}`})`);
+  const earlier = sql`SELECT revision FROM cases WHERE ${ownRows()} AND ${earlierAtSite(OUTER_CASE)}`;
+  const rows = await query(sql`
+    SELECT id, revision # (SELECT coalesce(bit_xor(revision), 0) FROM (${earlier}) earlier) AS revision
+    FROM cases c WHERE ${ownRows()} AND id = ANY(${`{${caseIds}}`})`);
   return new Map(rows.map(({ id, revision }) => [id, present(revision)]));
 }
 

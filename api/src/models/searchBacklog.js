@@ -14,7 +14,8 @@ export const caseIdOf = (record) => record.caseId ?? record.id;
  */
 export function updateSearch(source, before, after) {
   const [was, is] = [before, after].map((record) => (record ? SEARCH_TEXTS[source](record) : NO_TEXTS));
-  if (isDeepStrictEqual(was, is)) return;
+  // A text that moves from a case's location to its reference is found as before, but suggested differently.
+  if (isDeepStrictEqual(was, is) && before?.locationText === after?.locationText) return;
   write(sql`
     INSERT INTO search_backlog ("orgId", ${ENTRY})
     SELECT "orgId", true, "refNumber", ${source}, ${isDeepStrictEqual(was, NO_TEXTS) ? after.id : null}

@@ -25,7 +25,7 @@ function summarise(matches) {
   return { total, matchBits };
 }
 
-function newestOf(matches, most = Infinity) {
+export function newestOf(matches, most = Infinity) {
   const refNumbers = [];
   for (let at = matches.length - 1; at >= 0 && refNumbers.length < most; at -= 1) if (matches[at]) refNumbers.push(at);
   return { refNumbers };

@@ -1,6 +1,6 @@
 // The format of the search index. A shard is text with a line for each word: the word, then one private-use character, a posting, for
 // each case and source that holds it. A search is then a regular expression over a few kilobytes, and parses nothing.
-import { SOURCES } from '@teamcase/domain/search';
+import { INDEXED_SOURCES } from '@teamcase/domain/search';
 import { beginningsOf, lettersOf } from '@teamcase/domain/searchWords';
 
 const FIRST_POSTING = 0xe000;
@@ -24,20 +24,20 @@ export const blockOf = (refNumber) => Math.floor(refNumber / CASES_PER_BLOCK);
 export const keyOf = (word) => IDENTIFIER_KEY.exec(lettersOf(word))?.[0] ?? lettersOf(word).slice(0, KEY_LENGTH);
 
 const postingOf = ({ refNumber, source }) =>
-  String.fromCharCode(FIRST_POSTING + (refNumber % CASES_PER_BLOCK) * MOST_SOURCES + SOURCES.indexOf(source));
+  String.fromCharCode(FIRST_POSTING + (refNumber % CASES_PER_BLOCK) * MOST_SOURCES + INDEXED_SOURCES.indexOf(source));
 
-function mark(found, firstRefNumber, postings) {
+function mark(found, firstRefNumber, postings, wanted) {
   for (let at = 0; at < postings.length; at += 1) {
     const place = postings.charCodeAt(at) - FIRST_POSTING;
-    found[firstRefNumber + (place >> SOURCE_BITS)] |= 1 << (place % MOST_SOURCES);
+    found[firstRefNumber + (place >> SOURCE_BITS)] |= (1 << (place % MOST_SOURCES)) & wanted;
   }
 }
 
-/** Sets in `found`, which is indexed by reference, the bit of each source that holds the term. */
-export function markHolders(found, shards, term) {
+/** Sets in `found`, which is indexed by reference, the bit of each source that holds the term, if it is among those `wanted`. */
+export function markHolders(found, shards, term, wanted) {
   const line = new RegExp(`\n(?:${beginningsOf(term).join('|')})[^${POSTINGS}]*([^\n]+)`, 'g');
   for (const { block, text } of shards) {
-    for (let match = line.exec(text); match; match = line.exec(text)) mark(found, block * CASES_PER_BLOCK, match[1]);
+    for (let match = line.exec(text); match; match = line.exec(text)) mark(found, block * CASES_PER_BLOCK, match[1], wanted);
   }
 }
 
