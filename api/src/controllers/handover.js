@@ -1,4 +1,5 @@
 import { caseFilterSchema } from '@teamcase/domain/cases';
+import { reportSchema } from '@teamcase/domain/reports';
 import { audienceSchema } from '@teamcase/domain/sharing';
 import { taskFilterSchema } from '@teamcase/domain/tasks';
 import { REPORT_HEADERS } from '../http/pages.js';
@@ -7,7 +8,7 @@ import { route } from '../http/route.js';
 import { sendChunks, sendDownload } from '../http/streaming.js';
 import { signCsv, signReport, signZip } from '../services/handover/addresses.js';
 import { openCasesCsv, openTasksCsv } from '../services/handover/csv.js';
-import { openReport } from '../services/handover/report.js';
+import { openPdfReport, openReport } from '../services/handover/report.js';
 import { openZip } from '../services/handover/zip.js';
 
 const caseFilter = caseFilterSchema.omit({ sort: true });
@@ -16,11 +17,14 @@ const signed = (summary, query, produces) => ({ summary, query, produces, access
 export default [
   route(
     'GET /cases/:id/report-url',
-    { summary: "Get a signed address for a case's report", query: audienceSchema, reply: SignedAddress },
+    { summary: "Get a signed address for a case's report, as a page or a PDF", query: reportSchema, reply: SignedAddress },
     ({ params, query }) => signReport(params.id, query)
   ),
   route('GET /cases/:id/report', signed("A case's print-ready report", audienceSchema, 'text/html'), async ({ asMember, params, query, req, res }) =>
     sendChunks(req, res, REPORT_HEADERS, await openReport(asMember, params.id, query))
+  ),
+  route('GET /cases/:id/pdf', signed("A case's report as a PDF", audienceSchema, 'application/pdf'), async ({ asMember, params, query, req, res }) =>
+    sendDownload(req, res, await openPdfReport(asMember, params.id, query))
   ),
   route(
     'GET /cases/:id/zip-url',

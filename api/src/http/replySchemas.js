@@ -35,6 +35,8 @@ export const Tokens = record('Tokens', {
 
 export const Organisation = record('Organisation', { id, name: text, timeZone: text, ownerId: id.describe("A member's id."), createdAt: time });
 
+export const Logo = record('Logo', { id, url: text.describe('A PNG, as a data: address.'), width: z.int(), height: z.int() });
+
 export const Member = record('Member', {
   ...inOrganisation,
   userId: id.nullable().describe('Null once the person has deleted their account. Their `email` is then empty.'),

@@ -36,6 +36,7 @@ footer {
 }
 .typed {
   white-space: pre-wrap;
+  unicode-bidi: plaintext;
 }
 .column {
   max-width: 820px;
@@ -56,7 +57,17 @@ header {
   gap: 4px 16px;
   min-height: 48px;
 }
+.logo {
+  width: auto;
+  max-width: 10rem;
+  max-height: 3rem;
+  aspect-ratio: auto;
+  padding: 4px 8px;
+  border-radius: 8px;
+  background: white;
+}
 .overline {
+  flex: 1 1 10rem;
   padding: 8px 0;
   color: var(--onBandMuted);
   font-weight: 700;
@@ -212,16 +223,6 @@ td small {
 }
 .checklist td:first-child small {
   display: block;
-}
-.evidence {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, 5.2rem);
-  gap: 6px;
-  margin-top: 6px;
-}
-.evidence img {
-  object-fit: cover;
-  border-radius: 6px;
 }
 
 .note {

@@ -70,7 +70,8 @@
   h3 {
     break-after: avoid;
   }
-  tr,
+  tr:not(.more),
+  .signature,
   figure,
   .note,
   .files li,

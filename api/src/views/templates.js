@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { darkColors, lightColors } from '@teamcase/domain/palette';
 import Handlebars from 'handlebars';
 
@@ -11,12 +12,16 @@ const styles = `
 :root { ${asVariables(lightColors)} }
 @media screen and (prefers-color-scheme: dark) { :root { color-scheme: dark; ${asVariables(darkColors)} } }
 ${read('page.css')}
+${read('evidence.css')}
 ${read('print.css')}`;
 
 const handlebars = Handlebars.create();
 // Indenting a partial would also indent the lines of what people typed.
 const compile = (name) => handlebars.compile(read(`${name}.hbs`), { preventIndent: true });
-for (const name of ['head', 'tasks', 'checklist', 'notes', 'media', 'picture']) handlebars.registerPartial(name, compile(name));
+for (const file of readdirSync(new URL('parts', import.meta.url))) {
+  const name = path.basename(file, '.hbs');
+  handlebars.registerPartial(name, compile(`parts/${name}`));
+}
 
 function template(name) {
   const render = compile(name);

@@ -5,6 +5,7 @@ import { photo } from '../media/samples.js';
 import { caseWithChecklist } from '../support/checklists.js';
 import { createTeam } from '../support/people.js';
 import { MARKUP, sign } from '../support/signatures.js';
+import { textOfPdf } from '../support/pdfText.js';
 import { startTestServer } from '../support/testServer.js';
 import { unzip } from '../support/unzip.js';
 import { prepared, startUpload, upload } from '../support/uploads.js';
@@ -50,6 +51,8 @@ const OUTPUTS = {
   'shared page': { read: async ({ link }) => (await visit(link.url)).text },
   'preview of a link': { read: async ({ caseId }) => (await fetchSigned(owner, `/cases/${caseId}/link-preview-url?includeMedia=true`)).text },
   'HTML report': { read: async ({ caseId }) => (await forClient(caseId, 'report')).text },
+  PDF: { read: async ({ caseId }) => textOfPdf((await fetchSigned(owner, `/cases/${caseId}/report-url?audience=client&format=pdf`)).body) },
+  "ZIP's PDF": { read: async ({ caseId }) => textOfPdf((await zipOf(caseId)).get('report.pdf')) },
   "ZIP's report": { read: async ({ caseId }) => String((await zipOf(caseId)).get('report.html')) },
   "ZIP's data": { read: async ({ caseId }) => String((await zipOf(caseId)).get('case.json')) },
   "ZIP's files": { only: 'files', read: async ({ caseId }) => [...(await zipOf(caseId)).keys()].join() },

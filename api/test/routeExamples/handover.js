@@ -18,6 +18,7 @@ export default async function ({ owner, caseRecord }) {
     'GET /shared/:token/files/:id/:variant': { params: { token, id: randomUUID(), variant: 'thumbnail' } },
     'GET /cases/:id/report-url': forClient,
     'GET /cases/:id/report': forClient,
+    'GET /cases/:id/pdf': forClient,
     'GET /cases/:id/zip-url': forClient,
     'GET /cases/:id/zip': forClient,
     'GET /cases/csv-url': caseFilter,

@@ -9,11 +9,14 @@ const folder = () => `${BlobUtil.fs.dirs.CacheDir}/opened`;
 const LONGEST_NAME = 60;
 
 export const OPEN_LABEL = 'Open';
+export const SHARE_LABEL = 'Share';
 
 export const forgetOpenedFiles = () => discard(folder());
 
-/** Hands a file to the system's viewer, from which it can also be saved or shared. `download()` fetches it from `url`. */
-export async function openFile({ fileName, mimeType, download }) {
+const offer = (path, mimeType) => Share.open({ url: uriOf(path), type: mimeType, failOnCancel: false });
+
+/** The path of the downloaded file, under its own name. */
+async function fetchNamed({ fileName, download }) {
   const source = await download();
   await forgetOpenedFiles();
   // iOS reads the path as an address, which a question mark would end.
@@ -25,7 +28,16 @@ export async function openFile({ fileName, mimeType, download }) {
   } finally {
     await discard(source);
   }
+  return path;
+}
+
+/** Hands a file to the system's viewer, from which it can also be saved or shared. `download()` fetches it from `url`. */
+export async function openFile({ mimeType, ...file }) {
+  const path = await fetchNamed(file);
   const viewing = Platform.OS === 'ios' ? BlobUtil.ios.presentPreview(path) : BlobUtil.android.actionViewIntent(path, mimeType);
   // No app on the phone shows this type, but one may still take it.
-  await viewing.catch(() => Share.open({ url: uriOf(path), type: mimeType, failOnCancel: false }));
+  await viewing.catch(() => offer(path, mimeType));
 }
+
+/** Like `openFile`, for a file that is made to be sent: it goes straight to the share sheet. */
+export const shareFile = async (file) => offer(await fetchNamed(file), file.mimeType);

@@ -1,4 +1,5 @@
 export const OPEN_LABEL = 'Download';
+export const SHARE_LABEL = 'Download';
 
 export const forgetOpenedFiles = async () => {};
 
@@ -14,3 +15,5 @@ export async function openFile({ url, fileName, download }) {
   setTimeout(() => URL.revokeObjectURL(address), SAVED_WITHIN_MS);
   return save(address, fileName);
 }
+
+export const shareFile = openFile;

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useMutation } from '@tanstack/react-query';
-import { openReport, saveCsv, saveZip } from '../services/media/handover';
+import { openReport, saveCsv, savePdf, saveZip } from '../services/media/handover';
 
 /** A mutation over `start(transfer)`, with the `bytes` received so far. Leaving the screen cancels it. */
 function useDownload(start) {
@@ -22,6 +22,8 @@ function useDownload(start) {
 }
 
 export const useReport = (caseId, audience) => useMutation({ mutationFn: () => openReport(caseId, audience) });
+
+export const usePdf = (caseId, audience) => useDownload((transfer) => savePdf(caseId, audience, transfer));
 
 export const useZip = (caseId, audience) => useDownload((transfer) => saveZip(caseId, audience, transfer));
 

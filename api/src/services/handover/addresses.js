@@ -6,16 +6,20 @@ import { Case } from '../../models/case.js';
 import { Organisation } from '../../models/organisation.js';
 import { signAddress } from '../common/signedAddresses.js';
 
+const ofCase = (ending) => (refCode, audience) => `${refCode}${audience === 'team' ? '-internal' : ''}.${ending}`;
+
 export const fileNames = {
-  zip: (refCode, audience) => `${refCode}${audience === 'team' ? '-internal' : ''}.zip`,
+  zip: ofCase('zip'),
+  pdf: ofCase('pdf'),
   csv: (list, timeZone) => `${list}-${wallClock(timeZone).date}.csv`,
 };
 
 const signWithQuery = (path, query) => signAddress(Object.keys(query).length > 0 ? `${path}?${new URLSearchParams(query)}` : path);
 
-export async function signReport(caseId, query) {
-  await Case.get(caseId);
-  return signWithQuery(`/cases/${caseId}/report`, query);
+export async function signReport(caseId, { format, ...query }) {
+  const { refNumber } = await Case.get(caseId);
+  if (format === 'html') return signWithQuery(`/cases/${caseId}/report`, query);
+  return { ...signWithQuery(`/cases/${caseId}/pdf`, query), fileName: fileNames.pdf(formatRefCode(refNumber), query.audience) };
 }
 
 export async function signZip(caseId, query) {

@@ -17,6 +17,7 @@ import { listSignatures } from '../checklists/signatures.js';
 import { clientsCanDownload, openVariant, openVariantForClients } from '../media/downloads.js';
 import { listMembers } from '../team/members.js';
 import { allNotes } from '../cases/notes.js';
+import { readLogo } from './logo.js';
 
 const FORMAT_VERSION = 1;
 // Longer than a renderer may spend on one file.
@@ -130,7 +131,7 @@ export async function readDossier(caseId, options) {
     folders: folders.filter(({ id }) => usedFolderIds.has(id)).map((folder) => pick(folder, ['id', 'name'])),
     files: media.toReversed().map((item) => describeFile(item, reader, stored.get(item.id))),
   };
-  return { contents, stored, preparing: media.filter((item) => item.preparing).length };
+  return { contents, stored, logo: await readLogo(), preparing: media.filter((item) => item.preparing).length };
 }
 
 /** For what cannot be reloaded. It waits for the files that are being prepared, as long as that goes forward. Call it outside any scope. */

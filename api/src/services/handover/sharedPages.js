@@ -21,7 +21,7 @@ const throughLink = (token, work) =>
   });
 
 export async function renderSharedPage(token, { counts }) {
-  const [{ contents, stored }, { expiresAt }] = await throughLink(token, async (link) => {
+  const [{ contents, stored, logo }, { expiresAt }] = await throughLink(token, async (link) => {
     const dossier = await readDossier(link.caseId, { audience: 'client', includeMedia: link.includeMedia });
     if (counts) {
       countView(link.id);
@@ -32,7 +32,8 @@ export async function renderSharedPage(token, { counts }) {
   const address = (file, variant) => `/shared/${token}/files/${file.id}/${variant}`;
   return renderCasePage(contents, {
     expiresAt,
-    pictureOf: (file) => stored.get(file.id).thumbnail && address(file, 'thumbnail'),
+    logo,
+    pictureOf: (file, variant) => stored.get(file.id)[variant] && address(file, variant),
     linkTo: (file) => stored.get(file.id).download && address(file, file.kind === 'image' ? 'preview' : 'original'),
   });
 }

@@ -2,11 +2,13 @@ import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { describeActivity } from '@teamcase/domain/activity';
 import { ZipFile } from 'yazl';
+import { logFault } from '../../support/log.js';
 import { listActivity } from '../cases/activity.js';
 import { nullIfDamaged } from '../media/files.js';
 import { readFinishedDossier, readTeam } from './dossier.js';
 import { fileNames } from './addresses.js';
 import { pagesOf } from './pagesOf.js';
+import { writePdf } from './pdfReport.js';
 import { writeReport } from './report.js';
 import { createNamer } from './zipNames.js';
 
@@ -78,6 +80,18 @@ async function checked({ read, size }) {
   return size <= HELD_BYTES ? () => chunks : read;
 }
 
+/** The files matter most, so they are delivered even if the PDF cannot be made. */
+async function pdfEntry(dossier) {
+  try {
+    const pdf = await writePdf(dossier);
+    return { path: 'report.pdf', read: () => [pdf], compress: false };
+  } catch (error) {
+    const isTooLarge = error.code === 'report_too_large';
+    if (!isTooLarge) logFault("a ZIP's PDF", error);
+    return { path: 'NO PDF.txt', read: () => (isTooLarge ? error.message : 'The server could not make the PDF. report.html holds the same.') };
+  }
+}
+
 async function* entriesOf(asMember, caseId, dossier) {
   const { contents, stored } = dossier;
   const paths = placeFiles(dossier);
@@ -99,6 +113,7 @@ async function* entriesOf(asMember, caseId, dossier) {
   // These come last, so that they point only to files that are there.
   const files = contents.files.map((file) => ({ ...file, path: paths.get(file.id) ?? null }));
   const linkTo = ({ id }) => paths.get(id)?.split('/').map(encodeURIComponent).join('/');
+  yield await pdfEntry(dossier);
   yield { path: 'report.html', read: () => writeReport(dossier, { linkTo }) };
   yield { path: 'case.json', read: () => JSON.stringify({ ...contents, files }, null, 2) };
   if (contents.audience === 'team') yield { path: 'activity.json', read: () => writeActivity(asMember, caseId) };

@@ -1,17 +1,28 @@
-import { openFile } from '../../platform/opener';
+import { openFile, shareFile } from '../../platform/opener';
 import { openPage } from '../../platform/sharing';
 import { http } from '../network/http';
 import { download } from './downloads';
 
+// The server is silent while it makes a PDF.
+const MAKING_MS = 120_000;
+
 export const openReport = (caseId, audience) => openPage(async () => (await http.get(`/cases/${caseId}/report-url`, { audience })).url);
 
-async function save(addressPath, query, mimeType, transfer) {
+async function save(addressPath, query, mimeType, transfer, handOver = openFile) {
   const { url, fileName } = await http.get(addressPath, query, { signal: transfer.signal });
-  await openFile({ url: mimeType === 'application/zip' ? url : undefined, fileName, mimeType, download: () => download(url, transfer) });
+  await handOver({
+    url: mimeType === 'application/zip' ? url : undefined,
+    fileName,
+    mimeType,
+    download: () => download(url, { ...transfer, stallMs: MAKING_MS }),
+  });
 }
 
 /** `transfer` is `{ signal, onProgress(bytes) }`. A browser downloads a ZIP by itself, and shows its progress and failure. */
 export const saveZip = (caseId, audience, transfer) => save(`/cases/${caseId}/zip-url`, { audience }, 'application/zip', transfer);
+
+export const savePdf = (caseId, audience, transfer) =>
+  save(`/cases/${caseId}/report-url`, { audience, format: 'pdf' }, 'application/pdf', transfer, shareFile);
 
 /** `list` is 'cases' or 'tasks'. */
 export const saveCsv = (list, filters, transfer) => save(`/${list}/csv-url`, filters, 'text/csv', transfer);

@@ -5,16 +5,16 @@ const STALL_MS = 15_000;
 const LAST_BYTES_MS = 60_000;
 
 /** Runs `transfer({ signal, onProgress })` for as long as bytes keep moving. Rejects with a RequestError when they stop. */
-export async function whileMoving(transfer, { signal, bytesToSend, onProgress } = {}) {
+export async function whileMoving(transfer, { signal, bytesToSend, onProgress, stallMs = STALL_MS } = {}) {
   const controller = new AbortController();
   const abort = () => controller.abort();
-  let timer = setTimeout(abort, STALL_MS);
+  let timer = setTimeout(abort, stallMs);
   let settled = false;
 
   function noteProgress(bytes) {
     if (settled) return;
     clearTimeout(timer);
-    timer = setTimeout(abort, bytes >= bytesToSend ? LAST_BYTES_MS : STALL_MS);
+    timer = setTimeout(abort, bytes >= bytesToSend ? LAST_BYTES_MS : stallMs);
     onProgress?.(bytes);
   }
 
