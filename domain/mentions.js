@@ -32,10 +32,15 @@ export function mentionsIn(text, ...candidates) {
   return Object.fromEntries(found.map((part) => [part.memberId, part.text]));
 }
 
-/** A note's text with today's names. `nameOf` turns a member's id into their name. */
-export const noteText = ({ body, mentionedAs = {} }, nameOf) =>
-  splitAtMentions(body, Object.entries(mentionedAs))
-    .map(({ text, memberId }) => (memberId ? `@${nameOf(memberId) ?? text}` : text))
+/** A note's text in pieces, `{ text, memberId? }`, with today's names. `nameOf` turns a member's id into their name. */
+export const noteParts = ({ body, mentionedAs = {} }, nameOf) =>
+  splitAtMentions(body, Object.entries(mentionedAs)).map((part) =>
+    part.memberId ? { ...part, text: `@${nameOf(part.memberId) || part.text}` } : part
+  );
+
+export const noteText = (note, nameOf) =>
+  noteParts(note, nameOf)
+    .map(({ text }) => text)
     .join('');
 
 /** What to type for each active member, as `{ memberId: name }`. Namesakes are numbered in the order of `members`: "Sam", "Sam (2)". */

@@ -22,8 +22,8 @@ const mentionFields = {
   mentionedAs: z.record(z.string(), requiredText('Mentioned name', 300), 'Mentioned names must be an object.').optional(),
 };
 
-export const noteTextSchema = z.object({ body: NOTE_FIELDS.body.schema });
-export const createNoteSchema = noteTextSchema.extend({ id: clientId, taskId: uuid('Task').nullish(), writtenAt, ...mentionFields });
+export const noteTextSchema = z.object({ body: NOTE_FIELDS.body.schema, ...mentionFields });
+export const createNoteSchema = noteTextSchema.extend({ id: clientId, taskId: uuid('Task').nullish(), writtenAt });
 export const updateNoteSchema = changesSchema(NOTE_FIELDS).extend({ shared: flag(SHARED_LABEL).optional(), version, ...mentionFields });
 export const noteQuerySchema = z.object({ ...pageFields, taskId: uuid('Task').optional() });
 

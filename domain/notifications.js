@@ -39,6 +39,12 @@ export const markReadSchema = z
   .partial()
   .refine(({ ids, until }) => ids || until, { path: ['ids'], error: 'Give ids, or until.' });
 
+/** The rows as they stand once `ids`, and all up to the moment `until`, are read. */
+export function withRead(rows, { ids = [], until = '' }) {
+  const isMarked = ({ id, createdAt, readAt }) => !readAt && (ids.includes(id) || createdAt <= until);
+  return rows.map((row) => (isMarked(row) ? { ...row, readAt: new Date().toISOString() } : row));
+}
+
 export const deviceTokenSchema = z.object({ pushToken: requiredText('Push token', 4096), platform: oneOf('Platform', ['ios', 'android']) });
 
 /** The due date whose reminders are owed at this moment, or null before 09:00. */

@@ -38,7 +38,7 @@ test('Acceptance check 6: Task assignment', async ({ createTeam, open }) => {
   expect(await ben.get('/tasks?assignee=me')).toMatchObject([{ dueDate: addDays(wallClock('UTC').date, 1) }]);
   await expect.poll(() => assignmentsPosted(bensPage)).toEqual(['Ada assigned you “Close the valve”']);
   await bensPage.evaluate(() => window.posted[0].onclick());
-  await expect(bensPage.getByRole('heading', { name: 'Pump room leak' })).toBeVisible();
+  await expect(bensPage.getByRole('heading', { name: 'Close the valve' })).toBeVisible();
 });
 
 test('a closed app collects what it missed, and no tab or reload shows it twice @long', async ({ createTeam, open }) => {
@@ -63,7 +63,7 @@ test('a closed app collects what it missed, and no tab or reload shows it twice 
   expect(new Set(await inBothTabs()).size).toBe(3);
 });
 
-test('without permission the app shows it itself, and it opens a case in another organisation @long', async ({ createTeam, open }) => {
+test('without permission the app shows it itself, and of another organisation only the name @long', async ({ createTeam, open }) => {
   const { ben } = await createTeam({ ben: 'user' });
   const { owner } = await createTeam({}, { name: 'South Crew' });
   const invite = await owner.post('/invites', { email: ben.email, role: 'user' });
@@ -74,7 +74,11 @@ test('without permission the app shows it itself, and it opens a case in another
 
   await owner.post(`/cases/${id}/tasks`, { title: 'Bring the ladder', assigneeMemberId: inSouth.id });
   await page.reload();
-  const notice = page.getByRole('status').filter({ hasText: 'Olivia assigned you “Bring the ladder”' });
+  const notice = page.getByRole('status').filter({ hasText: 'Something new in South Crew' });
+  await expect(notice).toBeVisible();
+  await expect(page.getByText(/ladder|Roof|Olivia/)).toHaveCount(0);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(button(page, /^Switch organisation/)).toContainText('1 unread');
   await button(notice, 'Open').click();
-  await expect(page.getByRole('heading', { name: 'Roof survey' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Bring the ladder' })).toBeVisible();
 });

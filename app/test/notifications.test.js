@@ -30,14 +30,14 @@ async function openApp(person) {
   await screen.findByText('Pump room leak');
 }
 
-test('an assignment is posted at once, and tapping it opens the case', async () => {
+test('an assignment is posted at once, and tapping it opens the task', async () => {
   const { owner, ben, addTask } = await setUp();
   await openApp(ben);
   await addTask(owner, 'Close the valve');
   await until(() => centre.shown.length > 0);
   expect(centre.shown).toMatchObject([{ title: 'Olivia assigned you “Close the valve”', body: 'C-0001 Pump room leak' }]);
   await act(async () => centre.tap(centre.shown[0]));
-  await screen.findByRole('heading', { name: 'Pump room leak' });
+  await screen.findByRole('heading', { name: 'Close the valve' });
 });
 
 test('the schedule follows my tasks and my toggle, and ends when I sign out', async () => {
@@ -164,7 +164,7 @@ describe('PushGateway', () => {
 
   test('on Android, text stays text', async () => {
     runOnAndroid();
-    await pushGateway.post({ key: 'a', title: '<b>Nuts & bolts</b>', body: 'Plain', memberId: 'member', caseId: 'case' });
+    await pushGateway.post({ key: 'a', title: '<b>Nuts & bolts</b>', body: 'Plain', target: { memberId: 'member' } });
     expect(shownTitles()).toEqual(['&#60;b&#62;Nuts &#38; bolts&#60;/b&#62;']);
   });
 });

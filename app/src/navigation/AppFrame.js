@@ -7,6 +7,7 @@ import { StandingAction } from '../components/Screen';
 import { useStore } from '../queries/useStore';
 import CaseListScreen from '../scenes/Cases/CaseListScreen';
 import RefusedFiles from '../scenes/Media/RefusedFiles';
+import ReadOnOpening from '../scenes/Notifications/ReadOnOpening';
 import { useNotificationRouting } from '../scenes/Notifications/useNotificationRouting';
 import { openSection } from '../utils/openSection';
 import { unsentSheetOpen } from '../scenes/Unsent/showUnsent';
@@ -50,7 +51,13 @@ export default function AppFrame({ state, descriptors, children }) {
       <StatusBanner message={message} />
       <SafeAreaInsetsContext.Provider value={innerInsets}>
         <Panes style={desk && { marginLeft: insets.left }}>
-          {desk && <SideRail selected={withList ? 'Cases' : tab} onSelect={(screen) => openSection(navigation, screen)} />}
+          {desk && (
+            <SideRail
+              navigation={navigation}
+              selected={withList ? 'Cases' : top.name === 'Inbox' ? top.name : tab}
+              onSelect={(screen) => openSection(navigation, screen)}
+            />
+          )}
           {desk && (
             <ListPane role="region" aria-label="Case list" style={!withList && putAside}>
               <NavigationContext.Provider value={navigation}>
@@ -65,6 +72,7 @@ export default function AppFrame({ state, descriptors, children }) {
           </View>
         </Panes>
       </SafeAreaInsetsContext.Provider>
+      <ReadOnOpening route={top} />
       <RefusedFiles />
       {showingUnsent && <UnsentSheet navigation={navigation} onClose={hideUnsent} />}
     </Page>

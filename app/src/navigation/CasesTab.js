@@ -1,22 +1,12 @@
-import { mdiBriefcaseOutline } from '@mdi/js';
-import styled from 'styled-components/native';
-import { EmptyState } from '../components/States';
+import { useIsFocused } from '@react-navigation/native';
+import Screen from '../components/Screen';
 import CaseListScreen from '../scenes/Cases/CaseListScreen';
-import { color } from '../utils/theme';
+import Feed from '../scenes/Feed/Feed';
 import { useDesk } from './useDesk';
 
-/** On a desk the list has a pane of its own, and this is the place where a case opens. */
+/** On a desk the list has a pane of its own, and the team's feed fills the place where a case opens. */
 export default function CasesTab({ navigation }) {
-  if (!useDesk()) return <CaseListScreen navigation={navigation} />;
-  return (
-    <Vacant>
-      <EmptyState icon={mdiBriefcaseOutline} title="Choose a case" message="Its details, photos and tasks open here." />
-    </Vacant>
-  );
+  return useDesk() ? <FeedPane navigation={navigation} /> : <CaseListScreen navigation={navigation} />;
 }
 
-const Vacant = styled.View`
-  flex: 1;
-  justify-content: center;
-  background-color: ${color('card')};
-`;
+const FeedPane = ({ navigation }) => <Screen title="What happened">{useIsFocused() && <Feed navigation={navigation} />}</Screen>;

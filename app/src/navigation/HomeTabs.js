@@ -1,6 +1,9 @@
+import { useContext, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import styled from 'styled-components/native';
+import { StandingAction } from '../components/Screen';
+import Bell from '../scenes/Inbox/Bell';
 import { color } from '../utils/theme';
 import { tabs } from './routes';
 import ScreenHost from './ScreenHost';
@@ -13,19 +16,32 @@ const Tabs = createBottomTabNavigator();
 // A browser's Back retraces each step. Android's leads to the first tab, then out of the app.
 const backBehavior = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
-export default function HomeTabs({ route: home }) {
+export default function HomeTabs({ navigation, route: home }) {
   const buried = useBuried(home);
   const desk = useDesk();
+  const standing = useContext(StandingAction);
+  // On a desk the bell is in the side rail.
+  const withBell = useMemo(
+    () => (
+      <>
+        {standing}
+        {!desk && <Bell navigation={navigation} />}
+      </>
+    ),
+    [standing, desk, navigation]
+  );
   return (
-    <Tabs.Navigator
-      backBehavior={backBehavior}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => <ScreenHost frameFirst={route.name !== 'Cases'}>{!buried && children}</ScreenHost>}
-      tabBar={(props) => !desk && <TabBar {...props} />}>
-      {tabs.map(({ name, title, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} options={{ title }} />
-      ))}
-    </Tabs.Navigator>
+    <StandingAction value={withBell}>
+      <Tabs.Navigator
+        backBehavior={backBehavior}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => <ScreenHost frameFirst={route.name !== 'Cases'}>{!buried && children}</ScreenHost>}
+        tabBar={(props) => !desk && <TabBar {...props} />}>
+        {tabs.map(({ name, title, component }) => (
+          <Tabs.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+      </Tabs.Navigator>
+    </StandingAction>
   );
 }
 

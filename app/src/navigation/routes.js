@@ -3,6 +3,7 @@ import { linkingBase } from '../platform/addresses';
 import authScreens from '../scenes/Auth/screens';
 import caseScreens from '../scenes/Cases/screens';
 import checklistScreens from '../scenes/Checklists/screens';
+import inboxScreens from '../scenes/Inbox/screens';
 import mediaScreens from '../scenes/Media/screens';
 import settingsScreens from '../scenes/Settings/screens';
 import SettingsScreen from '../scenes/Settings/SettingsScreen';
@@ -21,7 +22,17 @@ export const tabs = [
   { name: 'Settings', title: 'Settings', icon: mdiCog, component: SettingsScreen, path: 'settings' },
 ];
 
-export const screens = [authScreens, caseScreens, taskScreens, mediaScreens, checklistScreens, sharingScreens, teamScreens, settingsScreens].flat();
+export const screens = [
+  authScreens,
+  caseScreens,
+  taskScreens,
+  mediaScreens,
+  checklistScreens,
+  sharingScreens,
+  teamScreens,
+  settingsScreens,
+  inboxScreens,
+].flat();
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 

@@ -24,11 +24,11 @@ notifee.onForegroundEvent(onEvent);
 // Android reads titles and bodies as HTML.
 const asText = (text) => (Platform.OS === 'android' ? text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`) : text);
 
-const toNotifee = ({ key, title, body, memberId, caseId, taskId }) => ({
+const toNotifee = ({ key, title, body, target }) => ({
   id: key,
   title: asText(title),
   body: asText(body),
-  data: { memberId, ...(caseId && { caseId }), ...(taskId && { taskId }) },
+  data: target,
   android: { channelId: CHANNEL.id, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
   ios: { sound: 'default' },
 });
@@ -51,7 +51,7 @@ export const pushGateway = {
     await notifee.requestPermission();
   },
 
-  /** `handler` gets `{ memberId, caseId?, taskId?, opened }`, where `opened` means a tap. Returns a function that stops it. */
+  /** `handler` gets the notification's `target` with `opened`, which means a tap. Returns a function that stops it. */
   onMessage(handler) {
     handleMessage = handler;
     if (waitingMessage) handler(waitingMessage);

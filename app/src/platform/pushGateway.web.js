@@ -20,14 +20,14 @@ export const pushGateway = {
   getPermission: async () => (isSupported ? PERMISSIONS[Notification.permission] : 'blocked'),
   askPermission: () => Notification.requestPermission(),
 
-  async post({ key, title, body, memberId, caseId, taskId }) {
+  async post({ key, title, body, target }) {
     const notification = new Notification(title, { body, tag: key, icon: '/app/icon-192.png' });
     shown.add(notification);
     notification.onclose = () => shown.delete(notification);
     notification.onclick = () => {
       window.focus();
       notification.close();
-      handleMessage?.({ memberId, caseId, taskId, opened: true });
+      handleMessage?.({ ...target, opened: true });
     };
   },
 

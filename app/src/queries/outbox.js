@@ -1,4 +1,5 @@
 import { useContext, useMemo, useSyncExternalStore } from 'react';
+import { isWork } from '../services/outbox/kinds';
 import { listWith, previewsOf, recordWith } from '../services/outbox/previews';
 import { WorkspaceContext } from './session';
 
@@ -6,7 +7,8 @@ export const useOutbox = () => useContext(WorkspaceContext).outbox;
 
 export function useUnsent() {
   const outbox = useOutbox();
-  return useSyncExternalStore(outbox.subscribe, outbox.list);
+  const entries = useSyncExternalStore(outbox.subscribe, outbox.list);
+  return useMemo(() => entries.filter(isWork), [entries]);
 }
 
 export function useEntry(key) {
@@ -17,11 +19,11 @@ export function useEntry(key) {
 /** A number, so that typing in a form redraws nothing that only counts. */
 export function useUnsentCount(matches) {
   const outbox = useOutbox();
-  return useSyncExternalStore(outbox.subscribe, () => outbox.list().filter(matches).length);
+  return useSyncExternalStore(outbox.subscribe, () => outbox.list().filter(isWork).filter(matches).length);
 }
 
 // Compared as text, so that a list is drawn again only when its own previews change.
-function usePreviews(type) {
+export function usePreviews(type) {
   const outbox = useOutbox();
   const text = useSyncExternalStore(outbox.subscribe, () => JSON.stringify(previewsOf(outbox.list(), type)));
   return useMemo(() => JSON.parse(text), [text]);

@@ -72,6 +72,12 @@ export async function createNote(member, caseId, { id = randomUUID(), taskId = n
   return presentNote(note);
 }
 
+/** A name that the text already held still means the same member, even if someone else is called so now. */
+function withAdded(kept, added) {
+  const isFree = ([, name]) => !Object.values(kept).includes(name);
+  return { ...Object.fromEntries(Object.entries(added).filter(isFree)), ...kept };
+}
+
 /** Outsiders only ever read words that were chosen for them, so anyone else's edit takes a note off the shared pages. */
 function sharerAfter(member, caseRecord, note, { body, shared }) {
   if (shared === false) return null;
@@ -91,7 +97,7 @@ export async function updateNote(member, noteId, { version, mentionedMemberIds, 
   const changes = diff(before, values);
   // Mentions change only with the text. Those that it still holds stay.
   const rewritten = changes.body && {
-    mentionedAs: { ...(await readMentions({ mentionedMemberIds, mentionedAs })), ...mentionsIn(body, before.mentionedAs) },
+    mentionedAs: withAdded(mentionsIn(body, before.mentionedAs), await readMentions({ mentionedMemberIds, mentionedAs })),
     editedAt: now(),
     editedBy: member.id,
     version: before.version + 1,

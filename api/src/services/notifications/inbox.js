@@ -8,6 +8,7 @@ import { countUnread, deleteNotificationsOlderThan, markRead, notificationsSince
 import { readPrefs, writePref } from '../../models/notificationPrefs.js';
 import { Organisation } from '../../models/organisation.js';
 import { pendingTasks } from '../../models/task.js';
+import { announce } from '../common/changes.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 import { announceNotifications } from './occasions.js';
 import { isStillNews, nameCase, presentNotification, withSubjects } from './subjects.js';
@@ -62,7 +63,7 @@ export const getPrefs = (member) => readPrefs(member.id);
 
 export function updatePrefs(member, changes) {
   for (const [pref, isOn] of Object.entries(changes)) writePref(member.id, pref, isOn);
-  announceNotifications(member.id);
+  announce({ type: 'notificationPrefs', id: member.id, onlyFor: member.id });
   return readPrefs(member.id);
 }
 

@@ -7,7 +7,7 @@ import { Column, Inline } from '../../components/Layout';
 import Icon from '../../icons/Icon';
 import { useCaseNotes } from '../../queries/notes';
 import { color, radii } from '../../utils/theme';
-import LinkedText from './LinkedText';
+import NoteText from '../Notes/NoteText';
 
 const FOLDED_LINES = 3;
 // What those lines are sure to hold on a small phone.
@@ -22,9 +22,7 @@ export default function PinnedBanner({ caseId, whole }) {
 
   const folds = !whole && (note.body.length > SHORT || note.body.includes('\n'));
   const text = (
-    <LinkedText variant={whole ? 'large' : 'body'} numberOfLines={folds && !unfolded ? FOLDED_LINES : undefined} style={padded}>
-      {note.body}
-    </LinkedText>
+    <NoteText note={note} variant={whole ? 'large' : 'body'} numberOfLines={folds && !unfolded ? FOLDED_LINES : undefined} style={padded} />
   );
   const banner = (
     <Frame role="note" aria-label="Pinned note" gap={10} style={!folds && { paddingRight: 14 }}>

@@ -24,12 +24,14 @@ export function useLine(write, name, input) {
       if (text) outbox.keep(write, { ...input, id: uuid(), values: { ...others, [name]: text } });
       else outbox.discard(outbox.find(key));
     },
+    /** Returns whether the text was taken. */
     submit() {
       const draft = outbox.find(key);
-      if (!draft) return;
+      if (!draft) return false;
       const { fields } = parse(write, draft.input);
       if (fields) setError(fields[name]);
       else outbox.sendFromSlot(draft);
+      return !fields;
     },
   };
 }

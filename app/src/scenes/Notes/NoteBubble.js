@@ -10,28 +10,27 @@ import Icon from '../../icons/Icon';
 import { formatWritten } from '../../utils/format';
 import { radii, sizes } from '../../utils/theme';
 import UnsentMark from '../Unsent/UnsentMark';
+import NoteText from './NoteText';
 
-/** `task` is the task that the note is on, where that needs saying. */
-export default function NoteBubble({ note, author, task, onOpenTask, onMore }) {
-  const { body, pinned, shared, createdAt, writtenAt, editedAt, unsent } = note;
+/** `editor` is whoever else last rewrote it, and `task` the task that it is on, where that needs saying. `sought` marks it out. */
+export default function NoteBubble({ note, author, editor, task, sought, onOpenTask, onMore }) {
+  const { pinned, shared, createdAt, writtenAt, editedAt, unsent } = note;
   return (
-    <Bubble role="article" aria-label={`Note by ${author}`} $pinned={pinned}>
+    <Bubble role="article" aria-label={`Note by ${author}`} aria-current={sought} $pinned={pinned} $sought={sought}>
       <Inline gap={10} style={{ minHeight: sizes.touch }}>
         <Avatar name={author} size={32} />
         <Stack grow gap={0}>
           <Text bold>{author}</Text>
           <Text variant="caption" tone="muted">
             {formatWritten(writtenAt, createdAt)}
-            {!!editedAt && ' · edited'}
+            {!!editedAt && (editor ? ` · edited by ${editor}` : ' · edited')}
           </Text>
         </Stack>
         {unsent && <UnsentMark state={unsent} queues />}
         {pinned && <Badge label="Pinned" icon={mdiPin} tone="warning" />}
         {onMore && <IconButton icon={mdiDotsHorizontal} tone="muted" label="Note actions" style={{ marginRight: -10 }} onPress={onMore} />}
       </Inline>
-      <Text variant="large" selectable>
-        {body}
-      </Text>
+      <NoteText note={note} variant="large" />
       {shared && (
         <Inline style={{ marginTop: 4 }}>
           <Badge label="On shared pages" icon={mdiEyeOutline} tone="info" />
@@ -55,6 +54,7 @@ const Bubble = styled.View`
   border-radius: ${radii.card}px;
   border-top-left-radius: 4px;
   background-color: ${({ theme, $pinned }) => theme.colors[$pinned ? 'warningSoft' : 'card']};
+  ${({ theme, $sought }) => $sought && `border: 2px solid ${theme.colors.primary};`}
 `;
 
 const TaskLink = styled(Touchable)`

@@ -7,6 +7,7 @@ import { useMember } from '../../queries/session';
 import { updateNote } from '../../services/outbox/kinds/notes';
 import FormFeedback from '../Forms/FormFeedback';
 import { useForm } from '../Forms/useForm';
+import { useMentionOffers } from './useMentionOffers';
 
 /** Closing it keeps what was typed as a draft. */
 export default function NoteEditor({ caseRecord, taskId, note, onClose }) {
@@ -18,6 +19,8 @@ export default function NoteEditor({ caseRecord, taskId, note, onClose }) {
     record: note,
     onSaved: onClose,
   });
+  const field = form.field('body');
+  const { inputProps, offers } = useMentionOffers(field.value ?? '', field.onChange);
   const footer = (
     <>
       <FormFeedback form={form} />
@@ -28,7 +31,8 @@ export default function NoteEditor({ caseRecord, taskId, note, onClose }) {
   const hint = note.shared && note.sharedBy !== member.id && 'Your edit takes this note off shared pages until it is marked again.';
   return (
     <Sheet title="Edit note" onClose={onClose} footer={footer}>
-      <TextField label="Note" multiline autoFocus limit={NOTE_LIMITS.body} hint={hint} {...form.field('body')} />
+      {offers}
+      <TextField label="Note" multiline autoFocus limit={NOTE_LIMITS.body} hint={hint} {...field} {...inputProps} />
     </Sheet>
   );
 }

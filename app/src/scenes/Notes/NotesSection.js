@@ -7,7 +7,7 @@ import Text from '../../components/Text';
 import { useCaseNotes } from '../../queries/notes';
 import { useMember } from '../../queries/session';
 import NoteComposer from './NoteComposer';
-import { useNoteBubbles } from './useNoteBubbles';
+import { useNoteBubbles, useSoughtNoteId } from './useNoteBubbles';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_NEXT = 25;
@@ -15,19 +15,21 @@ const SHOWN_NEXT = 25;
 /** A task's notes, or without `taskId` those of the case and all its tasks, but for the one that PinnedNote shows. */
 export default function NotesSection({ caseRecord, taskId }) {
   const query = useCaseNotes(caseRecord.id);
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
+  const soughtId = useSoughtNoteId();
+  const [asked, setAsked] = useState(SHOWN_AT_FIRST);
   const here = query.data?.filter((note) => (taskId ? note.taskId === taskId : !note.pinned)) ?? [];
   const notes = [...here.filter(({ isNew }) => isNew).reverse(), ...here.filter(({ isNew }) => !isNew)];
+  const limit = Math.max(asked, notes.findIndex(({ id }) => id === soughtId) + 1);
   const { bubble, dialogs } = useNoteBubbles(caseRecord, taskId, notes);
   const canAdd = can(useMember(), 'addToCase', caseRecord);
 
   return (
-    <Section title={taskId ? 'Team notes' : 'Notes'}>
+    <Section title={taskId ? 'Conversation' : 'Notes'}>
       {canAdd && <NoteComposer caseRecord={caseRecord} taskId={taskId} />}
       <QueryState query={query}>
         {notes.length === 0 && !canAdd && <Text tone="muted">{!taskId && query.data?.length ? 'Only the pinned note.' : 'No notes.'}</Text>}
         {notes.slice(0, limit).map(bubble)}
-        {notes.length > limit && <Button kind="text" compact label="Show older notes" onPress={() => setLimit(limit + SHOWN_NEXT)} />}
+        {notes.length > limit && <Button kind="text" compact label="Show older notes" onPress={() => setAsked(limit + SHOWN_NEXT)} />}
       </QueryState>
       {dialogs}
     </Section>

@@ -1,16 +1,18 @@
 import { useEffect } from 'react';
 import { useToast } from '../../components/Toast';
+import { useMarkRead } from '../../queries/inbox';
 import { useMember } from '../../queries/session';
 import { useStore } from '../../queries/useStore';
 import { inAppNotice } from '../../services/notifications/delivery';
 import { tappedNotification } from '../../services/notifications/notifications';
 import { session, switchMembership } from '../../services/session/session';
-import { openSection } from '../../utils/openSection';
+import { openNotification } from './openNotification';
 
-/** Shows the notifications that the system may not, and opens the case of one that is tapped. */
+/** Shows the notifications that the system may not, and opens what a tapped one is about. */
 export function useNotificationRouting(navigation) {
   const toast = useToast();
   const { id: memberId } = useMember();
+  const markRead = useMarkRead();
   const notice = useStore(inAppNotice);
   const tapped = useStore(tappedNotification);
 
@@ -18,7 +20,8 @@ export function useNotificationRouting(navigation) {
     if (!notice) return;
     const { notification, others } = notice;
     inAppNotice.set(null);
-    const open = { label: 'Open', onPress: () => tappedNotification.set(notification) };
+    const target = others > 0 ? { memberId: notification.target.memberId } : notification.target;
+    const open = { label: others > 0 ? 'Inbox' : 'Open', onPress: () => tappedNotification.set(target) };
     toast(`${notification.title}\n${others > 0 ? `and ${others} more` : notification.body}`, open, { unasked: true });
   }, [notice, toast]);
 
@@ -31,9 +34,9 @@ export function useNotificationRouting(navigation) {
       if (isMine && tapped.memberId !== memberId) return void switchMembership(tapped.memberId);
       tappedNotification.set(null);
       if (!isMine) return;
-      if (tapped.caseId) navigation.navigate('CaseDetail', { caseId: tapped.caseId, tab: tapped.taskId ? 'tasks' : 'info' });
-      else openSection(navigation, 'MyTasks');
+      if (tapped.id) markRead({ ids: [tapped.id] });
+      openNotification(navigation, tapped);
     });
     return () => clearTimeout(timer);
-  }, [tapped, memberId, navigation]);
+  }, [tapped, memberId, navigation, markRead]);
 }

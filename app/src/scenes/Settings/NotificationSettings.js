@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { mdiBellOffOutline } from '@mdi/js';
-import { NOTIFICATION_PREF_LABELS, NOTIFICATION_PREFS, REMINDER_TIME } from '@teamcase/domain/notifications';
+import { MAIL_AFTER_MINUTES, NOTIFICATION_PREF_LABELS, NOTIFICATION_PREFS, REMINDER_TIME } from '@teamcase/domain/notifications';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Notice from '../../components/Notice';
 import Section from '../../components/Section';
@@ -15,6 +16,9 @@ import { useOutbox } from '../../queries/outbox';
 import { changeNotificationPrefs } from '../../services/outbox/kinds/team';
 import { formatTimeZone } from './formatTimeZone';
 
+// The first ones are the most asked for. The rest would push everything else in Settings off the screen.
+const SHOWN_AT_FIRST = 3;
+
 export default function NotificationSettings() {
   const { organisation } = useMember();
   const online = useOnline();
@@ -22,11 +26,18 @@ export default function NotificationSettings() {
   const prefs = useNotificationPrefs();
   const outbox = useOutbox();
   const [error, setError] = useState(null);
+  const [showingAll, setShowingAll] = useState(false);
   const change = (values) => outbox.run(changeNotificationPrefs, { values }).then(() => setError(null), setError);
   const hints = {
     assignedToMe: 'When someone gives me a task',
     dueTomorrow: `At ${REMINDER_TIME} (${formatTimeZone(organisation.timeZone)}) the day before`,
     caseStatusChange: 'In the cases that are mine',
+    caseGivenToMe: 'When someone makes me its owner',
+    mentions: 'When a note has an @ and my name',
+    notes: 'On a case that I own, or a task that I hold',
+    findings: 'In a case that I own',
+    taskCompleted: 'One that I created for someone else',
+    mail: `Work and mentions, once unread for ${MAIL_AFTER_MINUTES} minutes`,
   };
 
   return (
@@ -40,7 +51,7 @@ export default function NotificationSettings() {
       )}
       <QueryState query={prefs}>
         <Card>
-          {NOTIFICATION_PREFS.map((name) => (
+          {NOTIFICATION_PREFS.slice(0, showingAll ? undefined : SHOWN_AT_FIRST).map((name) => (
             <SwitchField
               key={name}
               label={NOTIFICATION_PREF_LABELS[name]}
@@ -50,6 +61,7 @@ export default function NotificationSettings() {
               onChange={(isOn) => change({ [name]: isOn })}
             />
           ))}
+          {!showingAll && <Button kind="text" compact label="More notifications, and e-mail" onPress={() => setShowingAll(true)} />}
         </Card>
         {!online && <Text tone="muted">Changing these needs a connection.</Text>}
         {error && <Notice tone="danger">{error.message}</Notice>}

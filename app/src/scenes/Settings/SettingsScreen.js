@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { mdiCellphoneArrowDown, mdiClipboardListOutline, mdiDomain, mdiEmailOutline, mdiPlus, mdiSwapHorizontal, mdiTrashCanOutline } from '@mdi/js';
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { ROLE_LABELS } from '@teamcase/domain/members';
 import { can } from '@teamcase/domain/permissions';
 import Avatar from '../../components/Avatar';
@@ -9,9 +9,11 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Section from '../../components/Section';
+import { useUnreadElsewhere } from '../../queries/inbox';
 import { useMember, useSession } from '../../queries/session';
 import { reloadSessionQuietly, switchMembership } from '../../services/session/session';
 import { formatCount } from '../../utils/format';
+import { formatUnread } from '../Inbox/formatUnread';
 import { formatTimeZone } from './formatTimeZone';
 import NotificationSettings from './NotificationSettings';
 import SignOut from './SignOut';
@@ -61,16 +63,24 @@ export default function SettingsScreen({ navigation }) {
 
 function OrganisationSwitcher({ memberships, currentId }) {
   const [open, setOpen] = useState(false);
+  const unread = useUnreadElsewhere({ subscribed: useIsFocused() });
+  const inAll = Object.values(unread).reduce((sum, count) => sum + count, 0);
+  const withUnread = (text, count) => (count > 0 ? `${text} · ${formatUnread(count)} unread` : text);
   const items = memberships.map(({ id, role, organisation }) => ({
     value: id,
     label: organisation.name,
-    description: ROLE_LABELS[role],
+    description: withUnread(ROLE_LABELS[role], unread[id]),
     selected: id === currentId,
     onPress: () => switchMembership(id),
   }));
   return (
     <>
-      <Row icon={mdiSwapHorizontal} title="Switch organisation" subtitle={`You are in ${memberships.length}`} onPress={() => setOpen(true)} />
+      <Row
+        icon={mdiSwapHorizontal}
+        title="Switch organisation"
+        subtitle={withUnread(`You are in ${memberships.length}`, inAll)}
+        onPress={() => setOpen(true)}
+      />
       <Menu visible={open} title="Switch organisation" items={items} onClose={() => setOpen(false)} />
     </>
   );

@@ -20,8 +20,8 @@ async function postAll(notifications) {
   const posted = notifications.length > MOST_POSTED_AT_ONCE ? notifications.slice(0, MOST_POSTED_AT_ONCE - 1) : notifications;
   const rest = notifications.slice(posted.length);
   if (rest.length > 0) {
-    const [{ key, memberId }] = rest;
-    await pushGateway.post({ key, memberId, title: `${rest.length} more updates`, body: 'Open My Tasks to see what is waiting.' });
+    const [{ key, target }] = rest;
+    await pushGateway.post({ key, target: { memberId: target.memberId }, title: `${rest.length} more updates`, body: 'They are in your inbox.' });
   }
   // Oldest first, so that the newest ends up on top.
   for (const notification of [...posted].reverse()) await pushGateway.post(notification);
@@ -43,17 +43,22 @@ export const renewSchedule = () => void (renewedAt = Date.now());
 // iOS fires by the phone's clock, so a reminder is also set again when the phone's time zone has changed.
 const fingerprint = ({ at, title, body }) => JSON.stringify([at, title, body, new Date(at).getTimezoneOffset(), renewedAt]);
 
-/** `notifications` are all that the server lists, newest first, and `reminders` all that are to come, soonest first. */
+/** `notifications` come newest first. `reminders` are all that are to come, soonest first; without them, the schedule stands. */
 export async function deliver({ notifications, reminders }) {
   const [state, waiting, permission] = await Promise.all([load(), pushGateway.getScheduled(), pushGateway.getPermission()]);
   const isAllowed = permission === 'granted';
   // What was scheduled and no longer waits has been shown by the system, perhaps while the app was closed.
   const shown = new Set([...state.shown, ...Object.keys(state.scheduled).filter((key) => !waiting.includes(key))]);
-  const fresh = notifications.filter(({ key }) => !shown.has(key));
+  const fresh = notifications.filter(({ key, readAt }) => !readAt && !shown.has(key));
   const isStillToCome = ({ key }) => !shown.has(key) && !fresh.some((notification) => notification.key === key);
-  const wanted = isAllowed ? reminders.filter(isStillToCome).slice(0, MOST_SCHEDULED) : [];
+  const wanted = isAllowed && reminders ? reminders.filter(isStillToCome).slice(0, MOST_SCHEDULED) : [];
 
-  const kept = wanted.filter(({ key }) => waiting.includes(key));
+  const standing = reminders
+    ? wanted
+    : Object.keys(state.scheduled)
+        .map((key) => ({ key }))
+        .filter(isStillToCome);
+  const kept = standing.filter(({ key }) => waiting.includes(key));
   const scheduled = Object.fromEntries(kept.map(({ key }) => [key, state.scheduled[key] ?? '']));
   // Saved before cancelling: if the app dies in between, a cancelled reminder must not pass for one that was shown.
   await save(shown, scheduled);

@@ -1,11 +1,13 @@
 import pLimit from 'p-limit';
 import { AppState, Platform } from 'react-native';
+import { describeElsewhere } from '@teamcase/domain/notifications';
 import { pushGateway } from '../../platform/pushGateway';
 import { inTurnWithTabs } from '../../platform/tabWork';
 import { reportError } from '../crashReports/crashReports';
 import { createStore } from '../common/createStore';
 import { http, RequestError } from '../network/http';
 import { session } from '../session/session';
+import { followArrivals } from './arrivals';
 import { deliver, renewSchedule, withdrawAll } from './delivery';
 
 // My tasks often change several at a time.
@@ -13,7 +15,7 @@ const RESCHEDULE_PAUSE_MS = 2000;
 // The live connection covers only the open organisation.
 const OTHER_ORGANISATIONS_MS = 60_000;
 
-/** `{ memberId, caseId?, taskId? }` of the notification that was tapped, until the screens have followed it; or null. */
+/** The `target` of the notification that was tapped, until the screens have followed it; or null. */
 export const tappedNotification = createStore(null);
 
 /** See the gateway's `getPermission`. Null until it is known. */
@@ -24,9 +26,19 @@ const queue = pLimit(1);
 // A request that failed is made again at the next sync, and one follows each reconnection.
 const inTurn = (step) => queue(() => inTurnWithTabs('notifications', step)).catch((error) => error instanceof RequestError || reportError(error));
 
+const TARGET_FIELDS = ['id', 'type', 'caseId', 'taskId', 'noteId', 'checklistItemId'];
+
+/** With the `target` that a tap opens. What a case holds shows only while its own organisation is open. */
+const toAlert = (item, { id: memberId, organisation }) => ({
+  ...item,
+  ...(memberId !== session.get().member?.id && describeElsewhere(organisation.name, item.type ?? 'task_due')),
+  // A phone keeps only texts with a notification.
+  target: { memberId, ...Object.fromEntries(TARGET_FIELDS.filter((field) => item[field]).map((field) => [field, item[field]])) },
+});
+
 async function fetchForAll(path, memberships) {
-  const fetchFor = async (memberId) => (await http.get(path, undefined, { memberId })).map((item) => ({ ...item, memberId }));
-  return (await Promise.all(memberships.map(({ id }) => fetchFor(id)))).flat();
+  const fetchFor = async (member) => (await http.get(path, undefined, { memberId: member.id })).map((item) => toAlert(item, member));
+  return (await Promise.all(memberships.map(fetchFor))).flat();
 }
 
 let isSyncWaiting = false;
@@ -72,12 +84,17 @@ export function followNotifications({ member, queryClient, onLiveChanges }) {
     sync();
   };
   const reschedule = () => pushGateway.canSchedule && (pause ??= setTimeout(syncAfterPause, RESCHEDULE_PAUSE_MS));
+  // The inbox is fetched anyway, and only what it lacks, so alerts for the open organisation cost no request of their own.
+  const arrivals = followArrivals(queryClient, {
+    onStart: sync,
+    onArrival: (rows) => inTurn(() => session.get().member?.id === member.id && deliver({ notifications: rows.map((row) => toAlert(row, member)) })),
+  });
   registerDevice(member).catch(reportError);
   const polling = setInterval(() => session.get().memberships.length > 1 && sync(), OTHER_ORGANISATIONS_MS);
   const stopFollowing = onLiveChanges((changes) => {
     const types = changes.map(({ type }) => type);
-    if (types.includes('notification') || types.includes('resync')) sync();
-    else if (types.includes('organisation')) reschedule();
+    if (types.includes('resync')) arrivals.restart();
+    else if (types.includes('organisation') || types.includes('notificationPrefs')) reschedule();
   });
   // Reminders follow my own tasks, so the rest of the team's changes cost no request.
   const isMyTasks = ({ queryKey: [name, filters] }) => name === 'openTasks' && filters.assignee === 'me';
@@ -85,6 +102,7 @@ export function followNotifications({ member, queryClient, onLiveChanges }) {
     .getQueryCache()
     .subscribe(({ query, action }) => ['invalidate', 'success'].includes(action?.type) && isMyTasks(query) && reschedule());
   return () => {
+    arrivals.stop();
     stopFollowing();
     stopWatching();
     clearTimeout(pause);

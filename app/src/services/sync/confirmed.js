@@ -1,4 +1,5 @@
 import { itemsOf } from '@teamcase/domain/checklists';
+import { withRead } from '@teamcase/domain/notifications';
 import { ignore } from '../../utils/ignore';
 import { thumbnailsOf } from '../media/thumbnails';
 import { forgetCases } from './forgetCases';
@@ -92,6 +93,11 @@ export function confirmedReads(queryClient, memberId) {
     template(template) {
       putWhole('template', template.id, (shown) => newer(shown, template));
       outdate(keys.templates());
+    },
+    inboxRead(which, unread) {
+      updateLists(queryClient, keys.inbox(), (rows) => withRead(rows, which));
+      // Not through `editReads`: a count that is being fetched may already hold something newer.
+      queryClient.setQueryData(keys.unread(), unread);
     },
     notificationPrefs: (prefs) => putWhole('notificationPrefs', undefined, () => prefs),
   };

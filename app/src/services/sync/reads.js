@@ -12,6 +12,8 @@ function concernsTaskList({ assignee }, rows, { record, types, member }) {
   return types.includes('task') && (!!shown || assignee !== 'me' || record.openAssigneeMemberIds.includes(member.id));
 }
 
+const concernsInbox = (_query, rows, { record }) => rows.some(({ caseId, noteId }) => noteId && caseId === record.id);
+
 /**
  * All that the app reads. One entry makes a member's GET route a read that is saved on the device, follows live changes and fetches only
  * what differs: `useRead(name, argument)`. The argument is the route's `:id`, or else its query.
@@ -49,7 +51,11 @@ export const READS = {
   templates: { route: '/templates', watches: ['template'], ahead: true },
   template: { route: '/templates/:id', watches: ['template'] },
   trash: { route: '/trash', rows: PAGE, watches: ['trash', 'case'], saved: false, ofDeleted: true },
-  notificationPrefs: { route: '/notifications/prefs', watches: ['notification'] },
+  inbox: { route: '/inbox', rows: PAGE, watches: ['notification', 'trash', 'note', 'member'], concerns: concernsInbox, ahead: true },
+  unread: { route: '/inbox/unread', watches: ['notification', 'trash'], ahead: true },
+  // A saved list is kept fresh even while nobody looks at it, and everything changes this one.
+  feed: { route: '/activity', rows: 2 * PAGE, watches: ['activity'], saved: false },
+  notificationPrefs: { route: '/notifications/prefs', watches: ['notificationPrefs'] },
 };
 
 export const isOfCase = (name) => READS[name].route.startsWith('/cases/:id');

@@ -1,0 +1,3 @@
+import InboxScreen from './InboxScreen';
+
+export default [{ name: 'Inbox', component: InboxScreen, path: 'inbox', options: { title: 'Inbox' } }];
