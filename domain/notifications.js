@@ -68,7 +68,7 @@ export const reminderKey = ({ memberId, taskId, dueDate }) => `due/${memberId}/$
 
 function dayOf(dueDate, today) {
   if (dueDate === today) return 'today';
-  return !today || dueDate === addDays(today, 1) ? 'tomorrow' : formatPlainDate(dueDate);
+  return dueDate === addDays(today, 1) ? 'tomorrow' : formatPlainDate(dueDate);
 }
 
 const tasksIn = ({ task, count }) => (task ? `“${task.title}”` : `${count} tasks`);

@@ -90,6 +90,7 @@ test("a reminder goes out at 09:00 in the organisation's time, also for a task I
   setClock(nine);
   const reminder = await eventually(async () => (await owner.get('/notifications'))[0]);
   assert.deepEqual([reminder.title, reminder.key], ['Due tomorrow: Close the valve', upcoming.key]);
+  assert.equal(upcoming.title, reminder.title);
   assert.deepEqual(await remindedAt(nine + 24 * HOUR, owner), [['Due today: Close the valve']]);
   assert.deepEqual(await remindedAt(nine + 48 * HOUR, owner), [[]]);
 });

@@ -1,5 +1,5 @@
 import { NO_DUE_DATE } from '@teamcase/domain/cases';
-import { wallClock } from '@teamcase/domain/dates';
+import { addDays, wallClock } from '@teamcase/domain/dates';
 import { describeNotification, INBOX_DAYS, MOST_UNREAD, reminderKey, reminderMoment } from '@teamcase/domain/notifications';
 import { inAccounts, now } from '../../db/scope.js';
 import { Session } from '../../models/accounts.js';
@@ -55,7 +55,12 @@ export async function listUpcomingReminders(member) {
     at: reminderMoment(task.dueDate, timeZone),
     caseId: task.caseId,
     taskId: task.id,
-    ...describeNotification('task_due', { task, caseName: nameCase(cases.get(task.caseId)) }),
+    ...describeNotification('task_due', {
+      task,
+      dueDate: task.dueDate,
+      today: addDays(task.dueDate, -1),
+      caseName: nameCase(cases.get(task.caseId)),
+    }),
   }));
 }
 
