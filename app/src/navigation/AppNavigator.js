@@ -16,7 +16,7 @@ const documentTitle = { formatter: (options) => (options?.title ? `${options.tit
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 // Each record gets a screen of its own, so that what was typed for one never shows up under another. It gets only one:
 // a second copy of a form would go stale, and could then be saved over the first.
-const getId = ({ params }) => [params?.caseId, params?.taskId].join('/');
+const getId = ({ params }) => [params?.caseId, params?.taskId, params?.scheduleId].join('/');
 
 const renderFrame = (props) => <AppFrame {...props} />;
 const renderScreen = (props) => <StackScreen {...props} />;

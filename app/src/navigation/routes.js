@@ -5,6 +5,7 @@ import caseScreens from '../scenes/Cases/screens';
 import checklistScreens from '../scenes/Checklists/screens';
 import inboxScreens from '../scenes/Inbox/screens';
 import mediaScreens from '../scenes/Media/screens';
+import scheduleScreens from '../scenes/Schedules/screens';
 import settingsScreens from '../scenes/Settings/screens';
 import SettingsScreen from '../scenes/Settings/SettingsScreen';
 import sharingScreens from '../scenes/Sharing/screens';
@@ -26,6 +27,7 @@ export const screens = [
   authScreens,
   caseScreens,
   taskScreens,
+  scheduleScreens,
   mediaScreens,
   checklistScreens,
   sharingScreens,

@@ -8,19 +8,20 @@ import { useCaseList } from '../../queries/cases';
 
 const SHOWN = 20;
 
-/** Finds a case that can take files: the list leaves out those that are archived. */
-export default function CaseChooser({ title, exceptId, onChoose, onClose }) {
+/** Finds a case that is not archived, and that `accepts` takes. It closes on a choice, unless it `staysOpen`. `children` are further choices. */
+export default function CaseChooser({ title, exceptId, accepts = () => true, staysOpen, onChoose, onClose, children }) {
   const [q, setQ] = useState('');
   const { query } = useCaseList({ q, sort: 'updated' });
-  const cases = query.data?.filter(({ id }) => id !== exceptId).slice(0, SHOWN) ?? [];
+  const cases = query.data?.filter((found) => found.id !== exceptId && accepts(found)).slice(0, SHOWN) ?? [];
   const choose = (caseRecord) => {
-    onClose();
+    if (!staysOpen) onClose();
     onChoose(caseRecord);
   };
 
   return (
     <Sheet title={title} gap={10} onClose={onClose}>
       <SearchField label="Search cases" onSearch={setQ} />
+      {children}
       <QueryState query={query}>
         {cases.map((caseRecord) => (
           <Row key={caseRecord.id} title={caseRecord.title} subtitle={caseRecord.refCode} onPress={() => choose(caseRecord)} />

@@ -5,10 +5,10 @@ import PillTabs from '../../components/PillTabs';
 import Screen from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { useOpenTasks } from '../../queries/tasks';
+import TeamView from '../Planner/TeamView';
 import ExportButton from '../Sharing/ExportButton';
 import DueTaskList from './DueTaskList';
 import { useTick } from './useTick';
-import Workload from './Workload';
 
 const VIEWS = [
   { value: 'mine', label: 'Mine' },
@@ -28,7 +28,7 @@ export default function MyTasksScreen({ navigation, route }) {
       title="My Tasks"
       actions={actions}
       header={<PillTabs label="Whose tasks" options={VIEWS} value={view} onChange={(next) => navigation.setParams({ view: next })} />}>
-      {view === 'team' ? <Workload navigation={navigation} /> : <Mine />}
+      {view === 'team' ? <TeamView navigation={navigation} params={route.params} /> : <Mine />}
     </Screen>
   );
 }

@@ -10,33 +10,33 @@ import { QueryState } from '../../components/States';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
 import { useMembers } from '../../queries/members';
-import { useWorkload } from '../../queries/tasks';
 import { formatNumber } from '../../utils/format';
 import { useToday } from '../../utils/useToday';
+import { useLoads } from '../Planner/useLoads';
 
-const IDLE = { open: 0, overdue: 0, urgent: 0 };
-
-/** Who holds how much, busiest first. People with nothing are listed too: they are who work can go to. */
-export default function Workload({ navigation }) {
-  const query = useWorkload(useToday());
+/** Who holds how much, busiest first. People with nothing are listed too: they are who work can go to. `links` go under the totals. */
+export default function Workload({ navigation, above, links }) {
+  const { query, loadOf, totals } = useLoads(useToday());
   const { data: members = [] } = useMembers();
   if (!query.data) return <QueryState query={query} />;
 
-  const loads = new Map(query.data.map((load) => [load.assigneeMemberId, load]));
   const people = members
-    .filter(({ id, active }) => active || loads.has(id))
-    .map(({ id, displayName }) => ({ id, name: displayName, ...(loads.get(id) ?? IDLE) }))
+    .map(({ id, displayName, active }) => ({ id, name: displayName, active, ...loadOf(id) }))
+    .filter(({ active, open }) => active || open > 0)
     .sort((a, b) => b.open - a.open || a.name.localeCompare(b.name));
-  const total = (name) => query.data.reduce((sum, load) => sum + load[name], 0);
   const show = (assignee, only) => navigation.navigate('TeamTasks', { assignee, only });
 
   const header = (
-    <Stack gap={24}>
-      <Inline wrap gap={10} style={{ alignItems: 'stretch' }}>
-        <Total label="Unassigned" icon={mdiAccountQuestionOutline} tone="info" count={loads.get(null)?.open ?? 0} onPress={() => show('none')} />
-        <Total label="Overdue" icon={mdiClockAlertOutline} tone="danger" count={total('overdue')} onPress={() => show('any', 'overdue')} />
-        <Total label="Urgent" icon={mdiFlag} tone="warning" count={total('urgent')} onPress={() => show('any', 'urgent')} />
-      </Inline>
+    <Stack gap={20}>
+      {above}
+      <Stack>
+        <Inline wrap gap={10} style={{ alignItems: 'stretch' }}>
+          <Total label="Unassigned" icon={mdiAccountQuestionOutline} tone="info" count={totals.unassigned} onPress={() => show('none')} />
+          <Total label="Overdue" icon={mdiClockAlertOutline} tone="danger" count={totals.overdue} onPress={() => show('any', 'overdue')} />
+          <Total label="Urgent" icon={mdiFlag} tone="warning" count={totals.urgent} onPress={() => show('any', 'urgent')} />
+        </Inline>
+        {links}
+      </Stack>
       <Section title="By person" action={{ label: 'All open tasks', onPress: () => show('any') }} />
     </Stack>
   );

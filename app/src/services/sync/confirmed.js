@@ -8,6 +8,8 @@ import { editReads, newer, updateLists } from './lists';
 import { readOptions } from './readOptions';
 import { isOfCase } from './reads';
 
+const TASK_LISTS = [keys.openTasks(), keys.plannedTasks()];
+
 const without = (records, { id }) => records.filter((record) => record.id !== id);
 const merged = (records, changed) => records.map((record) => (record.id === changed.id ? newer(record, changed) : record));
 const holds = (records, { id }) => records.some((record) => record.id === id);
@@ -60,7 +62,7 @@ export function confirmedReads(queryClient, memberId) {
       outdateSummaries(record.id);
     },
     task(task) {
-      updateLists(queryClient, keys.openTasks(), (tasks) => merged(tasks, task));
+      for (const queryKey of TASK_LISTS) updateLists(queryClient, queryKey, (tasks) => merged(tasks, task));
       changePart('caseTasks', task.caseId, (tasks) => (holds(tasks, task) ? merged(tasks, task) : [...tasks, task]));
     },
     taskOrder: ({ id, caseId, afterTaskId }) => changePart('caseTasks', caseId, (tasks) => placeAfter(tasks, id, afterTaskId)),
@@ -90,6 +92,10 @@ export function confirmedReads(queryClient, memberId) {
     },
     folder: ({ caseId }) => outdate(keys.folders(caseId), keys.media(caseId)),
     shareLink: (link) => changePart('shareLinks', link.caseId, (links) => (holds(links, link) ? merged(links, link) : [link, ...links])),
+    schedule(schedule) {
+      putWhole('schedule', schedule.id, (shown) => newer(shown, schedule));
+      outdate(keys.schedules(), keys.comingWork());
+    },
     template(template) {
       putWhole('template', template.id, (shown) => newer(shown, template));
       outdate(keys.templates());
@@ -108,7 +114,7 @@ export function confirmedReads(queryClient, memberId) {
       queryClient.invalidateQueries({ predicate: sumsUpCases });
     },
     task(task) {
-      updateLists(queryClient, keys.openTasks(), (tasks) => without(tasks, task));
+      for (const queryKey of TASK_LISTS) updateLists(queryClient, queryKey, (tasks) => without(tasks, task));
       changePart('caseTasks', task.caseId, (tasks) => without(tasks, task));
     },
     note: (note) => changePart('notes', note.caseId, (notes) => without(notes, note)),

@@ -33,6 +33,11 @@ export const READS = {
   heldCases: { route: '/cases/for-offline', watches: ['case'] },
   openTasks: { route: '/tasks', rows: PAGE, watches: ['task', 'case'], concerns: concernsTaskList, ahead: { assignee: 'me' } },
   workload: { route: '/tasks/workload', watches: ['task'] },
+  plannedTasks: { route: '/planner/tasks', watches: ['task', 'case'], concerns: concernsTaskList },
+  comingWork: { route: '/planner/coming', watches: ['schedule'] },
+  schedules: { route: '/schedules', rows: PAGE, watches: ['schedule'] },
+  schedule: { route: '/schedules/:id', watches: ['schedule'] },
+  scheduleCases: { route: '/schedules/:id/cases', watches: ['schedule', 'case'], saved: false },
 
   // Its saved copy is the one among the held cases.
   case: { route: '/cases/:id', watches: ['case'], saved: false },

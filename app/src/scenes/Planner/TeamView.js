@@ -1,0 +1,56 @@
+import { mdiRepeat } from '@mdi/js';
+import { plainDate } from '@teamcase/domain/fields';
+import Button from '../../components/Button';
+import { Inline, Stack } from '../../components/Layout';
+import { useDesk } from '../../navigation/useDesk';
+import { useSchedules } from '../../queries/schedules';
+import { useToday } from '../../utils/useToday';
+import Workload from '../Tasks/Workload';
+import DayList from './DayList';
+import DayStrip from './DayStrip';
+import DeskPlanner from './DeskPlanner';
+import PartialWeekNote from './PartialWeekNote';
+import { useWeek } from './useWeek';
+import WeekSwitch from './WeekSwitch';
+
+const dateIn = (param) => plainDate('Date').safeParse(param).data;
+
+/** The pages that My Tasks → Team leads to, as `{ label, icon, onPress }`. A team without schedules is not shown their list. */
+function useTeamPages(navigation) {
+  const hasSchedules = useSchedules().data?.length > 0;
+  return [hasSchedules && { label: 'Repeating work', icon: mdiRepeat, onPress: () => navigation.navigate('Schedules') }].filter(Boolean);
+}
+
+/** The planner on a desk. On a phone, the workload under a strip of days. The route's `week` and `day` keep the place. */
+export default function TeamView({ navigation, params }) {
+  const today = useToday();
+  const pages = useTeamPages(navigation);
+  const day = dateIn(params.day);
+  const date = day ?? dateIn(params.week) ?? today;
+  if (!useDesk()) return <PhonePlanner navigation={navigation} date={date} day={day} today={today} pages={pages} />;
+
+  const list = (label, only) => ({ label, onPress: () => navigation.navigate('TeamTasks', { assignee: 'any', only }) });
+  const links = [list('All open tasks'), list('Urgent', 'urgent'), ...pages];
+  return <DeskPlanner date={date} links={links} onChangeDate={(week) => navigation.setParams({ week, day: undefined })} />;
+}
+
+function PhonePlanner({ navigation, date, day, today, pages }) {
+  const week = useWeek(date);
+  const { days, rows, isPartial } = week;
+  const strip = (
+    <Stack gap={2} style={{ marginTop: -10 }}>
+      <WeekSwitch days={days} today={today} onChange={(monday) => navigation.setParams({ week: monday, day: day && (monday ?? today) })} />
+      <DayStrip days={days} rows={rows} today={today} chosen={day} onChoose={(chosen) => navigation.setParams({ week: days[0], day: chosen })} />
+      {isPartial && <PartialWeekNote />}
+    </Stack>
+  );
+  if (day) return <DayList week={week} day={day} today={today} header={strip} />;
+  const links = pages.length > 0 && (
+    <Inline wrap>
+      {pages.map((page) => (
+        <Button key={page.label} kind="secondary" compact style={{ flexGrow: 1 }} {...page} />
+      ))}
+    </Inline>
+  );
+  return <Workload navigation={navigation} above={strip} links={links} />;
+}
