@@ -82,12 +82,16 @@ test('a dispatcher plans a week by mouse, keyboard and tap, and a colleague sees
   await button(dialog, 'Move').click();
   await expect(backlog(page)).toContainText('Nothing is overdue.');
 
-  await cell(page, 'Cat', 'Thu').getByRole('button', { name: /^Add a task/ }).click();
+  await cell(page, 'Cat', 'Thu')
+    .getByRole('button', { name: /^Add a task/ })
+    .click();
   await card(dialog, 'Pump room leak').click();
   await field(dialog, 'Title').fill('Hand back');
   await page.keyboard.press('Enter');
   await expect(card(cell(page, 'Cat', 'Thu'), 'Hand back')).toBeVisible();
-  await cell(page, 'Ben', 'Fri').getByRole('button', { name: /^Add a task/ }).click();
+  await cell(page, 'Ben', 'Fri')
+    .getByRole('button', { name: /^Add a task/ })
+    .click();
   await button(dialog, 'A new case').click();
   await field(dialog, 'Title').fill('Roof survey');
   await button(dialog, 'Add case').click();
@@ -114,7 +118,8 @@ test('a finger drags on a large tablet, and a phone plans by the day @long', asy
   const [start, end] = [await middleOf(card(tablet, 'Repair')), await middleOf(cell(tablet, 'Cat', 'Wed'))];
   await touch('touchStart', start);
   await expect(tablet.getByTestId('drop-outline')).toBeVisible();
-  for (const share of [0.1, 0.4, 0.7, 1]) await touch('touchMove', { x: start.x + (end.x - start.x) * share, y: start.y + (end.y - start.y) * share });
+  for (const share of [0.1, 0.4, 0.7, 1])
+    await touch('touchMove', { x: start.x + (end.x - start.x) * share, y: start.y + (end.y - start.y) * share });
   await touch('touchEnd');
   await expect.poll(async () => (await plan()).Repair).toEqual([cat.id, wednesday]);
 

@@ -13,7 +13,10 @@ export default function DragLayer({ dragging }) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       {aim && (
-        <View testID="drop-outline" style={[styles.outline, { left: aim.x, top: aim.y, width: aim.box.width, height: aim.box.height, borderColor: colors.primary }]} />
+        <View
+          testID="drop-outline"
+          style={[styles.outline, { left: aim.x, top: aim.y, width: aim.box.width, height: aim.box.height, borderColor: colors.primary }]}
+        />
       )}
       <Animated.View style={[styles.card, { backgroundColor: colors.primary, transform: dragging.position.getTranslateTransform() }]}>
         <Text variant="caption" bold tone="onPrimary" numberOfLines={2}>
