@@ -43,10 +43,11 @@ async function finishedVisit({ owner, ben, cat }) {
   const tasks = [
     { title: 'Send the report', assigneeMemberId: ben.id, dueDate: '2027-01-13', notes: 'As a PDF' },
     { title: 'Visit', assigneeMemberId: cat.id, dueDate: '2027-01-10', status: 'done', urgent: true },
-    { title: 'Tidy up' },
+    { title: 'Tidy up', internal: true },
     { title: 'Mend the gauge', checklistItemId: item.id },
   ];
   for (const task of tasks) await owner.post(`/cases/${id}/tasks`, task);
+  await owner.post(`/cases/${id}/folders`, { name: 'Costs', internal: true });
   await owner.post(`/cases/${id}/notes`, { body: 'All dry' });
   await owner.patch(`/cases/${id}`, { version: 1, status: 'closed' });
   return { id, fields };
@@ -65,7 +66,12 @@ async function assertFreshCopy({ owner, ben, cat }, copy, { fields }, date) {
   );
   assert.deepEqual(
     (await part('folders')).map(({ name }) => name),
-    ['Before', 'After']
+    ['Before', 'After', 'Costs']
+  );
+  const internal = [...(await part('folders')), ...(await part('tasks'))].filter((record) => record.internal);
+  assert.deepEqual(
+    internal.map(({ name, title }) => name ?? title),
+    ['Costs', 'Tidy up']
   );
   const [item] = (await part('checklist')).sections[0].items;
   assert.deepEqual([item.label, item.unit, item.max, item.value, item.answeredAt], ['Pressure', 'bar', 4, null, null]);

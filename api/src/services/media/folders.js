@@ -32,12 +32,18 @@ export async function listFolders(caseId) {
   return folders.map((folder) => withCount(folder, counts));
 }
 
-/** Gives a locked case those of these folders that it lacks, as a template does. The caller has checked permission. */
-export async function addFoldersByName(caseId, names) {
+/** Gives a locked case those of these folders that it lacks, each `{ name, internal? }`. The caller has checked permission. */
+export async function addFolders(caseId, wanted) {
   const folders = await foldersOfCase(caseId);
-  for (const name of names) if (!hasName(folders, name)) folders.push(appendFolder(caseId, folders, { name }));
+  for (const folder of wanted) if (!hasName(folders, folder.name)) folders.push(appendFolder(caseId, folders, folder));
   return folders;
 }
+
+export const addFoldersByName = (caseId, names) =>
+  addFolders(
+    caseId,
+    names.map((name) => ({ name }))
+  );
 
 export async function createFolder(member, caseId, fields) {
   const [caseRecord, earlier, folders] = await Promise.all([lockCase(caseId), findRepeat(Folder, fields.id, caseId), foldersOfCase(caseId)]);

@@ -15,13 +15,14 @@ import { lockCase, presentCase } from '../cases/caseAccess.js';
 import { createCase, standInOwner } from '../cases/cases.js';
 import { copyChecklist } from '../checklists/checklists.js';
 import { allowRows } from '../common/allowances.js';
-import { addFoldersByName } from '../media/folders.js';
+import { addFolders } from '../media/folders.js';
 import { addTasks } from '../tasks/tasks.js';
 import { isActiveMember } from '../team/members.js';
 
 const allBut = (fields, ...names) => Object.keys(fields).filter((name) => !names.includes(name));
 const COPIED_OF_CASE = allBut(CASE_FIELDS, 'status', 'ownerMemberId');
 const COPIED_OF_TASK = allBut(TASK_FIELDS, 'status', 'dueDate', 'assigneeMemberId');
+const COPIED_OF_FOLDER = ['name', 'internal'];
 const COPIED_OF_ITEM = ['type', 'required', 'label', 'unit', 'min', 'max', 'options'];
 
 const pick = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
@@ -54,7 +55,7 @@ export async function takeBlueprint(member, caseRecord) {
     dueInDays: task.dueDate && daysBetween(startDate, task.dueDate),
   }));
   return {
-    blueprint: { fields: pick(caseRecord, COPIED_OF_CASE), folders: folders.map(({ name }) => name), tasks, checklist },
+    blueprint: { fields: pick(caseRecord, COPIED_OF_CASE), folders: folders.map((folder) => pick(folder, COPIED_OF_FOLDER)), tasks, checklist },
     ownerMemberId: (await standInOwner(member, { ...caseRecord, status: 'open' })) ?? caseRecord.ownerMemberId,
     startDate,
   };
@@ -65,7 +66,7 @@ export async function buildCase(member, blueprint, date, fields) {
   await allowRows(blueprint);
   const caseRecord = await createCase(member, { ...blueprint.fields, ...fields });
   const tasks = blueprint.tasks.map(({ dueInDays, ...task }) => ({ ...task, dueDate: dueInDays === null ? null : shiftDate(date, dueInDays) }));
-  await addFoldersByName(caseRecord.id, blueprint.folders);
+  await addFolders(caseRecord.id, blueprint.folders);
   await addTasks(member, caseRecord, tasks);
   if (blueprint.checklist) copyChecklist(member, caseRecord.id, blueprint.checklist);
   return caseRecord;

@@ -11,6 +11,7 @@ import { formatDateTime } from '../../utils/format';
 import ChecklistSummary from '../Checklists/ChecklistSummary';
 import NotesSection from '../Notes/NotesSection';
 import PinnedNote from '../Notes/PinnedNote';
+import SeriesLink from '../Schedules/SeriesLink';
 import ActivityLog from './ActivityLog';
 import Detail from './Detail';
 import LinkedText from './LinkedText';
@@ -40,6 +41,7 @@ export default function InfoTab({ caseRecord, commands: { edit, status, restore,
             {`Created ${formatDateTime(createdAt)} by ${nameOf(createdBy)} · Updated ${formatDateTime(updatedAt)}`}
           </Text>
         </Card>
+        {!!caseRecord.scheduleId && <SeriesLink caseRecord={caseRecord} />}
         <Commands commands={[edit, status, restore]} kind="secondary" />
       </Stack>
       <ChecklistSummary caseRecord={caseRecord} />

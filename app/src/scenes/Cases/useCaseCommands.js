@@ -3,8 +3,10 @@ import {
   mdiArchiveArrowUpOutline,
   mdiArchiveOutline,
   mdiCellphoneArrowDown,
+  mdiContentCopy,
   mdiFileDocumentOutline,
   mdiPencilOutline,
+  mdiRepeat,
   mdiShareVariantOutline,
   mdiSwapHorizontal,
   mdiTrashCanOutline,
@@ -22,6 +24,7 @@ import { keyOf } from '../../services/outbox/kinds';
 import { archiveCase, deleteCase, restoreCase, setCaseStatus } from '../../services/outbox/kinds/cases';
 import { NOT_KNOWN } from '../../services/outbox/outbox';
 import KeepCaseDialog from '../Offline/KeepCaseDialog';
+import DuplicateDialog from '../Schedules/DuplicateDialog';
 import { useOfferUndo } from '../Trash/useRestore';
 import { caseStatusOptions, hasUnfinishedWork } from './caseStatus';
 import CloseCaseDialog from './CloseCaseDialog';
@@ -76,6 +79,8 @@ export function useCaseCommands(caseRecord, navigation) {
     share: may('manageShareLinks') && { label: 'Share', icon: mdiShareVariantOutline, onPress: go('ShareLinks') },
     report: { label: 'Report and export', icon: mdiFileDocumentOutline, onPress: go('Handover') },
     keep: { label: isKept ? 'Stop keeping on this device' : 'Keep on this device', icon: mdiCellphoneArrowDown, onPress: ask('keep') },
+    duplicate: { label: 'Duplicate', icon: mdiContentCopy, onPress: ask('duplicate') },
+    repeat: may('repeatCase') && { label: 'Repeat', icon: mdiRepeat, onPress: go('ScheduleEditor') },
     archive: may('archiveCase') && { label: 'Archive', icon: mdiArchiveOutline, onPress: ask('archive') },
     restore: isArchived(caseRecord) && may('restoreCase') && { label: 'Restore', icon: mdiArchiveArrowUpOutline, onPress: restore },
     remove: may('deleteCase') && { label: 'Delete case', icon: mdiTrashCanOutline, danger: true, onPress: ask('delete') },
@@ -104,6 +109,7 @@ export function useCaseCommands(caseRecord, navigation) {
         />
       )}
       {dialog === 'keep' && <KeepCaseDialog caseRecord={caseRecord} onClose={onClose} />}
+      {dialog === 'duplicate' && <DuplicateDialog caseRecord={caseRecord} navigation={navigation} onClose={onClose} />}
       {dialog === 'delete' && <DeleteCaseDialog caseRecord={caseRecord} onConfirm={remove} onClose={onClose} />}
     </>
   );

@@ -21,7 +21,7 @@ export function usePlanning(days) {
 
   const actions = useMemo(() => {
     const mayMove = (task) => can(member, 'editTask', task.case, task);
-    const open = ({ caseId, id }) => navigation.navigate('CaseDetail', { caseId, tab: 'tasks', focus: id });
+    const open = ({ caseId, id }) => navigation.navigate('Task', { caseId, taskId: id });
     return {
       mayMove,
       open,

@@ -6,11 +6,10 @@ import { useSchedule } from '../../queries/schedules';
 import { formatDate } from '../../utils/format';
 import { rhythmText } from './scheduleText';
 
-/** Leads from a case to its series, if it has one. */
+/** Leads from a case to its series. */
 export default function SeriesLink({ caseRecord: { scheduleId, occurrenceDate } }) {
   const navigation = useNavigation();
-  const { data: schedule } = useSchedule(scheduleId ?? undefined);
-  if (!scheduleId) return null;
+  const { data: schedule } = useSchedule(scheduleId);
   const next = schedule && (schedule.nextDate ? `Next on ${formatDate(schedule.nextDate)}` : SCHEDULE_STATE_LABELS[schedule.state]);
   return (
     <Row
