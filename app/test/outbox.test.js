@@ -62,6 +62,20 @@ describe('a lost reply', () => {
   });
 
   test.each([
+    ['moved', '2031-07-20'],
+    ['added', null],
+  ])('to a new case, after which its date is %s, leaves one task on the day that the form shows', async (_how, firstDate) => {
+    const { owner, device } = await setUp();
+    const id = uuid();
+    const input = (dueDate) => ({ id, values: { title: 'Boiler service', dueDate } });
+    link.faults = ['loseReply', 'loseReply'];
+    expect(await device.outbox.send(createCase, input(firstDate))).toMatchObject({ status: 'unknown' });
+    link.faults = [null, 'loseReply'];
+    expect(await device.outbox.send(createCase, input('2031-08-01'))).toMatchObject({ status: 'done', result: { nextDueDate: '2031-08-01' } });
+    expect(await owner.get(`/cases/${id}/tasks`)).toMatchObject([{ title: 'Boiler service', dueDate: '2031-08-01' }]);
+  });
+
+  test.each([
     ['closing a case', ['loseReply']],
     ['finishing its tasks with it', [null, 'loseReply']],
   ])('to %s finishes the tasks that were seen, and no others', async (_step, faults) => {

@@ -1,5 +1,7 @@
+import { v5 as nameToId } from 'uuid';
 import { CASE_FIELD_LABELS, CASE_STATUS_LABELS, createCaseSchema } from '@teamcase/domain/cases';
-import { TASK_FIELD_LABELS } from '@teamcase/domain/tasks';
+import { firstTaskOf, TASK_FIELD_LABELS } from '@teamcase/domain/tasks';
+import { fingerprint } from '../edits';
 import { create, destroy, edit, unlessAlready } from '../requests';
 import { changeTasks } from './tasks';
 
@@ -41,6 +43,19 @@ const withTasks = {
   },
 };
 
+/** An earlier try may have made the case with another date, which its first task then holds. Resolves whether that may be so. */
+async function redate({ api, values: { dueDate }, sent }, record) {
+  if (!sent?.dueDate?.some((mark) => mark !== fingerprint(dueDate))) return false;
+  const tasksPath = `${pathOf(record)}/tasks`;
+  const [first] = await api.get(tasksPath);
+  const isFirstTask = first?.dueDate && [fingerprint(dueDate), ...sent.dueDate].includes(fingerprint(first.dueDate));
+  if (isFirstTask && first.version === 1) await api.patch(`/tasks/${first.id}`, { dueDate, version: first.version });
+  else if (!isFirstTask && dueDate && sent.dueDate.includes(fingerprint(null))) {
+    await api.post(tasksPath, { id: nameToId('first task', record.id), ...firstTaskOf(record, dueDate) });
+  }
+  return true;
+}
+
 export const createCase = {
   ...form,
   name: 'createCase',
@@ -49,7 +64,10 @@ export const createCase = {
   lane: () => 'newCases',
   describe: () => 'New case',
   route: ({ id }) => ['CaseEditor', { draftId: id }],
-  send: (attempt) => create(attempt, '/cases', pathOf(attempt)),
+  async send(attempt) {
+    const record = await create(attempt, '/cases', pathOf(attempt));
+    return (await redate(attempt, record)) ? read(attempt) : record;
+  },
 };
 
 export const updateCase = {
