@@ -73,7 +73,7 @@ test('a case can be found, opened and edited by keyboard alone, with the focus a
   await tabTo(button(page, /Pump room leak/), 15);
   await page.keyboard.press('Enter');
   await expect(heading(page, 'Pump room leak')).toBeVisible();
-  await tabTo(button(page, 'More actions'), 3);
+  await tabTo(button(page, 'More actions'), 5);
   await page.keyboard.press('Enter');
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.keyboard.press('Escape');
@@ -118,7 +118,7 @@ test('tabs keep their own drafts of the same form, and none signs another out @l
 
   await first.close();
   await second.reload();
-  await button(second, 'Review').click();
+  await button(second, /^Unsent:/).click();
   await expect(second.getByRole('dialog')).toContainText('From the first tab');
 });
 
@@ -134,7 +134,7 @@ test('saving one of two drafts of the same form keeps the other @long', async ({
   await second.reload();
   await button(second, 'Save').click();
   await expect(heading(second, 'From the second tab')).toBeVisible();
-  await button(second, 'Review').click();
+  await button(second, /^Unsent:/).click();
   await expect(second.getByRole('dialog')).toContainText('From the first tab');
 });
 

@@ -147,6 +147,7 @@ test('what Send all cannot send stays, says why, and can be settled or moved @lo
   await expect(page.getByText(OFFLINE)).toBeVisible();
   await tick(page, 'Drain').click();
   await button(page, /^Refill/).click();
+  await button(page, 'Edit').click();
   await field(page, 'Notes').fill('Took 40 litres');
   await button(page, 'Back').click();
   await button(page, 'Keep as a draft').click();
