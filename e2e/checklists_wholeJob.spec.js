@@ -121,7 +121,7 @@ test('a whole job, from the template to the report @long', async ({ createTeam, 
     await expect(button(desk, 'Status: Closed')).toBeVisible();
     await desk.getByRole('button', { name: 'More actions' }).click();
     await sheetOf(desk).getByText('Report and export').click();
-    const [report] = await Promise.all([desk.context().waitForEvent('page'), button(desk, 'Open report').click()]);
+    const [report] = await Promise.all([desk.context().waitForEvent('page'), button(desk, 'Open as a web page').click()]);
     const facts = [
       'Harbour depot',
       'Closed',

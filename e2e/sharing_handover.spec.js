@@ -72,7 +72,7 @@ test('a case is handed over as a report and a ZIP @long', async ({ createTeam, o
   expect(unzip(zip.bytes).get('report.html').toString()).toContain('Slow to pay');
 
   await page.getByRole('tab', { name: 'For a client' }).click();
-  const [report] = await Promise.all([page.context().waitForEvent('page'), button(page, 'Open report').click()]);
+  const [report] = await Promise.all([page.context().waitForEvent('page'), button(page, 'Open as a web page').click()]);
   await expect(report.getByRole('img', { name: 'The valve' })).toHaveJSProperty('naturalWidth', 120);
   await expect(report.getByText('Slow to pay')).toHaveCount(0);
   await expectAccessible(report);

@@ -15,14 +15,17 @@ const noto = (family) => ({
     ),
 });
 
+/** `region` is 'CN' or 'KR'. */
+export async function unpackSourceHan(region) {
+  const { default: unpack } = await import('wawoff2/decompress.js');
+  return Buffer.from(await unpack(await readFile(require('@librescore/fonts')[region])));
+}
+
 // Unpacking takes a quarter of a second, so it is left to the reports that need it.
 const sourceHan = (region, neededFor) => ({
   family: `Source Han Sans ${region}`,
   neededFor,
-  async load() {
-    const { default: unpack } = await import('wawoff2/decompress.js');
-    return [Buffer.from(await unpack(await readFile(require('@librescore/fonts')[region])))];
-  },
+  load: async () => [await unpackSourceHan(region)],
 });
 
 const FONTS = [

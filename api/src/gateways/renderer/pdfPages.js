@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { init } from '@embedpdf/pdfium';
+import { unpackSourceHan } from './fonts.js';
 
 const require = createRequire(import.meta.url);
 
@@ -19,11 +20,6 @@ const STAND_INS = new Map([
 const fontFiles = new Map();
 const lacking = new Set();
 
-async function eastAsianFont(region) {
-  const { default: unpack } = await import('wawoff2/decompress.js');
-  return Buffer.from(await unpack(await readFile(require('@librescore/fonts')[region])));
-}
-
 function offerStandIns({ pdfium: wasm, FPDF_SetSystemFontInfo }) {
   // A font's handle is its character set.
   function mapFont(_info, _weight, _italic, charset) {
@@ -36,6 +32,7 @@ function offerStandIns({ pdfium: wasm, FPDF_SetSystemFontInfo }) {
     if (room >= file.length) wasm.HEAPU8.set(file, into);
     return file.length;
   }
+  // FPDF_SYSFONTINFO: its version, then callbacks, of which MapFont and GetFontData are enough.
   const members = [1, 0, 0, wasm.addFunction(mapFont, 'iiiiiiii'), 0, wasm.addFunction(getFontData, 'iiiiii'), 0, 0, 0];
   const info = wasm.wasmExports.malloc(members.length * 4);
   wasm.HEAPU32.set(members, info / 4);
@@ -86,7 +83,7 @@ export async function drawPdfPage(bytes, number, longestEdge) {
   const library = await (loaded ??= loadPdfium());
   const page = draw(library, bytes, number, longestEdge);
   if (lacking.size === 0) return page;
-  for (const charset of lacking) fontFiles.set(charset, await eastAsianFont(STAND_INS.get(charset)));
+  for (const charset of lacking) fontFiles.set(charset, await unpackSourceHan(STAND_INS.get(charset)));
   lacking.clear();
   return draw(library, bytes, number, longestEdge);
 }

@@ -14,6 +14,7 @@ import { useMember } from '../../queries/session';
 import { useCaseTasks } from '../../queries/tasks';
 import { linkMedia, moveMedia } from '../../services/outbox/kinds/media';
 import { formatMoment } from './describeMedia';
+import FileMark from './FileMark';
 
 /** What is known about an item, and where it belongs. A new folder or task is saved as soon as it is chosen. */
 export default function MediaDetails({ caseRecord, item }) {
@@ -72,6 +73,7 @@ export default function MediaDetails({ caseRecord, item }) {
       {links.filter(isEditable).map((link) => (
         <SelectField key={link.label} {...link} placeholder={link.options[0].label} />
       ))}
+      {!item.gone && <FileMark caseRecord={caseRecord} item={item} />}
       {error && <Notice tone="danger">{error.message}</Notice>}
     </Stack>
   );

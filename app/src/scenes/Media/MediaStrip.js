@@ -62,7 +62,7 @@ export default function MediaStrip({ caseRecord, link: { taskId, checklistItemId
           style={{ margin: -FOCUS_RING }}
           contentContainerStyle={{ gap: TILE_GAP, padding: FOCUS_RING }}
           ListHeaderComponent={addTile || null}
-          renderItem={({ item }) => <MediaTile item={item} size={SIZE} onPress={open} />}
+          renderItem={({ item }) => <MediaTile item={item} size={SIZE} internal={item.internal} onPress={open} />}
         />
       )}
       {sheets}

@@ -7,6 +7,7 @@ import { can } from '@teamcase/domain/permissions';
 import FloatingButton from '../../components/FloatingButton';
 import { EmptyState, QueryState } from '../../components/States';
 import { hasPointer } from '../../platform/deskInput';
+import { useWhyInternal } from '../../queries/clientView';
 import { useFolders } from '../../queries/media';
 import { useMember } from '../../queries/session';
 import { matches, sectionsByDay, sectionsByFolder } from './arrangeMedia';
@@ -38,6 +39,7 @@ export default function MediaTab({ caseRecord }) {
   const navigation = useNavigation();
   const { query, items, unsent } = useCaseEntries(caseId);
   const { data: folders = NO_FOLDERS } = useFolders(caseId);
+  const whyInternal = useWhyInternal(caseId);
   const { chooseSource, addFiles, sheets } = useAddMedia(caseRecord);
   const [chosenView, setView] = useState({ by: 'day' });
   // A chip answers the tap, and the grid follows.
@@ -50,7 +52,7 @@ export default function MediaTab({ caseRecord }) {
 
   const canAdd = can(member, 'addToCase', caseRecord);
   const canFile = can(member, 'editCase', caseRecord);
-  const isMovable = (entry) => !entry.upload && (canFile || folders.length > 0) && canMoveMedia(member, caseRecord, entry);
+  const isMovable = (entry) => !entry.upload && canMoveMedia(member, caseRecord, entry);
   const closeOverlay = () => setOverlay(({ folder }) => ({ folder }));
 
   const sections = useMemo(() => {
@@ -67,6 +69,7 @@ export default function MediaTab({ caseRecord }) {
       key={column}
       item={entry}
       size={size}
+      internal={!!whyInternal(entry)}
       selected={choosing ? Boolean(selection?.has(entry.id)) : undefined}
       disabled={choosing && !isMovable(entry)}
       onPress={choosing ? select : open}
@@ -131,8 +134,8 @@ export default function MediaTab({ caseRecord }) {
       />
       {selection && (
         <SelectionBar
-          caseId={caseId}
-          mediaIds={items.filter(({ id }) => selection.has(id)).map(({ id }) => id)}
+          caseRecord={caseRecord}
+          items={items.filter(({ id }) => selection.has(id))}
           folders={folders}
           canCreateFolder={canFile}
           onDone={() => setSelection(null)}
@@ -141,7 +144,7 @@ export default function MediaTab({ caseRecord }) {
       {canAdd && !selection && <FloatingButton icon={mdiCameraPlusOutline} label="Add photos or files" onPress={() => chooseSource()} />}
       {canAdd && <DropZone label={`Drop to add to ${caseRecord.refCode}`} onFiles={addFiles} />}
       {sheets}
-      <FolderMenu caseId={caseId} folder={overlay.folder} visible={overlay.name === 'folder'} onClose={closeOverlay} />
+      <FolderMenu caseRecord={caseRecord} folder={overlay.folder} visible={overlay.name === 'folder'} onClose={closeOverlay} />
       {overlay.name === 'newFolder' && (
         <FolderSheet caseId={caseId} onSaved={() => setView({ ...chosenView, by: 'folder' })} onClose={closeOverlay} />
       )}

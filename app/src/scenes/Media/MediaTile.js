@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { mdiCheckBold } from '@mdi/js';
+import { mdiCheckBold, mdiLock } from '@mdi/js';
 import { useTheme } from 'styled-components/native';
 import Badge from '../../components/Badge';
 import ProgressBar from '../../components/ProgressBar';
@@ -12,9 +12,10 @@ import { radii } from '../../utils/theme';
 import { useHeavyPress } from '../../utils/useHeavyPress';
 import { nameOf, statusOf } from './describeMedia';
 import { ThumbnailFrame } from './Thumbnail';
+import VideoMark from './VideoMark';
 
 /** An item, or a queued file when it has an `upload`. While items are being chosen, `selected` is true or false. */
-function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
+function MediaTile({ item, size, internal, selected, disabled, onPress, onLongPress }) {
   const { colors } = useTheme();
   const uri = useThumbnail(item);
   const percent = useUploadPercent(item.upload?.id);
@@ -31,15 +32,21 @@ function MediaTile({ item, size, selected, disabled, onPress, onLongPress }) {
     <Pressable
       role={choosing ? 'checkbox' : 'button'}
       aria-checked={selected}
-      aria-label={status ? `${nameOf(item)}, ${status.label}` : nameOf(item)}
+      aria-label={[nameOf(item), status?.label, internal && 'internal'].filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={choosing ? () => onPress(item) : open}
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={({ pressed }) => [styles.tile, focusRingOutside, (pressed || opening) && styles.pressed, disabled && styles.disabled]}>
       <ThumbnailFrame uri={uri} mimeType={item.mimeType} markup={item.markup} size={size} clearBottom={labelled && !status ? 26 : 0} />
+      {item.kind === 'video' && <VideoMark item={item} hasPicture={!!uri} />}
+      {internal && !choosing && (
+        <View style={[styles.lock, { backgroundColor: colors.surface }]}>
+          <Icon path={mdiLock} tone="warning" size={16} />
+        </View>
+      )}
       {labelled && (
         <View style={[styles.label, { backgroundColor: colors.mutedSoft }]}>
-          <Text variant="caption" numberOfLines={showsPhoto ? 1 : 2} maxFontSizeMultiplier={1.3} center>
+          <Text variant="caption" numberOfLines={showsPhoto || (item.kind === 'video' && uri) ? 1 : 2} maxFontSizeMultiplier={1.3} center>
             {nameOf(item)}
           </Text>
         </View>
@@ -77,6 +84,7 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
   label: { ...bottom, paddingHorizontal: 6, paddingTop: 4, paddingBottom: 6 },
   status: { position: 'absolute', top: 6, left: 6 },
+  lock: { position: 'absolute', top: 6, right: 6, padding: 4, borderRadius: radii.pill },
   barUnderLabel: bottom,
   barOnPhoto: { ...bottom, margin: 8 },
   ring: { ...bottom, top: 0, alignItems: 'flex-end', padding: 3, borderWidth: 3, borderColor: 'transparent', borderRadius: radii.input },

@@ -15,6 +15,7 @@ import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { OPEN_LABEL } from '../../platform/opener';
 import { useCase } from '../../queries/cases';
+import { useWhyInternal } from '../../queries/clientView';
 import { useOpenOriginal } from '../../queries/mediaActions';
 import { useMemberName } from '../../queries/members';
 import { useOutbox } from '../../queries/outbox';
@@ -75,6 +76,7 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
   const openOriginal = useOpenOriginal();
   const outbox = useOutbox();
   const member = useMember();
+  const whyInternal = useWhyInternal(caseRecord.id);
   const signed = useSignOff(caseRecord).isChecklistSigned && !!item.checklistItemId;
   const canEdit = !item.upload && !signed && can(member, 'editMedia', caseRecord, item);
   const canAnnotate = canEdit || (!!item.upload && !signed);
@@ -123,6 +125,7 @@ function Viewer({ caseRecord, items, index, show, firstSheet, onBack }) {
             <Text variant="caption" tone="onBandMuted" numberOfLines={1}>
               {formatMoment(item.capturedAt)} · {nameOfMember(item.uploadedBy ?? member.id)}
               {signed && ' · Signed off'}
+              {whyInternal(item) && ' · Internal'}
             </Text>
           </Stack>
           <Text role="status" tone="onBandMuted" style={{ marginLeft: 8 }}>

@@ -1,4 +1,5 @@
 import { mdiChevronDown, mdiChevronRight, mdiDotsVertical, mdiFolderOutline, mdiPlus } from '@mdi/js';
+import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { Inline } from '../../components/Layout';
@@ -18,6 +19,7 @@ export default function SectionHeading({ section, collapsed, onToggle, onAdd, on
         {title}
       </Text>
       <Text tone="muted">{entries.length ? formatNumber(entries.length) : 'Empty'}</Text>
+      {folder?.internal && <Badge label="Internal" tone="warning" />}
     </>
   );
   const selectLabel = allSelected ? 'Clear' : 'Select all';
@@ -25,7 +27,11 @@ export default function SectionHeading({ section, collapsed, onToggle, onAdd, on
   return (
     <Inline gap={0} style={{ minHeight: sizes.touch, paddingTop: 4, marginRight: -10 }}>
       {onToggle && entries.length > 0 ? (
-        <Touchable label={`${title}, ${formatCount(entries.length, 'item')}`} aria-expanded={!collapsed} onPress={onToggle} style={toggle}>
+        <Touchable
+          label={`${title}, ${formatCount(entries.length, 'item')}${folder?.internal ? ', internal' : ''}`}
+          aria-expanded={!collapsed}
+          onPress={onToggle}
+          style={toggle}>
           {words}
           <Icon path={collapsed ? mdiChevronRight : mdiChevronDown} tone="muted" size={20} />
         </Touchable>

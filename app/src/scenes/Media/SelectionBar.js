@@ -1,5 +1,13 @@
 import { useState } from 'react';
-import { mdiClose, mdiFolderMoveOutline, mdiFolderOffOutline, mdiFolderOutline, mdiFolderPlusOutline } from '@mdi/js';
+import {
+  mdiClose,
+  mdiFolderMoveOutline,
+  mdiFolderOffOutline,
+  mdiFolderOutline,
+  mdiFolderPlusOutline,
+  mdiLockOpenVariantOutline,
+  mdiLockOutline,
+} from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
 import styled from 'styled-components/native';
 import { v4 as uuid } from 'uuid';
@@ -15,14 +23,27 @@ import { moveMedia } from '../../services/outbox/kinds/media';
 import { formatCount, formatNumber } from '../../utils/format';
 import { color } from '../../utils/theme';
 import { useBottomInset } from '../../utils/useBottomInset';
+import { useMarks } from '../Sharing/useMarks';
 import FolderSheet from './FolderSheet';
 
 /** What can be done with the chosen items. */
-export default function SelectionBar({ caseId, mediaIds, folders, canCreateFolder, onDone }) {
+export default function SelectionBar({ caseRecord, items, folders, canCreateFolder, onDone }) {
+  const caseId = caseRecord.id;
+  const mediaIds = items.map(({ id }) => id);
   const online = useOnline();
   const toast = useToast();
   const outbox = useOutbox();
   const moving = useMutation({ mutationFn: (folderId) => outbox.run(moveMedia, { id: uuid(), caseId, mediaIds, folderId }) });
+  const marks = useMarks(caseRecord);
+  const unmarks = items.length > 0 && items.every(({ internal }) => internal);
+  const marking = useMutation({
+    mutationFn: (internal) => marks.files(mediaIds, internal),
+    onSuccess(_result, internal) {
+      toast(`${formatCount(items.length, 'item')} ${internal ? 'marked' : 'no longer marked'} internal`);
+      onDone();
+    },
+    onError: (error) => toast(error.message),
+  });
   const [step, setStep] = useState(null);
   const finish = () => setStep(null);
 
@@ -49,12 +70,19 @@ export default function SelectionBar({ caseId, mediaIds, folders, canCreateFolde
       <Text role="status" variant="large" bold style={{ flexGrow: 1 }}>
         {formatNumber(mediaIds.length)} selected
       </Text>
+      <IconButton
+        icon={unmarks ? mdiLockOpenVariantOutline : mdiLockOutline}
+        label={unmarks ? 'Take the internal mark off' : 'Mark internal'}
+        tone="primary"
+        disabled={!online || items.length === 0 || marking.isPending || (unmarks && !marks.mayShare)}
+        onPress={() => marking.mutate(!unmarks)}
+      />
       <SaveButton
         compact
         label="Move"
         icon={mdiFolderMoveOutline}
         online={online}
-        disabled={mediaIds.length === 0}
+        disabled={mediaIds.length === 0 || !destinations.some(Boolean)}
         loading={moving.isPending}
         style={{ flexShrink: 1 }}
         onPress={() => setStep('choose')}

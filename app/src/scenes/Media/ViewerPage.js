@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Animated, Image, StyleSheet, View } from 'react-native';
-import styled from 'styled-components/native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { formatSize } from '@teamcase/domain/fileSize';
 import DrawingLayer from '../../components/DrawingLayer';
 import Spinner from '../../components/Spinner';
@@ -10,20 +9,27 @@ import VideoPlayer, { playsVideos } from '../../platform/VideoPlayer';
 import { useOnline } from '../../queries/connection';
 import { useSignedAddress, useThumbnail } from '../../queries/mediaAddresses';
 import { useQueuedUri } from '../../queries/uploads';
-import { color, radii } from '../../utils/theme';
 import { lookOf, nameOf } from './describeMedia';
+import PdfPages from './PdfPages';
+import { Centre, Layer, Remark } from './viewerParts';
 
 export default function ViewerPage(props) {
   const { item, isCurrent } = props;
   if (item.gone) return <FileCard {...props} openButton={null} remark="It has been deleted." />;
   if (item.upload && !item.hasThumbnail) return item.kind === 'image' ? <QueuedPicture {...props} /> : <FileCard {...props} />;
   if (item.kind === 'video' && playsVideos && isCurrent) return <Video {...props} />;
+  if (item.pageCount > 1)
+    return (
+      <PdfPages {...props}>
+        <Picture {...props} />
+      </PdfPages>
+    );
   return item.hasThumbnail ? <Picture {...props} /> : <FileCard {...props} />;
 }
 
 /** The thumbnail shows at once, offline too, and the sharp picture takes its place. */
 function Picture(props) {
-  const { item, zoomStyle, screenReaderProps } = props;
+  const { item, isCurrent, openButton, zoomStyle, screenReaderProps } = props;
   const online = useOnline();
   const thumbnail = useThumbnail(item);
   const { url, renew, failed, needsConnection } = useSignedAddress(item, 'preview');
@@ -43,10 +49,11 @@ function Picture(props) {
         {url && !givenUp && <Layer source={{ uri: url }} onLoad={() => setSharp(true)} onError={renew} />}
         {(sharp || !!thumbnail) && <DrawingLayer drawing={item.markup} />}
       </Animated.View>
-      {(givenUp || item.kind === 'document') && (
-        <Remark>
+      {item.kind === 'video' && isCurrent && <Centre style={{ pointerEvents: 'box-none' }}>{openButton}</Centre>}
+      {givenUp && (
+        <Remark style={item.pageCount > 1 && { bottom: 68 }}>
           <Text variant="caption" tone="onViewer" center>
-            {givenUp ? `Small copy. The full picture ${online ? 'could not be loaded' : 'needs a connection'}.` : 'First page'}
+            Small copy. The full picture {online ? 'could not be loaded' : 'needs a connection'}.
           </Text>
         </Remark>
       )}
@@ -66,9 +73,6 @@ function QueuedPicture(props) {
     </Animated.View>
   );
 }
-
-// Android would otherwise decode no more pixels than the screen has, and zooming would show no more detail.
-const Layer = (props) => <Image {...props} resizeMode="contain" resizeMethod="none" fadeDuration={0} style={StyleSheet.absoluteFill} />;
 
 function Video(props) {
   const online = useOnline();
@@ -95,20 +99,3 @@ function FileCard({ item, isCurrent, remark, openButton, screenReaderProps }) {
     </Centre>
   );
 }
-
-const Centre = styled.View`
-  flex: 1;
-  align-items: center;
-  justify-content: center;
-  gap: 12px;
-  padding: 0 64px;
-`;
-
-const Remark = styled.View`
-  position: absolute;
-  bottom: 12px;
-  align-self: center;
-  padding: 6px 12px;
-  border-radius: ${radii.pill}px;
-  background-color: ${color('viewer')};
-`;

@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { mdiAccountOutline, mdiDownloadOutline, mdiFileDocumentOutline, mdiFolderZipOutline, mdiLockOutline, mdiOpenInNew } from '@mdi/js';
+import { mdiDownloadOutline, mdiFileDocumentOutline, mdiFilePdfBox, mdiFolderZipOutline, mdiLockOutline, mdiOpenInNew } from '@mdi/js';
 import { isArchived } from '@teamcase/domain/cases';
-import { formatSize } from '@teamcase/domain/fileSize';
 import { AUDIENCE_LABELS } from '@teamcase/domain/sharing';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { Inline, Stack } from '../../components/Layout';
 import Notice from '../../components/Notice';
@@ -14,79 +12,78 @@ import ScrollBody from '../../components/ScrollBody';
 import { QueryState } from '../../components/States';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
+import { SHARE_LABEL } from '../../platform/opener';
 import { useCase } from '../../queries/cases';
+import { useClientView } from '../../queries/clientView';
 import { useOnline } from '../../queries/connection';
-import { useReport, useZip } from '../../queries/handover';
+import { usePdf, useReport, useZip } from '../../queries/handover';
 import { useGoBack } from '../../utils/useGoBack';
 import UnsentInCase from '../Unsent/UnsentInCase';
+import ClientSummary from './ClientSummary';
+import DownloadButton from './DownloadButton';
 
 const AUDIENCE_OPTIONS = Object.entries(AUDIENCE_LABELS).map(([value, label]) => ({ value, label }));
-const AUDIENCES = {
-  team: {
-    notice: { tone: 'warning', icon: mdiLockOutline },
-    scope: 'Internal: it holds everything, including all notes and the checklist.',
-    zip: 'The report, the original files in their folders, and the data and activity log as JSON.',
-  },
-  client: {
-    notice: { tone: 'primary', icon: mdiAccountOutline },
-    scope: 'Notes and the checklist are left out unless they are marked “Show on shared pages”.',
-    zip: 'The report, the files in their folders, and the data as JSON. Photos lose their location and other metadata.',
-  },
+const ZIP_CONTENTS = {
+  team: 'The report, the original files in their folders, and the data and activity log as JSON.',
+  client: 'The report, the files in their folders, and the data as JSON. Photos and videos lose their location and other metadata.',
 };
 
 export default function HandoverScreen({ route }) {
   const { caseId } = route.params;
   const query = useCase(caseId);
-  const online = useOnline();
   const goBack = useGoBack('CaseDetail', { caseId });
   const [audience, setAudience] = useState('team');
-  const report = useReport(caseId, audience);
-  const zip = useZip(caseId, audience);
-
-  // A download that went on would deliver the other audience's file.
-  function choose(next) {
-    if (next !== audience) zip.cancel();
-    setAudience(next);
-  }
-
   const caseRecord = query.data;
   const archived = caseRecord && isArchived(caseRecord);
-  const about = AUDIENCES[audience];
   return (
     <Screen
       title="Report and export"
       subtitle={caseRecord && `${caseRecord.refCode} ${caseRecord.title}`}
       archived={archived}
       onBack={goBack}
-      header={<PillTabs options={AUDIENCE_OPTIONS} value={audience} archived={archived} onChange={choose} />}>
-      <QueryState query={query}>
-        <ScrollBody gap={10}>
-          <UnsentInCase caseId={caseId} />
-          <Notice {...about.notice}>{about.scope}</Notice>
-          <Format icon={mdiFileDocumentOutline} title="Report" description="A page to print or save as PDF, with tasks and captioned photos.">
-            {report.error && <Notice tone="danger">{report.error.message}</Notice>}
-            <SaveButton online={online} label="Open report" icon={mdiOpenInNew} loading={report.isPending} onPress={() => report.mutate()} />
-          </Format>
-          <Format icon={mdiFolderZipOutline} title="The whole case as a ZIP" description={about.zip}>
-            {zip.error && <Notice tone="danger">{zip.error.message}</Notice>}
-            <SaveButton
-              online={online}
-              label="Download ZIP"
-              kind="secondary"
-              icon={mdiDownloadOutline}
-              loading={zip.isPending}
-              onPress={() => zip.mutate()}
-            />
-            {zip.isPending && (
-              <Inline spread>
-                <Text tone="muted">{zip.bytes > 0 ? `${formatSize(zip.bytes)} received` : 'Downloading…'}</Text>
-                <Button label="Cancel" kind="text" compact onPress={zip.cancel} />
-              </Inline>
-            )}
-          </Format>
-        </ScrollBody>
-      </QueryState>
+      header={<PillTabs options={AUDIENCE_OPTIONS} value={audience} archived={archived} onChange={setAudience} />}>
+      {/* The key ends a download that would deliver the other audience's file. */}
+      <QueryState query={query}>{caseRecord && <Formats key={audience} caseRecord={caseRecord} audience={audience} />}</QueryState>
     </Screen>
+  );
+}
+
+function Formats({ caseRecord, audience }) {
+  const caseId = caseRecord.id;
+  const online = useOnline();
+  const view = useClientView(caseId);
+  const report = useReport(caseId, audience);
+  const pdf = usePdf(caseId, audience);
+  const zip = useZip(caseId, audience);
+  const { media } = audience === 'client' ? view.seen : view.parts;
+  return (
+    <ScrollBody gap={10}>
+      <UnsentInCase caseId={caseId} />
+      {audience === 'client' ? (
+        <Card>
+          <ClientSummary caseRecord={caseRecord} view={view} />
+        </Card>
+      ) : (
+        <Notice tone="warning" icon={mdiLockOutline}>
+          Internal: it holds everything, including all notes and whatever is marked internal.
+        </Notice>
+      )}
+      <Format icon={mdiFileDocumentOutline} title="Report" description="Findings first, then the checklist, tasks, photos and signatures.">
+        <DownloadButton download={pdf} media={media} label={`${SHARE_LABEL} PDF`} icon={mdiFilePdfBox} />
+        {report.error && <Notice tone="danger">{report.error.message}</Notice>}
+        <SaveButton
+          online={online}
+          label="Open as a web page"
+          kind="secondary"
+          icon={mdiOpenInNew}
+          loading={report.isPending}
+          onPress={() => report.mutate()}
+        />
+      </Format>
+      <Format icon={mdiFolderZipOutline} title="The whole case as a ZIP" description={ZIP_CONTENTS[audience]}>
+        <DownloadButton download={zip} media={media} label="Download ZIP" kind="secondary" icon={mdiDownloadOutline} />
+      </Format>
+    </ScrollBody>
   );
 }
 

@@ -81,7 +81,7 @@ export default function ShareLinksScreen({ route }) {
           />
         }
       />
-      {creating && <NewLinkSheet onCreate={create} onClose={() => setCreating(false)} />}
+      {creating && <NewLinkSheet caseRecord={caseRecord} onCreate={create} onClose={() => setCreating(false)} />}
       {revoking && (
         <ConfirmDialog
           danger

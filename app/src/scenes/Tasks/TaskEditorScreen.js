@@ -29,6 +29,7 @@ import FormScreen from '../Forms/FormScreen';
 import { useDraftAddress } from '../Forms/useDraftAddress';
 import { useForm } from '../Forms/useForm';
 import { NOBODY, useMemberOptions } from '../Forms/useMemberOptions';
+import InternalSwitch from '../Sharing/InternalSwitch';
 import { KEPT_IN_TRASH, useOfferUndo } from '../Trash/useRestore';
 
 const defaults = blankForm(TASK_FIELDS);
@@ -109,6 +110,7 @@ function TaskForm({ caseRecord, task, draftId, deleted, onBack, onDone }) {
       <DateField {...field('dueDate')} optional shortcuts={dueShortcuts(today)} />
       <ChoiceField {...field('status')} options={statusOptions} hint={task?.completedAt && `Completed ${formatDateTime(task.completedAt)}`} />
       <SwitchField {...field('urgent')} hint="Flags the task in every list." />
+      <InternalSwitch {...field('internal')} caseRecord={caseRecord} record={task} />
       {task && !deleted && can(member, 'deleteTask', caseRecord, task) && (
         <Button kind="dangerText" compact icon={mdiTrashCanOutline} label="Delete task" onPress={() => setDeleting(true)} />
       )}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { mdiCheck, mdiClockAlertOutline, mdiPencilOutline, mdiPlay, mdiRestore, mdiTrashCanOutline } from '@mdi/js';
+import { mdiCheck, mdiClockAlertOutline, mdiLockOutline, mdiPencilOutline, mdiPlay, mdiRestore, mdiTrashCanOutline } from '@mdi/js';
 import { isArchived } from '@teamcase/domain/cases';
 import { isOverdue } from '@teamcase/domain/dates';
 import { can } from '@teamcase/domain/permissions';
@@ -14,6 +14,7 @@ import { EmptyState, ErrorState, LoadingState, QueryState } from '../../componen
 import Text from '../../components/Text';
 import UrgentBadge from '../../components/UrgentBadge';
 import { useCase } from '../../queries/cases';
+import { useWhyInternal } from '../../queries/clientView';
 import { useMember } from '../../queries/session';
 import { useCaseTasks } from '../../queries/tasks';
 import { formatDateTime } from '../../utils/format';
@@ -105,6 +106,7 @@ function Task({ caseRecord, task, navigation, onBack }) {
 }
 
 function Standing({ task }) {
+  const whyInternal = useWhyInternal(task.caseId);
   const today = useToday();
   return (
     <Inline wrap gap={6} style={{ marginTop: 8 }}>
@@ -112,6 +114,7 @@ function Standing({ task }) {
       {task.unsent && task.unsent !== 'sending' && <UnsentMark state={task.unsent} />}
       {isOverdue(task, today) && <Badge label="Overdue" icon={mdiClockAlertOutline} tone="danger" />}
       {task.urgent && isOpenTask(task) && <UrgentBadge />}
+      {whyInternal(task) && <Badge label="Internal" icon={mdiLockOutline} />}
       {task.status === 'done' && !!task.completedAt && <Text tone="onBandMuted">{`Completed ${formatDateTime(task.completedAt)}`}</Text>}
     </Inline>
   );

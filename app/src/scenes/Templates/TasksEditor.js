@@ -88,6 +88,7 @@ export default function TasksEditor({ form }) {
                 hint="Counted from the day the case is created. 0 is that day."
               />
               <SwitchField label="Assign to the case's owner" {...field('forOwner')} />
+              <SwitchField label="Internal" hint="Kept from clients." {...field('internal')} />
             </>
           )}
         </EntrySheet>

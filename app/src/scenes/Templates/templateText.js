@@ -16,10 +16,10 @@ export function describeItem({ type, required, unit, min, max, options = [] }) {
   return [ITEM_TYPE_LABELS[type], required && 'Required', details[type]].filter(Boolean).join(' · ');
 }
 
-export function describeTask({ dueInDays, forOwner }) {
+export function describeTask({ dueInDays, forOwner, internal }) {
   const days = orNull(dueInDays);
   const due = days === null ? 'No due date' : ({ 0: 'Due the same day', 1: 'Due after 1 day' }[days] ?? `Due after ${days} days`);
-  return `${due} · ${forOwner ? "Case's owner" : 'Unassigned'}`;
+  return `${due} · ${forOwner ? "Case's owner" : 'Unassigned'}${internal ? ' · Internal' : ''}`;
 }
 
 /** One field of a template in words, for the conflict prompt. */

@@ -1,6 +1,7 @@
 import { ignore } from '../../utils/ignore';
 import { addToMediaList } from '../media/mediaList';
 import { withoutAddresses } from '../media/signedAddresses';
+import { lacksFrame, supplyFrame } from '../media/videoFrames';
 import { sessionStore } from '../session/sessionStore';
 import { confirmedReads } from '../sync/confirmed';
 import { startPickRecovery } from './pickRecovery';
@@ -24,8 +25,10 @@ function retryStranded(queue, mayBeBack) {
 export function startUploads({ member, queryClient, onLiveChanges }) {
   const { put, remove } = confirmedReads(queryClient, member.id);
   function onSent(item) {
-    addToMediaList(queryClient, withoutAddresses(item));
-    put.media(withoutAddresses(item));
+    const kept = withoutAddresses(item);
+    addToMediaList(queryClient, kept);
+    put.media(kept);
+    if (lacksFrame(kept)) supplyFrame(kept.id, put.media);
   }
 
   const stops = sessionStore.get().memberships.flatMap(({ id }) => {

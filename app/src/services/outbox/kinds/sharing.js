@@ -1,4 +1,5 @@
 import { v5 as nameToId } from 'uuid';
+import { MEDIA_LIMITS } from '@teamcase/domain/media';
 import { LINK_LIFETIMES } from '@teamcase/domain/sharing';
 
 const HOUR_MS = 3600_000;
@@ -29,4 +30,36 @@ export const revokeShareLink = {
   describe: () => 'Revoke a share link',
   send: ({ api, id }) => api.delete(`/share-links/${id}`),
   show,
+};
+
+// Marks need a connection, and show only once they are stored: a mark that waited on a device would promise what is not so.
+const mark = {
+  lane: ({ caseId }) => `marks/${caseId}`,
+  describe: ({ subject, internal }) => (internal ? `Mark ${subject} internal` : `Take the internal mark off ${subject}`),
+  show: ({ refresh }, _result, { caseId }) => refresh.cases([caseId]),
+};
+
+export const markTask = {
+  ...mark,
+  name: 'markTask',
+  async send({ api, id, internal }) {
+    const task = await api.get(`/tasks/${id}`);
+    return task.internal === internal ? task : api.patch(`/tasks/${id}`, { version: task.version, internal });
+  },
+};
+
+export const markFolder = {
+  ...mark,
+  name: 'markFolder',
+  send: ({ api, id, internal }) => api.patch(`/folders/${id}`, { internal }),
+};
+
+export const markMedia = {
+  ...mark,
+  name: 'markMedia',
+  async send({ api, caseId, mediaIds, internal }) {
+    for (let start = 0; start < mediaIds.length; start += MEDIA_LIMITS.move) {
+      await api.post(`/cases/${caseId}/media/mark`, { mediaIds: mediaIds.slice(start, start + MEDIA_LIMITS.move), internal });
+    }
+  },
 };
