@@ -7,7 +7,7 @@ export default [
   { name: 'send-due-reminders', everySeconds: 30, run: sendDueReminders },
   { name: 'wake-devices', everySeconds: 5, run: wakeDevices },
   { name: 'queue-inbox-mails', everySeconds: 30, run: queueInboxMails },
-  // The pause doubles from about 30 seconds, so the last try comes after some hours.
-  { name: INBOX_MAIL_JOB, run: sendInboxMail, options: { retryLimit: 8, retryDelay: 30 } },
+  // The pause doubles from about 2 seconds, so the last try comes after some hours.
+  { name: INBOX_MAIL_JOB, run: sendInboxMail, options: { retryLimit: 12, retryDelay: 2 } },
   { name: 'forget-old-notifications', everySeconds: 3600, run: forgetOldNotifications },
 ];

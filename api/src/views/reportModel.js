@@ -199,7 +199,11 @@ export function describeReport(contents, { pictureOf, linkTo = () => null, logo,
     notes: contents.notes.map((note) => ({
       author: note.author,
       body: note.body,
-      details: joined(clock.writtenAndArrived(note.writtenAt, note.createdAt), note.editedAt && 'Edited', aboutTask(note)),
+      details: joined(
+        clock.writtenAndArrived(note.writtenAt, note.createdAt),
+        note.editedAt && (note.editor ? `Edited by ${note.editor}` : 'Edited'),
+        aboutTask(note)
+      ),
     })),
     media: viewMedia(files, contents.folders),
     signatures: contents.signatures.map((signature) => viewSignature(signature, { checklist: contents.checklist, taskTitles, clock })),

@@ -5,6 +5,7 @@ import { arrangeFeed } from '@teamcase/domain/feed';
 import { inOrganisation } from '../../src/db/scope.js';
 import { createCase } from '../../src/services/cases/cases.js';
 import { queueInboxMails } from '../../src/services/notifications/mail.js';
+import { visit } from '../handover/pages.js';
 import { answer, caseWithChecklist } from '../support/checklists.js';
 import { createTeam, readAll, signIn } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';
@@ -73,6 +74,17 @@ test('a note that waited keeps its mentions through a change of name or a depart
   assert.equal((await inboxOf(ben))[0].quote, '@Benedict and @Cleo');
   const { owner: stranger } = await createTeam(server);
   await assert.rejects(write(owner, 'Hello', { mentionedMemberIds: [stranger.id] }), { status: 400 });
+});
+
+test('a shared note shows names as they are now, never an address, and who rewrote it', async () => {
+  const { owner, ben, cleo, caseId, write } = await setUp();
+  await cleo.patch('/members/me', { displayName: cleo.email });
+  const note = await write(ben, `Ask @${cleo.email}`, { mentionedMemberIds: [cleo.id] });
+  await owner.patch(`/notes/${note.id}`, { version: 1, body: `${note.body} or @Ben`, mentionedMemberIds: [ben.id], shared: true });
+  await ben.patch('/members/me', { displayName: 'Benedict' });
+  const { text } = await visit((await owner.post(`/cases/${caseId}/share-links`, { lifetime: '1h', includeMedia: false })).url);
+  assert.match(text, /Edited by Olivia[^]*Ask @cleo\.\w+ or @Benedict/);
+  assert.doesNotMatch(text, /example\.com/);
 });
 
 test("a finding reaches the case's owner, and goes when it is corrected", async () => {

@@ -15,7 +15,7 @@ import { sendMail } from '../../src/gateways/mail.js';
 import { eventually } from '../support/eventually.js';
 import { freePort } from '../support/freePort.js';
 import { createMailbox } from '../support/mailbox.js';
-import { createTeam, newEmail, send } from '../support/people.js';
+import { addMember, createTeam, newEmail, send } from '../support/people.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
 const smtpPort = await freePort();
@@ -125,6 +125,23 @@ test('with the mail server down, sign-in says so and costs no attempt, and invit
   await eventually(async () => (await mailProblemOf(kept)) === null);
   assert.equal((await requestCode(email)).status, 200);
   assert.equal(mails.filter(({ to }) => [kept.email, cancelled.email].includes(to)).length, 1);
+});
+
+test('unread work is mailed once and without its text, across a restart and while the mail server is down', async () => {
+  const ben = await addMember(server, owner, 'Ben');
+  const { id, refCode } = await owner.post('/cases', { title: 'Secret leak', ownerMemberId: ben.id });
+  await owner.post(`/cases/${id}/notes`, { body: '@Ben secret code', mentionedMemberIds: [ben.id] });
+  await Promise.all([running.stop('SIGKILL'), stopMailServer()]);
+  running = await startServerProcess(settings);
+  await running.moveClock(11 * 60_000);
+  await eventually(() => running.output().includes('job send-inbox-mail'));
+  stopMailServer = await startMailServer();
+
+  const { text } = await waitForMail(ben.email, /waiting/);
+  assert.match(text, new RegExp(`${refCode}: Olivia gave you a case\\s+\\S+/app/cases/${id}\\s+${refCode}: Olivia mentioned you`));
+  assert.doesNotMatch(text, /secret/i);
+  assert.equal(mails.filter(({ subject }) => /waiting/.test(subject)).length, 1);
+  await running.resetClock();
 });
 
 test('a reminder that fell due while the server was down is sent, and one that was sent is not sent again', async () => {

@@ -6,6 +6,7 @@ import { seenByClient } from '@teamcase/domain/clientView';
 import { sealedNames } from '@teamcase/domain/recordFields';
 import { isValid } from '@teamcase/domain/signatures';
 import { TASK_FIELDS } from '@teamcase/domain/tasks';
+import { noteText } from '@teamcase/domain/mentions';
 import { currentScope, now } from '../../db/scope.js';
 import { Case } from '../../models/case.js';
 import { foldersOfCase } from '../../models/folder.js';
@@ -33,6 +34,9 @@ export async function readTeam() {
   return { organisation: pick(organisation, ['name', 'timeZone']), nameOf: (memberId) => names.get(memberId) ?? null };
 }
 
+/** Some people give their e-mail address as their name. */
+const withoutAddress = (name) => name && name.replace(/@\S+\.\S+/g, '');
+
 const describeCase = (record, { nameOf, internal }) => ({
   refCode: formatRefCode(record.refNumber),
   ...pick(record, ['title', 'description', 'locationText', 'externalRef', 'status', 'urgent', 'createdAt', 'updatedAt']),
@@ -57,8 +61,10 @@ const describeChecklist = ({ name, sections }, reader) => ({
 });
 
 const describeNote = (note, { nameOf }) => ({
-  ...pick(note, ['id', 'body', 'taskId', 'createdAt', 'writtenAt', 'editedAt']),
+  ...pick(note, ['id', 'taskId', 'createdAt', 'writtenAt', 'editedAt']),
+  body: noteText(note, nameOf),
   author: nameOf(note.createdBy),
+  editor: note.editedBy === note.createdBy ? null : nameOf(note.editedBy),
 });
 
 function describeSignature(signature, { nameOf, internal }, shownTaskIds) {
@@ -114,7 +120,8 @@ export async function readDossier(caseId, options) {
     readParts(caseId, options),
   ]);
   const { audience } = options;
-  const reader = { nameOf, internal: audience === 'team' };
+  const internal = audience === 'team';
+  const reader = { nameOf: internal ? nameOf : (memberId) => withoutAddress(nameOf(memberId)), internal };
   const usedFolderIds = new Set(media.map((item) => item.folderId));
   const taskIds = new Set(tasks.map(({ id }) => id));
   const stored = new Map(media.map((item) => [item.id, openStored(item, reader)]));
