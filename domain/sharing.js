@@ -28,6 +28,9 @@ export function linkState({ revokedAt, expiresAt }, now = new Date()) {
 export const AUDIENCE_LABELS = { team: 'For the team', client: 'For a client' };
 export const audienceSchema = z.object({ audience: oneOf('Audience', Object.keys(AUDIENCE_LABELS)).default('team') });
 
+/** The media type of each format that a list is exported in. */
+export const SHEET_TYPES = { xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', csv: 'text/csv' };
+
 export const sharingErrors = defineErrors({
   linkUnavailable: [404, 'This link is no longer available'],
 });

@@ -25,3 +25,6 @@ export async function sendChunks(req, res, headers, chunks) {
 
 export const sendDownload = (req, res, { fileName, mimeType, chunks }) =>
   sendChunks(req, res, { 'Content-Type': mimeType, 'Content-Disposition': dispositionOf(fileName) }, chunks);
+
+/** The options of a route that sends a file to a signed address. */
+export const signedFile = (summary, query, produces) => ({ summary, query, produces, access: 'signed', streams: true });

@@ -1,7 +1,7 @@
 import { NO_DUE_DATE } from '@teamcase/domain/cases';
 import { OPEN_TASK_STATUSES, TASK_FIELDS } from '@teamcase/domain/tasks';
 import { DataTypes } from 'sequelize';
-import { query, queryColumn, write } from '../db/scope.js';
+import { query, write } from '../db/scope.js';
 import { all, empty, join, ofCase, ownRows, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 import { searchedAs } from './searchBacklog.js';
@@ -50,26 +50,25 @@ export const renumberTasks = (ids) =>
 export const setTasksPending = (caseId, pending) =>
   write(sql`UPDATE tasks SET pending = ${pending} WHERE ${ofCase(caseId)} AND status = ANY(${OPEN_TASK_STATUSES})`);
 
-// `assigneeMemberId` is an id, null for unassigned, or undefined for all; `after` is `[dueOrder, createdAt, id]`.
-function pendingInOrder({ assigneeMemberId, urgent, undated, dueAfter, dueBefore, after, limit = null }) {
-  const wanted = all(
-    sql`pending`,
-    assigneeMemberId === null && sql`"assigneeMemberId" IS NULL`,
-    assigneeMemberId && sql`"assigneeMemberId" = ${assigneeMemberId}`,
-    urgent && sql`urgent`,
-    undated && sql`"dueOrder" = ${NO_DUE_DATE}`,
-    dueAfter && sql`"dueOrder" > ${dueAfter}`,
-    dueBefore && sql`"dueOrder" < ${dueBefore}`,
-    after && sql`("dueOrder", "createdAt", id) > (${join(after)})`
-  );
+/** For `all`. `assigneeMemberId` is an id, null for unassigned, or undefined for everyone. */
+export const taskConditions = ({ assigneeMemberId, urgent, undated, dueAfter, dueBefore }) => [
+  assigneeMemberId === null && sql`"assigneeMemberId" IS NULL`,
+  assigneeMemberId && sql`"assigneeMemberId" = ${assigneeMemberId}`,
+  urgent && sql`urgent`,
+  undated && sql`"dueOrder" = ${NO_DUE_DATE}`,
+  dueAfter && sql`"dueOrder" > ${dueAfter}`,
+  dueBefore && sql`"dueOrder" < ${dueBefore}`,
+];
+
+// `after` is `[dueOrder, createdAt, id]`.
+function pendingInOrder({ after, limit = null, ...filter }) {
+  const wanted = all(sql`pending`, ...taskConditions(filter), after && sql`("dueOrder", "createdAt", id) > (${join(after)})`);
   // The planner does not take IS NULL as fixing a column of the index, so the order has to name it.
-  return sql`${wanted} ORDER BY ${assigneeMemberId === null ? sql`"assigneeMemberId",` : empty} "dueOrder", "createdAt", id LIMIT ${limit}`;
+  return sql`${wanted} ORDER BY ${filter.assigneeMemberId === null ? sql`"assigneeMemberId",` : empty} "dueOrder", "createdAt", id LIMIT ${limit}`;
 }
 
 /** Open tasks by due date. */
 export const pendingTasks = (filter) => Task.cachedWhere(pendingInOrder(filter));
-
-export const pendingTaskIds = (filter) => queryColumn(sql`SELECT id FROM tasks WHERE ${ownRows()} AND ${pendingInOrder(filter)}`);
 
 export const countPendingTasks = (today) =>
   query(sql`

@@ -4,7 +4,7 @@ import { mediaErrors } from '@teamcase/domain/media';
 import sharp from 'sharp';
 import { inOrganisation } from '../../src/db/scope.js';
 import { MediaItem } from '../../src/models/mediaItem.js';
-import { openCasesCsv, openTasksCsv } from '../../src/services/handover/csv.js';
+import { openList } from '../../src/services/exports/lists.js';
 import { EXPORT_PAGE } from '../../src/services/handover/pagesOf.js';
 import { fileStore, keyOfPart } from '../../src/services/media/files.js';
 import { enterAsMember, readAccessToken } from '../../src/services/accounts/sessions.js';
@@ -115,8 +115,8 @@ test('the case list as CSV follows the filters, and what was typed stays text', 
   assert.equal(reply.headers.get('Content-Type'), 'text/csv; charset=utf-8');
   const time = new Date(Date.parse(createdAt) + 5.5 * 3600_000).toISOString().slice(0, 16).replace('T', ' ');
   assert.deepEqual(linesOf(reply), [
-    '\ufeffReference,Title,Status,Urgent,Owner,Location,Customer or site reference,Open tasks,Next due date,Created (Asia/Kolkata),Updated (Asia/Kolkata),Description',
-    `C-0002,'=1+1,On hold,No,Ben,'@Válvula,'-5,0,,${time},${time},"Line one\nsaid ""two"", then; three"`,
+    '\ufeffReference,Title,Status,Urgent,Owner,Location,Customer or site reference,Open tasks,Next due date,Created (Asia/Kolkata),Updated (Asia/Kolkata),Description,Closed (Asia/Kolkata),Days to close,Findings',
+    `C-0002,'=1+1,On hold,No,Ben,'@Válvula,'-5,0,,${time},${time},"Line one\nsaid ""two"", then; three",,,0`,
   ]);
 
   const references = async (filter) => linesOf(await fetchSigned(owner, `/cases/csv-url?${filter}`)).map((line) => line.slice(0, 6));
@@ -146,11 +146,11 @@ test('a record that is edited between two pages is exported exactly once', async
   const cases = await many((fields) => owner.post('/cases', fields));
   const tasks = await many((fields) => owner.post(`/cases/${caseId}/tasks`, fields));
 
-  for (const [open, records, path, change] of [
-    [openCasesCsv, cases, 'cases', { urgent: true }],
-    [openTasksCsv, tasks, 'tasks', { dueDate: '2020-01-01' }],
+  for (const [records, path, change] of [
+    [cases, 'cases', { urgent: true }],
+    [tasks, 'tasks', { dueDate: '2020-01-01' }],
   ]) {
-    const { chunks } = await open((work) => enterAsMember(readAccessToken(owner.accessToken), work, { readOnly: true }), { assignee: 'any' });
+    const { chunks } = await openList((work) => enterAsMember(readAccessToken(owner.accessToken), work, { readOnly: true }), path, 'csv', {});
     let text = (await chunks.next()).value + (await chunks.next()).value;
     const waiting = records.find(({ title }) => !text.includes(title));
     await owner.patch(`/${path}/${waiting.id}`, { version: 1, ...change });

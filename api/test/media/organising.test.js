@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
 import { describeActivity } from '@teamcase/domain/activity';
 import { inOrganisation } from '../../src/db/scope.js';
 import { addFoldersByName } from '../../src/services/media/folders.js';
@@ -106,8 +107,9 @@ test("deleting an item or its case for good removes the stored bytes, and no one
   await upload(owner, caseId, 'still-rendering.pdf', pdf());
   await owner.delete(`/cases/${caseId}`);
   await owner.delete('/trash');
-  await eventually(async () => (await storedObjects()).length === 1);
-  assert.deepEqual([await storedObjects(), (await download(owner, kept)).body], [keptObjects, TEXT]);
+  // A preview that was still being drawn is stored for a moment after the rest has gone.
+  await eventually(async () => isDeepStrictEqual(await storedObjects(), keptObjects));
+  assert.deepEqual((await download(owner, kept)).body, TEXT);
 });
 
 test('case editors manage folders, whose names differ by more than letter case', async () => {

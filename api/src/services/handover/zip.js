@@ -1,8 +1,6 @@
-import { Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
 import { describeActivity } from '@teamcase/domain/activity';
-import { ZipFile } from 'yazl';
 import { logFault } from '../../support/log.js';
+import { packZip } from '../../support/packZip.js';
 import { listActivity } from '../cases/activity.js';
 import { nullIfDamaged } from '../media/files.js';
 import { readFinishedDossier, readTeam } from './dossier.js';
@@ -32,41 +30,25 @@ function placeFiles({ contents, stored }) {
   return paths;
 }
 
+/** A case can be deleted while a ZIP is on its way. */
+export function nullIfDeleted(error) {
+  if (error.code === 'not_found') return null;
+  throw error;
+}
+
 async function* writeActivity(asMember, caseId) {
   const { nameOf } = await asMember(readTeam);
-  let separator = '[';
-  for await (const entries of pagesOf((page) => asMember(() => listActivity(caseId, page)))) {
+  const readPage = async (page) => (await asMember(() => listActivity(caseId, page)).catch(nullIfDeleted)) ?? { data: [] };
+  let separator = '';
+  yield '[';
+  for await (const entries of pagesOf(readPage)) {
     for (const entry of entries) {
       const { actor, phrase, changes } = describeActivity(entry, nameOf);
       yield `${separator}\n${JSON.stringify({ at: entry.at, actor, type: entry.type, text: `${actor} ${phrase}`, changes, payload: entry.payload })}`;
       separator = ',';
     }
   }
-  // Never empty: the log starts with the case's creation.
   yield '\n]\n';
-}
-
-/** The bytes of a ZIP of `{ path, read, …yazl's options }`. The next entry is asked for once the last has been read. */
-async function* pack(entries) {
-  const zip = new ZipFile();
-  const fail = (error) => zip.outputStream.destroy(error);
-  let reading;
-  async function addAll() {
-    for await (const { path, read, ...options } of entries) {
-      if (zip.outputStream.destroyed) return;
-      reading = Readable.from(read(), { objectMode: false });
-      zip.addReadStream(reading, path, options);
-      await finished(reading);
-    }
-    zip.end();
-  }
-  zip.on('error', fail);
-  addAll().catch(fail);
-  try {
-    yield* zip.outputStream;
-  } finally {
-    reading?.destroy();
-  }
 }
 
 /** A file's `read`, or null if it is missing or damaged. That must be known beforehand, since an entry that has begun cannot be taken back. */
@@ -92,7 +74,8 @@ async function pdfEntry(dossier) {
   }
 }
 
-async function* entriesOf(asMember, caseId, dossier) {
+/** A case's files and data, for `packZip`. */
+export async function* caseEntries(asMember, caseId, dossier, { withReports } = {}) {
   const { contents, stored } = dossier;
   const paths = placeFiles(dossier);
   const missing = [];
@@ -113,8 +96,7 @@ async function* entriesOf(asMember, caseId, dossier) {
   // These come last, so that they point only to files that are there.
   const files = contents.files.map((file) => ({ ...file, path: paths.get(file.id) ?? null }));
   const linkTo = ({ id }) => paths.get(id)?.split('/').map(encodeURIComponent).join('/');
-  yield await pdfEntry(dossier);
-  yield { path: 'report.html', read: () => writeReport(dossier, { linkTo }) };
+  if (withReports) yield* [await pdfEntry(dossier), { path: 'report.html', read: () => writeReport(dossier, { linkTo }) }];
   yield { path: 'case.json', read: () => JSON.stringify({ ...contents, files }, null, 2) };
   if (contents.audience === 'team') yield { path: 'activity.json', read: () => writeActivity(asMember, caseId) };
   const withoutCopy = contents.files.filter(({ id }) => !stored.get(id).download).map(({ fileName }) => fileName);
@@ -125,5 +107,5 @@ async function* entriesOf(asMember, caseId, dossier) {
 export async function openZip(asMember, caseId, { audience }) {
   const dossier = await readFinishedDossier(asMember, caseId, { audience });
   const fileName = fileNames.zip(dossier.contents.case.refCode, audience);
-  return { fileName, mimeType: 'application/zip', chunks: pack(entriesOf(asMember, caseId, dossier)) };
+  return { fileName, mimeType: 'application/zip', chunks: packZip(caseEntries(asMember, caseId, dossier, { withReports: true })) };
 }

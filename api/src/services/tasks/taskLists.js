@@ -1,7 +1,7 @@
 import { formatRefCode, NO_DUE_DATE } from '@teamcase/domain/cases';
 import { cachedCases, Case } from '../../models/case.js';
 import { Member } from '../../models/member.js';
-import { cachedTasksOfCase, countPendingTasks, pendingTaskIds, pendingTasks, Task } from '../../models/task.js';
+import { cachedTasksOfCase, countPendingTasks, pendingTasks, Task } from '../../models/task.js';
 import { withExtras } from '../../http/replyJson.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 
@@ -13,14 +13,10 @@ export const listCaseTasks = async (caseId) => (await Promise.all([Case.get(case
 
 export const teamWorkload = ({ today }) => countPendingTasks(today);
 
-async function resolveAssignee(member, assignee) {
+export async function resolveAssignee(member, assignee) {
   const named = { me: member.id, none: null, any: undefined };
   return assignee in named ? named[assignee] : (await Member.get(assignee)).id;
 }
-
-/** The ids of all that `listOpenTasks` would page through, as they stand now. */
-export const openTaskIds = async (member, { assignee, urgent, undated, dueBefore }) =>
-  pendingTaskIds({ assigneeMemberId: await resolveAssignee(member, assignee), urgent, undated, dueBefore });
 
 /** What a task in a list says of its case. */
 function caseOfTask({ id, refNumber, title, locationText, ownerMemberId, status }) {
@@ -38,8 +34,10 @@ export async function listOpenTasks(member, { assignee, urgent, undated, dueBefo
     after,
     limit: limit + 1,
   });
-  const page = toPage(tasks, limit, (task) => [task.dueDate ?? NO_DUE_DATE, task.createdAt, task.id]);
+  return withTheirCases(toPage(tasks, limit, (task) => [task.dueDate ?? NO_DUE_DATE, task.createdAt, task.id]));
+}
 
+export async function withTheirCases(page) {
   const cases = await cachedCases(page.data.map((task) => task.caseId));
   const summaries = new Map(cases.map((caseRecord) => [caseRecord.id, caseOfTask(caseRecord)]));
   page.data = page.data.map((task) => withExtras(task, { case: summaries.get(task.caseId) }));

@@ -10,6 +10,7 @@ import { useGoBack } from '../../utils/useGoBack';
 import FormScreen from '../Forms/FormScreen';
 import { useForm } from '../Forms/useForm';
 import DeleteOrganisation from './DeleteOrganisation';
+import DownloadOrganisation from './DownloadOrganisation';
 import { formatTimeZone } from './formatTimeZone';
 
 export default function OrganisationScreen() {
@@ -42,6 +43,7 @@ export default function OrganisationScreen() {
         disabled={readOnly}
         {...form.field('timeZone')}
       />
+      {!readOnly && <DownloadOrganisation />}
       {!readOnly && <DeleteOrganisation />}
     </FormScreen>
   );

@@ -23,13 +23,13 @@ const FILTERS = [
   { label: 'Urgent', only: 'urgent' },
 ];
 
-/** The open tasks of one person, of nobody or of everyone, to change several at once. */
+/** The open tasks of one person, of nobody or of everyone, to change several at once. The overview passes the organisation's `today`. */
 export default function TeamTasksScreen({ navigation, route }) {
   const { assignee, only } = route.params;
   const nameOf = useMemberName();
   const today = useToday();
   const goBack = useGoBack();
-  const filters = { assignee, dueBefore: only === 'overdue' ? today : undefined, urgent: only === 'urgent' || undefined };
+  const filters = { assignee, dueBefore: only === 'overdue' ? (route.params.today ?? today) : undefined, urgent: only === 'urgent' || undefined };
   const query = useOpenTasks(filters);
   const selection = useSelection(query.data);
 

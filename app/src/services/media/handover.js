@@ -1,3 +1,4 @@
+import { SHEET_TYPES } from '@teamcase/domain/sharing';
 import { openFile, shareFile } from '../../platform/opener';
 import { openPage } from '../../platform/sharing';
 import { http } from '../network/http';
@@ -24,5 +25,7 @@ export const saveZip = (caseId, audience, transfer) => save(`/cases/${caseId}/zi
 export const savePdf = (caseId, audience, transfer) =>
   save(`/cases/${caseId}/report-url`, { audience, format: 'pdf' }, 'application/pdf', transfer, shareFile);
 
-/** `list` is 'cases' or 'tasks'. */
-export const saveCsv = (list, filters, transfer) => save(`/${list}/csv-url`, filters, 'text/csv', transfer);
+/** `list` is 'cases' or 'tasks', and `format` a key of SHEET_TYPES. */
+export const saveList = (list, { format, filters }, transfer) => save(`/${list}/${format}-url`, filters, SHEET_TYPES[format], transfer);
+
+export const saveOrganisation = (transfer) => save('/organisation/zip-url', undefined, 'application/zip', transfer);

@@ -1,0 +1,28 @@
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { ZipFile } from 'yazl';
+
+/** The bytes of a ZIP of `{ path, read, …yazl's options }`. The next entry is asked for once the last has been read. */
+export async function* packZip(entries) {
+  const zip = new ZipFile();
+  const fail = (error) => zip.outputStream.destroy(error);
+  let reading;
+  // yazl keeps what it is given to the end. Given the streams themselves, it would keep every entry's content too.
+  const provide = (take) => take(null, reading);
+  async function addAll() {
+    for await (const { path, read, ...options } of entries) {
+      if (zip.outputStream.destroyed) return;
+      reading = Readable.from(read(), { objectMode: false });
+      zip.addReadStreamLazy(path, options, provide);
+      await finished(reading);
+    }
+    zip.end();
+  }
+  zip.on('error', fail);
+  addAll().catch(fail);
+  try {
+    yield* zip.outputStream;
+  } finally {
+    reading?.destroy();
+  }
+}
