@@ -32,7 +32,7 @@ test('cases are filtered and sorted, and each card sums up its tasks', async ({ 
   await owner.patch(`/cases/${old.id}`, { status: 'archived', version: old.version });
   const page = await open(owner, { colorScheme: 'dark' });
 
-  await expect(cards(page)).toHaveText([/On hold.*Waiting job.*No tasks/, /Urgent.*Late job.*Overdue.*Ben.*1 open task/]);
+  await expect(cards(page)).toHaveText([/On hold.*Waiting job.*No open tasks/, /Urgent.*Late job.*Overdue.*Ben.*1 open task/]);
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Sort: Last updated' }).click();
   await page.getByRole('radio', { name: 'Next due' }).click();

@@ -3,6 +3,9 @@ import { test } from 'node:test';
 import { CASE_COMPARATORS, isMine } from '@teamcase/domain/cases';
 import { wallClock } from '@teamcase/domain/dates';
 import fc from 'fast-check';
+import { asSystem, query } from '../src/db/scope.js';
+import { sql } from '../src/db/sql.js';
+import { workOutPendingFacts } from '../src/services/cases/caseFacts.js';
 import { EFFORT } from '../src/services/cases/caseSearch.js';
 import { indexBacklog } from '../src/services/search/indexing.js';
 import { answer, caseWithChecklist } from './support/checklists.js';
@@ -223,4 +226,29 @@ test("a site's history is its last five earlier cases, and a change in one renew
   assert.deepEqual(titles(history), ['F', 'E', 'D', 'C', 'B']);
   assert.deepEqual(history[0].findings, [{ label: 'Pressure', answer: '4 bar', remark: '' }]);
   assert.deepEqual([history[0].pinnedNote.body, history[1].pinnedNote], ['Key at the gate', null]);
+});
+
+test('cases stored by 1.0.0 get their site, findings and closing date by themselves', async () => {
+  const { owner } = await createTeam(server);
+  async function through(...statuses) {
+    let record = await owner.post('/cases', { title: statuses.join(), locationText: 'Depot', status: statuses[0] });
+    for (const status of statuses.slice(1)) {
+      const path = `/cases/${record.id}`;
+      record = await (status === 'restored' ? owner.post(`${path}/restore`) : owner.patch(path, { version: record.version, status }));
+    }
+  }
+  await through('closed');
+  await through('closed', 'open');
+  await through('open', 'archived');
+  await through('open', 'closed', 'open', 'closed', 'archived');
+  await through('open', 'closed', 'archived', 'restored');
+  const { items } = await caseWithChecklist(owner);
+  await Promise.all([answer(owner, items[0], 'fail'), answer(owner, items[1], 9)]);
+  const expected = await owner.get('/cases?archived=true');
+  assert.deepEqual([expected.filter(({ closedAt }) => closedAt).length, expected[0].findingCount], [3, 2]);
+
+  const asMigrated = sql`"closedAt" = NULL, "findingCount" = 0, "siteId" = NULL, "factsPending" = true`;
+  await asSystem(() => query(sql`UPDATE cases SET ${asMigrated} WHERE id = ANY(${ids(expected)})`));
+  await workOutPendingFacts();
+  assert.deepEqual(await owner.get('/cases?archived=true'), expected);
 });

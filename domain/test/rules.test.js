@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { parseRefCode } from '../cases.js';
-import { addDays, dueGroup, dueShortcuts, formatPlainDate, isOverdue, toPlainDate, wallClock } from '../dates.js';
+import { addDays, dueGroup, dueShortcuts, formatPlainDate, isOverdue, startOfDay, toPlainDate, wallClock } from '../dates.js';
 import { email, plainDate } from '../fields.js';
 import { ACTIONS, authorise, can } from '../permissions.js';
 
@@ -53,5 +53,20 @@ test('the app offers exactly what the server allows, and a higher role never all
       return user <= admin && admin <= owner;
     }),
     SEEDED
+  );
+});
+
+test('a day starts at its first moment in every time zone, also where the clocks change at midnight', () => {
+  const cases = fc.tuple(
+    fc.constantFrom(...Intl.supportedValuesOf('timeZone')),
+    fc.nat(4000).map((days) => addDays('2020-01-01', days))
+  );
+  const examples = [[['America/Santiago', '2027-09-05']], [['America/Havana', '2027-11-07']], [['Pacific/Kiritimati', '2028-02-29']]];
+  fc.assert(
+    fc.property(cases, ([zone, day]) => {
+      const start = startOfDay(zone, day);
+      assert.deepEqual([wallClock(zone, start - 1).date, wallClock(zone, start).date], [addDays(day, -1), day]);
+    }),
+    { seed: 16, examples }
   );
 });

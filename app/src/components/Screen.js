@@ -14,9 +14,9 @@ export const StandingAction = createContext(null);
 
 /**
  * The green band and the white sheet over it. `actions` sit right of the title, `header` under it (search, tabs), and `footer`
- * stays above the keyboard. With an `overline`, that takes the top row and a long title gets the full width below.
+ * stays above the keyboard. With an `overline`, that takes the top row and a long title gets the full width below. `wide` is for a table.
  */
-export default function Screen({ title, subtitle, overline, onBack, actions, header, footer, archived, children }) {
+export default function Screen({ title, subtitle, overline, onBack, actions, header, footer, archived, wide, children }) {
   const { top, left, right } = useSafeAreaInsets();
   const standingAction = useContext(StandingAction);
   const sides = { paddingLeft: left, paddingRight: right };
@@ -29,7 +29,7 @@ export default function Screen({ title, subtitle, overline, onBack, actions, hea
     <Band $archived={archived}>
       <StatusBar barStyle="light-content" />
       <Stack style={[sides, { paddingTop: top + 8, paddingBottom: header || overline ? 12 : 8 }]}>
-        <Column style={{ gap: overline ? 0 : 6 }}>
+        <Column wide={wide} style={{ gap: overline ? 0 : 6 }}>
           <TopRow gap={0}>
             {onBack && <Back heavy icon={mdiArrowLeft} label="Back" tone="onBand" onPress={onBack} />}
             <Stack grow gap={0} style={!!subtitle && { paddingVertical: 4 }}>

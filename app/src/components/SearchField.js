@@ -9,8 +9,8 @@ import Input from './Input';
 const PAUSE_MS = 200;
 
 /** Keeps what is typed to itself, and calls `onSearch` after a pause, so that a keystroke never redraws a list. */
-export default function SearchField({ label, onSearch, ...props }) {
-  const [text, setText] = useState('');
+export default function SearchField({ label, initialText = '', onSearch, ...props }) {
+  const [text, setText] = useState(initialText);
   const search = useEffectEvent(onSearch);
   useEffect(() => {
     const timer = setTimeout(() => search(text.trim()), text ? PAUSE_MS : 0);

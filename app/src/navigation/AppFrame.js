@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import { StandingAction } from '../components/Screen';
 import { useStore } from '../queries/useStore';
 import CaseListScreen from '../scenes/Cases/CaseListScreen';
+import { useShowsTable } from '../scenes/Cases/useCaseView';
 import RefusedFiles from '../scenes/Media/RefusedFiles';
 import ReadOnOpening from '../scenes/Notifications/ReadOnOpening';
 import { useNotificationRouting } from '../scenes/Notifications/useNotificationRouting';
@@ -36,7 +37,10 @@ export default function AppFrame({ state, descriptors, children }) {
   const top = state.routes[state.index];
   const { navigation } = descriptors[home.key];
   const tab = getFocusedRouteNameFromRoute(state.routes.findLast(({ name }) => name === 'Home')) ?? 'Cases';
-  const withList = showsCaseList(top, tab);
+  const inCases = showsCaseList(top, tab);
+  // The table fills the Cases tab, and a case opens over it.
+  const table = useShowsTable();
+  const withList = inCases && !table;
   const showingUnsent = useStore(unsentSheetOpen);
   useEffect(() => hideUnsent, []);
   const message = useStatusMessage();
@@ -54,11 +58,11 @@ export default function AppFrame({ state, descriptors, children }) {
           {desk && (
             <SideRail
               navigation={navigation}
-              selected={withList ? 'Cases' : top.name === 'Inbox' ? top.name : tab}
+              selected={inCases ? 'Cases' : top.name === 'Inbox' ? top.name : tab}
               onSelect={(screen) => openSection(navigation, screen)}
             />
           )}
-          {desk && (
+          {desk && !table && (
             <ListPane role="region" aria-label="Case list" style={!withList && putAside}>
               <NavigationContext.Provider value={navigation}>
                 <StandingAction value={withList && badge}>

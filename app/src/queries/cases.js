@@ -10,7 +10,9 @@ const withoutUnset = (filters) => Object.fromEntries(Object.entries(filters).fil
 export function useCaseList(filters) {
   const offline = !useOnline();
   const query = usePagedRead('caseList', withoutUnset(filters), { placeholderData: keepPreviousData });
-  const { data: totals } = useRead('caseCounts', withoutUnset({ ...filters, status: null, sort: null }), { placeholderData: keepPreviousData });
+  const { data: totals } = useRead('caseCounts', withoutUnset({ ...filters, status: null, archived: null, sort: null }), {
+    placeholderData: keepPreviousData,
+  });
   const saved = useSavedCases(filters, offline && (!!query.data || query.failureCount > 0));
   if (saved) return { offline, query: { data: saved.cases, isPaused: true, refetch: query.refetch }, totals: { counts: saved.counts, exact: true } };
   // The last filter's cases bridge the wait for these, but must not pass for them when that fails.

@@ -1,7 +1,5 @@
 import { memo } from 'react';
-import { mdiClockAlertOutline, mdiMagnify } from '@mdi/js';
-import { isArchived } from '@teamcase/domain/cases';
-import { hasOverdueTask } from '@teamcase/domain/dates';
+import { mdiAlertCircle, mdiClockAlertOutline, mdiMagnify } from '@mdi/js';
 import { MATCH_LABELS } from '@teamcase/domain/search';
 import Avatar from '../../components/Avatar';
 import Badge from '../../components/Badge';
@@ -13,16 +11,18 @@ import UrgentBadge from '../../components/UrgentBadge';
 import Icon from '../../icons/Icon';
 import { formatAgo, formatCount, formatDate } from '../../utils/format';
 import CaseCover from '../Media/CaseCover';
-import { caseStatusLook } from './caseStatus';
+import { caseStatusLook, describeTasks, isLate } from './caseStatus';
 
-function describeTasks({ taskCount, openTaskCount }) {
-  if (openTaskCount > 0) return formatCount(openTaskCount, 'open task');
-  return taskCount > 0 ? 'All tasks done' : 'No tasks';
+export function FindingCount({ count }) {
+  return count > 0 && <Badge label={formatCount(count, 'finding')} icon={mdiAlertCircle} tone="danger" />;
 }
+
+// The round button floats over the cards' right edge, so the chips keep to the left.
+const CLEAR_OF_BUTTON = 52;
 
 function CaseCard({ caseRecord, ownerName, today, showDue, selected, onOpen }) {
   const { id, refCode, title, locationText, status, urgent, cover, taskCount, openTaskCount, nextDueDate, updatedAt, matchedIn } = caseRecord;
-  const overdue = !isArchived(caseRecord) && hasOverdueTask(caseRecord, today);
+  const overdue = isLate(caseRecord, today);
   const dueOn = showDue && nextDueDate && formatDate(nextDueDate);
   const due = overdue ? (
     <Badge label={dueOn ? `Overdue: ${dueOn}` : 'Overdue'} icon={mdiClockAlertOutline} tone="danger" />
@@ -31,29 +31,32 @@ function CaseCard({ caseRecord, ownerName, today, showDue, selected, onOpen }) {
   );
   return (
     <Card selected={selected} aria-current={selected || undefined} heavy onPress={() => onOpen(id)} style={{ gap: 6, paddingVertical: 10 }}>
-      <Inline wrap gap={6}>
-        <Text bold tone="primary">
-          {refCode}
-        </Text>
-        <Text variant="caption" tone="muted" style={{ flexGrow: 1 }}>
+      <Inline gap={6}>
+        <Inline wrap grow gap={6}>
+          <Text bold tone="primary">
+            {refCode}
+          </Text>
+          <Badge {...caseStatusLook(status)} />
+          {urgent && <UrgentBadge />}
+        </Inline>
+        <Text variant="caption" tone="muted" style={{ minWidth: CLEAR_OF_BUTTON, textAlign: 'right' }}>
           {formatAgo(updatedAt)}
         </Text>
-        {urgent && <UrgentBadge />}
-        <Badge {...caseStatusLook(status)} />
       </Inline>
       <Inline gap={12}>
         <Stack grow gap={2}>
           <Text variant="large" bold numberOfLines={2}>
             {title}
           </Text>
-          {!!(locationText || due) && (
-            <Inline spread>
+          {!!(locationText || due || caseRecord.findingCount) && (
+            <Inline wrap gap={6}>
+              {due}
+              <FindingCount count={caseRecord.findingCount} />
               {!!locationText && (
-                <Text tone="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
+                <Text tone="muted" numberOfLines={1} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 100 }}>
                   {locationText}
                 </Text>
               )}
-              {due}
             </Inline>
           )}
         </Stack>

@@ -25,6 +25,7 @@ import FormScreen from '../Forms/FormScreen';
 import { useDraftAddress } from '../Forms/useDraftAddress';
 import { useForm } from '../Forms/useForm';
 import { useMemberOptions } from '../Forms/useMemberOptions';
+import SiteFields from '../Sites/SiteFields';
 import { caseStatusOptions, hasUnfinishedWork } from './caseStatus';
 import CloseCaseDialog from './CloseCaseDialog';
 import MoveTasksField from './MoveTasksField';
@@ -87,8 +88,7 @@ function CaseForm({ caseRecord, gone, draftId, navigation, onBack }) {
       <TextField {...field('title')} wraps autoFocus={!caseRecord} placeholder="What is the job?" enterKeyHint="done" />
       {!caseRecord && <TemplatePicker value={form.values.templateId} onChange={(templateId) => form.setValue('templateId', templateId)} />}
       <TextField {...field('description')} optional multiline />
-      <TextField {...field('locationText')} optional />
-      <TextField {...field('externalRef')} optional autoCorrect={false} />
+      <SiteFields field={field} />
       <SelectField
         {...field('ownerMemberId')}
         options={owners}

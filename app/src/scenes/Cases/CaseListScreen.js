@@ -1,32 +1,42 @@
-import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
-import { mdiBriefcasePlusOutline, mdiCloudOffOutline, mdiMagnify } from '@mdi/js';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { mdiBriefcasePlusOutline, mdiCloudOffOutline, mdiMagnify, mdiPlus, mdiTable, mdiViewSplitVertical } from '@mdi/js';
+import Button from '../../components/Button';
 import FloatingButton from '../../components/FloatingButton';
+import IconButton from '../../components/IconButton';
+import { Column } from '../../components/Layout';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import { EmptyState } from '../../components/States';
+import { useDesk } from '../../navigation/useDesk';
 import { useCaseList } from '../../queries/cases';
 import { useMemberName } from '../../queries/members';
 import { useMember } from '../../queries/session';
+import { useStore } from '../../queries/useStore';
 import { useToday } from '../../utils/useToday';
 import ExportButton from '../Sharing/ExportButton';
 import CaseCard from './CaseCard';
 import CaseFilters from './CaseFilters';
+import { CaseRow, CaseTableHead } from './CaseTable';
+import { describeFilters } from './filterLabels';
+import { useCaseView } from './useCaseView';
 
 const LONGEST_SEARCH = 200;
 
-export default function CaseListScreen({ navigation, selectedCaseId }) {
+export default function CaseListScreen({ navigation, selectedCaseId, table }) {
   const { organisation } = useMember();
   const nameOf = useMemberName();
   const today = useToday();
   const list = useRef(null);
-  const [chosen, setChosen] = useState({ status: undefined, mine: false, q: '', sort: 'updated' });
-  // A chip answers the tap at once, and the cards follow.
-  const filters = useDeferredValue(chosen);
+  const desk = useDesk();
+  const { width } = useWindowDimensions();
+  const view = useCaseView();
+  const { filters: chosen, q, searchesCleared } = useStore(view);
+  // A chip answers the tap at once, and the cards follow. Overdue goes by this device's day, as on the cards.
+  const filters = useDeferredValue(useMemo(() => ({ ...chosen, q, today: chosen.overdue ? today : undefined }), [chosen, q, today]));
   const { query, totals, offline } = useCaseList(filters);
 
-  const change = (changes) => setChosen((previous) => ({ ...previous, ...changes }));
-  const search = (q) => q !== chosen.q && change({ q });
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
   useEffect(
     () => navigation.addListener('tabPress', () => navigation.isFocused() && list.current?.scrollToOffset({ offset: 0, animated: true })),
@@ -36,42 +46,51 @@ export default function CaseListScreen({ navigation, selectedCaseId }) {
   const open = useCallback((caseId) => navigation.navigate('CaseDetail', { caseId }), [navigation]);
   const showDue = filters.sort === 'due';
   const renderCase = useCallback(
-    ({ item }) => (
-      <CaseCard
-        caseRecord={item}
-        ownerName={nameOf(item.ownerMemberId)}
-        today={today}
-        showDue={showDue}
-        selected={item.id === selectedCaseId}
-        onOpen={open}
-      />
-    ),
-    [nameOf, today, showDue, selectedCaseId, open]
+    ({ item }) => {
+      const common = { caseRecord: item, ownerName: nameOf(item.ownerMemberId), today, onOpen: open };
+      return table ? <CaseRow {...common} width={width} /> : <CaseCard {...common} showDue={showDue} selected={item.id === selectedCaseId} />;
+    },
+    [nameOf, today, showDue, selectedCaseId, open, table, width]
   );
 
-  const actions = <ExportButton kind="cases" filters={filters} />;
+  const newCase = { label: 'New case', onPress: () => navigation.navigate('CaseEditor') };
+  const otherView = table ? { icon: mdiViewSplitVertical, label: 'Show as cards' } : { icon: mdiTable, label: 'Show as a table' };
+  const actions = (
+    <>
+      {desk && <IconButton {...otherView} tone="onBand" onPress={() => view.setTable(!table)} />}
+      <ExportButton kind="cases" filters={filters} />
+      {table && <Button {...newCase} kind="band" compact icon={mdiPlus} />}
+    </>
+  );
+  const search = <SearchField key={searchesCleared} label="Search cases" maxLength={LONGEST_SEARCH} initialText={q} onSearch={view.search} />;
+  const chips = <CaseFilters view={view} filters={chosen} q={q} totals={totals} wide={table} />;
   return (
-    <Screen
-      title="Cases"
-      subtitle={organisation.name}
-      actions={actions}
-      header={<SearchField label="Search cases" maxLength={LONGEST_SEARCH} onSearch={search} />}>
+    <Screen title="Cases" subtitle={organisation.name} wide={table} actions={actions} header={search}>
+      {table && (
+        <Column wide style={{ paddingTop: 12, gap: 6 }}>
+          {chips}
+          <CaseTableHead width={width} sort={chosen.sort} onSort={(sort) => view.change({ sort })} />
+        </Column>
+      )}
       <PagedList
         ref={list}
         query={query}
         renderItem={renderCase}
-        header={<CaseFilters filters={chosen} totals={totals} onChange={change} />}
-        empty={offline ? noSavedCases : <NoCases filters={filters} archivedCount={totals?.counts.archived} onChange={change} />}
+        {...(table ? { wide: true, ListHeaderComponent: null } : { header: chips })}
+        empty={offline ? noSavedCases : <NoCases view={view} filters={filters} archivedCount={totals?.counts.archived} />}
       />
-      <FloatingButton label="New case" onPress={() => navigation.navigate('CaseEditor')} />
+      {!table && <FloatingButton {...newCase} />}
     </Screen>
   );
 }
 
 const noSavedCases = <EmptyState icon={mdiCloudOffOutline} title="No saved cases match" message="Others may appear when you have a connection." />;
 
-function NoCases({ filters: { status, mine, q }, archivedCount, onChange }) {
-  if (!status && !mine && !q && !archivedCount) {
+function NoCases({ view, filters, archivedCount }) {
+  const { status, mine, q } = filters;
+  const others = describeFilters(filters, () => '').map(({ off }) => off);
+  const isFiltered = !!status || mine || others.length > 0;
+  if (!isFiltered && !q && !archivedCount) {
     return (
       <EmptyState
         icon={mdiBriefcasePlusOutline}
@@ -80,8 +99,8 @@ function NoCases({ filters: { status, mine, q }, archivedCount, onChange }) {
       />
     );
   }
-  const showAll = (status || mine) && { label: 'Clear filters', onPress: () => onChange({ status: undefined, mine: false }) };
-  const showArchived = !status && archivedCount > 0 && { label: 'Show archived cases', onPress: () => onChange({ status: 'archived' }) };
+  const showAll = isFiltered && { label: 'Clear filters', onPress: () => view.change(Object.assign({ status: undefined, mine: false }, ...others)) };
+  const showArchived = !status && archivedCount > 0 && { label: 'Show archived cases', onPress: () => view.change({ status: 'archived' }) };
   return (
     <EmptyState
       icon={mdiMagnify}

@@ -12,6 +12,7 @@ import ChecklistSummary from '../Checklists/ChecklistSummary';
 import NotesSection from '../Notes/NotesSection';
 import PinnedNote from '../Notes/PinnedNote';
 import SeriesLink from '../Schedules/SeriesLink';
+import EarlierAtSite from '../Sites/EarlierAtSite';
 import ActivityLog from './ActivityLog';
 import Detail from './Detail';
 import LinkedText from './LinkedText';
@@ -46,6 +47,7 @@ export default function InfoTab({ caseRecord, commands: { edit, status, restore,
       </Stack>
       <ChecklistSummary caseRecord={caseRecord} />
       <NotesSection caseRecord={caseRecord} />
+      <EarlierAtSite caseRecord={caseRecord} />
       <ActivityLog caseId={caseRecord.id} />
       <Commands commands={[archive, remove]} kind="text" />
     </ScrollBody>

@@ -1,5 +1,7 @@
 import { mdiArchiveOutline, mdiCheck, mdiCircleHalfFull, mdiCircleOutline, mdiPause } from '@mdi/js';
-import { CASE_STATUS_LABELS, UNARCHIVED_STATUSES } from '@teamcase/domain/cases';
+import { CASE_STATUS_LABELS, isArchived, UNARCHIVED_STATUSES } from '@teamcase/domain/cases';
+import { hasOverdueTask } from '@teamcase/domain/dates';
+import { formatCount } from '../../utils/format';
 
 const LOOKS = {
   open: { tone: 'info', icon: mdiCircleOutline },
@@ -18,3 +20,11 @@ export const caseStatusOptions = UNARCHIVED_STATUSES.map((value) => ({ value, la
 export const isAtRest = ({ status }) => !['open', 'in_progress'].includes(status);
 
 export const hasUnfinishedWork = (caseRecord) => caseRecord.openTaskCount > 0 || caseRecord.unansweredRequiredCount > 0;
+
+export const isLate = (caseRecord, today) => !isArchived(caseRecord) && hasOverdueTask(caseRecord, today);
+
+export function describeTasks({ taskCount, openTaskCount }) {
+  if (openTaskCount > 0) return formatCount(openTaskCount, 'open task');
+  // Cancelled tasks are in neither count.
+  return taskCount > 0 ? 'All tasks done' : 'No open tasks';
+}

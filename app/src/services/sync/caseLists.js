@@ -1,17 +1,31 @@
 // Keeps each list of cases as the server would give it, from the one record that changed.
-import { CASE_COMPARATORS, isArchived, isMine, OPEN_CASE_STATUSES } from '@teamcase/domain/cases';
+import { CASE_COMPARATORS, isMine, OPEN_CASE_STATUSES, statusesOf } from '@teamcase/domain/cases';
+import { hasOverdueTask, wallClock } from '@teamcase/domain/dates';
 import { keys } from './keys';
 import { editReads, newer, recordsOf, updateLists, withRecords } from './lists';
 
-/** The filters of the case list that a device can apply by itself, offline too. A list with any other is fetched again instead. */
+function isInRange(record, { dated, from, to }, { timeZone }) {
+  const moment = dated === 'closed' ? record.closedAt : record.createdAt;
+  const day = moment && wallClock(timeZone, new Date(moment)).date;
+  return !!day && !(from && day < from) && !(to && day > to);
+}
+
+/** The server's filters besides the statuses, for a device to apply by itself. */
 const FILTERS = {
-  status: (record, status) => (status ? record.status === status : !isArchived(record)),
-  mine: (record, mine, member) => !mine || isMine(member, record),
+  mine: (record, _, member) => isMine(member, record),
+  owner: (record, { owner }) => record.ownerMemberId === owner,
+  urgent: (record) => record.urgent,
+  overdue: (record, { today }) => hasOverdueTask(record, today),
+  findings: (record) => record.findingCount > 0,
+  from: (record, filters, member) => isInRange(record, filters, member.organisation),
+  to: (record, filters, member) => isInRange(record, filters, member.organisation),
 };
 
-export const passesFilters = (member, record, filters) => Object.entries(FILTERS).every(([name, passes]) => passes(record, filters[name], member));
+export const passesFilters = (member, record, filters) =>
+  statusesOf(filters).includes(record.status) && Object.entries(FILTERS).every(([name, passes]) => !filters[name] || passes(record, filters, member));
 
-const isFilteredHere = ({ sort: _sort, ...filters }) => Object.entries(filters).every(([name, value]) => !value || name in FILTERS);
+// A search needs all of a case, and a range of days the time zone as it now is, so those lists are fetched again instead.
+const isFilteredHere = ({ q, from, to }) => !q && !from && !to;
 
 export const isMyOpenCase = (member, record) => OPEN_CASE_STATUSES.includes(record.status) && isMine(member, record);
 

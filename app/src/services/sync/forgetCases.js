@@ -24,7 +24,7 @@ export function forgetCases(queryClient, memberId, caseIds) {
   const copies = caseCopies(queryClient);
   for (const id of gone) forgetParts(queryClient, memberId, id, copies.get(id)?.coverMediaId).catch(ignore);
   const stays = ({ id, caseId }) => !gone.has(caseId ?? id);
-  for (const name of Object.keys(READS).filter((read) => !isOfCase(read) && !READS[read].ofDeleted)) {
+  for (const name of Object.keys(READS).filter((read) => (!isOfCase(read) || READS[read].ofOtherCases) && !READS[read].ofDeleted)) {
     editReads(queryClient, [name], (data) => withRecords(data, recordsOf(data).filter(stays)));
   }
 }

@@ -41,12 +41,13 @@ export function createFreshness(queryClient, member) {
 
   function isConcerned(query, { changes, cases }) {
     const { meta, queryKey, state } = query;
-    const { concerns, rows } = READS[meta.read] ?? {};
+    const { concerns, rows, ofOtherCases } = READS[meta.read] ?? {};
     // A list that lost a row has room for one that the device has not seen.
     if (cases && followsByItself(query))
       return state.data === undefined ? state.status === 'error' : state.data.more && state.data.rows.length < rows;
     return changes.some(({ type, caseId }) => {
-      if (!meta.watches.includes(type) || (meta.caseId && meta.caseId !== caseId)) return false;
+      const isListed = ofOtherCases && recordsOf(state.data).some(({ id }) => id === caseId);
+      if (!meta.watches.includes(type) || (meta.caseId && meta.caseId !== caseId && !isListed)) return false;
       const record = cases?.find(({ id }) => id === caseId);
       if (!record || !concerns || state.data === undefined || state.fetchStatus === 'fetching') return true;
       const types = changes.filter((change) => change.caseId === caseId).map((change) => change.type);

@@ -24,12 +24,14 @@ const concernsInbox = (_query, rows, { record }) => rows.some(({ caseId, noteId 
  * - `saved: false`: never stored. Nor is a read whose query has a search, `q`.
  * - `concerns(query, rows, { record, types, member })`: whether a change within the case `record` can alter it. By default any can.
  * - `ofDeleted`: its rows stay when their case is deleted.
+ * - `ofOtherCases`: a part of a case whose rows are other cases, and follow their changes.
  * - `toRecord`: what to keep of each record of a list.
  * - `search`: the source in `SEARCH_TEXTS` by which a part of a case is searched offline.
  */
 export const READS = {
   caseList: { route: '/cases', rows: PAGE, watches: ['case'] },
   caseCounts: { route: '/cases/counts', watches: ['case'] },
+  suggestions: { route: '/sites/suggestions', watches: [] },
   heldCases: { route: '/cases/for-offline', watches: ['case'] },
   openTasks: { route: '/tasks', rows: PAGE, watches: ['task', 'case'], concerns: concernsTaskList, ahead: { assignee: 'me' } },
   workload: { route: '/tasks/workload', watches: ['task'] },
@@ -48,6 +50,7 @@ export const READS = {
   signatures: { route: '/cases/:id/signatures', watches: ['signature'], ahead: true },
   media: { route: '/cases/:id/media', rows: ALL, watches: ['media', 'folder'], ahead: true, search: 'media', toRecord: withoutAddresses },
   folders: { route: '/cases/:id/folders', watches: ['folder', 'media'], ahead: true },
+  siteHistory: { route: '/cases/:id/site-history', watches: ['case'], ahead: true, ofOtherCases: true },
   shareLinks: { route: '/cases/:id/share-links', rows: PAGE, watches: ['shareLink'] },
 
   members: { route: '/members', watches: ['member'], ahead: true },

@@ -1,8 +1,9 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { CASE_COMPARATORS, CASE_STATUSES } from '@teamcase/domain/cases';
 import { itemsOf } from '@teamcase/domain/checklists';
-import { matchCases, referenceIn, SEARCH_TEXTS } from '@teamcase/domain/search';
+import { holdsSearch, matchCases, referenceIn, SEARCH_TEXTS } from '@teamcase/domain/search';
 import { indexWords } from '@teamcase/domain/searchWords';
+import { SITE_LIMITS, siteSpelling, suggestionOf, withDistinct } from '@teamcase/domain/sites';
 import { caseCopies, passesFilters } from './caseLists';
 import { recordsOf } from './lists';
 import { readOptions } from './readOptions';
@@ -54,4 +55,12 @@ export function filterSavedCases(queryClient, member, { q, sort = 'updated', ...
       .sort((a, b) => (b.refNumber === refNumber) - (a.refNumber === refNumber) || CASE_COMPARATORS[sort](a, b)),
     counts: Object.fromEntries(CASE_STATUSES.map((name) => [name, found.filter((record) => record.status === name).length])),
   };
+}
+
+/** The server's suggestions for a field, from the cases saved on the device. */
+export function suggestSaved(queryClient, field, q) {
+  const cases = [...caseCopies(queryClient).values()].sort(CASE_COMPARATORS.created);
+  const found = withDistinct(field, cases).filter((record) => holdsSearch(indexWords([SEARCH_TEXTS[field](record)]), q));
+  const withSameValue = (record) => cases.filter((other) => siteSpelling(other[field]) === siteSpelling(record[field]));
+  return found.slice(0, SITE_LIMITS.suggestions).map(withSameValue).map(suggestionOf);
 }
