@@ -42,6 +42,7 @@ const RULES = {
     allows: (member, caseRecord, entry) => isAdmin(member) || entry.deletedBy === member.id,
   },
   manageTrash: admins,
+  importCases: admins,
   manageTemplates: admins,
   manageUsers: admins,
   manageAdmins: organisationOwner,

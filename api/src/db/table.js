@@ -64,6 +64,8 @@ export function defineTable(name, { fields = {}, columns, sealed: alsoSealed = [
     return clear[column] === DataTypes.JSONB ? JSON.stringify(record[column]) : record[column];
   }
 
+  const newRecord = (values) => ({ ...blank, ...withoutUndefined(requireKnown(values)), ...(orgColumn === 'orgId' && { orgId: currentOrg() }) });
+
   const rowsWhere = (condition) => query(sql`SELECT ${columnList} FROM ${tableName} WHERE ${ownRows()} AND ${condition}`);
 
   const table = {
@@ -103,10 +105,19 @@ export function defineTable(name, { fields = {}, columns, sealed: alsoSealed = [
 
     /** Returns the whole record. */
     insert(values) {
-      const record = { ...blank, ...withoutUndefined(requireKnown(values)), ...(orgColumn === 'orgId' && { orgId: currentOrg() }) };
+      const record = newRecord(values);
       write(sql`INSERT INTO ${tableName} (${columnList}) VALUES (${join(names.map((column) => storedValue(record, column)))})`);
       onWrite?.(null, record);
       return record;
+    },
+
+    /** Like `insert`, in one statement. It does not call `onWrite`. */
+    insertMany(valuesOfEach) {
+      const records = valuesOfEach.map(newRecord);
+      const cellOf = (record, column) => [column, column === 'sealed' ? `\\x${seal(record).toString('hex')}` : record[column]];
+      const rows = JSON.stringify(records.map((record) => Object.fromEntries(names.map((column) => cellOf(record, column)))));
+      write(sql`INSERT INTO ${tableName} (${columnList}) SELECT ${columnList} FROM json_populate_recordset(NULL::${tableName}, ${rows})`);
+      return records;
     },
 
     /**

@@ -111,8 +111,8 @@ export async function lockNextRefNumber() {
   return tally.lastRefNumber + 1;
 }
 
-/** Counts a case out of one status and into another. A new case has no `from`, and a deleted one no `to`. */
-export function shiftTally({ refNumber }, { from, to }) {
-  const counts = CASE_STATUSES.map((status) => sql`${raw(status)} = ${raw(status)} + ${Number(status === to) - Number(status === from)}`);
+/** Counts a case, or `count` of them, out of one status and into another. A new case has no `from`, and a deleted one no `to`. */
+export function shiftTally({ refNumber }, { from, to, count = 1 }) {
+  const counts = CASE_STATUSES.map((status) => sql`${raw(status)} = ${raw(status)} + ${count * ((status === to) - (status === from))}`);
   write(sql`UPDATE case_tallies SET "lastRefNumber" = greatest("lastRefNumber", ${refNumber}), ${join(counts)} WHERE ${ownRows()}`);
 }

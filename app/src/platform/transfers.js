@@ -11,12 +11,12 @@ async function untilAborted(signal, startRequest) {
   return request.finally(() => signal.removeEventListener('abort', cancel));
 }
 
-/** PUTs bytes `start` up to, not including, `end`. Resolves `{ status, text }`. */
-export async function sendBytes(url, { source, start, end, headers, signal, onProgress }) {
+/** Sends bytes `start` up to, not including, `end`. Resolves `{ status, text }`. */
+export async function sendBytes(url, { method = 'PUT', source, start, end, headers, signal, onProgress }) {
   const part = temporaryPath();
   try {
     await BlobUtil.fs.slice(source, part, start, end);
-    const response = await untilAborted(signal, () => BlobUtil.fetch('PUT', url, headers, BlobUtil.wrap(part)).uploadProgress(onProgress));
+    const response = await untilAborted(signal, () => BlobUtil.fetch(method, url, headers, BlobUtil.wrap(part)).uploadProgress(onProgress));
     return { status: response.info().status, text: await response.text() };
   } finally {
     await discard(part);

@@ -15,8 +15,8 @@ function exchange(method, url, { body, headers = {}, responseType, signal, onPro
   }).finally(() => signal.removeEventListener('abort', abort));
 }
 
-export async function sendBytes(url, { source, start, end, ...options }) {
-  const { status, response } = await exchange('PUT', url, { ...options, body: source.slice(start, end), responseType: 'text' });
+export async function sendBytes(url, { method = 'PUT', source, start, end, ...options }) {
+  const { status, response } = await exchange(method, url, { ...options, body: source.slice(start, end), responseType: 'text' });
   return { status, text: response };
 }
 

@@ -1,5 +1,14 @@
 import { useCallback, useState } from 'react';
-import { mdiCellphoneArrowDown, mdiClipboardListOutline, mdiDomain, mdiEmailOutline, mdiPlus, mdiSwapHorizontal, mdiTrashCanOutline } from '@mdi/js';
+import {
+  mdiCellphoneArrowDown,
+  mdiClipboardListOutline,
+  mdiDomain,
+  mdiEmailOutline,
+  mdiPlus,
+  mdiSwapHorizontal,
+  mdiTableArrowUp,
+  mdiTrashCanOutline,
+} from '@mdi/js';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { ROLE_LABELS } from '@teamcase/domain/members';
 import { can } from '@teamcase/domain/permissions';
@@ -45,6 +54,7 @@ export default function SettingsScreen({ navigation }) {
           {can(me, 'manageTemplates') && (
             <Row icon={mdiClipboardListOutline} title="Templates" subtitle="Tasks and checklists for new cases" onPress={opens('Templates')} />
           )}
+          {can(me, 'importCases') && <Row icon={mdiTableArrowUp} title="Import cases" subtitle="From a spreadsheet" onPress={opens('Imports')} />}
           <Row icon={mdiTrashCanOutline} title="Trash" subtitle="Restore what was deleted" onPress={opens('Trash')} />
           {memberships.length > 1 && <OrganisationSwitcher memberships={memberships} currentId={me.id} />}
           <Row

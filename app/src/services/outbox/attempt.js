@@ -8,7 +8,9 @@ import { kindOf } from './kinds';
 const PROMPT_MS = 30_000;
 
 const apiOf = (memberId) =>
-  Object.fromEntries(['get', 'post', 'put', 'patch', 'delete'].map((method) => [method, (path, data) => http[method](path, data, { memberId })]));
+  Object.fromEntries(
+    ['get', 'post', 'put', 'patch', 'delete'].map((method) => [method, (path, data, options) => http[method](path, data, { ...options, memberId })])
+  );
 
 /** `{ values }` as they go to the server, or `{ fields }` with a message for each that is wrong. */
 export function parse(kind, input) {

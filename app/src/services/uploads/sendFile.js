@@ -7,7 +7,7 @@ import { noAnswer, RequestError } from '../network/transport';
 const PART_BYTES = 4 * 1024 * 1024;
 const TOO_LARGE_FOR_PROXY = { code: 'file_too_large', message: 'This file is larger than the server accepts.' };
 
-function readReply({ status, text }) {
+export function readReply({ status, text }) {
   let reply = null;
   try {
     reply = JSON.parse(text);

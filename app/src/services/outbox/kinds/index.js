@@ -1,5 +1,6 @@
 import * as cases from './cases';
 import * as checklists from './checklists';
+import * as imports from './imports';
 import * as inbox from './inbox';
 import * as media from './media';
 import * as notes from './notes';
@@ -15,7 +16,7 @@ import * as trash from './trash';
  * Every export of these files is a kind of write. docs/writes.md says what a declaration holds.
  * Devices store a kind's `name` with its input, so a released name stays, and its `send` must still understand the inputs of that release.
  */
-const FILES = [cases, checklists, inbox, media, notes, schedules, sharing, signatures, tasks, team, templates, trash];
+const FILES = [cases, checklists, imports, inbox, media, notes, schedules, sharing, signatures, tasks, team, templates, trash];
 
 const KINDS = new Map(FILES.flatMap(Object.values).map((kind) => [kind.name, kind]));
 

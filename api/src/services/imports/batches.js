@@ -1,0 +1,54 @@
+// Runs and undoes imports. A batch commits together with its removal from the waiting parts, so a restart repeats and loses nothing.
+import { currentScope } from '../../db/scope.js';
+import { lockNextRefNumber } from '../../models/case.js';
+import * as imports from '../../models/import.js';
+import { Member } from '../../models/member.js';
+import { Organisation } from '../../models/organisation.js';
+import { trashCases } from '../cases/caseRemoval.js';
+import { inTurns } from '../common/inTurns.js';
+import { isActiveMember } from '../team/members.js';
+import { addCases } from './addCases.js';
+
+const { Import, ImportPart } = imports;
+const UNDONE_AT_ONCE = 25;
+
+/** The cases of someone who has left since the import began go to the organisation's owner. */
+async function withPresentOwners(rows, orgId) {
+  const ids = [...new Set(rows.map((row) => row.ownerMemberId))];
+  const [{ ownerId }, ...areActive] = await Promise.all([Organisation.get(orgId), ...ids.map(isActiveMember)]);
+  return rows.map((row) => (areActive[ids.indexOf(row.ownerMemberId)] ? row : { ...row, ownerMemberId: ownerId }));
+}
+
+async function runBatch(record) {
+  const { id: importId, lot, orgId } = record;
+  const part = await ImportPart.findOne({ where: { importId, lot, kind: 'cases' }, order: ['position'] });
+  if (!part) return Import.update(record, { state: 'done' });
+
+  const { keyring } = currentScope();
+  const rows = JSON.parse(part.content).map(({ identity, ...row }) => ({ ...row, rowKey: keyring.hash('imported row', identity).slice(0, 22) }));
+  const firstRefNumber = await lockNextRefNumber();
+  const known = await imports.knownRowKeys(rows.map(({ rowKey }) => rowKey));
+  const fresh = await withPresentOwners(
+    rows.filter(({ rowKey }) => !known.has(rowKey)),
+    orgId
+  );
+  const rowKeys = fresh.map(({ rowKey }) => rowKey);
+  if (fresh.length > 0) imports.linkImportedCases(importId, addCases(record.createdBy, firstRefNumber, fresh), rowKeys);
+  ImportPart.remove(part.id);
+  Import.update(record, { createdCount: record.createdCount + fresh.length, repeatedCount: record.repeatedCount + rows.length - fresh.length });
+  return imports.analyseYoungTables();
+}
+
+async function undoBatch(record) {
+  const [member, { cases, more }] = await Promise.all([Member.get(record.undoneBy), imports.lockImportedCases(record.id, UNDONE_AT_ONCE)]);
+  if (cases.length > 0) trashCases({ ...member, via: 'import' }, cases);
+  Import.update(record, { undoneCount: record.undoneCount + cases.length, state: more ? 'undoing' : 'undone' });
+}
+
+async function nextBatch() {
+  const record = await imports.lockNextImport();
+  if (record) await (record.state === 'running' ? runBatch : undoBatch)(record);
+  return Boolean(record);
+}
+
+export const workOffImports = (options) => inTurns('importing', imports.organisationsImporting, nextBatch, options);
