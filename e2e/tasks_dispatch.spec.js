@@ -77,10 +77,11 @@ test('a technician sees the pinned note everywhere, and has camera, note and lin
     await expect(shownText(page, 'Do not restart pump 2')).toHaveCount(1);
   }
   await button(page, 'Write a note').click();
-  await page.getByRole('dialog').getByRole('textbox').fill('On site');
+  await expect(page.getByRole('dialog').getByRole('textbox')).toBeFocused();
+  await page.keyboard.type('On site');
   await button(page, 'Add note').click();
   await expect.poll(() => owner.get(`/cases/${id}/notes`)).toMatchObject([{ pinned: true }, { body: 'On site' }]);
-  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.getByRole('button', { name: /^Replace the seal/ }).click();
   await expect(link('020 7946 0958')).toHaveAttribute('href', 'tel:02079460958');

@@ -1,26 +1,27 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { mdiChevronDown, mdiChevronUp, mdiPin } from '@mdi/js';
 import styled from 'styled-components/native';
 import IconButton from '../../components/IconButton';
 import { Column, Inline } from '../../components/Layout';
 import Icon from '../../icons/Icon';
 import { useCaseNotes } from '../../queries/notes';
-import { color, radii } from '../../utils/theme';
+import { color, radii, sizes } from '../../utils/theme';
 import NoteText from '../Notes/NoteText';
 
 const FOLDED_LINES = 3;
-// What those lines are sure to hold on a small phone.
-const SHORT = 70;
+// What those lines are sure to hold on a small phone, and on a wider screen.
+const SHORT = { narrow: 70, wide: 180 };
 const TALLEST_UNFOLDED = 240;
 
 /** The case's pinned note, wherever its work is done. It stands over a tab, folded if it is long, or is `whole` within a screen's content. */
 export default function PinnedBanner({ caseId, whole }) {
   const note = useCaseNotes(caseId).data?.find(({ pinned }) => pinned);
   const [unfolded, setUnfolded] = useState(false);
+  const short = SHORT[useWindowDimensions().width >= sizes.dialogFrom ? 'wide' : 'narrow'];
   if (!note) return null;
 
-  const folds = !whole && (note.body.length > SHORT || note.body.includes('\n'));
+  const folds = !whole && (note.body.length > short || note.body.includes('\n'));
   const text = (
     <NoteText note={note} variant={whole ? 'large' : 'body'} numberOfLines={folds && !unfolded ? FOLDED_LINES : undefined} style={padded} />
   );
