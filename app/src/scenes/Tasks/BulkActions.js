@@ -19,8 +19,8 @@ export default function BulkActions({ selection: { selected, working, change, cl
   const obstacle =
     (!online && 'Changing tasks needs a connection') ||
     (selected.length > MAX_TASKS_PER_BULK_CHANGE && `Select at most ${MAX_TASKS_PER_BULK_CHANGE} at once`);
-  const action = (label, icon, name) => (
-    <Button kind="secondary" compact label={label} icon={icon} disabled={working || !!obstacle} onPress={() => setDialog(name)} style={wide} />
+  const action = (label, icon, name, style) => (
+    <Button kind="secondary" compact label={label} icon={icon} disabled={working || !!obstacle} onPress={() => setDialog(name)} style={style} />
   );
   const onClose = () => setDialog(null);
   return (
@@ -33,7 +33,7 @@ export default function BulkActions({ selection: { selected, working, change, cl
         <Button kind="text" compact label="Clear" onPress={clear} style={{ marginRight: -8 }} />
       </Inline>
       <Inline style={{ alignItems: 'stretch' }}>
-        {action('Reassign or move', mdiAccountArrowRightOutline, 'plan')}
+        {action('Reassign or move', mdiAccountArrowRightOutline, 'plan', { flex: 1 })}
         {action('Complete', mdiCheck, 'complete')}
       </Inline>
       {dialog === 'plan' && <BulkPlanDialog tasks={selected} onChoose={(values) => void change(values, 'changed')} onClose={onClose} />}
@@ -49,5 +49,3 @@ export default function BulkActions({ selection: { selected, working, change, cl
     </>
   );
 }
-
-const wide = { flexGrow: 1, flexShrink: 1 };
