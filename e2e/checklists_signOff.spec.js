@@ -1,6 +1,7 @@
-import { pdf, turnedPhoto } from '../api/test/media/samples.js';
+import sharp from 'sharp';
+import { pdf, quarters, turnedPhoto } from '../api/test/media/samples.js';
 import { answer, BOILER_ITEMS, caseWithChecklist } from '../api/test/support/checklists.js';
-import { upload, withThumbnail } from '../api/test/support/uploads.js';
+import { download, upload, withThumbnail } from '../api/test/support/uploads.js';
 import { drawOn, SCRAWL } from './support/drawing.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button, field } from './support/locators.js';
@@ -38,7 +39,11 @@ test('a whole inspection is done offline, with a remark, a marked-up photo and s
   await choose(flue, 'Fail');
   await expect(flue).toContainText('Finding');
   await field(flue, 'Remark on Flue is clear').fill('Cracked at the second elbow');
-  await field(page, 'Pressure').fill('1,8');
+  await field(page, 'Pressure').fill('1,800');
+  await button(page, 'Sign off').click();
+  await expect(page.getByText('1 answer could not be saved. Review the checklist first.')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, /^Decimal/).click();
   await addFiles(flue, [jpeg('elbow.jpg', await turnedPhoto(6, 1200, 800))], { opener: 'Add photo', source: 'Choose from photo library' });
   await button(flue, 'elbow.jpg, Queued').click();
   await button(page, 'Mark up').click();
@@ -166,4 +171,57 @@ test('a passed item keeps its open task and takes a remark, and a sent photo is 
   await expect(page.getByRole('img', { name: 'gauge.jpg' }).locator('path')).toHaveCount(2);
   await page.context().setOffline(false);
   await expect.poll(async () => (await owner.get(`/media/${photo.id}`)).markup?.shapes, { timeout: 30_000 }).toMatchObject([{ type: 'arrow' }]);
+});
+
+test('a mark stays on its spot under every EXIF orientation, before and after the photo is sent @long', async ({ createTeam, open }) => {
+  const { owner } = await createTeam();
+  const { id } = await owner.post('/cases', { title: 'Pump room leak' });
+  const page = await open(owner, { path: `/cases/${id}?tab=media` });
+  await expect(page.getByText('No photos or files yet')).toBeVisible();
+  await goOffline(page);
+  // Some are too small to get a thumbnail on the device, and one is large enough to be compressed.
+  const sizes = [
+    [120, 80],
+    [900, 600],
+    [120, 80],
+    [900, 600],
+    [120, 80],
+    [2700, 1800],
+    [900, 600],
+    [120, 80],
+  ];
+  await addFiles(page, await Promise.all(sizes.map(async (size, at) => jpeg(`${at + 1}.jpg`, await turnedPhoto(at + 1, ...size)))));
+
+  for (let orientation = 1; orientation <= 8; orientation++) {
+    await button(page, `${orientation}.jpg, Queued`).click();
+    await button(page, 'Mark up').click();
+    await expect.poll(async () => quarters(await photoPad(page).screenshot())).toBe('rbbb');
+    await drawOn(photoPad(page), [
+      [0.7, 0.7],
+      [0.5, 0.5],
+    ]);
+    await button(page, 'Done').click();
+    await button(page, 'Back').click();
+  }
+  await page.context().setOffline(false);
+  await expect.poll(() => owner.get(`/cases/${id}/media`), { timeout: 30_000 }).toHaveLength(8);
+  for (const sent of await owner.get(`/cases/${id}/media`)) {
+    const { markup } = await withThumbnail(owner, sent);
+    expect(markup).toMatchObject({ width: 1000, height: 667, shapes: [{ points: near(700, 467, 500, 333) }] });
+    const { body } = await download(owner, sent, 'preview');
+    const { width, height } = await sharp(body).metadata();
+    expect([await quarters(body), width / height]).toEqual(['rbbb', expect.closeTo(1.5)]);
+  }
+});
+
+test('a closed case takes no stray tap, and a link opens a long checklist at its item', async ({ createTeam, open }) => {
+  const { owner } = await createTeam();
+  const doors = Array.from({ length: 60 }, (_, at) => ({ label: `Door ${at + 1}`, type: 'check' }));
+  const { caseId, items } = await caseWithChecklist(owner, doors, { status: 'closed' });
+  const page = await open(owner, { path: `/cases/${caseId}/checklist?itemId=${items[40].id}` });
+  await expect(card(page, 'Door 41')).toBeInViewport();
+  await expect(card(page, 'Door 41').getByRole('radio', { name: 'Pass' })).toBeDisabled();
+  await button(page, 'Change answers').click();
+  await choose(card(page, 'Door 1'), 'Pass');
+  await expect(page.getByText('Answers saved')).toBeVisible();
 });

@@ -50,6 +50,38 @@ test('an admin writes a template on a phone, and an existing case adds its check
   expect((await owner.get(`/cases/${id}/checklist`)).sections[0].items.map(({ label }) => label)).toEqual(['Pressure', 'Flue is clear']);
 });
 
+test('a pasted list becomes one item a line, and Enter confirms each dialog @long', async ({ createTeam, open }) => {
+  const { owner } = await createTeam();
+  const page = await open(owner, { size: 'desk', path: '/template-editor' });
+  const enter = async (label, text) => {
+    await field(page, label).fill(text);
+    await field(page, label).press('Enter');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  };
+  await field(page, 'Name').fill('Roof check');
+  await button(page, 'Add a task').click();
+  await enter('Title', 'Book the lift');
+  await button(page, 'Add a section').click();
+  await enter('Section title', 'Roof');
+  await button(page, 'Add an item').click();
+  await enter('Question', 'Ladder is tied');
+  await button(page, 'Add an item').click();
+  await field(page, 'Question').fill('1. Gutters are clear\r\n\r\n•\tTiles are whole \n- [ ] 1.5 m rail holds\n-5 °C alarm works\n');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Add template').click();
+
+  await expect.poll(() => owner.get('/templates')).toHaveLength(1);
+  const { tasks, sections } = await owner.get(`/templates/${(await owner.get('/templates'))[0].id}`);
+  expect(tasks).toMatchObject([{ title: 'Book the lift' }]);
+  expect(sections[0].items.map(({ label }) => label)).toEqual([
+    'Ladder is tied',
+    'Gutters are clear',
+    'Tiles are whole',
+    '1.5 m rail holds',
+    '-5 °C alarm works',
+  ]);
+});
+
 test('quick taps and a lost reply end with the last answer, and no conflict with oneself @long', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const { caseId, read } = await caseWithChecklist(owner);

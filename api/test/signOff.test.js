@@ -101,7 +101,10 @@ test('nothing changes signed answers, remarks or their photos, until an admin re
       await ben.put(`/media/${crack.id}/content`, Buffer.alloc(bytes.length));
       assert.ok(bytes.equals((await download(owner, crack)).body));
     },
-    'add a photo': async () => assert.equal((await upload(ben, caseId, 'new.jpg', bytes, onFlue)).checklistItemId, null),
+    'add a photo': async () => {
+      const { checklistItemId, internal } = await upload(ben, caseId, 'new.jpg', bytes, onFlue);
+      assert.deepEqual({ checklistItemId, internal }, { checklistItemId: null, internal: true });
+    },
     'finish an upload': async () => assert.equal((await ben.put(`/media/${unfinished.id}/content`, bytes)).state, 'ready'),
     'restore a photo from the trash': () => restore(deleted),
     "delete a photo's task": () => owner.delete(`/tasks/${task.id}`),

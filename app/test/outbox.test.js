@@ -2,11 +2,13 @@
 import fc from 'fast-check';
 import { v4 as uuid } from 'uuid';
 import { answer, caseWithChecklist } from '../../api/test/support/checklists';
+import { MARKUP, statementOf } from '../../api/test/support/signatures';
 import { deviceStore } from '../src/services/device/deviceStore';
 import { editOf } from '../src/services/outbox/edits';
 import { archiveCase, createCase, deleteCase, restoreCase, setCaseStatus, updateCase } from '../src/services/outbox/kinds/cases';
-import { answerItem } from '../src/services/outbox/kinds/checklists';
+import { answerItem, remarkItem } from '../src/services/outbox/kinds/checklists';
 import { createNote } from '../src/services/outbox/kinds/notes';
+import { addSignature } from '../src/services/outbox/kinds/signatures';
 import { changeTasks, createTask, setTaskStatus, updateTask } from '../src/services/outbox/kinds/tasks';
 import { asText } from '../src/services/outbox/wording';
 import { link, startDevice, until } from './support/outboxDevice';
@@ -46,6 +48,22 @@ describe('a lost reply', () => {
     expect(await device.outbox.send(createTask, input({ assigneeMemberId: ben.id, dueDate: '2031-07-20' }))).toMatchObject({ status: 'unknown' });
     expect(await device.outbox.send(createTask, input({ assigneeMemberId: null, dueDate: null }))).toMatchObject({ status: 'done' });
     expect((await read('/tasks')).slice(2)).toMatchObject([{ id, assigneeMemberId: null, dueDate: null }]);
+  });
+
+  test('to each of an answer, its remark and their signature stores each once, and the signature stands', async () => {
+    const { ben, caseId, items, read, device } = await setUp();
+    const statement = await statementOf(ben, caseId);
+    Object.assign(statement.checklist.items[0], { value: 'Noisy', remark: 'Since May' });
+    await device.setOnline(false);
+    await device.outbox.send(answerItem, answerOf(items[0], caseId, 'Noisy'));
+    await device.outbox.send(remarkItem, { ...editOf(items[0], { remark: 'Since May' }), caseId });
+    await device.outbox.send(addSignature, { id: uuid(), caseId, statement, values: { name: 'Dana', role: 'customer', drawing: MARKUP } });
+    await device.restart();
+    link.faults = ['loseReply', null, 'loseReply', null, 'loseReply'];
+    await device.setOnline(true);
+    await device.idle();
+    expect(device.outbox.list()).toEqual([]);
+    expect(await read('/signatures')).toMatchObject([{ state: 'valid', statement }]);
   });
 
   test('to a tick or a bulk change is told as done, even where the change took away the right to repeat it', async () => {

@@ -38,7 +38,7 @@ export async function startDevice({ id: memberId, email }) {
   await signIn({ email, code: (await backend.requestCode(email)).code });
   const records = new Map();
   const see = (record) => records.get(record.id)?.version > record.version || records.set(record.id, record);
-  const put = { task: see, case: see, note: see, answers: ({ items }) => items.forEach(see) };
+  const put = { task: see, case: see, note: see, media: see, signature: see, answers: ({ items }) => items.forEach(see) };
   const open = () => openOutbox(memberId, { put, remove: { case() {} }, refresh: { cases() {}, team() {} } });
   device = {
     memberId,

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { mdiDrawPen } from '@mdi/js';
 import { isMissing } from '@teamcase/domain/checklists';
 import { fieldErrors } from '@teamcase/domain/fields';
 import { SIGNATURE_LIMITS, SIGNER_ROLE_LABELS, signerSchema } from '@teamcase/domain/signatures';
 import Button from '../../components/Button';
 import ChoiceField from '../../components/ChoiceField';
+import Deferred from '../../components/Deferred';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
@@ -46,8 +47,11 @@ function SignOff({ caseRecord, onBack }) {
   const { data: who, error } = whoSigns.safeParse(signer);
   const screen = { title: 'Sign off', subtitle: `${caseRecord.refCode} ${caseRecord.title}` };
 
+  // The summary shows half-typed answers too, so they are sent with the rest.
+  useEffect(() => answers.sheet.saveAll(), [answers.sheet]);
+
   if (read) {
-    const props = { caseRecord, screen, who, statement: read, present: statement, onSigning: answers.sheet.saveAll };
+    const props = { caseRecord, screen, who, statement: read, present: statement };
     return <SignatureStep {...props} onBack={() => setRead(null)} onSigned={onBack} />;
   }
   if (!statement || !(statement.checklist || statement.tasks.length > 0)) {
@@ -88,7 +92,9 @@ function SignOff({ caseRecord, onBack }) {
           onChange={(name) => setSigner({ ...signer, name })}
         />
         {missing > 0 && <Notice tone="warning">{`${formatCount(missing, 'required item has', 'required items have')} no answer.`}</Notice>}
-        <Statement caseId={caseRecord.id} statement={statement} />
+        <Deferred>
+          <Statement caseId={caseRecord.id} statement={statement} />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

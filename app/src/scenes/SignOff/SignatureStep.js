@@ -20,7 +20,7 @@ import { PAPER } from './SignatureCard';
 const BLANK = blankDrawing({ width: 5, height: 3 });
 
 /** `statement` is what the signer has just read, and `present` what the case holds now. */
-export default function SignatureStep({ caseRecord, screen, who, statement, present, onSigning, onSigned, onBack }) {
+export default function SignatureStep({ caseRecord, screen, who, statement, present, onSigned, onBack }) {
   const { colors } = useTheme();
   const outbox = useOutbox();
   const toast = useToast();
@@ -38,7 +38,6 @@ export default function SignatureStep({ caseRecord, screen, who, statement, pres
   // The signer has finished once the device has it. How it fares shows on its card.
   function sign() {
     setSigned(true);
-    onSigning();
     outbox.send(addSignature, { id, caseId: caseRecord.id, refCode: caseRecord.refCode, statement, values: { ...who, drawing } });
     onSigned();
   }

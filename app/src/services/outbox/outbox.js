@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { tabId } from '../../platform/tabs';
 import { connection } from '../network/connection';
+import { invalid, parse, refusalOf } from './attempt';
 import { combined, fingerprintsOf, pick, same, trimmed } from './edits';
 import { openEntries } from './entries';
 import { keyOf, kindOf } from './kinds';
@@ -66,6 +67,13 @@ export async function openOutbox(memberId, confirmed) {
       // What has set out before is past being a draft: the server may hold it, and only asking again can tell.
       const state = entry.sent ? 'waiting' : OFFLINE_STATES[offline];
       if (!state) return { status: 'refused', error: NEEDS_CONNECTION };
+      // A mistake must show while the person can still put it right, not hours later when there is signal.
+      const { fields } = offline === 'queue' ? parse(kindOf(entry), entry.input) : {};
+      if (fields) {
+        const outcome = invalid(fields);
+        await entries.put({ ...entry, state: 'refused', refusal: refusalOf(outcome.error, entry.input), typing: false });
+        return outcome;
+      }
       await entries.put({ ...entry, state, refusal: undefined, typing: false });
       return { status: entry.sent ? 'unknown' : state === 'draft' ? 'draft' : 'queued' };
     }
