@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { drawingSchema } from './drawing.js';
-import { defineErrors } from './errors.js';
+import { defineErrors, invalidField } from './errors.js';
 import { clientId, flag, oneOf, pageFields, requiredText, text, uuid } from './fields.js';
 import { acceptedFileType } from './fileTypes.js';
 import { can } from './permissions.js';
@@ -54,6 +54,10 @@ export function checkFile({ fileName, mimeType, sizeBytes }) {
   const type = acceptedFileType(fileName, mimeType);
   if (!type) throw mediaErrors.fileTypeNotAllowed();
   return type;
+}
+
+export function checkMarkup({ kind }, markup) {
+  if (markup && kind !== 'image') throw invalidField('markup', 'Only a photo can be marked up.');
 }
 
 /** Filing is part of managing a case's folders, so its editors may move other people's uploads too. */

@@ -56,6 +56,7 @@ test('markup lies beside the photo, and a stale or malformed one is refused', as
   await assert.rejects(withShape({ type: 'line', points: Array(10_002).fill(1) }), /at most 5000 points/);
   const plan = await upload(ben, caseId, 'plan.pdf', await pdf());
   await assert.rejects(ben.patch(`/media/${plan.id}`, { markup: MARKUP }), /Only a photo/);
+  await assert.rejects(startUpload(ben, caseId, 'plan.pdf', bytes, { markup: MARKUP }), /Only a photo/);
 });
 
 test('nothing changes signed answers, remarks or their photos, until an admin reopens them', async (t) => {

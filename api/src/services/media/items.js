@@ -1,6 +1,6 @@
 import { diff } from '@teamcase/domain/activity';
-import { errors, invalidField } from '@teamcase/domain/errors';
-import { canMoveMedia } from '@teamcase/domain/media';
+import { errors } from '@teamcase/domain/errors';
+import { canMoveMedia, checkMarkup } from '@teamcase/domain/media';
 import { authorise } from '@teamcase/domain/permissions';
 import { Case } from '../../models/case.js';
 import { Folder, foldersOfCase } from '../../models/folder.js';
@@ -61,7 +61,7 @@ export async function updateMedia(member, mediaId, { previous = {}, ...values })
   authoriseMark(member, caseRecord, before, values);
   // Agreeing with what is stored is no conflict, whether a colleague got there first or an earlier reply was lost.
   const changes = diff(before, values);
-  if (changes.markup?.to && before.kind !== 'image') throw invalidField('markup', 'Only a photo can be marked up.');
+  checkMarkup(before, changes.markup?.to);
   const altersEvidence = changes.caption || changes.markup;
   if (altersEvidence) await requireUnsignedPhoto(before);
   if (Object.keys(diff(before, previous)).some((name) => changes[name])) throw errors.versionConflict({ current: presentMedia(before) });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { errors } from '@teamcase/domain/errors';
 import { kindOf } from '@teamcase/domain/fileTypes';
-import { checkFile, MEDIA_LIMITS, mediaErrors } from '@teamcase/domain/media';
+import { checkFile, checkMarkup, MEDIA_LIMITS, mediaErrors } from '@teamcase/domain/media';
 import { authorise } from '@teamcase/domain/permissions';
 import { currentScope, now } from '../../db/scope.js';
 import { Folder } from '../../models/folder.js';
@@ -36,6 +36,7 @@ export async function startUpload(member, caseId, { id = randomUUID(), capturedA
   if (!earlier || !isReady(earlier)) authorise(member, 'addToCase', caseRecord);
   if (earlier) return presentMedia(earlier);
   const checked = checkFile(fields);
+  checkMarkup(checked, fields.markup);
   await allowFile(fields.sizeBytes);
 
   const place = {

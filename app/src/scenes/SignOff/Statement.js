@@ -1,11 +1,14 @@
 import { Fragment } from 'react';
 import { mdiCheckCircle } from '@mdi/js';
 import { findingOf, formatAnswer, isAnswered, progressOf } from '@teamcase/domain/checklists';
+import { internalReasons } from '@teamcase/domain/clientView';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import { Inline, Stack } from '../../components/Layout';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
+import { useFolders } from '../../queries/media';
+import { useCaseTasks } from '../../queries/tasks';
 import { formatCount } from '../../utils/format';
 import FindingBadge from '../Checklists/FindingBadge';
 import Thumbnail from '../Media/Thumbnail';
@@ -16,6 +19,8 @@ const PHOTO_SIZE = 96;
 /** All that a signature covers, findings first. The items or tasks in `changed` are marked as differing from the case. */
 export default function Statement({ caseId, statement: { checklist, tasks }, changed = [] }) {
   const { items, unsent } = useCaseEntries(caseId);
+  // A customer reads this, checklist and all, but not the files that are internal for another reason.
+  const isInternal = internalReasons({ tasks: useCaseTasks(caseId).data, folders: useFolders(caseId).data });
   const differs = (entry) => changed.includes(entry) && <Badge label="Differs now" tone="warning" />;
   if (!checklist) {
     return (
@@ -55,7 +60,7 @@ export default function Statement({ caseId, statement: { checklist, tasks }, cha
             </Text>
           )}
           {group.map((item) => (
-            <Item key={item.id} item={item} files={files} mark={differs(item) || <FindingBadge item={item} />} />
+            <Item key={item.id} item={item} files={files} isInternal={isInternal} mark={differs(item) || <FindingBadge item={item} />} />
           ))}
         </Fragment>
       ))}
@@ -65,9 +70,10 @@ export default function Statement({ caseId, statement: { checklist, tasks }, cha
 
 const Heading = (props) => <Text role="heading" aria-level={2} variant="heading" {...props} />;
 
-function Item({ item, files, mark }) {
-  const shown = item.photos.filter(({ id }) => files.has(id));
-  const absent = item.photos.length - shown.length;
+function Item({ item, files, isInternal, mark }) {
+  const held = item.photos.filter(({ id }) => files.has(id));
+  const shown = held.filter(({ id }) => !isInternal(files.get(id)));
+  const [absent, withheld] = [item.photos.length - held.length, held.length - shown.length];
   return (
     <Card style={{ gap: 6, paddingVertical: 10 }}>
       <Inline>
@@ -92,6 +98,7 @@ function Item({ item, files, mark }) {
           ))}
         </Inline>
       )}
+      {withheld > 0 && <Text tone="muted">{`${formatCount(withheld, 'internal file')} not shown.`}</Text>}
       {absent > 0 && <Text tone="warning">{`${formatCount(absent, 'photo')} not in the case: still on a device, or deleted.`}</Text>}
     </Card>
   );

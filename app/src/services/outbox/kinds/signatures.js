@@ -11,7 +11,7 @@ export const addSignature = {
   labels: { name: 'Name', role: 'Role' },
   inWords: (name, value) => (name === 'role' ? SIGNER_ROLE_LABELS[value] : value),
   describe: () => 'Signature',
-  route: ({ caseId }) => ['SignOff', { caseId }],
+  route: ({ caseId }) => ['CaseDetail', { caseId, tab: 'info' }],
   preview: ({ id, caseId, values, statement }, { savedAt }) => ({
     of: 'signature',
     id,
