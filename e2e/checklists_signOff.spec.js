@@ -1,6 +1,9 @@
 import sharp from 'sharp';
+import { drawPdfPage } from '../api/src/gateways/renderer/pdfPages.js';
 import { pdf, quarters, turnedPhoto } from '../api/test/media/samples.js';
 import { answer, BOILER_ITEMS, caseWithChecklist } from '../api/test/support/checklists.js';
+import { textOfPdf } from '../api/test/support/pdfText.js';
+import { send } from '../api/test/support/people.js';
 import { download, upload, withThumbnail } from '../api/test/support/uploads.js';
 import { drawOn, SCRAWL } from './support/drawing.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
@@ -12,6 +15,17 @@ const choose = (scope, name) => scope.getByRole('radio', { name, exact: true }).
 const photoPad = (page) => page.getByRole('img', { name: 'Photo to draw on' });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const near = (...numbers) => numbers.map((number) => expect.closeTo(number, -1));
+
+async function coloursOnFirstPage(bytes) {
+  const { data } = await drawPdfPage(bytes, 1, 800);
+  const found = new Set();
+  for (let at = 0; at < data.length; at += 4) {
+    const [red, green, blue] = data.subarray(at);
+    if (red > 230 && green > 190 && blue < 40) found.add('yellow');
+    if (red < 40 && green < 40 && blue > 230) found.add('blue');
+  }
+  return [...found];
+}
 
 async function goOffline(page) {
   await page.evaluate(() => navigator.serviceWorker.ready);
@@ -107,6 +121,14 @@ test('a whole inspection is done offline, with a remark, a marked-up photo and s
     { type: 'circle', ink: 'yellow' },
     { type: 'text', text: 'Crack, 4 cm' },
   ]);
+
+  await owner.patch(`/cases/${caseId}/checklist`, { shared: true });
+  const { url } = await owner.get(`/cases/${caseId}/report-url?format=pdf&audience=client`);
+  const { body: report } = await send(null, 'GET', url);
+  const words = textOfPdf(report);
+  for (const text of ['Flue is clear', 'Cracked at the second elbow', 'Crack, 4 cm', '1.8 bar', 'Ben', 'Dana Reyes']) expect(words).toContain(text);
+  // The photo is red and blue, and only its markup is yellow.
+  expect(await coloursOnFirstPage(report)).toEqual(expect.arrayContaining(['blue', 'yellow']));
 });
 
 test('a signature that a colleague overtook keeps its own answers, and an admin reopens one that stands @long', async ({ createTeam, open }) => {
@@ -191,6 +213,7 @@ test('a mark stays on its spot under every EXIF orientation, before and after th
     [120, 80],
   ];
   await addFiles(page, await Promise.all(sizes.map(async (size, at) => jpeg(`${at + 1}.jpg`, await turnedPhoto(at + 1, ...size)))));
+  await expect(page.getByRole('button', { name: /, Queued$/ })).toHaveCount(8);
 
   for (let orientation = 1; orientation <= 8; orientation++) {
     await button(page, `${orientation}.jpg, Queued`).click();
