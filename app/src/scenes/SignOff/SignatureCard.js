@@ -34,8 +34,8 @@ export default function SignatureCard({ signature }) {
   const { caseId, name, role, drawing, standing, statement, present, unsent } = signature;
   const time = unsent ? formatDateTime(signature.signedAt) : formatWritten(signature.signedAt, signature.receivedAt);
   const voiding = standing === 'voided' && `Voided by ${nameOf(signature.voidedBy)}, ${formatDateTime(signature.voidedAt)}: ${signature.voidReason}`;
-  const picture = (width) => (
-    <View style={[PAPER, { width, maxWidth: '100%', aspectRatio: 2 }]}>
+  const picture = (width, maxWidth) => (
+    <View style={[PAPER, { width, maxWidth, aspectRatio: 2 }]}>
       <DrawingLayer drawing={drawing} />
     </View>
   );
@@ -50,7 +50,7 @@ export default function SignatureCard({ signature }) {
             <Text tone="muted">{`${SIGNER_ROLE_LABELS[role]} · ${time}`}</Text>
             <Inline style={{ paddingTop: 4 }}>{unsent ? <UnsentMark state={unsent} queues /> : <Badge {...BADGES[standing]} />}</Inline>
           </Stack>
-          {stands(signature) && picture(120)}
+          {stands(signature) && picture(120, '33%')}
         </Inline>
         {!!voiding && <Text tone="muted">{voiding}</Text>}
         {standing === 'unmatched' && <Text tone="muted">{UNMATCHED}</Text>}
@@ -59,7 +59,7 @@ export default function SignatureCard({ signature }) {
         <Sheet title={`What ${name} signed`} onClose={() => setOpen(false)}>
           {!!voiding && <Notice tone="warning">{voiding}</Notice>}
           {standing === 'unmatched' && <Notice tone="warning">{UNMATCHED}</Notice>}
-          {picture(280)}
+          {picture(280, '100%')}
           <Text tone="muted">
             {[SIGNER_ROLE_LABELS[role], time, !unsent && `collected by ${nameOf(signature.collectedBy)}`].filter(Boolean).join(' · ')}
           </Text>

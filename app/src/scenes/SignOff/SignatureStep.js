@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { mdiEraser, mdiUndo } from '@mdi/js';
 import { useTheme } from 'styled-components/native';
 import { v4 as uuid } from 'uuid';
@@ -15,13 +15,17 @@ import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useOutbox } from '../../queries/outbox';
 import { addSignature } from '../../services/outbox/kinds/signatures';
+import { useBottomInset } from '../../utils/useBottomInset';
 import { PAPER } from './SignatureCard';
 
 const BLANK = blankDrawing({ width: 5, height: 3 });
+const LOW_WINDOW = 500;
 
 /** `statement` is what the signer has just read, and `present` what the case holds now. */
 export default function SignatureStep({ caseRecord, screen, who, statement, present, onSigned, onBack }) {
   const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const bottomInset = useBottomInset();
   const outbox = useOutbox();
   const toast = useToast();
   const [id] = useState(uuid);
@@ -50,33 +54,48 @@ export default function SignatureStep({ caseRecord, screen, who, statement, pres
   ) : (
     <Button label="Sign" disabled={shapes.length === 0 || signed} onPress={sign} />
   );
+  const heading = (
+    <Inline gap={0}>
+      <Stack grow gap={0}>
+        <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+          {who.name}
+        </Text>
+        <Text tone="muted">{SIGNER_ROLE_LABELS[who.role]}</Text>
+      </Stack>
+      <IconButton icon={mdiUndo} label="Undo" disabled={shapes.length === 0} onPress={() => setShapes(shapes.slice(0, -1))} />
+      <IconButton icon={mdiEraser} label="Clear the signature" disabled={shapes.length === 0} onPress={() => setShapes([])} />
+    </Inline>
+  );
+  const paper = [PAPER, { borderWidth: 1, borderColor: colors.outline }];
+  const pad = (
+    <DrawingPad label="Sign here" drawing={drawing} type="line" ink={SIGNATURE_INK} onShape={add} style={paper}>
+      <View style={[baseline, { backgroundColor: colors.outline }]} />
+    </DrawingPad>
+  );
+  const subject = statement.checklist ? 'the answers, remarks and photos' : 'the completed tasks';
+  const meaning = <Text tone="muted">{`Sign above the line. This confirms and locks ${subject} that you have just read.`}</Text>;
+
+  // People turn a phone on its side to sign, and the pad then needs all of its height.
+  if (width > height && height < LOW_WINDOW) {
+    return (
+      <Screen {...screen} onBack={onBack}>
+        <Inline grow gap={16} style={{ alignItems: 'stretch', padding: 12, paddingBottom: 12 + bottomInset }}>
+          {pad}
+          <Stack style={{ width: 250, justifyContent: 'space-between' }}>
+            {heading}
+            {!overtaken && meaning}
+            {footer}
+          </Stack>
+        </Inline>
+      </Screen>
+    );
+  }
   return (
     <Screen {...screen} onBack={onBack} footer={footer}>
       <Column style={{ flex: 1, gap: 10, paddingVertical: 12 }}>
-        <Inline gap={0}>
-          <Stack grow gap={0}>
-            <Text role="heading" aria-level={2} variant="heading" numberOfLines={1}>
-              {who.name}
-            </Text>
-            <Text tone="muted">{SIGNER_ROLE_LABELS[who.role]}</Text>
-          </Stack>
-          <IconButton icon={mdiUndo} label="Undo" disabled={shapes.length === 0} onPress={() => setShapes(shapes.slice(0, -1))} />
-          <IconButton icon={mdiEraser} label="Clear the signature" disabled={shapes.length === 0} onPress={() => setShapes([])} />
-        </Inline>
-        <View style={{ width: '100%', aspectRatio: BLANK.width / BLANK.height, flexShrink: 1 }}>
-          <DrawingPad
-            label="Sign here"
-            drawing={drawing}
-            type="line"
-            ink={SIGNATURE_INK}
-            onShape={add}
-            style={[PAPER, { borderWidth: 1, borderColor: colors.outline }]}>
-            <View style={[baseline, { backgroundColor: colors.outline }]} />
-          </DrawingPad>
-        </View>
-        <Text tone="muted" center>
-          {`Sign above the line. This confirms and locks ${statement.checklist ? 'the answers, remarks and photos' : 'the completed tasks'} that you have just read.`}
-        </Text>
+        {heading}
+        <View style={{ width: '100%', aspectRatio: BLANK.width / BLANK.height, flexShrink: 1 }}>{pad}</View>
+        {meaning}
       </Column>
     </Screen>
   );
