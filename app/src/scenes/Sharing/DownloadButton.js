@@ -9,6 +9,9 @@ import Text from '../../components/Text';
 import { useOnline } from '../../queries/connection';
 import { formatNumber } from '../../utils/format';
 
+// One file that is stuck must not hold back the rest for good.
+const PATIENCE_MS = 60_000;
+
 /** Starts a `download` of queries/handover.js, once none of the `media` that go into it is still being prepared. */
 export default function DownloadButton({ download, media = [], ...button }) {
   const online = useOnline();
@@ -21,10 +24,11 @@ export default function DownloadButton({ download, media = [], ...button }) {
     download.mutate();
   }
   const startWhenReady = useEffectEvent(start);
-  const isReady = waitedFor > 0 && left === 0;
   useEffect(() => {
-    if (isReady) startWhenReady();
-  }, [isReady]);
+    if (waitedFor === 0) return undefined;
+    const timer = setTimeout(() => startWhenReady(), left === 0 ? 0 : PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [waitedFor, left]);
 
   const status = `Preparing photos and videos: ${formatNumber(total - left)} of ${formatNumber(total)}`;
   return (
@@ -39,11 +43,10 @@ export default function DownloadButton({ download, media = [], ...button }) {
       {waitedFor > 0 && (
         <Stack gap={4}>
           <ProgressBar value={1 - left / total} />
-          <Text role="status" tone="muted">
-            {status}
-          </Text>
           <Inline spread>
-            <Button label="Download now" kind="text" compact onPress={start} />
+            <Text role="status" tone="muted" style={{ flex: 1 }}>
+              {status}
+            </Text>
             <Button label="Cancel" kind="text" compact onPress={() => setWaitedFor(0)} />
           </Inline>
         </Stack>
