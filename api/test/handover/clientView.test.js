@@ -76,6 +76,7 @@ const RECORDS = {
   'Plain photo': 'always',
   'Plain folder': 'always',
   'Shared note': 'always',
+  'Ask @Ben': 'always',
   'Door code in task notes': 'never',
   'Unshared note': 'never',
   'Deleted task': 'never',
@@ -88,6 +89,8 @@ const RECORDS = {
   'Marked folder': 'unmarked',
   'Photo in marked folder': 'unmarked',
   'Gas valve closes': 'checklist',
+  'Remark on item': 'checklist',
+  'Signer of checklist': 'checklist',
   'Photo of item': 'checklist',
   'Task of item': 'checklist',
   'Photo of the finding task': 'checklist',
@@ -99,6 +102,7 @@ test('each record reaches each output only while it may, also through a link tha
   await add('tasks', { title: 'Plain task', notes: 'Door code in task notes', assigneeMemberId: ben.id });
   await addPhoto('Plain photo', { folderId: (await add('folders', { name: 'Plain folder' })).id });
   await addSharedNote('Shared note');
+  await addSharedNote(`Ask @${ben.email}`, { mentionedMemberIds: [ben.id], mentionedAs: { [ben.id]: ben.email } });
   await add('notes', { body: 'Unshared note' });
   await owner.delete(`/tasks/${(await add('tasks', { title: 'Deleted task' })).id}`);
   await owner.delete(`/media/${(await addPhoto('Deleted photo')).id}`);

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { renderCasePage } from '../../views/casePage.js';
 import { nullIfDamaged } from '../media/files.js';
 import { fileNames } from './addresses.js';
-import { readDossier, readFinishedDossier } from './dossier.js';
+import { readFinishedDossier } from './dossier.js';
 import { writePdf } from './pdfReport.js';
 
 // What people typed cannot pass for this, because the view escapes its quotes.
@@ -25,7 +25,7 @@ export async function* writeReport({ contents, stored, logo }, { linkTo } = {}) 
   }
 }
 
-export const openReport = async (asMember, caseId, { audience }) => writeReport(await asMember(() => readDossier(caseId, { audience })));
+export const openReport = async (asMember, caseId, { audience }) => writeReport(await readFinishedDossier(asMember, caseId, { audience }));
 
 /** It is made before the reply begins, so that a failure can still be told. */
 export async function openPdfReport(asMember, caseId, { audience }) {
