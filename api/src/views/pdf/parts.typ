@@ -12,10 +12,11 @@
 #let each(record, name) = if get(record, name) == none { () } else { record.at(name) }
 #let when(record, name, draw) = if get(record, name) != none { draw(record.at(name)) }
 
-// A serial number or an address that is too long for its column may break anywhere.
-#let unbroken = regex("[\S&&[\p{Latin}\p{Cyrillic}\p{Greek}\p{Hebrew}\p{Hangul}\p{Common}\p{Inherited}]]{24,}")
+// A serial number or an address that is too long for its column may break anywhere. Scripts without spaces have their own rules.
+#let unbroken = regex("[^\s\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}]{24,}")
 #let breaking(words) = if words.contains(unbroken) {
-  show unbroken: run => run.text.clusters().join(box())
+  // An empty box leaves nothing in copied text, but would part Arabic letters.
+  show unbroken: run => run.text.clusters().join(if run.text.contains(regex("\p{Arabic}")) { sym.zws } else { box() })
   words
 } else { words }
 
@@ -26,7 +27,7 @@
 #let inline(words) = if words.contains(from-the-right) [\u{2068}#breaking(words)\u{2069}] else { breaking(words) }
 
 /// Typed text as paragraphs, each in the direction of its first letter.
-#let typed(words) = for line in words.split(regex("\r\n?|\n")) {
+#let typed(words) = for line in words.split(regex("\r\n|[\r\n\u{2028}\u{2029}]")) {
   set text(dir: if line.contains(starts-at-right) { rtl } else { ltr })
   block(width: 100%, spacing: 0.75em, if line.trim() == "" { v(0.4em) } else { breaking(line) })
 }
