@@ -12,6 +12,7 @@ import { useForm } from '../Forms/useForm';
 import DeleteOrganisation from './DeleteOrganisation';
 import DownloadOrganisation from './DownloadOrganisation';
 import { formatTimeZone } from './formatTimeZone';
+import LogoSetting from './LogoSetting';
 
 export default function OrganisationScreen() {
   const me = useMember();
@@ -43,6 +44,7 @@ export default function OrganisationScreen() {
         disabled={readOnly}
         {...form.field('timeZone')}
       />
+      <LogoSetting readOnly={readOnly} />
       {!readOnly && <DownloadOrganisation />}
       {!readOnly && <DeleteOrganisation />}
     </FormScreen>

@@ -54,6 +54,7 @@ export const READS = {
   shareLinks: { route: '/cases/:id/share-links', rows: PAGE, watches: ['shareLink'] },
 
   members: { route: '/members', watches: ['member'], ahead: true },
+  logo: { route: '/organisation/logo', watches: ['organisation'] },
   invites: { route: '/invites', watches: ['invite'] },
   openWork: { route: '/members/:id/open-work', watches: ['case'], saved: false },
   templates: { route: '/templates', watches: ['template'], ahead: true },
