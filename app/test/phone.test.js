@@ -29,6 +29,22 @@ test('a link opens its case in the running app', async () => {
   expect(await screen.findByRole('heading', { name: 'Pump room leak' })).toBeOnTheScreen();
 });
 
+test("a case's PDF goes straight to the share sheet, under its name", async () => {
+  const { owner } = await backend.createTeam();
+  await owner.post('/cases', { title: 'Pump room leak' });
+  await renderApp(owner);
+  await press('button', /Pump room leak/);
+  await press('button', 'More actions');
+  await userEvent.press(await screen.findByText('Report and export'));
+  await press('button', 'Share PDF');
+
+  await waitFor(() => expect(Share.open).toHaveBeenCalled(), { timeout: 30_000 });
+  const [{ url, type }] = Share.open.mock.lastCall;
+  expect([url.split('/').at(-1), type]).toEqual(['C-0001-internal.pdf', 'application/pdf']);
+  expect(readFileSync(fileURLToPath(url), 'latin1')).toMatch(/^%PDF-.*%%EOF\s*$/s);
+  Share.open.mockClear();
+});
+
 test('a due date stays the same day when the phone crosses the date line', async () => {
   setDeviceTimeZone('Pacific/Auckland');
   const { owner } = await backend.createTeam();

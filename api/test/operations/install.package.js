@@ -6,6 +6,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { pdf } from '../media/samples.js';
+import { textOfPdf } from '../support/pdfText.js';
 import { send } from '../support/people.js';
 import { spawnTeamcase, startServerProcess } from '../support/serverProcess.js';
 import { upload, withThumbnail } from '../support/uploads.js';
@@ -41,10 +42,13 @@ async function installAndUse(t, source) {
   assert.match(String((await send(server, 'GET', script)).body), /create your first case/);
 
   const { owner } = await fillOrganisation(server);
-  const { id } = await owner.post('/cases', { title: 'Installed' });
+  const { id } = await owner.post('/cases', { title: 'Installed', description: 'Утечка 漏水 누수 تسرب דליפה น้ำรั่ว रिसाव' });
   await withThumbnail(owner, await upload(owner, id, 'plan.pdf', pdf()));
   const { url } = await owner.post(`/cases/${id}/share-links`, { lifetime: '1h', includeMedia: true });
   assert.match(String((await send(server, 'GET', url)).body), /Installed/);
+  const report = (await send(server, 'GET', (await owner.get(`/cases/${id}/report-url?format=pdf`)).url)).body;
+  assert.match(textOfPdf(report), /Installed.*漏水 누수/);
+  assert.doesNotMatch(textOfPdf(report), /no font/);
 
   assert.equal((await server.stop()).status, 0);
   assert.match((await spawnTeamcase(['backup', newPath()], settings, options).finished).output, /Saved \d+ rows/);
