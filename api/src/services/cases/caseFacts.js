@@ -12,25 +12,25 @@ const wasClosed = ({ status, statusBeforeArchive }) => (statusBeforeArchive ?? s
 
 const isClosing = ({ payload }) => payload.changes.status.to === 'closed' && payload.changes.status.from !== 'archived';
 
-/** The cases must be locked. A closing date that is known stays, since an imported case has no activity to say it. */
+/** The cases, with the closing dates that their activity gives. */
+async function withClosingDates(cases) {
+  const changes = await statusChangesOf(cases.map(({ id }) => id));
+  const lastClosings = new Map(changes.filter(isClosing).map(({ caseId, at }) => [caseId, at]));
+  return cases.map((record) => ({ ...record, closedAt: wasClosed(record) ? (lastClosings.get(record.id) ?? record.createdAt) : null }));
+}
+
+/** The cases must be locked. They keep their closing dates, since an imported case has no activity to say it. */
 export async function workOutFacts(cases) {
   const ids = cases.map(({ id }) => id);
-  const [items, changes] = await Promise.all([recordsOfCases(ChecklistItem, ids), statusChangesOf(ids)]);
-  const findings = items.filter(findingOf);
-  const lastClosings = new Map(changes.filter(isClosing).map(({ caseId, at }) => [caseId, at]));
-  const factsOf = (record) => ({
-    id: record.id,
-    closedAt: wasClosed(record) ? (record.closedAt ?? lastClosings.get(record.id) ?? record.createdAt) : null,
-    findingCount: findings.filter(({ caseId }) => caseId === record.id).length,
-    siteId: siteIdOf(record.locationText),
-  });
-  storeFacts(cases.map(factsOf));
+  const findings = (await recordsOfCases(ChecklistItem, ids)).filter(findingOf);
+  const countIn = (id) => findings.filter(({ caseId }) => caseId === id).length;
+  storeFacts(cases.map(({ id, closedAt, locationText }) => ({ id, closedAt, findingCount: countIn(id), siteId: siteIdOf(locationText) })));
 }
 
 /** Resolves to whether more may be waiting. */
 async function workOutNextFacts() {
   const cases = await lockCasesWithFactsPending(CASES_PER_STEP);
-  await workOutFacts(cases);
+  await workOutFacts(await withClosingDates(cases));
   return cases.length === CASES_PER_STEP;
 }
 
