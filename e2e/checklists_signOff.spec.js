@@ -237,7 +237,7 @@ test('a mark stays on its spot under every EXIF orientation, before and after th
   }
 });
 
-test('a closed case takes no stray tap, and a link opens a long checklist at its item', async ({ createTeam, open }) => {
+test('a closed case takes no stray tap, and a link opens a long checklist at its item @long', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const doors = Array.from({ length: 60 }, (_, at) => ({ label: `Door ${at + 1}`, type: 'check' }));
   const { caseId, items } = await caseWithChecklist(owner, doors, { status: 'closed' });

@@ -7,6 +7,7 @@ import fc from 'fast-check';
 import { createKeyring, newSecret } from '../src/crypto/keyring.js';
 import { addMember, send, signIn } from './support/people.js';
 import { startServerProcess } from './support/serverProcess.js';
+import { sign } from './support/signatures.js';
 import { upload } from './support/uploads.js';
 
 const root = mkdtempSync(path.join(tmpdir(), 'teamcase-'));
@@ -45,7 +46,9 @@ async function typeEverywhere(server) {
   await owner.post(`/cases/${id}/tasks`, { title: MARK, notes: MARK, assigneeMemberId: colleague.id });
   await owner.post(`/cases/${id}/notes`, { body: MARK });
   const [item] = (await owner.get(`/cases/${id}/checklist`)).sections[0].items;
-  await owner.patch(`/checklist-items/${item.id}`, { version: 1, value: MARK });
+  await owner.patch(`/checklist-items/${item.id}`, { version: 1, value: MARK, remark: MARK });
+  await sign(owner, id, { name: MARK });
+  await owner.post(`/cases/${id}/signatures/reopen`, { reason: MARK });
   const file = await upload(owner, id, `${MARK}.txt`, Buffer.from(`${MARK} `.repeat(100)), { caption: MARK });
 
   const download = await owner.get(`/media/${file.id}/download-url`);
