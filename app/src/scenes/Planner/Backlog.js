@@ -1,4 +1,4 @@
-import { memo, useContext, useMemo } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { isOverdue } from '@teamcase/domain/dates';
@@ -8,11 +8,11 @@ import PagedList from '../../components/PagedList';
 import Text from '../../components/Text';
 import { hasPointer } from '../../platform/deskInput';
 import { useMemberName } from '../../queries/members';
-import { useStore } from '../../queries/useStore';
 import { formatNumber } from '../../utils/format';
 import { formatDay } from './dayText';
 import PlanCard from './PlanCard';
-import { useDropTarget } from './useDragging';
+import { sameCards, sameProps } from './sameness';
+import { useDropTarget, useMayScroll } from './useDragging';
 import { Planning } from './usePlanning';
 
 const HINT = hasPointer
@@ -41,38 +41,52 @@ export const BACKLOGS = {
 /** `tasks` are all that the planner holds, and `query` is the list of the chosen `kind`. */
 export default function Backlog({ kind, totals, query, tasks, today, onChoose }) {
   const { colors } = useTheme();
-  const { dragging } = useContext(Planning);
-  const nameOf = useMemberName();
-  const { label, holds, place, empty } = BACKLOGS[kind];
-  const target = useDropTarget(dragging, place);
-  const isDragging = !!useStore(dragging.lifted);
-  const listed = useMemo(() => {
-    const ids = new Set(query.data?.map(({ id }) => id));
-    return tasks.filter((task) => (ids.has(task.id) || task.unsent) && holds(task, today)).sort(byDate);
-  }, [query.data, tasks, holds, today]);
-  const renderItem = ({ item }) => <Waiting task={item} today={today} name={nameOf(item.assigneeMemberId)} />;
+  const { label, holds, place } = BACKLOGS[kind];
+  const target = useDropTarget(useContext(Planning).dragging, place);
+  // A task of the week may belong on a later page, and shows only then, unless it was just moved here.
+  const ids = new Set(query.data?.map(({ id }) => id));
+  const listed = tasks.filter((task) => holds(task, today) && (ids.has(task.id) || task.unsent || !query.hasNextPage)).sort(byDate);
   return (
     <View {...target} role="group" aria-label={`${label} tasks`} style={[styles.panel, { borderColor: colors.line }]}>
-      <Inline wrap gap={6} role="radiogroup" aria-label="Work to plan" style={styles.kinds}>
-        {Object.entries(BACKLOGS).map(([value, { label: name }]) => (
-          <Chip key={value} role="radio" label={name} count={formatNumber(totals[value])} selected={value === kind} onPress={() => onChoose(value)} />
-        ))}
-      </Inline>
-      <PagedList
-        key={kind}
-        query={query}
-        data={query.data && listed}
-        renderItem={renderItem}
-        scrollEnabled={hasPointer || !isDragging}
-        onRefresh={undefined}
-        empty={<Text tone="muted">{empty}</Text>}
-      />
+      <Kinds kind={kind} totals={totals} onChoose={onChoose} />
+      <Cards key={kind} kind={kind} query={query} tasks={listed} today={today} />
       <Text variant="caption" tone="muted" style={styles.hint}>
         {HINT}
       </Text>
     </View>
   );
 }
+
+const Kinds = memo(function Kinds({ kind, totals, onChoose }) {
+  return (
+    <Inline wrap gap={6} role="radiogroup" aria-label="Work to plan" style={styles.kinds}>
+      {Object.entries(BACKLOGS).map(([value, { label }]) => (
+        <Chip key={value} role="radio" label={label} count={formatNumber(totals[value])} selected={value === kind} onPress={() => onChoose(value)} />
+      ))}
+    </Inline>
+  );
+});
+
+const sameQuery = (a, b) =>
+  ['status', 'fetchStatus', 'hasNextPage', 'fetchNextPage'].every((name) => a[name] === b[name]) && a.data?.length === b.data?.length;
+
+const Cards = memo(
+  function Cards({ kind, query, tasks, today }) {
+    const mayScroll = useMayScroll(useContext(Planning).dragging);
+    const nameOf = useMemberName();
+    return (
+      <PagedList
+        query={query}
+        data={query.data && tasks}
+        renderItem={({ item }) => <Waiting task={item} today={today} name={nameOf(item.assigneeMemberId)} />}
+        scrollEnabled={mayScroll}
+        onRefresh={undefined}
+        empty={<Text tone="muted">{BACKLOGS[kind].empty}</Text>}
+      />
+    );
+  },
+  sameProps({ query: sameQuery, tasks: sameCards })
+);
 
 const byDate = (a, b) => Number(!a.dueDate) - Number(!b.dueDate) || Number(a.dueDate > b.dueDate) - Number(a.dueDate < b.dueDate);
 

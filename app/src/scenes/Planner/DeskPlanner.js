@@ -1,24 +1,22 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
 import { useTheme } from 'styled-components/native';
 import { shiftDate } from '@teamcase/domain/recurrence';
 import Button from '../../components/Button';
 import { Inline, Stack } from '../../components/Layout';
 import { QueryState } from '../../components/States';
 import Text from '../../components/Text';
-import { hasPointer } from '../../platform/deskInput';
 import { useOpenTasks } from '../../queries/tasks';
-import { useStore } from '../../queries/useStore';
 import { formatCount } from '../../utils/format';
 import { sizes } from '../../utils/theme';
 import { useToday } from '../../utils/useToday';
 import { countOn } from './arrangeWeek';
 import Backlog, { BACKLOGS } from './Backlog';
-import { formatDay } from './dayText';
+import { dayOfMonth, weekdayOf } from './dayText';
 import DragLayer from './DragLayer';
 import PartialWeekNote from './PartialWeekNote';
-import PersonWeek, { NAME_WIDTH } from './PersonWeek';
+import People from './People';
+import { NAME_WIDTH } from './PersonWeek';
 import { useDragging } from './useDragging';
 import { useLoads } from './useLoads';
 import { Planning, usePlanning } from './usePlanning';
@@ -35,6 +33,8 @@ export default function DeskPlanner({ date, links, onChangeDate }) {
   const { loadOf, totals } = useLoads(today);
   const { query, days, tasks, rows, isPartial } = useWeek(date, backlog.data);
   const { actions, sheets } = usePlanning(days);
+  const shownDays = useDeferredValue(days, null);
+  const firstShown = useRef(0);
   const [movedId, setMovedId] = useState(null);
 
   function move(task, place) {
@@ -52,10 +52,10 @@ export default function DeskPlanner({ date, links, onChangeDate }) {
     const { days: later = 0, people = 0 } = NUDGES[event.key];
     const row = rows[rows.findIndex(({ memberId }) => memberId === task.assigneeMemberId) + people];
     if (!row) return;
-    const dueDate = task.dueDate ? shiftDate(task.dueDate, later) : days.find((day) => day >= today) || days[0];
+    const dueDate = days.includes(task.dueDate) ? shiftDate(task.dueDate, later) : days.find((day) => day >= today) || days[0];
     focusing.taskId = task.id;
     move(task, { assigneeMemberId: row.memberId, dueDate });
-    if (days.includes(task.dueDate) && !days.includes(dueDate)) onChangeDate(dueDate);
+    if (!days.includes(dueDate)) onChangeDate(dueDate);
   };
   const planning = useMemo(
     () => ({ ...actions, dragging, focusing, nudge: (...pressed) => latestNudge.current(...pressed) }),
@@ -66,18 +66,12 @@ export default function DeskPlanner({ date, links, onChangeDate }) {
     <Planning value={planning}>
       <View {...dragging.boardProps} style={styles.board}>
         <Stack grow gap={0} style={styles.week}>
-          <Inline wrap spread style={styles.bar}>
-            <WeekSwitch days={days} today={today} onChange={onChangeDate} />
-            <Inline gap={0}>
-              {links.map(({ label, onPress }) => (
-                <Button key={label} kind="text" compact label={label} onPress={onPress} />
-              ))}
-            </Inline>
-          </Inline>
+          <Bar days={days} today={today} links={links} onChangeDate={onChangeDate} />
           {isPartial && <PartialWeekNote />}
           <DayHeadings days={days} rows={rows} today={today} />
           <QueryState query={query}>
-            <Rows rows={rows} today={today} movedId={movedId} loadOf={loadOf} dragging={dragging} />
+            {/* A list that had measured an empty week's rows would draw far too many of a full one. */}
+            {days === shownDays && <People rows={rows} today={today} movedId={movedId} loadOf={loadOf} firstShown={firstShown} />}
           </QueryState>
         </Stack>
         <Backlog kind={kind} totals={totals} query={backlog} tasks={tasks} today={today} onChoose={setKind} />
@@ -88,52 +82,39 @@ export default function DeskPlanner({ date, links, onChangeDate }) {
   );
 }
 
+const Bar = memo(function Bar({ days, today, links, onChangeDate }) {
+  return (
+    <Inline wrap spread style={styles.bar}>
+      <WeekSwitch days={days} today={today} onChange={onChangeDate} />
+      <Inline gap={0}>
+        {links.map(({ label, onPress }) => (
+          <Button key={label} kind="text" compact label={label} onPress={onPress} />
+        ))}
+      </Inline>
+    </Inline>
+  );
+});
+
+const Heading = memo(function Heading({ day, count, isToday }) {
+  return (
+    <View style={styles.heading}>
+      <Text bold tone={isToday ? 'primary' : 'text'} numberOfLines={1}>
+        {`${weekdayOf(day)} ${dayOfMonth(day)}`}
+      </Text>
+      <Text variant="caption" tone={isToday ? 'primary' : 'muted'} numberOfLines={1}>
+        {(isToday ? 'Today · ' : '') + formatCount(count, 'task')}
+      </Text>
+    </View>
+  );
+});
+
 function DayHeadings({ days, rows, today }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.headings, { borderColor: colors.outline }]}>
       {days.map((day, index) => (
-        <View key={day} style={styles.heading}>
-          <Text bold tone={day === today ? 'primary' : 'text'} numberOfLines={1}>
-            {formatDay(day)}
-          </Text>
-          <Text variant="caption" tone={day === today ? 'primary' : 'muted'} numberOfLines={1}>
-            {(day === today ? 'Today · ' : '') + formatCount(countOn(rows, index), 'task')}
-          </Text>
-        </View>
+        <Heading key={day} day={day} count={countOn(rows, index)} isToday={day === today} />
       ))}
-    </View>
-  );
-}
-
-const byId = ({ id }) => id;
-const stayAtOffset = { disabled: true };
-
-function Rows({ rows, today, movedId, loadOf, dragging }) {
-  const [expandedId, setExpandedId] = useState(null);
-  const expand = useCallback((id) => setExpandedId((before) => (before === id ? null : id)), []);
-  const isDragging = !!useStore(dragging.lifted);
-  const renderItem = useCallback(
-    ({ item }) => {
-      const { open, overdue } = loadOf(item.memberId);
-      const holdsMoved = item.cells.some(({ tasks }) => tasks.some(({ id }) => id === movedId));
-      const view = { open, overdue, today, expanded: item.id === expandedId, movedId: holdsMoved ? movedId : undefined };
-      return <PersonWeek {...item} {...view} onExpand={expand} />;
-    },
-    [loadOf, today, expandedId, movedId, expand]
-  );
-  return (
-    <View ref={dragging.views.rows} collapsable={false} style={styles.rows}>
-      <FlashList
-        ref={dragging.views.list}
-        data={rows}
-        keyExtractor={byId}
-        renderItem={renderItem}
-        scrollEnabled={hasPointer || !isDragging}
-        maintainVisibleContentPosition={stayAtOffset}
-        contentContainerStyle={styles.clearOfToast}
-        onScroll={dragging.measure}
-      />
     </View>
   );
 }
@@ -144,6 +125,4 @@ const styles = StyleSheet.create({
   bar: { paddingTop: 8, rowGap: 0 },
   headings: { flexDirection: 'row', paddingLeft: NAME_WIDTH, paddingVertical: 6, borderBottomWidth: 1 },
   heading: { flex: 1, minWidth: 0, paddingLeft: 13 },
-  rows: { flex: 1, marginLeft: -8 },
-  clearOfToast: { paddingLeft: 8, paddingBottom: 130 },
 });

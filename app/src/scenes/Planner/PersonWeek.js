@@ -8,9 +8,9 @@ import Icon from '../../icons/Icon';
 import { hasPointer } from '../../platform/deskInput';
 import { formatNumber } from '../../utils/format';
 import { radii, sizes } from '../../utils/theme';
-import { sameCell } from './arrangeWeek';
 import { formatDay } from './dayText';
 import PlanCard, { ComingCard } from './PlanCard';
+import { sameCell, sameProps } from './sameness';
 import { useDropTarget } from './useDragging';
 import { Planning } from './usePlanning';
 
@@ -18,25 +18,12 @@ export const NAME_WIDTH = 140;
 const CARDS_SHOWN = 3;
 const MOUSE_TARGET = 28;
 
-const sameProps = (sameData) => (before, after) => Object.keys(after).every((name) => (sameData[name] ?? Object.is)(before[name], after[name]));
-
 /** One person's row. `movedId` is a task of theirs that must be in view, however full its day is. */
 function PersonWeek({ id, memberId, name, cells, open, overdue, today, expanded, movedId, onExpand }) {
   const { colors } = useTheme();
-  const { showPerson } = useContext(Planning);
   return (
     <View style={[styles.row, { borderColor: colors.line }]}>
-      <View style={styles.name}>
-        <Touchable onPress={() => showPerson(id)} style={styles.person}>
-          <Text bold numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {open > 0 ? `${formatNumber(open)} open` : 'No open tasks'}
-            {overdue > 0 && <Text variant="caption" tone="danger">{` · ${formatNumber(overdue)} overdue`}</Text>}
-          </Text>
-        </Touchable>
-      </View>
+      <Name id={id} name={name} open={open} overdue={overdue} />
       {cells.map((cell, index) => (
         <Day
           key={index}
@@ -47,6 +34,23 @@ function PersonWeek({ id, memberId, name, cells, open, overdue, today, expanded,
     </View>
   );
 }
+
+const Name = memo(function Name({ id, name, open, overdue }) {
+  const { showPerson } = useContext(Planning);
+  return (
+    <View style={styles.name}>
+      <Touchable onPress={() => showPerson(id)} style={styles.person}>
+        <Text bold numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {open > 0 ? `${formatNumber(open)} open` : 'No open tasks'}
+          {overdue > 0 && <Text variant="caption" tone="danger">{` · ${formatNumber(overdue)} overdue`}</Text>}
+        </Text>
+      </Touchable>
+    </View>
+  );
+});
 
 const Day = memo(
   function Day({ id, memberId, name, cell: { dueDate, tasks, coming }, today, expanded, movedId, onExpand }) {

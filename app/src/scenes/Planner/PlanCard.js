@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef } from 'react';
+import { memo, useContext, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { isOverdue } from '@teamcase/domain/dates';
@@ -18,7 +18,7 @@ function flagOf(task, today) {
 const cardStyle = (look) => (state) => [styles.card, look, (state.pressed || state.hovered) && styles.touched];
 
 /** A task on the desk's planner. `detail` says what its place does not: who has it, or when it is due. */
-export default function PlanCard({ task, today, detail }) {
+function PlanCard({ task, today, detail }) {
   const { colors } = useTheme();
   const { mayMove, choose, nudge, dragging, focusing } = useContext(Planning);
   const control = useRef(null);
@@ -54,6 +54,8 @@ export default function PlanCard({ task, today, detail }) {
     </View>
   );
 }
+
+export default memo(PlanCard);
 
 /** Work that a schedule will add. */
 export function ComingCard({ work }) {

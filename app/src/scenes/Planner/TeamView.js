@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { mdiRepeat } from '@mdi/js';
 import { plainDate } from '@teamcase/domain/fields';
 import Button from '../../components/Button';
@@ -13,6 +14,9 @@ import PartialWeekNote from './PartialWeekNote';
 import { useWeek } from './useWeek';
 import WeekSwitch from './WeekSwitch';
 
+// Below it, a day is too narrow for a task's title.
+const GRID_FROM = 1100;
+
 const dateIn = (param) => plainDate('Date').safeParse(param).data;
 
 /** The pages that My Tasks → Team leads to, as `{ label, icon, onPress }`. A team without schedules is not shown their list. */
@@ -27,7 +31,8 @@ export default function TeamView({ navigation, params }) {
   const pages = useTeamPages(navigation);
   const day = dateIn(params.day);
   const date = day ?? dateIn(params.week) ?? today;
-  if (!useDesk()) return <PhonePlanner navigation={navigation} date={date} day={day} today={today} pages={pages} />;
+  const { width } = useWindowDimensions();
+  if (!useDesk() || width < GRID_FROM) return <PhonePlanner navigation={navigation} date={date} day={day} today={today} pages={pages} />;
 
   const list = (label, only) => ({ label, onPress: () => navigation.navigate('TeamTasks', { assignee: 'any', only }) });
   const links = [list('All open tasks'), list('Urgent', 'urgent'), ...pages];

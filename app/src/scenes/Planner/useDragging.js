@@ -1,5 +1,6 @@
-import { createRef, useLayoutEffect, useRef, useState } from 'react';
+import { createRef, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { Animated, PanResponder } from 'react-native';
+import { hasPointer } from '../../platform/deskInput';
 import { createStore } from '../../services/common/createStore';
 
 const SLOP = 5;
@@ -118,6 +119,9 @@ export function useDragging(onDrop) {
   useLayoutEffect(() => dragging.stop, [dragging]);
   return dragging;
 }
+
+/** False while a finger holds a card, since it would scroll the list as well. A wheel may go on scrolling. */
+export const useMayScroll = ({ lifted }) => useSyncExternalStore(lifted.subscribe, () => hasPointer || !lifted.get());
 
 /** The props of a View where a dropped task takes the values of `place`. `scrolls` says that it lies within `views.rows`. */
 export function useDropTarget(dragging, place, scrolls) {
