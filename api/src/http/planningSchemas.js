@@ -1,7 +1,7 @@
 // The replies of the planner and of schedules, as in replySchemas.js.
 import { SCHEDULE_STATE_LABELS, UNIT_LABELS } from '@teamcase/domain/schedules';
 import * as z from 'zod';
-import { Case, Task } from './replySchemas.js';
+import { Case, OpenTask, Task } from './replySchemas.js';
 
 const id = z.guid();
 const date = z.iso.date();
@@ -37,7 +37,7 @@ export const PlannedTask = Task.pick({
   createdBy: true,
   version: true,
 })
-  .extend({ assigneeMemberId, case: Case.pick({ refCode: true, title: true, ownerMemberId: true }) })
+  .extend({ assigneeMemberId, case: OpenTask.shape.case })
   .meta({ id: 'PlannedTask' });
 
 export const ComingWork = z.object({ id: z.string(), scheduleId: id, title, assigneeMemberId, dueDate: date }).meta({ id: 'ComingWork' });

@@ -1,17 +1,15 @@
-import { formatRefCode } from '@teamcase/domain/cases';
 import { MAX_PLANNED_TASKS } from '@teamcase/domain/planner';
 import { datesOf, laterDate, shiftDate } from '@teamcase/domain/recurrence';
 import { cachedCases } from '../../models/case.js';
 import { activeSchedulesDueBy } from '../../models/schedule.js';
 import { pendingTasks } from '../../models/task.js';
+import { caseOfTask } from './taskLists.js';
 
 /** The open tasks of the seven days from `from`, with no more than a card shows and a move needs. */
 export async function listPlannedTasks({ from }) {
   const tasks = await pendingTasks({ dueAfter: shiftDate(from, -1), dueBefore: shiftDate(from, 7), limit: MAX_PLANNED_TASKS });
   const cases = await cachedCases([...new Set(tasks.map(({ caseId }) => caseId))]);
-  const summaries = new Map(
-    cases.map(({ id, refNumber, title, ownerMemberId }) => [id, { refCode: formatRefCode(refNumber), title, ownerMemberId }])
-  );
+  const summaries = new Map(cases.map((caseRecord) => [caseRecord.id, caseOfTask(caseRecord)]));
   return tasks.map(({ id, caseId, title, assigneeMemberId, dueDate, status, urgent, createdBy, version }) => {
     return { id, caseId, title, assigneeMemberId, dueDate, status, urgent, createdBy, version, case: summaries.get(caseId) };
   });

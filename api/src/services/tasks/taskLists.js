@@ -19,7 +19,7 @@ export async function resolveAssignee(member, assignee) {
 }
 
 /** What a task in a list says of its case. */
-function caseOfTask({ id, refNumber, title, locationText, ownerMemberId, status }) {
+export function caseOfTask({ id, refNumber, title, locationText, ownerMemberId, status }) {
   return { id, refCode: formatRefCode(refNumber), title, locationText, ownerMemberId, status };
 }
 
