@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { chartOf, daysOf, periodAround } from '@teamcase/domain/overview';
 import { fetchSigned } from './handover/pages.js';
+import { importFile } from './support/imports.js';
 import { createTeam, readAll } from './support/people.js';
 import { startTestServer } from './support/testServer.js';
 import { unzip } from './support/unzip.js';
@@ -160,6 +161,32 @@ test('a spreadsheet has typed cells, in which what was typed stays text', async 
     's="2"><v>51561</v>',
     undefined,
   ]);
+});
+
+test('an export imports again with the same values', async () => {
+  const newTeam = () => createTeam(server, { ben: 'user' }, { timeZone: 'Asia/Kolkata' });
+  const { owner, ben } = await newTeam();
+  const description = 'Line one\nsaid "two", then; _x0041_ 漏水';
+  await owner.post('/cases', { title: '=1+1', description, externalRef: '000731', locationText: '-5', urgent: true, dueDate: '2041-03-01' });
+  await ben.post('/cases', { title: "'Quoted", externalRef: '12345678901234567890', status: 'on_hold' });
+  const { id } = await ben.post('/cases', { title: '1-2', locationText: '1E5', status: 'closed' });
+  await owner.patch(`/cases/${id}`, { version: 1, status: 'archived' });
+
+  const toTheMinute = (moment) => moment?.slice(0, 16);
+  async function casesOf(person) {
+    const members = await person.get('/members');
+    return (await person.get('/cases?archived=true'))
+      .map(({ title, description, locationText, externalRef, status, urgent, nextDueDate, ownerMemberId, createdAt, closedAt }) => [
+        ...[title, description, locationText, externalRef, status, urgent, nextDueDate, toTheMinute(createdAt), toTheMinute(closedAt)],
+        members.find((member) => member.id === ownerMemberId).displayName,
+      ])
+      .sort();
+  }
+  for (const format of ['xlsx', 'csv']) {
+    const other = await newTeam();
+    await importFile(other.owner, (await fetchSigned(owner, `/cases/${format}-url?archived=true`)).body);
+    assert.deepEqual(await casesOf(other.owner), await casesOf(owner), format);
+  }
 });
 
 test('the owner, and nobody else, downloads the whole organisation with its files', async () => {

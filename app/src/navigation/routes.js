@@ -5,6 +5,7 @@ import caseScreens from '../scenes/Cases/screens';
 import checklistScreens from '../scenes/Checklists/screens';
 import inboxScreens from '../scenes/Inbox/screens';
 import mediaScreens from '../scenes/Media/screens';
+import overviewScreens from '../scenes/Overview/screens';
 import scheduleScreens from '../scenes/Schedules/screens';
 import settingsScreens from '../scenes/Settings/screens';
 import SettingsScreen from '../scenes/Settings/SettingsScreen';
@@ -28,6 +29,7 @@ export const screens = [
   caseScreens,
   taskScreens,
   scheduleScreens,
+  overviewScreens,
   mediaScreens,
   checklistScreens,
   sharingScreens,

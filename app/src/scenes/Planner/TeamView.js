@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { mdiRepeat } from '@mdi/js';
+import { mdiChartBar, mdiRepeat } from '@mdi/js';
 import { plainDate } from '@teamcase/domain/fields';
 import Button from '../../components/Button';
 import { Inline, Stack } from '../../components/Layout';
@@ -22,7 +22,10 @@ const dateIn = (param) => plainDate('Date').safeParse(param).data;
 /** The pages that My Tasks → Team leads to, as `{ label, icon, onPress }`. A team without schedules is not shown their list. */
 function useTeamPages(navigation) {
   const hasSchedules = useSchedules().data?.length > 0;
-  return [hasSchedules && { label: 'Repeating work', icon: mdiRepeat, onPress: () => navigation.navigate('Schedules') }].filter(Boolean);
+  return [
+    { label: 'Overview', icon: mdiChartBar, onPress: () => navigation.navigate('Overview') },
+    hasSchedules && { label: 'Repeating work', icon: mdiRepeat, onPress: () => navigation.navigate('Schedules') },
+  ].filter(Boolean);
 }
 
 /** The planner on a desk. On a phone, the workload under a strip of days. The route's `week` and `day` keep the place. */
@@ -50,7 +53,7 @@ function PhonePlanner({ navigation, date, day, today, pages }) {
     </Stack>
   );
   if (day) return <DayList week={week} day={day} today={today} header={strip} />;
-  const links = pages.length > 0 && (
+  const links = (
     <Inline wrap>
       {pages.map((page) => (
         <Button key={page.label} kind="secondary" compact style={{ flexGrow: 1 }} {...page} />

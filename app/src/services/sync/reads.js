@@ -34,6 +34,8 @@ export const READS = {
   suggestions: { route: '/sites/suggestions', watches: [] },
   heldCases: { route: '/cases/for-offline', watches: ['case'] },
   openTasks: { route: '/tasks', rows: PAGE, watches: ['task', 'case'], concerns: concernsTaskList, ahead: { assignee: 'me' } },
+  overview: { route: '/overview', watches: ['task', 'case'], saved: false },
+  doneTasks: { route: '/tasks/done', rows: PAGE, watches: ['task', 'case'], saved: false },
   workload: { route: '/tasks/workload', watches: ['task'] },
   plannedTasks: { route: '/planner/tasks', watches: ['task', 'case'], concerns: concernsTaskList },
   comingWork: { route: '/planner/coming', watches: ['schedule'] },
