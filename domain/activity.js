@@ -101,7 +101,7 @@ export function describeActivity({ type, actorMemberId, via, payload }, nameOf) 
   return {
     actor: via === 'schedule' ? SCHEDULE_ACTOR : nameOf(actorMemberId),
     // An app can be older than its server, and then meets types that it does not know.
-    phrase: PHRASES[type]?.(payload, nameOf) ?? 'changed the case',
+    phrase: via === 'import' && type === 'case_created' ? 'imported the case' : (PHRASES[type]?.(payload, nameOf) ?? 'changed the case'),
     changes: Object.entries(payload.changes ?? {}).map(([field, { from, to }]) => ({
       label: FIELD_LABELS[field] ?? field,
       from: describeValue(field, from, nameOf),

@@ -122,6 +122,7 @@ test('files as people save them give the same cases', async () => {
   ]) {
     assert.deepEqual(await firstRows(saved), expected);
   }
+  assert.equal((await firstRows('Title\nLeak; north\nFan\nDoor; west\nRoof'))[0].title, 'Leak; north');
 });
 
 test('an encoding and a date order are asked for, never guessed', async () => {

@@ -26,7 +26,9 @@ function bestSeparator(text) {
     const { data } = Papa.parse(text, { delimiter, newline: '\n', preview: SAMPLE.rows, skipEmptyLines: 'greedy' });
     const rowsOfWidth = ({ length }) => (length > 1 ? data.filter((cells) => cells.length === length).length : 0);
     const most = Math.max(0, ...data.map(rowsOfWidth));
-    return most > 1 || data.length === 1 ? most : 0;
+    // In a list of one column, only some rows hold the character.
+    const table = data.slice(data.findIndex(rowsOfWidth));
+    return table.filter(rowsOfWidth).length > table.length / 2 && (most > 1 || table.length > 1 || data.length === 1) ? most : 0;
   }
   const scores = SEPARATORS.map(score);
   return SEPARATORS[scores.indexOf(Math.max(...scores))];

@@ -1,16 +1,19 @@
 // Runs and undoes imports. A batch commits together with its removal from the waiting parts, so a restart repeats and loses nothing.
-import { currentScope } from '../../db/scope.js';
+import { currentScope, inOrganisation } from '../../db/scope.js';
 import { lockNextRefNumber } from '../../models/case.js';
 import * as imports from '../../models/import.js';
 import { Member } from '../../models/member.js';
 import { Organisation } from '../../models/organisation.js';
+import { readBacklog } from '../../models/searchBacklog.js';
 import { trashCases } from '../cases/caseRemoval.js';
 import { inTurns } from '../common/inTurns.js';
+import { indexNextCases } from '../search/indexing.js';
 import { isActiveMember } from '../team/members.js';
 import { addCases } from './addCases.js';
 
 const { Import, ImportPart } = imports;
 const UNDONE_AT_ONCE = 25;
+const LONG_BACKLOG = 75;
 
 /** The cases of someone who has left since the import began go to the organisation's owner. */
 async function withPresentOwners(rows, orgId) {
@@ -21,8 +24,8 @@ async function withPresentOwners(rows, orgId) {
 
 async function runBatch(record) {
   const { id: importId, lot, orgId } = record;
-  const part = await ImportPart.findOne({ where: { importId, lot, kind: 'cases' }, order: ['position'] });
-  if (!part) return Import.update(record, { state: 'done' });
+  const where = { importId, lot, kind: 'cases' };
+  const [part, waiting] = await Promise.all([ImportPart.findOne({ where, order: ['position'] }), ImportPart.count({ where })]);
 
   const { keyring } = currentScope();
   const rows = JSON.parse(part.content).map(({ identity, ...row }) => ({ ...row, rowKey: keyring.hash('imported row', identity).slice(0, 22) }));
@@ -35,8 +38,12 @@ async function runBatch(record) {
   const rowKeys = fresh.map(({ rowKey }) => rowKey);
   if (fresh.length > 0) imports.linkImportedCases(importId, addCases(record.createdBy, firstRefNumber, fresh), rowKeys);
   ImportPart.remove(part.id);
-  Import.update(record, { createdCount: record.createdCount + fresh.length, repeatedCount: record.repeatedCount + rows.length - fresh.length });
-  return imports.analyseYoungTables();
+  Import.update(record, {
+    state: waiting > 1 ? 'running' : 'done',
+    createdCount: record.createdCount + fresh.length,
+    repeatedCount: record.repeatedCount + rows.length - fresh.length,
+  });
+  await imports.analyseYoungTables();
 }
 
 async function undoBatch(record) {
@@ -47,8 +54,14 @@ async function undoBatch(record) {
 
 async function nextBatch() {
   const record = await imports.lockNextImport();
-  if (record) await (record.state === 'running' ? runBatch : undoBatch)(record);
-  return Boolean(record);
+  if (!record) return false;
+  // Every search reads the whole backlog, so an import must not run ahead of the index.
+  if ((await readBacklog()).length >= LONG_BACKLOG) await indexNextCases();
+  else await (record.state === 'running' ? runBatch : undoBatch)(record);
+  return true;
 }
 
 export const workOffImports = (options) => inTurns('importing', imports.organisationsImporting, nextBatch, options);
+
+/** Does the first batch at once, so that a small import need not wait for the regular job. */
+export const beginImport = ({ orgId }) => inOrganisation(orgId, nextBatch);

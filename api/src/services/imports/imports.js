@@ -4,6 +4,7 @@ import { errors, Refusal } from '@teamcase/domain/errors';
 import { IMPORT_LIMITS, importErrors } from '@teamcase/domain/imports';
 import { authorise } from '@teamcase/domain/permissions';
 import { Op } from 'sequelize';
+import { enqueue } from '../../db/jobQueue.js';
 import { asSystem, now } from '../../db/scope.js';
 import { OverLimit } from '../../gateways/renderer/limits.js';
 import { forgetOldImportData, Import, ImportPart } from '../../models/import.js';
@@ -14,7 +15,8 @@ import { renderers } from '../media/files.js';
 import { listMembers } from '../team/members.js';
 import { readBytes, storeBytes, storeTexts } from './parts.js';
 
-const BATCH_SIZE = 100;
+/** Few enough that other requests hardly wait for the embedded database. */
+const BATCH_SIZE = 80;
 const LISTED = 50;
 const HOUR_MS = 3600_000;
 const NEWEST_FIRST = [['createdAt', 'DESC']];
@@ -103,7 +105,10 @@ async function start(asMember, id, choices) {
     const before = await lockImport(member, id);
     const { columns, mapping, rowCount, leftOutCount } = preview;
     const started = { state: 'running', lot, columns, mapping, rowCount, leftOutCount, createdBy: member.id };
-    if (before.state === 'draft') await allowRows(batches);
+    if (before.state === 'draft') {
+      await allowRows(batches);
+      await enqueue('begin-import', { orgId: member.orgId });
+    }
     const after = before.state === 'draft' ? Import.update(before, started) : before;
     await ImportPart.destroy({ where: { importId: id, lot: { [Op.ne]: after.lot } } });
     return present(after);

@@ -22,7 +22,7 @@ async function indexCases(block, refNumbers) {
 }
 
 /** Resolves to whether more is waiting. */
-async function indexNextCases() {
+export async function indexNextCases() {
   takeIndexTurn();
   const waiting = [...new Set(await nextInBacklog(ENTRIES_CONSIDERED))];
   if (waiting.length === 0) return false;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import Footer from '../../components/Footer';
 import Notice from '../../components/Notice';
 import SaveButton from '../../components/SaveButton';
 import Screen from '../../components/Screen';
@@ -30,11 +29,11 @@ export default function DraftSteps({ draft, onLeave }) {
     ? { label: `Import ${formatCount(preview?.readyCount ?? 0, 'case')}`, onPress: () => run.mutate({ choices }) }
     : { label: 'Preview', onPress: () => setPreviewing(true) };
   const footer = preview && (
-    <Footer>
+    <>
       {!!warning && <Notice tone="warning">{warning}</Notice>}
       {previewing && !!run.error && <Notice tone="danger">{run.error.message}</Notice>}
       <SaveButton online={online} disabled={!!warning} loading={!isCurrent || run.isPending} {...next} />
-    </Footer>
+    </>
   );
 
   return (
