@@ -6,8 +6,6 @@ import { flag, oneOf, requiredText, uuid } from './fields.js';
 const MB = 1024 * 1024;
 export const IMPORT_LIMITS = { rows: 50_000, columns: 200, bytes: 20 * MB, unpackedBytes: 150 * MB, drafts: 5, draftHours: 24, leftOutDays: 30 };
 
-export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
 /** What a column can become. */
 export const IMPORT_FIELD_LABELS = {
   ...Object.fromEntries(

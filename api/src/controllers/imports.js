@@ -1,4 +1,5 @@
-import { importChoicesSchema, newImportSchema, XLSX_TYPE } from '@teamcase/domain/imports';
+import { importChoicesSchema, newImportSchema } from '@teamcase/domain/imports';
+import { SHEET_TYPES } from '@teamcase/domain/sharing';
 import { readUpload } from '../http/fileTransfer.js';
 import { Import, ImportPreview } from '../http/importSchemas.js';
 import { SignedAddress } from '../http/replySchemas.js';
@@ -35,7 +36,8 @@ export default [
   ),
   route(
     'GET /imports/:id/left-out',
-    { summary: 'The rows that were left out, with the reasons', access: 'signed', streams: true, produces: XLSX_TYPE },
-    async ({ asMember, params, req, res }) => sendDownload(req, res, { ...(await imports.openLeftOut(asMember, params.id)), mimeType: XLSX_TYPE })
+    { summary: 'The rows that were left out, with the reasons', access: 'signed', streams: true, produces: SHEET_TYPES.xlsx },
+    async ({ asMember, params, req, res }) =>
+      sendDownload(req, res, { ...(await imports.openLeftOut(asMember, params.id)), mimeType: SHEET_TYPES.xlsx })
   ),
 ];

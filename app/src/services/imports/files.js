@@ -1,4 +1,5 @@
-import { IMPORT_LIMITS, importErrors, XLSX_TYPE } from '@teamcase/domain/imports';
+import { IMPORT_LIMITS, importErrors } from '@teamcase/domain/imports';
+import { SHEET_TYPES } from '@teamcase/domain/sharing';
 import { discard, sizeOf } from '../../platform/files';
 import { openFile } from '../../platform/opener';
 import { pickFiles } from '../../platform/pickers';
@@ -37,5 +38,5 @@ export async function chooseSheet(transfer) {
 
 export async function saveLeftOut(importId) {
   const { url, fileName } = await http.get(`/imports/${importId}/left-out-url`);
-  await openFile({ fileName, mimeType: XLSX_TYPE, download: () => download(url) });
+  await openFile({ fileName, mimeType: SHEET_TYPES.xlsx, download: () => download(url) });
 }
