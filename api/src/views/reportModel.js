@@ -107,9 +107,11 @@ function viewChecklist(checklist, { tasks, files, clock }) {
 }
 
 /** The figures that a reader looks for first. Only an inspection has them. */
-function viewSummary({ checklist, signatures }, tasks) {
+function viewSummary({ checklist, signatures: all }, tasks) {
   if (!checklist) return null;
   const { answered, total, findings, missing } = progressOf(itemsOf(checklist));
+  // One that was given for tasks, before the checklist was added, says nothing about these answers.
+  const signatures = all.filter(({ covers }) => covers === 'checklist');
   const signed = signatures.filter(isValid).length;
   return present(
     // An unfinished inspection must not look like a passed one.

@@ -67,6 +67,19 @@ test('the PDF, the HTML report and the shared page tell the same inspection, fin
   assertInOrder(textOfPdf(zip.get('report.pdf')), 'Internal report', 'Voided on', 'Signed too early');
 });
 
+test('a signature for tasks does not sign off a checklist that was added later', async () => {
+  const { owner, caseId } = await setUp(server);
+  const { template } = await caseWithChecklist(owner);
+  await owner.post(`/cases/${caseId}/tasks`, { title: 'Replace the seal', status: 'done' });
+  await sign(owner, caseId);
+  await owner.post(`/cases/${caseId}/checklist`, { templateId: template.id });
+  const read = async () => textOfPage(await fetchSigned(owner, `/cases/${caseId}/report-url`));
+  assertInOrder(await read(), 'Summary', 'For the completed tasks');
+  assert.doesNotMatch(await read(), /Sign-off/);
+  await sign(owner, caseId);
+  assert.match(await read(), /Sign-off 1 signature /);
+});
+
 test('the PDF draws every promised script in a font of its own, keeps text as text, and says when it cannot', async () => {
   const { owner } = await setUp(server);
   const words = ['Zażółć', 'Утечка', 'Διαρροή', '泵房漏水', '檢查', 'ポンプの点検', '펌프실', 'रिसाव', 'น้ำรั่ว', 'تسرب', 'דליפה', '🔧'];
