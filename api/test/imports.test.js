@@ -91,7 +91,7 @@ test('a file that is run again adds only what is new, and an import can be undon
 
 test('an export imports again with the same values, also in another time zone', async () => {
   const { owner } = await newTeam();
-  const texts = { title: '=SUM(A1)', description: 'Two\nlines; "quoted"', locationText: 'Dock', externalRef: '00012345678901234567890' };
+  const texts = { title: '=SUM(A1)', description: 'Two\nlines; "quoted"', locationText: '＠Dock', externalRef: '00012345678901234567890' };
   const made = await owner.post('/cases', { ...texts, status: 'on_hold', urgent: true, dueDate: '2090-01-31' });
   const { body } = await send(server, 'GET', (await owner.get('/cases/csv-url')).url);
   const { owner: other } = await createTeam(server, {}, { timeZone: 'America/Chicago' });

@@ -12,6 +12,10 @@ const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 const LAST_SHORT_YEAR = 49;
 
 const TIME = /(?:t|,? +(?:at )?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? *([ap])?(?:\.?m\.?)? *(z|utc|gmt|[+-]\d\d(?::?\d\d)?)?$/;
+// "March 10-12", whose second number would pass for a year.
+const SPAN_OF_DAYS = /\p{L}\.? +\d\d?(st|nd|rd|th)? *[-–/&+] *\d\d(st|nd|rd|th)?$/u;
+// "08:00-16:00", whose end would pass for an offset.
+const SPAN_OF_HOURS = /( (\d\d?):\d\d)-(\d\d):\d\d$/;
 
 const namesOf = (options, dates) =>
   LANGUAGES.flatMap((language) => {
@@ -49,6 +53,8 @@ function readDay(text, order) {
     const at = (letter) => parts[(parts[0].length === 4 ? 'ymd' : order).indexOf(letter)];
     return plainDateOf(at('y'), at('m'), at('d'));
   }
+  // No date ends with its month's name: "10-12 March" is a span of days too.
+  if (!numbers.includes(parts[2]) || SPAN_OF_DAYS.test(text)) return null;
   const months = numbers.length === 2 ? startingWith(MONTHS, parts.find((part) => !numbers.includes(part)) ?? '') : [];
   const [day, year] = numbers[0]?.length === 4 ? numbers.toReversed() : numbers;
   return months.length === 1 ? plainDateOf(year, months[0], day) : null;
@@ -57,7 +63,9 @@ function readDay(text, order) {
 /** `{ date, time?, offset? }`, or null for what is no date in this order. */
 export function readDate(typed, order) {
   if (typed.length > LONGEST) return null;
-  const text = fold(typed).trim();
+  const text = fold(typed)
+    .trim()
+    .replace(SPAN_OF_HOURS, (whole, start, first, last) => (Number(last) > Number(first) ? start : whole));
   // A spreadsheet's count of days, where the cell has lost its format.
   if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) {
     const seconds = Math.round((Number(text.replace(',', '.')) * DAY_MS) / 1000);

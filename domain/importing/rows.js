@@ -29,7 +29,7 @@ function shorten(title) {
  */
 export function createRowReader({ columns, mapping, extraColumns, dateOrder, defaultStatus = 'open', meaningOf, importerId, timeZone, now }) {
   const today = wallClock(timeZone, now).date;
-  const zones = Object.fromEntries(Object.entries(mapping).map(([field, heading]) => [field, timeZoneIn(heading) ?? timeZone]));
+  const zones = Object.fromEntries(Object.entries(mapping).map(([field, heading]) => [field, timeZoneIn(heading)]));
 
   return function read(cells) {
     const [problems, notes, kept] = [[], [], []];
@@ -49,7 +49,8 @@ export function createRowReader({ columns, mapping, extraColumns, dateOrder, def
 
     function pastMoment(field) {
       const found = dateOf(field);
-      const moment = found && momentOf(found, zones[field]);
+      // A column that names its zone holds moments, so a bare day in it is midnight, when repeating cases are made.
+      const moment = found && (zones[field] ? momentOf({ time: '00:00:00', ...found }, zones[field]) : momentOf(found, timeZone));
       if (moment > now && wallClock(timeZone, moment).date > today) problems.push(`${LABELS[field]}: ${quote(textOf(field))} is in the future.`);
       return found && { date: found.date, moment: Math.min(moment, now) };
     }

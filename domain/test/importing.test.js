@@ -32,6 +32,18 @@ test('a time is on the wall clock of its day, unless it has an offset', () => {
   ]);
 });
 
+test('the end of a span is taken for neither a year nor an offset', () => {
+  for (const text of ['10-12 March', '10/11 Mar', 'March 10-12', 'Mar. 10 & 11', 'March 10th-12th']) assert.equal(readDate(text, 'dmy'), null, text);
+  for (const text of ['Mar-10-12', 'March 10, 12', '10 Mar 12']) assert.deepEqual(readDate(text, 'dmy'), { date: '2012-03-10' }, text);
+  assert.deepEqual(readDate('5/3/2020 08:00-16:00', 'dmy'), { date: '2020-03-05', time: '08:00:00' });
+  assert.equal(readDate('2020-03-05 10:00-05:00', 'dmy').offset, '-05:00');
+});
+
+test('an exported case that was made at midnight keeps its times', () => {
+  const [{ values }] = plan('Title|Created (Europe/Berlin)|Closed (Europe/Berlin)', 'a|2020-03-05 00:00|2020-03-05 09:30').rows;
+  assert.deepEqual([values.createdAt, values.closedAt], ['2020-03-04T23:00:00.000Z', '2020-03-05T08:30:00.000Z']);
+});
+
 test('the order of day and month is settled by the other dates, or asked', () => {
   assert.deepEqual(findDateOrder(['01/02/2020', '03/25/2020', 'never']), { order: 'mdy' });
   assert.deepEqual(findDateOrder(['01/01/2020', '2020-03-04']), { order: 'dmy' });

@@ -35,7 +35,7 @@ function bestSeparator(text) {
 }
 
 // An apostrophe keeps a spreadsheet from running a cell, and ="007" keeps its zeros. Neither is part of the value.
-const unguarded = (cell) => cell.replace(/^'(?=[=+\-@\t])/, '').replace(/^="([^"]*)"$/, '$1');
+const unguarded = (cell) => cell.replace(/^'(?=[=+\-@＝＋－＠\t])/, '').replace(/^="([^"]*)"$/, '$1');
 
 /** Calls `addRow(number, cells)` for each row. */
 export function readText(bytes, encoding, addRow) {
