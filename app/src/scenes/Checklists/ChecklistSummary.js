@@ -31,9 +31,9 @@ export default function ChecklistSummary({ caseRecord }) {
   const signOff = useSignOff(caseRecord);
   return (
     <>
-      {checklist === null && <AddChecklist caseRecord={caseRecord} />}
       {checklist && <Summary caseRecord={caseRecord} checklist={checklist} {...signOff.answers} />}
       <SignOffSection caseRecord={caseRecord} signOff={signOff} />
+      {checklist === null && <AddChecklist caseRecord={caseRecord} />}
     </>
   );
 }

@@ -66,7 +66,7 @@ function ItemCard({ saved, queuedPhotos, hasFiles, hasOpenTask, sheet, readOnly,
       {(hasFiles || hasOpenTask || !!findingOf(item) || (!readOnly && (unfolded || type === 'photo'))) && (
         <FollowUp key={id} item={item} hasFiles={hasFiles} readOnly={readOnly} onCreateTask={onCreateTask} />
       )}
-      <Inline spread style={{ minHeight: 24 }}>
+      <Inline spread style={{ minHeight: 24, marginTop: 2 }}>
         <Standing saved={saved} item={item} entry={answer ?? remark} />
         <FindingBadge item={item} />
         {!unfolded && !readOnly && (
@@ -116,6 +116,6 @@ function Standing({ saved, item, entry }) {
 }
 
 // The button is as large as any, without making every card taller.
-const overMargins = { marginTop: -10, marginBottom: -14, marginRight: -14 };
+const overMargins = { marginTop: -12, marginBottom: -12, marginRight: -14 };
 
 export default memo(ItemCard);
