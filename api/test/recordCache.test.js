@@ -22,11 +22,15 @@ test('a list that was read before shows every later change', async () => {
 
   async function listsShowWhatIsStored() {
     const [stored, storedTask] = [await owner.get(`/cases/${id}`), await owner.get(`/tasks/${task.id}`)];
-    const { refCode, title, ownerMemberId, status } = stored;
+    const { refCode, title, locationText, ownerMemberId, status } = stored;
     for (const reading of ['first', 'second']) {
       assert.deepEqual(await owner.get('/cases'), [stored], reading);
       assert.deepEqual((await owner.get(`/cases/${id}/tasks`))[0], storedTask, reading);
-      assert.deepEqual(await owner.get('/tasks?assignee=me'), [{ ...storedTask, case: { id, refCode, title, ownerMemberId, status } }], reading);
+      assert.deepEqual(
+        await owner.get('/tasks?assignee=me'),
+        [{ ...storedTask, case: { id, refCode, title, locationText, ownerMemberId, status } }],
+        reading
+      );
     }
   }
   await listsShowWhatIsStored();
