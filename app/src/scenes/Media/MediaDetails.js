@@ -39,7 +39,7 @@ export default function MediaDetails({ caseRecord, item }) {
     {
       label: 'Task',
       value: linking.isPending ? linking.variables : item.taskId,
-      options: [{ value: null, label: 'No task' }, ...tasks.map(({ id, title }) => ({ value: id, label: title }))],
+      options: [{ value: null, label: 'No task' }, ...tasks.filter(({ isNew }) => !isNew).map(({ id, title }) => ({ value: id, label: title }))],
       onChange: can(member, 'editMedia', caseRecord, item) && linking.mutate,
     },
   ];
