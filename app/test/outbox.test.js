@@ -9,7 +9,7 @@ import { archiveCase, createCase, deleteCase, restoreCase, setCaseStatus, update
 import { answerItem, remarkItem } from '../src/services/outbox/kinds/checklists';
 import { createNote } from '../src/services/outbox/kinds/notes';
 import { addSignature } from '../src/services/outbox/kinds/signatures';
-import { changeTasks, createTask, setTaskStatus, updateTask } from '../src/services/outbox/kinds/tasks';
+import { changeTasks, createTask, planTask, setTaskStatus, updateTask } from '../src/services/outbox/kinds/tasks';
 import { asText } from '../src/services/outbox/wording';
 import { link, startDevice, until } from './support/outboxDevice';
 import OLD_DRAFTS from './support/draftsOf1.0.0.json';
@@ -39,7 +39,46 @@ test('a case that was closed offline lists the task that Send all could no longe
   expect(await read('/tasks')).toMatchObject([{ status: 'cancelled' }, { status: 'in_progress' }]);
 });
 
+test('a case that was closed offline finishes a task that I had changed offline before', async () => {
+  const { tasks, read, device } = await setUp();
+  const closing = { ...editOf(await read(''), { status: 'closed' }), finish: { status: 'done', tasks } };
+  await device.setOnline(false);
+  await device.outbox.send(setTaskStatus, editOf(tasks[0], { status: 'in_progress' }));
+  await device.outbox.send(updateTask, editOf(tasks[0], { notes: 'Valve is stiff' }));
+  await device.outbox.send(setCaseStatus, closing);
+  await device.setOnline(true);
+  expect(await device.outbox.sendAll()).toMatchObject(Array(3).fill({ status: 'done' }));
+  expect(await read('/tasks')).toMatchObject([{ status: 'done', notes: 'Valve is stiff' }, { status: 'done' }]);
+});
+
+test('a tap after a conflict starts from the task as it shows, and takes nothing of the refused one along', async () => {
+  const { owner, tasks, read, device } = await setUp();
+  const [drain, refill] = tasks;
+  await owner.patch(`/tasks/${drain.id}`, { status: 'cancelled', version: 1 });
+  expect(await device.outbox.send(setTaskStatus, editOf(drain, { status: 'done' }))).toMatchObject({ status: 'refused' });
+  expect(await device.outbox.send(setTaskStatus, editOf(device.seen(drain.id), { status: 'todo' }))).toMatchObject({ status: 'done' });
+  expect((await read('/tasks'))[0].status).toBe('todo');
+
+  await owner.patch(`/tasks/${refill.id}`, { dueDate: '2031-07-20', version: 1 });
+  expect(await device.outbox.send(planTask, editOf(refill, { dueDate: '2031-07-21' }))).toMatchObject({ status: 'refused' });
+  expect(await device.outbox.send(planTask, editOf(device.seen(refill.id), { assigneeMemberId: owner.id }))).toMatchObject({ status: 'done' });
+  expect((await read('/tasks'))[1]).toMatchObject({ assigneeMemberId: owner.id, dueDate: '2031-07-20' });
+  expect(device.outbox.list()).toEqual([]);
+});
+
 describe('a lost reply', () => {
+  test('to a quick task, which then gains notes in the editor, stores them too', async () => {
+    const { caseId, read, device } = await setUp();
+    const id = uuid();
+    link.faults = ['loseReply', 'loseReply'];
+    expect(await device.outbox.send(createTask, { id, caseId, values: { title: 'Flush' } })).toMatchObject({ status: 'unknown' });
+    const filled = { id, caseId, values: { title: 'Flush', notes: 'Bring the long hose', urgent: true } };
+    device.outbox.keep(createTask, filled);
+    link.faults = ['loseReply'];
+    expect(await device.outbox.send(createTask, filled)).toMatchObject({ status: 'done' });
+    expect((await read('/tasks')).slice(2)).toMatchObject([filled.values]);
+  });
+
   test('to a create, after which the assignee and the date are cleared, stores what the form shows', async () => {
     const { ben, caseId, read, device } = await setUp();
     const input = (values) => ({ id, caseId, values: { title: 'Flush', ...values } });

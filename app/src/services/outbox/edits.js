@@ -26,6 +26,12 @@ export function withSent(sent, values = {}) {
   return { ...sent, ...Object.fromEntries(marks) };
 }
 
+/** A create that may have arrived did so without the fields that it has gained since, which is as if it had sent them empty. */
+export function withGained(sent, { base, values = {} }) {
+  if (!sent || base) return sent;
+  return { ...Object.fromEntries(Object.keys(values).map((name) => [name, [fingerprint(null)]])), ...sent };
+}
+
 /** An edit without the fields that are back where they began, or null if none is left. One that was sent has to be taken back. */
 export function trimmed(input, sent) {
   if (!input.base) return input;

@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 import { tabId } from '../../platform/tabs';
 import { connection } from '../network/connection';
 import { invalid, parse, refusalOf } from './attempt';
-import { combined, fingerprintsOf, pick, same, trimmed } from './edits';
+import { combined, fingerprintsOf, pick, same, trimmed, withGained } from './edits';
 import { openEntries } from './entries';
 import { keyOf, kindOf } from './kinds';
 import { startSender } from './sender';
@@ -58,7 +58,7 @@ export async function openOutbox(memberId, confirmed) {
     const next = trimmed(combined(earlier?.input, input), earlier?.sent);
     if (!next) return void discard(earlier);
     if (earlier && same(next, earlier.input)) return earlier;
-    return { ...(earlier ?? entries.next()), kind: kind.name, input: next, savedAt: Date.now() };
+    return { ...(earlier ?? entries.next()), kind: kind.name, input: next, sent: withGained(earlier?.sent, next), savedAt: Date.now() };
   }
 
   async function submit(entry, { strict = false, unattended = false } = {}) {
@@ -85,6 +85,9 @@ export async function openOutbox(memberId, confirmed) {
 
   /** Resolves the outcome, and never rejects. With `strict`, any newer version is a conflict, whichever fields it changed. */
   async function send(kind, input, { strict } = {}) {
+    const earlier = find(keyOf(kind, input));
+    // A refused tap no longer shows, so the next one was made on the record as it stands, and owes nothing to it.
+    if (earlier?.refusal && !earlier.refusal.passing && kind.preview?.(input, earlier)?.set) discard(earlier);
     const entry = amended(kind, input);
     return entry ? submit(entry, { strict }) : { status: 'done' };
   }
@@ -135,13 +138,13 @@ export async function openOutbox(memberId, confirmed) {
     },
 
     /** Resolves the outcomes. */
-    sendAll() {
-      return Promise.all(
-        entries
-          .get()
-          .filter(waitsForSendAll)
-          .map(({ id }) => submit(entries.byId(id), UNATTENDED))
-      );
+    async sendAll() {
+      const due = entries.get().filter(waitsForSendAll);
+      const sendThose = (goesLast) => {
+        const some = due.filter((entry) => !!kindOf(entry).goesLast === goesLast).flatMap(({ id }) => entries.byId(id) ?? []);
+        return Promise.all(some.filter(waitsForSendAll).map((entry) => submit(entry, UNATTENDED)));
+      };
+      return [...(await sendThose(false)), ...(await sendThose(true))];
     },
 
     /** Settles a conflict by sending `values` over the newer record. By default they are all that the person had changed. */

@@ -40,8 +40,18 @@ export function startSender({ memberId, entries, confirmed, report }) {
     }
   }
 
+  /** Later drafts that name the edited record are told of its new version, or they would take this edit for a colleague's. */
+  function tellDrafts({ input, savedAt }, record) {
+    if (!input.base || !record) return;
+    for (const other of entries.get().filter((entry) => entry.state === 'draft' && entry.savedAt >= savedAt)) {
+      const followed = kindOf(other).afterEdit?.(other.input, record);
+      if (followed) entries.put({ ...other, input: followed });
+    }
+  }
+
   function finish(entry, values, outcome) {
     carryOver(entry, laneOf(entry), values, outcome.result);
+    tellDrafts(entry, outcome.result);
     const latest = entries.byId(entry.id);
     if (!latest) return;
     if (latest.input !== entry.input) {

@@ -1,6 +1,6 @@
 import { v5 as nameToId } from 'uuid';
 import { CASE_FIELD_LABELS, CASE_STATUS_LABELS, createCaseSchema } from '@teamcase/domain/cases';
-import { firstTaskOf, TASK_FIELD_LABELS } from '@teamcase/domain/tasks';
+import { firstTaskOf, isOpenTask, TASK_FIELD_LABELS } from '@teamcase/domain/tasks';
 import { fingerprint } from '../edits';
 import { create, destroy, edit, unlessAlready } from '../requests';
 import { changeTasks } from './tasks';
@@ -27,6 +27,15 @@ function tasksInWords(input) {
  * It names the tasks as the person saw them, so one that was added or changed since is left alone. Its result says which in `tasksLeft`.
  */
 const withTasks = {
+  // Work within the case comes first: handing the case over may end the right to do it.
+  goesLast: true,
+  afterEdit(input, task) {
+    const isBehind = ({ id, version }) => id === task.id && version === task.version - 1;
+    const { finish, move } = input;
+    if (![finish, move].some((part) => part?.tasks.some(isBehind)) || !isOpenTask(task)) return null;
+    const followed = (part) => part && { ...part, tasks: part.tasks.map((named) => (isBehind(named) ? { ...named, version: task.version } : named)) };
+    return { ...input, finish: followed(finish), move: followed(move) };
+  },
   async send(attempt) {
     const { values, finish } = attempt;
     const record = await editCase(attempt);
