@@ -167,6 +167,8 @@ test("a schedule is edited, paused and ended by its owner or an admin, and a lea
   assert.deepEqual([made.title, made.ownerMemberId, made.createdBy, made.assigneeMemberIds], ['Weekly pump check', cat.id, cat.id, [cat.id]]);
 
   // The date that has its case is not made again, and the copies now follow another case.
+  const { id: notHers } = await owner.post('/cases', { title: 'Audit' });
+  await assert.rejects(change(cat, schedule, { caseId: notHers }), { status: 403 });
   const plain = await cat.post('/cases', { title: 'Look only' });
   const daily = await change(cat, schedule, { unit: 'day', caseId: plain.id });
   assert.deepEqual([daily.nextDate, daily.tasks], ['2027-01-26', []]);

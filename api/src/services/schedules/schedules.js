@@ -97,8 +97,10 @@ export async function updateSchedule(caller, id, { version, caseId, ...values })
   requireVersion(before, version, presentSchedule);
   if (before.state === 'ended') throw scheduleErrors.scheduleEnded();
   await requireActiveMember('ownerMemberId', values.ownerMemberId);
+  const source = caseId && (await lockCase(caseId));
+  if (source) authorise(member, 'repeatCase', source);
 
-  const { blueprint } = caseId ? await takeBlueprint(member, await lockCase(caseId)) : before;
+  const { blueprint } = source ? await takeBlueprint(member, source) : before;
   const nextDate = await nextDateAfter(diff(before, values), { ...before, ...values });
   const after = Schedule.update(before, { ...values, blueprint, nextDate, version: before.version + 1 });
   announceSchedule(after);

@@ -34,7 +34,14 @@ export default function ScheduleActions({ schedule, navigation }) {
       {action('Change source', mdiContentCopy, () => setDialog('source'))}
       {action(paused ? 'Resume' : 'Pause', paused ? mdiPlayOutline : mdiPause, toggle)}
       {action('End', mdiStopCircleOutline, () => setDialog('end'))}
-      {dialog === 'source' && <CaseChooser title="Copy which case from now on?" onChoose={setSource} onClose={onClose} />}
+      {dialog === 'source' && (
+        <CaseChooser
+          title="Copy which case from now on?"
+          accepts={(found) => can(member, 'repeatCase', found)}
+          onChoose={setSource}
+          onClose={onClose}
+        />
+      )}
       {source && (
         <ConfirmDialog
           title={`Copy ${source.refCode} from now on?`}
