@@ -71,7 +71,8 @@ function dayOf(dueDate, today) {
   return dueDate === addDays(today, 1) ? 'tomorrow' : formatPlainDate(dueDate);
 }
 
-const tasksIn = ({ task, count }) => (task ? `“${task.title}”` : `${count} tasks`);
+const countOfTasks = (count) => (count > 1 ? `${count} tasks` : 'a task');
+const tasksIn = ({ task, count }) => (task ? `“${task.title}”` : countOfTasks(count));
 const casesIn = ({ count }) => (count > 1 ? `${count} cases` : 'a case');
 
 /**
@@ -94,7 +95,7 @@ export const NOTIFICATION_KINDS = {
     pref: 'assignedToMe',
     title: (facts) => `${facts.actor} assigned you ${tasksIn(facts)}`,
     body: ({ task, caseName }) => (task?.dueDate ? `${caseName} · due ${formatPlainDate(task.dueDate)}` : caseName),
-    mailed: ({ actor, count }) => `${actor} assigned you ${count > 1 ? `${count} tasks` : 'a task'}`,
+    mailed: ({ actor, count }) => `${actor} assigned you ${countOfTasks(count)}`,
   },
   mention: { pref: 'mentions', title: ({ actor }) => `${actor} mentioned you`, mailed: ({ actor }) => `${actor} mentioned you in a note` },
   note_added: { pref: 'notes', title: ({ actor, task }) => `${actor} added a note${task ? ` to “${task.title}”` : ''}` },
@@ -110,7 +111,7 @@ export const NOTIFICATION_KINDS = {
 /** `{ title, body }` of a notification. */
 export function describeNotification(type, facts) {
   const { title, body } = NOTIFICATION_KINDS[type];
-  return { title: title(facts), body: body?.(facts) ?? facts.caseName ?? 'In several cases' };
+  return { title: title(facts), body: body?.(facts) ?? facts.caseName ?? (facts.count > 1 ? 'In several cases' : 'The rest was taken back') };
 }
 
 /** What stands for a notification while another organisation is open. */

@@ -27,12 +27,12 @@ const hasDevice = (memberId) => sql`EXISTS (SELECT FROM device_tokens WHERE "mem
 
 /** Does not wait. It stores nothing if the member has left, has switched `pref` off, or has one of the toggles `unlessOn` on. */
 export function insertNotification(memberId, { pref, unlessOn, awaitsMail }, notification) {
-  const { type, actorMemberId, caseId, taskId, noteId, checklistItemId, status, count } = notification;
+  const { type, actorMemberId, caseId, taskId, noteId, checklistItemId, status, count, taskIds } = notification;
   write(sql`
     INSERT INTO notifications (id, "orgId", "memberId", type, "actorMemberId", "caseId", "taskId", "noteId", "checklistItemId", status, count,
-                               "createdAt", "awaitsMail", "awaitsPush")
+                               "taskIds", "createdAt", "awaitsMail", "awaitsPush")
     SELECT gen_random_uuid(), m."orgId", m.id, ${type}, ${actorMemberId}, ${caseId}, ${taskId}, ${noteId}, ${checklistItemId}, ${status}, ${count},
-           ${now()}, ${awaitsMail}, ${hasDevice(sql`m.id`)}
+           ${taskIds}::uuid[], ${now()}, ${awaitsMail}, ${hasDevice(sql`m.id`)}
     FROM members m
     WHERE ${all(
       sql`m.${ownRows()} AND m.id = ${memberId} AND m.active AND ${wants(sql`m.id`, pref)}`,
@@ -44,6 +44,15 @@ export function insertNotification(memberId, { pref, unlessOn, awaitsMail }, not
 export function deleteNotifications({ caseId, type, ...about }) {
   const matches = Object.entries(about).map(([column, value]) => sql`${raw(`"${column}"`)} = ${value}`);
   write(sql`DELETE FROM notifications WHERE ${all(ofCase(caseId), sql`type = ${type}`, ...matches)}`);
+}
+
+/** Does not wait. Takes a task out of a member's rows for several tasks. A row goes with its last one. */
+export function removeFromFolded(memberId, { type, taskId }) {
+  const folded = sql`${ownRows()} AND "memberId" = ${memberId} AND type = ${type} AND "taskIds" IS NOT NULL`;
+  write(
+    sql`UPDATE notifications SET "taskIds" = array_remove("taskIds", ${taskId}), count = count - 1 WHERE ${folded} AND ${taskId} = ANY("taskIds")`
+  );
+  write(sql`DELETE FROM notifications WHERE ${folded} AND count = 0`);
 }
 
 const ofMember = (memberId, since) => sql`"memberId" = ${memberId} AND "createdAt" >= ${since}`;

@@ -117,6 +117,25 @@ test('a bulk change is one row, and a completed task reaches whoever asked for i
   assert.deepEqual([await unreadOf(ben), await unreadOf(cleo)], [1, 1]);
 });
 
+test('a bulk change that is undone leaves no row, and one that is partly undone counts what is left', async () => {
+  const { owner, ben, cleo, assign } = await setUp();
+  const other = await owner.post('/cases', { title: 'Lift' });
+  let tasks = [await assign(), await assign(), await owner.post(`/cases/${other.id}/tasks`, { title: 'Oil' })];
+  async function change(person, changes, count = tasks.length) {
+    const { updated } = await person.post('/tasks/bulk', { tasks: tasks.slice(0, count).map(({ id, version }) => ({ id, version })), changes });
+    tasks = [...updated, ...tasks.slice(count)];
+  }
+  await change(owner, { assigneeMemberId: ben.id });
+  await change(owner, { assigneeMemberId: cleo.id }, 2);
+  assert.deepEqual(await titlesOf(ben, cleo), [['Olivia assigned you a task'], ['Olivia assigned you 2 tasks']]);
+  await change(owner, { assigneeMemberId: null });
+  assert.deepEqual(await titlesOf(ben, cleo), [[], []]);
+
+  await change(owner, { assigneeMemberId: ben.id });
+  for (const status of ['done', 'todo', 'done']) await change(ben, { status });
+  assert.deepEqual(await titlesOf(owner), [['Ben completed 3 tasks']]);
+});
+
 test("what is read is read on all of a person's devices and for nobody else, and rows last 30 days", async () => {
   const { ben, cleo, assign } = await setUp();
   for (const person of [ben, ben, ben, cleo]) await assign(person);

@@ -2,7 +2,7 @@
 import { findingOf } from '@teamcase/domain/checklists';
 import { NOTIFICATION_KINDS } from '@teamcase/domain/notifications';
 import { beforeCommit, currentScope } from '../../db/scope.js';
-import { deleteNotifications, insertNotification } from '../../models/notification.js';
+import { deleteNotifications, insertNotification, removeFromFolded } from '../../models/notification.js';
 import { announce } from '../common/changes.js';
 
 /** Tells one member's open devices to collect their notifications. */
@@ -11,7 +11,8 @@ export const announceNotifications = (memberId) => announce({ type: 'notificatio
 /** One row for several occasions of a type, with what they all share. */
 function fold(occasions) {
   const shared = Object.entries(occasions[0]).filter(([field, value]) => occasions.every((other) => other[field] === value));
-  return { ...Object.fromEntries(shared), count: occasions.length };
+  const taskIds = occasions.flatMap(({ taskId }) => taskId ?? []);
+  return { ...Object.fromEntries(shared), count: occasions.length, taskIds: taskIds.length > 1 ? taskIds : null };
 }
 
 /** A transaction is one act. Of the kinds that concern the same cases, a person gets only the first that they want. */
@@ -47,6 +48,7 @@ function notify(member, recipientIds, occasion) {
 function withdraw(recipientId, about) {
   if (!recipientId) return;
   deleteNotifications(about);
+  if (about.taskId) removeFromFolded(recipientId, about);
   announceNotifications(recipientId);
 }
 
