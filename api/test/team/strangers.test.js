@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { config, loadConfig } from '../../src/config.js';
+import { inOrganisation } from '../../src/db/scope.js';
+import { ImportPart } from '../../src/models/import.js';
+import { caseWithChecklist } from '../support/checklists.js';
+import { uploadSheet } from '../support/imports.js';
 import { createTeam, newEmail, send, signIn } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';
 import { startUpload, upload } from '../support/uploads.js';
@@ -87,6 +91,28 @@ test('text counts too, and a full organisation can still read, delete and leave'
   assert.equal((await owner.get('/cases')).length, 1);
   await owner.delete(`/cases/${id}`);
   await owner.post('/organisation/delete', { name: 'North Crew' });
+});
+
+test('copies of a template count, and a full organisation stores nothing in bulk or by import', async () => {
+  configure({ SIGN_UP: 'open', ORGANISATION_STORAGE_MB: '1' });
+  const { owner } = await createTeam(server);
+  const options = Array.from({ length: 30 }, (_, index) => `${index} ${'語'.repeat(60)}`);
+  const questions = Array.from({ length: 40 }, (_, index) => ({ label: `Question ${index}`, type: 'choice', options }));
+  const draft = await uploadSheet(owner, 'Title\nLeak');
+  const { caseId, template, items } = await caseWithChecklist(owner, questions);
+  const task = await owner.post(`/cases/${caseId}/tasks`, { title: 'Look' });
+
+  const copy = () => owner.request('POST', '/cases', { title: 'Again', templateId: template.id });
+  let copies = 0;
+  while (copies < 8 && (await copy()).status === 201) copies += 1;
+  assert.ok(copies > 0 && copies < 5, `${copies} copies of 220 kB`);
+
+  const full = { code: 'storage_full' };
+  const answers = [{ id: items[0].id, version: items[0].version, value: options[0] }];
+  await assert.rejects(owner.post(`/cases/${caseId}/checklist/answers`, { answers }), full);
+  await assert.rejects(owner.post('/tasks/bulk', { tasks: [{ id: task.id, version: task.version }], changes: { status: 'done' } }), full);
+  await assert.rejects(owner.post(`/imports/${draft.id}/run`, {}), full);
+  assert.equal(await inOrganisation(owner.member.orgId, () => ImportPart.count({ where: { kind: 'cases' } })), 0);
 });
 
 test('an organisation sends only so much mail, whoever asks, and chooses no subject', async () => {

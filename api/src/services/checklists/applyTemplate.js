@@ -1,6 +1,7 @@
 import { addDays, wallClock } from '@teamcase/domain/dates';
 import { Organisation } from '../../models/organisation.js';
 import { copyChecklist } from './checklists.js';
+import { allowRows } from '../common/allowances.js';
 import { addFoldersByName } from '../media/folders.js';
 import { addTasks } from '../tasks/tasks.js';
 import { chosenTemplate } from './templates.js';
@@ -8,6 +9,7 @@ import { chosenTemplate } from './templates.js';
 /** Gives a new case copies of a template's folders, tasks and checklist. */
 export async function applyTemplate(member, caseRecord, templateId) {
   const [template, { timeZone }] = await Promise.all([chosenTemplate(templateId), Organisation.get(member.orgId)]);
+  await allowRows(template);
   const today = wallClock(timeZone, caseRecord.createdAt).date;
   const tasks = template.tasks.map(({ title, dueInDays, forOwner, internal = false }) => ({
     title,

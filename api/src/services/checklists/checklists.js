@@ -7,6 +7,7 @@ import { Checklist, ChecklistItem, checklistOfCase, itemsOfCase, recountUnanswer
 import { markContents } from '../../models/internalMarks.js';
 import { recordActivity } from '../cases/activity.js';
 import { findRepeat, lockCase } from '../cases/caseAccess.js';
+import { allowRows } from '../common/allowances.js';
 import { announce } from '../common/changes.js';
 import { requireUnsignedChecklist } from './signatureLocks.js';
 import { chosenTemplate } from './templates.js';
@@ -51,6 +52,7 @@ export async function addChecklist(member, caseId, { id, templateId }) {
   if (existing) throw checklistErrors.checklistExists();
   const template = await chosenTemplate(templateId);
   if (template.itemCount === 0) throw invalidField('templateId', 'This template has no checklist.');
+  await allowRows(template);
   return copyChecklist(member, caseId, template, id);
 }
 

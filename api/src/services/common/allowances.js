@@ -58,7 +58,10 @@ const MOST_STORED_PER_BYTE_SENT = 8;
 const ROW_OVERHEAD_BYTES = 512;
 const MEASURE_FULL_EVERY_MS = 60_000;
 
-/** Refuses to add what was `sent` to an organisation whose rows take as much as its files may. */
+/**
+ * Refuses to add what was `sent` to an organisation whose rows take as much as its files may. A route's body is counted by itself, but
+ * whatever stores more than its request holds, such as a copy of a template, must call this too.
+ */
 export async function allowRows(sent = {}) {
   const { orgId } = currentScope();
   const megabytes = config.organisationStorageMb;

@@ -97,18 +97,17 @@ export const previewImport = async (asMember, id, choices) => (await planDraft(a
 async function start(asMember, id, choices) {
   const { preview, batches, leftOutFile } = await planDraft(asMember, id, { choices, batchSize: BATCH_SIZE });
   if (preview.obstacle) throw importErrors.importNotReady({ reason: preview.obstacle });
+  const leftOut = leftOutFile && Buffer.from(leftOutFile);
+  await asMember(() => allowRows([batches, leftOut?.toString('base64')]));
   const lot = randomUUID();
   await storeTexts(asMember, { importId: id, lot, kind: 'cases' }, batches);
-  if (leftOutFile) await storeBytes(asMember, { importId: id, lot, kind: 'left_out' }, Buffer.from(leftOutFile));
+  if (leftOut) await storeBytes(asMember, { importId: id, lot, kind: 'left_out' }, leftOut);
 
   return asMember(async (member) => {
     const before = await lockImport(member, id);
     const { columns, mapping, rowCount, leftOutCount } = preview;
     const started = { state: 'running', lot, columns, mapping, rowCount, leftOutCount, createdBy: member.id };
-    if (before.state === 'draft') {
-      await allowRows(batches);
-      await enqueue('begin-import', { orgId: member.orgId });
-    }
+    if (before.state === 'draft') await enqueue('begin-import', { orgId: member.orgId });
     const after = before.state === 'draft' ? Import.update(before, started) : before;
     await ImportPart.destroy({ where: { importId: id, lot: { [Op.ne]: after.lot } } });
     return present(after);

@@ -12,6 +12,7 @@ import { Case } from '../../models/case.js';
 import { casesOfSchedule, Schedule, schedulesInOrder } from '../../models/schedule.js';
 import { recordActivity } from '../cases/activity.js';
 import { lockCase, presentCase, requireVersion } from '../cases/caseAccess.js';
+import { allowRows } from '../common/allowances.js';
 import { announce } from '../common/changes.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 import { lockTeamAs, requireActiveMember } from '../team/members.js';
@@ -65,6 +66,7 @@ export async function createSchedule(caller, { id = randomUUID(), caseId, ...val
   if ((await Schedule.count({ where: RUNNING })) >= SCHEDULE_LIMITS.perOrganisation) throw scheduleErrors.tooManySchedules();
 
   const { blueprint, ownerMemberId } = await takeBlueprint(member, source);
+  await allowRows(blueprint);
   const nextDate = await requireNextDate({ ...values, orgId: member.orgId });
   const schedule = Schedule.insert({
     title: source.title,
