@@ -61,6 +61,17 @@ const phoneGlobals = readonly(`__DEV__ AbortController AbortSignal Blob File Fil
   URLSearchParams WebSocket XMLHttpRequest atob btoa cancelAnimationFrame cancelIdleCallback clearInterval clearTimeout console fetch
   performance process queueMicrotask requestAnimationFrame requestIdleCallback require setInterval setTimeout`);
 
+// Node, and so Jest, has these, and the phone does not.
+const notOnHermes = [
+  { property: 'toSorted' },
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['timeout', 'any'].map((property) => ({ object: 'AbortSignal', property })),
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((restriction) => ({ ...restriction, message: 'Hermes lacks it.' }));
+
 const colour = String.raw`/#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\b|\b(rgb|hsl)a?\(|(^|color: *)(white|black|red|green|blue|gr[ae]y)(;|$)/i`;
 const colourMessage = 'Colours come from the theme (utils/theme.js).';
 
@@ -135,6 +146,11 @@ export default [
     files: ['app/src/**', 'app/index.js'],
     languageOptions: { globals: phoneGlobals },
     rules: restrictImports([], [nativeOnlyModules]),
+  },
+  {
+    files: ['app/src/**', 'domain/*.js'],
+    ignores: ['**/*.web.js'],
+    rules: { 'no-restricted-properties': ['error', ...notOnHermes] },
   },
   {
     files: ['app/src/services/**'],

@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { act, cleanupAsync, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import Share from 'react-native-share';
 import sharp from 'sharp';
+import { connection } from '../src/services/network/connection';
 import { signOut } from '../src/services/session/session';
 import { disk, listTemporaryFiles, purgeTemporaryFiles, writeTemporaryFile } from './support/device/disk';
 import { link } from './support/device/network';
@@ -64,19 +65,30 @@ test('a due date stays the same day when the phone crosses the date line', async
   await waitFor(async () => expect(await owner.get(`/tasks/${task.id}`)).toMatchObject({ dueDate: '2031-07-21' }));
 });
 
-test('an organisation in a time zone that Hermes does not know can be renamed', async () => {
+test('an organisation in a time zone that Hermes does not know can be renamed, and its cases filtered by day offline', async () => {
   const { owner } = await backend.createTeam({}, { timeZone: 'America/Buenos_Aires' });
   const { DateTimeFormat } = Intl;
   jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
     if (options?.timeZone === 'America/Buenos_Aires') throw new RangeError('Incorrect timeZone information provided');
     return new DateTimeFormat(locale, options);
   });
+  await owner.post('/cases', { title: 'Pump room leak' });
   await renderApp(owner);
+  await screen.findByText('Pump room leak');
   await press('tab', 'Settings');
   await press('button', /Buenos Aires/);
   await userEvent.paste(await screen.findByLabelText('Organisation name'), 'South Crew');
   await press('button', 'Save');
   expect(await screen.findByRole('button', { name: /South Crew/ })).toBeOnTheScreen();
+
+  await press('tab', 'Cases');
+  backend.cut();
+  await act(connection.check);
+  await press('button', 'Filters');
+  await screen.findByRole('button', { name: 'Show 1 case' });
+  await press('button', /^From/);
+  fireEvent(screen.UNSAFE_getByProps({ mode: 'date' }), 'valueChange', {}, new Date(2031, 6, 21));
+  await screen.findByRole('button', { name: 'Show 0 cases' });
 });
 
 describe('photos and files', () => {

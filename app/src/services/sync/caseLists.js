@@ -1,12 +1,21 @@
 // Keeps each list of cases as the server would give it, from the one record that changed.
 import { CASE_COMPARATORS, isMine, OPEN_CASE_STATUSES, statusesOf } from '@teamcase/domain/cases';
-import { hasOverdueTask, wallClock } from '@teamcase/domain/dates';
+import { hasOverdueTask, toPlainDate, wallClock } from '@teamcase/domain/dates';
 import { keys } from './keys';
 import { editReads, newer, recordsOf, updateLists, withRecords } from './lists';
 
+// Hermes refuses some valid zones, such as America/Buenos_Aires. Until the server can be asked, the device's own day stands in.
+function dayIn(timeZone, moment) {
+  try {
+    return wallClock(timeZone, moment).date;
+  } catch {
+    return toPlainDate(moment);
+  }
+}
+
 function isInRange(record, { dated, from, to }, { timeZone }) {
   const moment = dated === 'closed' ? record.closedAt : record.createdAt;
-  const day = moment && wallClock(timeZone, new Date(moment)).date;
+  const day = moment && dayIn(timeZone, new Date(moment));
   return !!day && !(from && day < from) && !(to && day > to);
 }
 
