@@ -35,7 +35,12 @@ export default function ViewerStage({ items, index, onStep, onClose, openButton 
 
   return (
     <View style={{ flex: 1 }}>
-      <View ref={gestures.view} style={surface} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)} {...gestures.panHandlers}>
+      <View
+        testID="viewer-stage"
+        ref={gestures.view}
+        style={surface}
+        onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+        {...gestures.panHandlers}>
         <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX: slide }] }]}>
           {pages.map((position) => (
             <View key={items[position].id} aria-hidden={position !== index} style={[page, { left: position * stage.width, width: stage.width }]}>
