@@ -3,7 +3,7 @@ import { readFileSync, utimesSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Linking } from 'react-native';
-import { act, cleanupAsync, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import Share from 'react-native-share';
 import sharp from 'sharp';
 import { connection } from '../src/services/network/connection';
@@ -58,10 +58,11 @@ test('a due date stays the same day when the phone crosses the date line', async
 
   setDeviceTimeZone('Pacific/Honolulu');
   await press('button', 'Due date: Sun 20 Jul 2031');
+  await userEvent.press(within(await screen.findByLabelText('When is it due?')).getByRole('button', { name: 'Due date: Sun 20 Jul 2031' }));
   const picker = screen.UNSAFE_getByProps({ mode: 'date' });
   expect(picker.props.value.toDateString()).toBe('Sun Jul 20 2031');
   fireEvent(picker, 'valueChange', {}, new Date(2031, 6, 21, 23, 30));
-  await press('button', 'Save');
+  await press('button', 'Set the date');
   await waitFor(async () => expect(await owner.get(`/tasks/${task.id}`)).toMatchObject({ dueDate: '2031-07-21' }));
 });
 
