@@ -84,7 +84,8 @@ test('a browser stays signed in when the reply to its refresh is lost @long', as
   await server.moveClock(20 * MINUTE);
   await owner.patch(`/cases/${leak.id}`, { version: leak.version, title: 'Pump room flood' });
 
-  await expect(heading(page, 'Pump room flood')).toBeVisible({ timeout: 20_000 });
+  // The title comes through the socket, but the log has to be fetched.
+  await expect(page.getByText('Title: Pump room leak → Pump room flood')).toBeVisible({ timeout: 20_000 });
   expect(refreshes).toBe(2);
   await Promise.all([page.waitForResponse((response) => response.url().endsWith('/me') && response.ok()), page.reload()]);
   await expect(heading(page, 'Pump room flood')).toBeVisible();

@@ -13,7 +13,7 @@ test('Acceptance check 2: Create a case', async ({ createTeam, open }) => {
   await expect(page.getByRole('listitem').filter({ hasText: 'Olivia created the case' })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Back').click();
-  await expect(page.getByRole('button', { name: /^C-0001 .* Open Pump room leak Olivia/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^C-0001 Open .* Pump room leak Olivia/ })).toBeVisible();
   expect(await owner.get('/cases')).toMatchObject([{ refCode: 'C-0001', status: 'open', ownerMemberId: owner.id }]);
 });
 
@@ -80,12 +80,14 @@ test('leaving a changed form offers save, discard or cancel', async ({ createTea
 
 test('a save whose reply was lost makes one case, with what was typed and cleared since', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
+  await owner.post('/templates', { name: 'Leak' });
   const page = await open(owner, { path: '/case-editor', serviceWorkers: 'block' });
   await field(page, 'Title').fill('Pump room leak');
   await field(page, 'Description').fill('Wrong job');
   await page.route('**/cases', (route) => (route.request().method() === 'POST' ? route.fetch().then(() => route.abort()) : route.continue()));
   await button(page, 'Save').click();
   await expect(page.getByText('may or may not have gone through')).toBeVisible();
+  await expect(button(page, /^Template/)).toBeDisabled();
 
   await field(page, 'Description').fill('');
   await field(page, 'Location').fill('Basement');

@@ -86,7 +86,13 @@ function CaseForm({ caseRecord, gone, draftId, navigation, onBack }) {
       noteOn={!gone && caseRecord && can(member, 'addToCase', caseRecord) && about}
       notice={readOnly && <Notice>You cannot make changes here. {refusal}</Notice>}>
       <TextField {...field('title')} wraps autoFocus={!caseRecord} placeholder="What is the job?" enterKeyHint="done" />
-      {!caseRecord && <TemplatePicker value={form.values.templateId} onChange={(templateId) => form.setValue('templateId', templateId)} />}
+      {!caseRecord && (
+        <TemplatePicker
+          value={form.values.templateId}
+          isSettled={!!form.entry?.sent && !form.entry.refusal && !form.saving}
+          onChange={(templateId) => form.setValue('templateId', templateId)}
+        />
+      )}
       <TextField {...field('description')} optional multiline />
       <SiteFields field={field} />
       <SelectField

@@ -4,7 +4,8 @@ import { describeContents } from '../Templates/templateText';
 
 const NO_TEMPLATE = { value: null, label: 'None' };
 
-export default function TemplatePicker({ value, onChange }) {
+/** A template is applied only as a case is made, so it `isSettled` once a save may have arrived. */
+export default function TemplatePicker({ value, isSettled, onChange }) {
   const { data: templates = [] } = useTemplates();
   // A draft may name a template that has since been deleted, and then needs the field to let go of it.
   if (templates.length === 0 && !value) return null;
@@ -20,7 +21,8 @@ export default function TemplatePicker({ value, onChange }) {
       label="Template"
       options={[NO_TEMPLATE, ...options]}
       value={value}
-      hint={chosen && describeContents(chosen)}
+      disabled={isSettled}
+      hint={isSettled ? 'The case may exist already, so this stays as it was sent.' : chosen && describeContents(chosen)}
       onChange={onChange}
     />
   );

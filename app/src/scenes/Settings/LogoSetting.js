@@ -12,7 +12,7 @@ export default function LogoSetting({ readOnly }) {
   const { logo, choose, remove, isPending, error } = useLogo();
   const online = useOnline();
   if (readOnly && !logo) return null;
-  const advice = online ? 'A PNG, JPEG or SVG is saved as soon as you choose it.' : 'Changing it needs a connection.';
+  const advice = online ? 'A PNG, JPEG, WebP or SVG is saved as soon as you choose it.' : 'Changing it needs a connection.';
   return (
     <Field label="Logo" hint={`It heads reports and shared pages. ${readOnly ? '' : advice}`} error={error?.message}>
       {!!logo && (
