@@ -7,7 +7,7 @@ import { answer, BOILER_ITEMS, caseWithChecklist } from '../../api/test/support/
 import { sign } from '../../api/test/support/signatures';
 import { prepared, upload } from '../../api/test/support/uploads';
 import { connection } from '../src/services/network/connection';
-import { listTemporaryFiles } from './support/device/disk';
+import { disk, listTemporaryFiles } from './support/device/disk';
 import { person } from './support/device/pickers';
 import { renderApp } from './support/renderApp';
 import './support/uploading';
@@ -41,6 +41,11 @@ async function start(prepare) {
 
 const follow = (path) => act(() => Linking.addEventListener.mock.lastCall[1]({ url: `teamcase://${path}` }));
 
+async function goOffline() {
+  backend.cut();
+  await act(connection.check);
+}
+
 async function choose(command) {
   await press('More actions');
   await press(command);
@@ -67,8 +72,7 @@ test('a case is kept on the device, a note waits in Unsent, and a task comes bac
 
   await follow(`cases/${id}`);
   await screen.findByLabelText('New note');
-  backend.cut();
-  await act(connection.check);
+  await goOffline();
   await fill('New note', 'The valve is shut');
   await press('Add note');
   await press('Unsent: 1');
@@ -113,6 +117,37 @@ test('a case is duplicated and repeated, and a day is planned', async () => {
   await fill('Title', 'Order a seal');
   await press('Add task');
   await onServer(owner, `/cases/${id}/tasks`, [{}, { title: 'Order a seal', dueDate: toPlainDate() }]);
+});
+
+test('tasks are handed on one by one and together, and a photo is captioned before it is sent', async () => {
+  const { owner, id, made } = await start((owner, id) => owner.post(`/cases/${id}/tasks`, { title: 'Order a seal', assigneeMemberId: owner.id }));
+  await follow(`cases/${id}/tasks/${made.id}`);
+  await press('Assignee: Olivia');
+  await press(/Nobody|Unassigned/, 'radio');
+  await onServer(owner, `/tasks/${made.id}`, { assigneeMemberId: null });
+
+  await follow('tasks/team/none');
+  await press('Select all');
+  await press('Reassign or move');
+  await press('Assignee: No change');
+  await press(/Olivia/, 'radio');
+  await press('Change 1 task');
+  await onServer(owner, `/tasks/${made.id}`, { assigneeMemberId: owner.id });
+
+  await follow(`cases/${id}`);
+  await press('Media', 'tab');
+  layOut(await screen.findByTestId('media-grid'));
+  await goOffline();
+  person.files = [{ bytes: await picture() }];
+  await press('Add photos or files');
+  await press('Take a photo');
+  fireEvent.press(await screen.findByLabelText(/^Photo .*\.jpg, /));
+  await press('Caption');
+  await userEvent.paste(within(await screen.findByLabelText('Add a caption')).getByLabelText('Caption'), 'The old seal');
+  await press('Save');
+  backend.restore();
+  await act(connection.check);
+  await onServer(owner, `/cases/${id}/media`, [{ caption: 'The old seal' }]);
 });
 
 test('a photo is marked up by finger, and the pages of a PDF turn', async () => {
@@ -172,12 +207,15 @@ test('a finding takes a remark, the client summary is changed and previewed, and
   await onServer(owner, `/cases/${caseId}/signatures`, [{ state: 'voided' }]);
 });
 
-test('a logo is picked, and the organisation and then the account are deleted', async () => {
+test('a logo is picked, and the organisation is downloaded and deleted, and then the account', async () => {
   const { owner } = await start();
   await follow('settings/organisation');
   person.files = [{ name: 'logo.jpg', bytes: await picture() }];
   await press('Choose a logo');
   expect((await fetch((await screen.findByLabelText('Your logo')).props.source.uri)).status).toBe(200);
+
+  await press('Download everything');
+  await waitFor(() => expect(disk.presentPreview.mock.lastCall[0]).toMatch(/\.zip$/));
 
   await press('Delete organisation');
   await fill('Type North Crew to confirm', 'North Crew');
