@@ -6,6 +6,7 @@ import { http, RequestError } from '../network/http';
 const FRESH_MS = 4 * 60_000;
 const MOST_KNOWN = 10_000;
 const GATHER_MS = 10;
+const SIGNED_TOGETHER_MS = 10_000;
 
 // Signed addresses stay out of the cached reads, so that they are never saved and a renewal redraws nothing.
 const known = new Map();
@@ -30,16 +31,26 @@ const loaders = { thumbnail: addressLoader('thumbnail'), preview: addressLoader(
 
 export const newAddress = async (id, variant) => (await http.get(`/media/${id}/download-url`, { variant })).url;
 
-/** An address of an item's 'thumbnail' or 'preview'. Pass the address that was just `refused` to get another. */
-export async function addressOf({ id }, variant, refused) {
+function ask(id, variant) {
   const key = `${id}/${variant}`;
-  const { url: last, askedAt } = known.get(key) ?? {};
-  if (last !== refused && Date.now() - askedAt < FRESH_MS) return last;
-  const entry = { askedAt: Date.now(), url: await loaders[variant].load(id) };
+  const entry = { id, variant, askedAt: Date.now(), url: loaders[variant].load(id) };
+  entry.url.catch(() => known.get(key) === entry && known.delete(key));
   known.delete(key);
   known.set(key, entry);
   if (known.size > MOST_KNOWN) known.delete(known.keys().next().value);
   return entry.url;
+}
+
+/** An address of an item's 'thumbnail' or 'preview'. Pass the address that was just `refused` to get another. */
+export async function addressOf({ id }, variant, refused) {
+  const key = `${id}/${variant}`;
+  const last = known.get(key);
+  if (!last || Date.now() - last.askedAt >= FRESH_MS) return ask(id, variant);
+  if ((await last.url) !== refused) return last.url;
+  // Those that were signed with it have expired too, and would otherwise be refused and renewed one by one.
+  const asOld = [...known.values()].filter((other) => other.variant === variant && Math.abs(other.askedAt - last.askedAt) < SIGNED_TOGETHER_MS);
+  if (known.get(key) === last) for (const other of asOld) ask(other.id, variant);
+  return known.get(key)?.url ?? ask(id, variant);
 }
 
 export const forgetAddresses = () => known.clear();
