@@ -42,6 +42,9 @@ export async function wasFounded() {
   return founded;
 }
 
+/** A media item's original, with the previews and the copy for clients that were made of it. */
+const FILE_BYTES = sql`"sizeBytes" + (SELECT coalesce(sum(size::bigint), 0) FROM jsonb_path_query(parts - 'original', '$.*[*].size') size)`;
+
 /** A Map of `{ members, cases, files, bytes }` by organisation, with what is in the trash or still arriving. */
 export async function organisationSizes() {
   const rows = await asSystem(() =>
@@ -49,7 +52,7 @@ export async function organisationSizes() {
       SELECT id, (SELECT count(*)::int FROM members WHERE "orgId" = o.id AND active) AS members,
              (SELECT count(*)::int FROM cases WHERE "orgId" = o.id) AS cases, files, bytes
       FROM organisations o,
-           LATERAL (SELECT count(*)::int AS files, coalesce(sum("sizeBytes"), 0)::float8 AS bytes FROM media_items WHERE "orgId" = o.id) stored`)
+           LATERAL (SELECT count(*)::int AS files, coalesce(sum(${FILE_BYTES}), 0)::float8 AS bytes FROM media_items WHERE "orgId" = o.id) stored`)
   );
   return new Map(rows.map(({ id, ...size }) => [id, size]));
 }
@@ -57,7 +60,7 @@ export async function organisationSizes() {
 /** The bytes of an organisation's files, with those in the trash or still arriving, and none counted below `least`. */
 export async function storedBytes(orgId, least) {
   const [{ bytes }] = await asSystem(() =>
-    query(sql`SELECT coalesce(sum(greatest("sizeBytes", ${least})), 0)::float8 AS bytes FROM media_items WHERE "orgId" = ${orgId}`)
+    query(sql`SELECT coalesce(sum(greatest(${FILE_BYTES}, ${least})), 0)::float8 AS bytes FROM media_items WHERE "orgId" = ${orgId}`)
   );
   return bytes;
 }

@@ -3,11 +3,12 @@ import { test } from 'node:test';
 import { config, loadConfig } from '../../src/config.js';
 import { inOrganisation } from '../../src/db/scope.js';
 import { ImportPart } from '../../src/models/import.js';
+import { locatedVideo } from '../media/samples.js';
 import { caseWithChecklist } from '../support/checklists.js';
 import { uploadSheet } from '../support/imports.js';
 import { createTeam, newEmail, send, signIn } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';
-import { startUpload, upload } from '../support/uploads.js';
+import { prepared, startUpload, upload } from '../support/uploads.js';
 
 const server = await startTestServer({ SIGN_UP: 'invited' });
 const MB = 1024 * 1024;
@@ -77,6 +78,15 @@ test('an organisation stores only so much, counting what is announced and the ro
   await assert.rejects(tiny(), { code: 'storage_full', message: /1 MB/ });
   await owner.delete(`/media/${outcomes.find(({ value }) => value).value.id}`);
   await tiny();
+});
+
+test("a video's copy for clients takes room as well", async () => {
+  configure({ SIGN_UP: 'open', ORGANISATION_STORAGE_MB: '1' });
+  const { owner } = await createTeam(server);
+  const { id: caseId } = await owner.post('/cases', { title: 'Leak' });
+  await prepared(owner, await upload(owner, caseId, 'clip.mp4', await locatedVideo('mp4', { frameBytes: 300_000, filmedAt: 0 })));
+  await assert.rejects(startUpload(owner, caseId, 'a.txt', { length: 600_000 }), { code: 'storage_full' });
+  await startUpload(owner, caseId, 'a.txt', { length: 300_000 });
 });
 
 test('text counts too, and a full organisation can still read, delete and leave', async () => {
