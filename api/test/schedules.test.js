@@ -152,6 +152,11 @@ test("a schedule is edited, paused and ended by its owner or an admin, and a lea
   await change(ben, schedule, { state: 'paused' });
   await assert.rejects(ben.patch(`/schedules/${schedule.id}`, { version: 1, every: 2 }), { status: 409 });
   const other = await owner.post('/schedules', { ...weekly, firstDate: '2090-01-01', ownerMemberId: owner.id });
+  const holders = ({ tasks }) => tasks.map(({ assigneeMemberId }) => assigneeMemberId);
+  assert.deepEqual(holders(other), [owner.id, cat.id, null]);
+  assert.deepEqual(holders(await change(owner, other, { ownerMemberId: ben.id })), [ben.id, cat.id, null]);
+  assert.deepEqual(holders(await change(owner, other, { ownerMemberId: owner.id })), [owner.id, cat.id, null]);
+  assert.deepEqual(holders(await change(owner, other, { caseId })), [ben.id, cat.id, null]);
   assert.deepEqual(
     (await readAll(cat, '/schedules?limit=1')).map(({ id }) => id),
     [other.id, schedule.id]

@@ -56,6 +56,10 @@ async function requireNextDate(schedule) {
   return nextDate;
 }
 
+function withTasksMoved(blueprint, fromId, toId = fromId) {
+  return { ...blueprint, tasks: blueprint.tasks.map((task) => (task.assigneeMemberId === fromId ? { ...task, assigneeMemberId: toId } : task)) };
+}
+
 export async function createSchedule(caller, { id = randomUUID(), caseId, ...values }) {
   const member = await lockTeamAs(caller);
   const earlier = await Schedule.find(id);
@@ -73,7 +77,7 @@ export async function createSchedule(caller, { id = randomUUID(), caseId, ...val
     ownerMemberId,
     ...values,
     id,
-    blueprint,
+    blueprint: withTasksMoved(blueprint, ownerMemberId, values.ownerMemberId),
     nextDate,
     createdBy: member.id,
     createdAt: now(),
@@ -102,7 +106,8 @@ export async function updateSchedule(caller, id, { version, caseId, ...values })
   const source = caseId && (await lockCase(caseId));
   if (source) authorise(member, 'repeatCase', source);
 
-  const { blueprint } = source ? await takeBlueprint(member, source) : before;
+  const taken = source ? await takeBlueprint(member, source) : before;
+  const blueprint = withTasksMoved(taken.blueprint, before.ownerMemberId, values.ownerMemberId);
   const nextDate = await nextDateAfter(diff(before, values), { ...before, ...values });
   const after = Schedule.update(before, { ...values, blueprint, nextDate, version: before.version + 1 });
   announceSchedule(after);
@@ -115,9 +120,7 @@ export async function handOverSchedules(leaverId, receiverId) {
   for (const before of await Schedule.findAll({ where: RUNNING })) {
     const { ownerMemberId, blueprint, version } = before;
     if (ownerMemberId !== leaverId && !blueprint.tasks.some((task) => task.assigneeMemberId === leaverId)) continue;
-    const tasks = blueprint.tasks.map((task) => ({ ...task, assigneeMemberId: successorOf(task.assigneeMemberId) }));
-    announceSchedule(
-      Schedule.update(before, { ownerMemberId: successorOf(ownerMemberId), blueprint: { ...blueprint, tasks }, version: version + 1 })
-    );
+    const handedOver = withTasksMoved(blueprint, leaverId, receiverId);
+    announceSchedule(Schedule.update(before, { ownerMemberId: successorOf(ownerMemberId), blueprint: handedOver, version: version + 1 }));
   }
 }
