@@ -1,9 +1,9 @@
 import { DataTypes } from 'sequelize';
 import { asSystem, now, query, seeingTrash, write } from '../db/scope.js';
-import { all, currentOrg, join, ofCase, ownRows, raw, sql } from '../db/sql.js';
+import { all, currentOrg, empty, join, ofCase, ownRows, raw, sql } from '../db/sql.js';
 import { defineTable } from '../db/table.js';
 
-const { DATE, DATEONLY, INTEGER, TEXT, UUID } = DataTypes;
+const { ARRAY, DATE, DATEONLY, INTEGER, TEXT, UUID } = DataTypes;
 
 export const Notification = defineTable('notifications', {
   columns: {
@@ -12,6 +12,7 @@ export const Notification = defineTable('notifications', {
     actorMemberId: UUID,
     caseId: UUID,
     taskId: UUID,
+    taskIds: ARRAY(UUID),
     noteId: UUID,
     checklistItemId: UUID,
     dueDate: DATEONLY,
@@ -25,10 +26,19 @@ export const Notification = defineTable('notifications', {
 const wants = (memberId, pref) => sql`NOT EXISTS (SELECT FROM muted_notifications WHERE "memberId" = ${memberId} AND pref = ${pref})`;
 const hasDevice = (memberId) => sql`EXISTS (SELECT FROM device_tokens WHERE "memberId" = ${memberId})`;
 
+/** Adds assigned tasks to the row in which the same person has just given their case. Once that is read or mailed, they need their own. */
+const joinGivenCase = (memberId, pref, { actorMemberId, caseId, taskId, taskIds }) => sql`
+  UPDATE notifications SET "taskIds" = "taskIds" || ${taskIds ?? [taskId]}::uuid[]
+  WHERE ${ofCase(caseId)} AND type = 'case_assigned' AND "memberId" = ${memberId} AND "actorMemberId" IS NOT DISTINCT FROM ${actorMemberId}
+    AND "readAt" IS NULL AND "awaitsMail" AND ${wants(memberId, pref)}
+  RETURNING id`;
+
 /** Does not wait. It stores nothing if the member has left, has switched `pref` off, or has one of the toggles `unlessOn` on. */
 export function insertNotification(memberId, { pref, unlessOn, awaitsMail }, notification) {
   const { type, actorMemberId, caseId, taskId, noteId, checklistItemId, status, count, taskIds } = notification;
+  const mayJoin = type === 'task_assigned' && Boolean(caseId);
   write(sql`
+    ${mayJoin ? sql`WITH joined AS (${joinGivenCase(memberId, pref, notification)})` : empty}
     INSERT INTO notifications (id, "orgId", "memberId", type, "actorMemberId", "caseId", "taskId", "noteId", "checklistItemId", status, count,
                                "taskIds", "createdAt", "awaitsMail", "awaitsPush")
     SELECT gen_random_uuid(), m."orgId", m.id, ${type}, ${actorMemberId}, ${caseId}, ${taskId}, ${noteId}, ${checklistItemId}, ${status}, ${count},
@@ -36,6 +46,7 @@ export function insertNotification(memberId, { pref, unlessOn, awaitsMail }, not
     FROM members m
     WHERE ${all(
       sql`m.${ownRows()} AND m.id = ${memberId} AND m.active AND ${wants(sql`m.id`, pref)}`,
+      mayJoin && sql`NOT EXISTS (SELECT FROM joined)`,
       ...unlessOn.map((other) => sql`NOT ${wants(sql`m.id`, other)}`)
     )}`);
 }
@@ -46,13 +57,28 @@ export function deleteNotifications({ caseId, type, ...about }) {
   write(sql`DELETE FROM notifications WHERE ${all(ofCase(caseId), sql`type = ${type}`, ...matches)}`);
 }
 
-/** Does not wait. Takes a task out of a member's rows for several tasks. A row goes with its last one. */
-export function removeFromFolded(memberId, { type, taskId }) {
+/** Does not wait. Turns the row that gave a member a case into one for the open tasks that came with it, if they still hold any. */
+export function keepTasksOfGivenCase(memberId, caseId) {
+  write(sql`
+    UPDATE notifications n SET type = 'task_assigned', count = cardinality(held.ids),
+      "taskId" = CASE WHEN cardinality(held.ids) = 1 THEN held.ids[1] END, "taskIds" = CASE WHEN cardinality(held.ids) > 1 THEN held.ids END
+    FROM (SELECT given.id, array_agg(t.id) AS ids
+          FROM (SELECT id, "taskIds" FROM notifications WHERE ${ofCase(caseId)} AND type = 'case_assigned' AND "memberId" = ${memberId}) given
+          JOIN tasks t ON t.id = ANY(given."taskIds") AND t.${ownRows()} AND t.pending AND t."assigneeMemberId" = ${memberId}
+          GROUP BY given.id) held
+    WHERE n.${ownRows()} AND n.id = held.id`);
+}
+
+/** Does not wait. Takes a task out of a member's rows for several tasks, which go with their last, and out of its case's row. */
+export function removeFromFolded(memberId, { type, caseId, taskId }) {
   const folded = sql`${ownRows()} AND "memberId" = ${memberId} AND type = ${type} AND "taskIds" IS NOT NULL`;
   write(
     sql`UPDATE notifications SET "taskIds" = array_remove("taskIds", ${taskId}), count = count - 1 WHERE ${folded} AND ${taskId} = ANY("taskIds")`
   );
   write(sql`DELETE FROM notifications WHERE ${folded} AND count = 0`);
+  if (type !== 'task_assigned') return;
+  const givenCase = sql`${ofCase(caseId)} AND type = 'case_assigned' AND ${taskId} = ANY("taskIds")`;
+  write(sql`UPDATE notifications SET "taskIds" = array_remove("taskIds", ${taskId}) WHERE ${givenCase}`);
 }
 
 const ofMember = (memberId, since) => sql`"memberId" = ${memberId} AND "createdAt" >= ${since}`;

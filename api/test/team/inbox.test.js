@@ -33,11 +33,40 @@ test('a case that is given to someone tells them once, and is taken back when it
   const given = await owner.post('/cases', { title: 'Boiler', ownerMemberId: ben.id, urgent: true, templateId });
   assert.deepEqual(await titlesOf(...everyone), [[], ['Olivia gave you an urgent case'], []]);
   await owner.patch(`/cases/${given.id}`, { version: 1, ownerMemberId: cleo.id, urgent: false, status: 'in_progress' });
-  assert.deepEqual(await titlesOf(...everyone), [[], ['Olivia changed a case to In progress'], ['Olivia gave you a case']]);
+  assert.deepEqual(await titlesOf(...everyone), [
+    [],
+    ['Olivia changed a case to In progress', 'Olivia assigned you 2 tasks'],
+    ['Olivia gave you a case'],
+  ]);
 
   await cleo.patch('/notifications/prefs', { caseGivenToMe: false });
   await owner.post('/cases', { title: 'Lift', ownerMemberId: cleo.id, templateId });
   assert.equal((await inboxOf(cleo))[0].title, 'Olivia assigned you 2 tasks');
+});
+
+test('tasks that follow their case join its unread row, which stays for them when the case moves on', async () => {
+  const { owner, ben, cleo, caseId, assign } = await setUp();
+  const give = async ({ id }) => owner.patch(`/cases/${caseId}`, { version: (await owner.get(`/cases/${caseId}`)).version, ownerMemberId: id });
+  const tasks = [await assign(owner, 'Drain'), await assign(owner, 'Refill')].map(({ id, version }) => ({ id, version }));
+  await give(ben);
+  await owner.post('/tasks/bulk', { tasks, changes: { assigneeMemberId: ben.id } });
+  assert.deepEqual(await titlesOf(ben), [['Olivia gave you a case']]);
+  await give(cleo);
+  await owner.patch(`/tasks/${tasks[0].id}`, { version: 2, assigneeMemberId: cleo.id });
+  assert.deepEqual(await titlesOf(ben, cleo), [['Olivia assigned you a task'], ['Olivia gave you a case']]);
+
+  await cleo.post('/inbox/read', { ids: [(await inboxOf(cleo))[0].id] });
+  await assign(cleo, 'Oil');
+  await give(owner);
+  assert.deepEqual(await titlesOf(cleo), [['Olivia assigned you “Oil”', 'Olivia assigned you “Drain”']]);
+
+  // A task that left and came back has a row of its own, and must not get a second.
+  await give(cleo);
+  const { id } = await assign(cleo, 'Paint');
+  await cleo.post('/inbox/read', { ids: [(await inboxOf(cleo))[0].id] });
+  for (const [at, holder] of [ben, cleo].entries()) await owner.patch(`/tasks/${id}`, { version: 1 + at, assigneeMemberId: holder.id });
+  await give(owner);
+  assert.equal((await inboxOf(cleo)).filter(({ taskId }) => taskId === id).length, 1);
 });
 
 test("a note reaches those it mentions, the case's owner and the task's holder, each once", async () => {
@@ -187,6 +216,22 @@ test('unread work and mentions go out as one mail after 10 minutes, without what
     everyone.map((person) => mailsTo(person).length),
     [1, 1, 0]
   );
+});
+
+test('a row for several tasks is mailed only for those left to do', async () => {
+  const { owner, ben, caseId, assign } = await setUp();
+  async function assignTwo() {
+    const tasks = [await assign(), await assign()].map(({ id, version }) => ({ id, version }));
+    await owner.post('/tasks/bulk', { tasks, changes: { assigneeMemberId: ben.id } });
+    await ben.patch(`/tasks/${tasks[0].id}`, { version: 2, status: 'done' });
+    return tasks[1];
+  }
+  await owner.delete(`/tasks/${(await assignTwo()).id}`);
+  await assignTwo();
+  server.moveClock(11 * MINUTE);
+  await queueInboxMails();
+  const { text } = await server.waitForMail(ben.email, /waiting/);
+  assert.deepEqual(text.split('\n\n').slice(1, -1), [`C-0001: Olivia assigned you a task\n${server.url}/app/cases/${caseId}`]);
 });
 
 test('the feed spans cases, folds runs and filters by person; an import stays out, and a schedule is nobody', async () => {

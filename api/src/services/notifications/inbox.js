@@ -11,7 +11,7 @@ import { pendingTasks } from '../../models/task.js';
 import { announce } from '../common/changes.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 import { announceNotifications } from './occasions.js';
-import { isStillNews, nameCase, presentNotification, withSubjects } from './subjects.js';
+import { nameCase, presentNotification, stillNews, withSubjects } from './subjects.js';
 
 const CURSOR = cursorOf(cursorParts.time, cursorParts.id);
 const DAY_MS = 24 * 3600_000;
@@ -40,7 +40,7 @@ export function readNotifications(member, which) {
 export async function listNotifications(member, sessionId) {
   const session = await inAccounts(() => Session.get(sessionId));
   const rows = await notificationsSince(member.id, new Date(Math.max(session.createdAt, daysAgo(ALERT_DAYS))), { limit: MOST_ALERTS });
-  return (await withSubjects(rows)).filter(isStillNews).map(presentNotification);
+  return (await stillNews(rows)).map(presentNotification);
 }
 
 /** The member's next reminders, soonest first, for a phone to schedule. Today's are included even once their time has passed. */

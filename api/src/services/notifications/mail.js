@@ -13,7 +13,7 @@ import { claimUnmailed, locateUnmailed, Notification } from '../../models/notifi
 import { readPrefs } from '../../models/notificationPrefs.js';
 import { Organisation } from '../../models/organisation.js';
 import { allowMail } from '../common/allowances.js';
-import { isStillNews, withSubjects } from './subjects.js';
+import { stillNews } from './subjects.js';
 
 export const INBOX_MAIL_JOB = 'send-inbox-mail';
 
@@ -24,7 +24,7 @@ async function stillToTell(memberId, ids) {
   const [member, prefs, found] = await Promise.all([Member.get(memberId), readPrefs(memberId), Notification.findEach(ids)]);
   if (!member.active || !prefs.mail) return [];
   const unread = [...found.values()].filter(({ readAt }) => !readAt).sort((a, b) => a.createdAt - b.createdAt);
-  return (await withSubjects(unread)).filter(isStillNews);
+  return stillNews(unread);
 }
 
 async function queueMail({ orgId, memberId }, dueUntil) {

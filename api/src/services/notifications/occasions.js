@@ -2,7 +2,7 @@
 import { findingOf } from '@teamcase/domain/checklists';
 import { NOTIFICATION_KINDS } from '@teamcase/domain/notifications';
 import { beforeCommit, currentScope } from '../../db/scope.js';
-import { deleteNotifications, insertNotification, removeFromFolded } from '../../models/notification.js';
+import { deleteNotifications, insertNotification, keepTasksOfGivenCase, removeFromFolded } from '../../models/notification.js';
 import { announce } from '../common/changes.js';
 
 /** Tells one member's open devices to collect their notifications. */
@@ -67,6 +67,7 @@ export function notifyOfTask(member, task, before) {
 /** `before` is missing for a new case. A change of status goes to those whose "Mine" holds the case. */
 export function notifyOfCase(member, { id: caseId, status, ownerMemberId, openAssigneeMemberIds }, before) {
   if (ownerMemberId !== before?.ownerMemberId) {
+    if (before?.ownerMemberId) keepTasksOfGivenCase(before.ownerMemberId, caseId);
     withdraw(before?.ownerMemberId, { type: 'case_assigned', caseId });
     notify(member, [ownerMemberId], { type: 'case_assigned', caseId });
   }

@@ -54,9 +54,17 @@ export async function withSubjects(rows) {
 }
 
 /** False once the task that it asks for is done, is someone else's, or has another date. */
-export function isStillNews({ type, memberId, dueDate, task, today }) {
+function isStillNews({ type, memberId, dueDate, task, today }) {
   if (!task || !['task_assigned', 'task_due'].includes(type)) return true;
   return task.pending && task.assigneeMemberId === memberId && (!dueDate || (task.dueDate === dueDate && dueDate >= today));
+}
+
+/** Those of `rows` that are still worth an alert or a mail, with their subjects. A row for several tasks counts those left to do. */
+export async function stillNews(rows) {
+  const isFolded = ({ type, taskIds }) => type === 'task_assigned' && taskIds;
+  const tasks = await Task.findEach(idsIn(rows.filter(isFolded), 'taskIds'));
+  const recounted = rows.map((row) => (isFolded(row) ? { ...row, count: row.taskIds.filter((id) => tasks.get(id)?.pending).length } : row));
+  return (await withSubjects(recounted.filter(({ count }) => count > 0))).filter(isStillNews);
 }
 
 export function presentNotification(row) {
