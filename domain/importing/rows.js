@@ -73,6 +73,7 @@ export function createRowReader({ columns, mapping, extraColumns, dateOrder, def
     if (isOver && closed?.date < created?.date) problems.push('It was closed before it was created.');
     const closedAt = isOver && closed ? Math.max(closed.moment, created?.moment ?? -Infinity) : null;
     const createdAt = created?.moment ?? closedAt;
+    if (closedAt !== null && !created) notes.push('It has no creation date, so the overview counts it as closed in 0 days.');
 
     const wholeTitle = oneLine(textOf('title'), ' ');
     const title = shorten(wholeTitle);
