@@ -111,3 +111,18 @@ test('a note and an answer keep the time at which they were written, unless it l
   assert.deepEqual([(await add('From a fast clock', { writtenAt: late })).writtenAt, (await answerAt(answered, early)).writtenAt], [null, null]);
   await assert.rejects(add('Undated', { writtenAt: 'yesterday' }), /Time written must be a date and time/);
 });
+
+test("a deleted account's name leaves the notes that mention it, in the trash too", async () => {
+  const { owner: boss, zelda, ben: stays } = await createTeam(server, { zelda: 'user', ben: 'user' });
+  const { id } = await boss.post('/cases', { title: 'Lift' });
+  const write = () => boss.post(`/cases/${id}/notes`, { body: 'Ask @Zelda or @Ben', mentionedMemberIds: [zelda.id, stays.id] });
+  await write();
+  await boss.delete(`/notes/${(await write()).id}`);
+  await zelda.post('/me/delete', { email: zelda.email });
+
+  const [entry] = await boss.get('/trash');
+  await boss.post(`/trash/${entry.id}/restore`);
+  const notes = await boss.get(`/cases/${id}/notes`);
+  assert.deepEqual([entry.name, ...bodies(notes)], Array(3).fill('Ask @Former member or @Ben'));
+  assert.doesNotMatch(JSON.stringify(notes), /Zelda/);
+});

@@ -33,6 +33,9 @@ export function notesOfCase(caseId, { taskId, after, limit = null } = {}) {
   return Note.where(sql`${wanted} ORDER BY pinned DESC, ordinal DESC LIMIT ${limit}`);
 }
 
+/** The organisation's notes in the order of their ids, with those in the trash. */
+export const notesAfter = (id, limit) => seeingTrash(() => Note.where(sql`${id ? sql`id > ${id}` : sql`true`} ORDER BY id LIMIT ${limit}`));
+
 /** How many notes a case has, and the last ordinal. Notes in the trash keep theirs, so that they can come back in their place. */
 export async function noteExtent(caseId) {
   const extent = sql`count(*) FILTER (WHERE trashed IS NULL)::int AS count, coalesce(max(ordinal), 0) AS "lastOrdinal"`;

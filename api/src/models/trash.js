@@ -90,3 +90,5 @@ export async function destroyEntries(ids) {
   for (const type of Object.keys(TRASHED_TABLES)) writePastPolicy(sql`DELETE FROM ${rowsAmong(type, idsOf(type))}`);
   return { count: entries.length, storageKeys: files.map(({ storageKey }) => storageKey) };
 }
+
+export const trashEntriesOf = ({ id, caseId }) => TrashEntry.where(sql`"caseId" = ${caseId} AND "recordId" = ${id}`);

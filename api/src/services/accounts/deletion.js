@@ -8,6 +8,7 @@ import { destroyOrganisationRows, invitesTo, membersOfUser, organisationsById } 
 import { Invite } from '../../models/invite.js';
 import { Member } from '../../models/member.js';
 import { Organisation } from '../../models/organisation.js';
+import { renameMentions } from '../cases/renameMentions.js';
 import { announce, announceSessionsEnded } from '../common/changes.js';
 import { discardFiles } from '../media/removal.js';
 import { listMembers, lockTeam, lockTeamAs } from '../team/members.js';
@@ -56,6 +57,7 @@ export async function deleteAccount(userId, { email }) {
       lockTeam();
       if ((await Member.get(id)).active) await removeMember({ id }, id, {});
       await changeMember(await Member.get(id), ERASED_MEMBER);
+      await renameMentions(id, ERASED_MEMBER.displayName);
     });
   }
   await forgetAddress(user.emailHash);

@@ -23,6 +23,8 @@ const CURSOR = cursorOf(z.boolean(), cursorParts.count);
 /** How much of a note the trash shows. */
 const NAME_LENGTH = 200;
 
+export const nameInTrash = ({ body }) => [...body].slice(0, NAME_LENGTH).join('');
+
 const presentNote = (note) => ({ ...note, shared: note.sharedBy !== null, mentionedMemberIds: Object.keys(note.mentionedAs) });
 
 /** A note's `mentionedAs`. Someone who left while the note waited on a device stays mentioned, and is not told. */
@@ -120,7 +122,7 @@ export async function updateNote(member, noteId, { version, mentionedMemberIds, 
 export async function deleteNote(member, noteId) {
   const [caseRecord, note] = await lockCaseOf(Note, noteId);
   authorise(member, 'editNote', caseRecord, note);
-  moveToTrash(member, 'note', [{ record: note, name: [...note.body].slice(0, NAME_LENGTH).join('') }]);
+  moveToTrash(member, 'note', [{ record: note, name: nameInTrash(note) }]);
   logNote(member, note, 'note_deleted');
   return presentNote(note);
 }
