@@ -24,7 +24,7 @@ test('each figure of the overview opens the list behind it @long', async ({ crea
   await expect(page.getByText('Order the gasket')).toBeVisible();
   await press('Export tasks');
   const download = page.waitForEvent('download');
-  await page.getByRole('menuitem', { name: 'Download spreadsheet' }).click();
+  await page.getByRole('button', { name: /^Download spreadsheet/ }).click();
   expect((await download).suggestedFilename()).toMatch(/^tasks-[\d-]+\.xlsx$/);
   await press('Back');
 

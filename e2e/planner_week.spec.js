@@ -155,6 +155,8 @@ test('a case is repeated, shows faintly in the planner, and is paused, edited, e
   await page.goto(`/app${path}`);
   await card(cell(page, 'Olivia', 'Thu'), 'Boiler check Not created yet').click();
   await button(page, 'Pause').click();
+  // Sooner, it would count as the second half of a double tap.
+  await page.waitForTimeout(600);
   await button(page, 'Resume').click();
   await button(page, 'Edit').click();
   await field(page, 'Repeat every').fill('3');

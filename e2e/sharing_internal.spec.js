@@ -74,6 +74,8 @@ test('files, folders and tasks are marked internal where they are shown @long', 
 
   await button(page, 'Select').click();
   await page.getByRole('checkbox', { name: 'alarm.jpg' }).click();
+  // On a slow device the reply interrupts the regrouping, which the list must survive.
+  await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
   await button(page, 'Mark internal').click();
   await page.getByText('By folder').click();
   await button(page, 'Folder options: Quotes').click();

@@ -31,7 +31,7 @@ test('a day without signal reaches the office after a restart and one tap @long'
   await expect(page.getByText(OFFLINE)).toBeVisible();
 
   for (const { title } of jobs) {
-    await button(page, new RegExp(`Open ${title}`)).click();
+    await button(page, new RegExp(`^C-.* ${title}`)).click();
     await field(page, 'New note').fill(`${title}: flue is cracked`);
     await button(page, 'Add note').click();
     await expect(page.getByRole('article')).toContainText(/Queued.*flue is cracked/);
