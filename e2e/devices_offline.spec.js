@@ -24,7 +24,10 @@ test('my open cases can be read and searched after a cold start without a networ
   const boiler = await owner.post('/cases', { title: 'Boiler service', status: 'on_hold' });
   const page = await open(ben);
   await appIsSaved(page);
-  await expect.poll(() => storedText(page), { timeout: 20_000 }).toMatch(/index\/thumbnails/);
+  // The list saves the cover by itself, which can be before the case's parts have arrived.
+  for (const part of ['index/thumbnails', 'Order a gasket', 'The key is at reception', 'flange.jpg', checklist.id]) {
+    await expect.poll(() => storedText(page), { timeout: 20_000 }).toContain(part);
+  }
 
   server.cut();
   await page.context().setOffline(true);
