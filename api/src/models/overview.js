@@ -22,10 +22,10 @@ const casesWithin = (column, span) => sql`
 export const countOpenedCases = (span) =>
   query(sql`SELECT "memberId", day, count(*)::int FROM ${casesWithin('"createdAt"', span)} GROUP BY GROUPING SETS ("memberId", day, ())`);
 
-/** The same, each with its `medianDays`. */
+/** The same, each with the `medianDays` of those that have `daysToClose`. */
 export const countClosedCases = (span) =>
   query(sql`
-    SELECT "memberId", day, count(*)::int, percentile_cont(0.5) WITHIN GROUP (ORDER BY days) AS "medianDays"
+    SELECT "memberId", day, count(*)::int, percentile_cont(0.5) WITHIN GROUP (ORDER BY days) FILTER (WHERE days >= 0) AS "medianDays"
     FROM ${casesWithin('"closedAt"', span)} GROUP BY GROUPING SETS ("memberId", day, ())`);
 
 /** `[{ memberId, done, dated, onTime }]` by assignee, where `dated` counts those that had a due date. */
