@@ -42,8 +42,9 @@ export const taskExportSchema = taskFilterSchema
     message: 'On time needs a range of completion dates.',
   });
 
-/** In days of 24 hours, or null while the case is not closed. */
-export const daysToClose = ({ createdAt, closedAt }) => closedAt && (new Date(closedAt) - new Date(createdAt)) / MS_A_DAY;
+/** In days of 24 hours, or null for a case that is not closed, or is dated after its closing, as an imported one without a creation date is. */
+export const daysToClose = ({ createdAt, closedAt }) =>
+  closedAt && closedAt >= createdAt ? (new Date(closedAt) - new Date(createdAt)) / MS_A_DAY : null;
 
 export const daysOf = ({ from, to }) => Array.from({ length: daysBetween(from, to) + 1 }, (_, at) => shiftDate(from, at));
 

@@ -89,6 +89,41 @@ test('a file that is run again adds only what is new, and an import can be undon
   assert.equal((await importFile(owner, 'Title,Date,Cost\nOil,2020-03-25,1.50')).createdCount, 1);
 });
 
+test('a file that is run again with another date order adds nothing', async () => {
+  const { owner } = await newTeam();
+  const added = async (dates, dateOrder) => (await importFile(owner, ['Title,Created', ...dates].join('\nOil,'), { dateOrder })).createdCount;
+  const dates = ['01/02/20', '01/02/20', '03/04/20'];
+  assert.deepEqual([await added(dates, 'dmy'), await added(dates, 'mdy'), await added(dates, 'ymd')], [3, 0, 0]);
+  assert.equal(await added([...dates, '04/30/20']), 1);
+  assert.equal(await added(['2020-02-01', '2020-04-03']), 0);
+  assert.equal(await added(['02/01/20', '2020-03-04'], 'dmy'), 2);
+});
+
+test('equal rows on two sheets are two cases', async () => {
+  const { owner } = await newTeam();
+  const rows = [['Title'], ['Oil']];
+  const added = async (sheets, sheet) => (await importFile(owner, workbook(sheets), { sheet })).createdCount;
+  assert.equal(await added({ May: rows }), 1);
+  const both = { June: rows, May: rows };
+  assert.deepEqual([await added(both, 'June'), await added(both, 'June'), await added(both, 'May')], [1, 0, 0]);
+  assert.equal(await added({ Renamed: rows, May: rows }, 'Renamed'), 0);
+  assert.equal((await importFile(owner, 'Title\nOil')).createdCount, 0);
+});
+
+test('a closed row without a creation date has no days to close', async () => {
+  const { owner } = await newTeam();
+  await importFile(owner, 'Title,Created,Closed\nUndated,,2020-03-27\nSame day,2020-03-25,2020-03-25\nSlow,2020-03-15,2020-03-25');
+  const figures = async (from) => pick((await owner.get(`/overview?from=${from}&to=2020-03-31`)).total, ['opened', 'closed', 'medianDaysToClose']);
+  assert.deepEqual(await figures('2020-03-01'), [3, 3, 5]);
+  assert.deepEqual(await figures('2020-03-27'), [1, 1, null]);
+  const { body } = await send(server, 'GET', (await owner.get('/cases/xlsx-url')).url);
+  const rows = XLSX.utils.sheet_to_json(Object.values(XLSX.read(body).Sheets)[0]);
+  assert.deepEqual(
+    rows.map((row) => row['Days to close']),
+    [undefined, 0, 10]
+  );
+});
+
 test('an export imports again with the same values, also in another time zone', async () => {
   const { owner } = await newTeam();
   const texts = { title: '=SUM(A1)', description: 'Two\nlines; "quoted"', locationText: '＠Dock', externalRef: '00012345678901234567890' };

@@ -6,9 +6,9 @@ import { IMPORT_FIELD_LABELS as LABELS } from '../imports.js';
 import { findDateOrder, momentOf, readDate, timeZoneIn } from './dates.js';
 
 const textsSchema = createCaseSchema.pick({ title: true, description: true, locationText: true, externalRef: true });
-const NUMBERED_DATE = /^\d\d?[./-]\d\d?[./-]\d\d/;
 const NOTHING = /^([-–—]+|n\/a|null|none)$/i;
 
+const isNumberedDate = (cell) => /^(\p{L}+\W+)?\d\d?[ ./-]+\d\d?[ ./-]+\d\d/u.test(cell);
 const oneLine = (text, joint) => text.replace(/\s+/g, (gap) => (gap.includes('\n') ? joint : gap));
 export const quote = (text) => `“${text.length > 40 ? `${text.slice(0, 40).toWellFormed()}…` : text}”`;
 
@@ -72,8 +72,9 @@ export function createRowReader({ columns, mapping, extraColumns, dateOrder, def
       keep('closedAt', `It is ${CASE_STATUS_LABELS[status].toLowerCase()}, so its closing date goes in the description.`);
     if (isOver && closed?.date < created?.date) problems.push('It was closed before it was created.');
     const closedAt = isOver && closed ? Math.max(closed.moment, created?.moment ?? -Infinity) : null;
-    const createdAt = created?.moment ?? closedAt;
-    if (closedAt !== null && !created) notes.push('It has no creation date, so the overview counts it as closed in 0 days.');
+    // Dated just after its closing, a case stays in its period and has no days to close.
+    const createdAt = created?.moment ?? (closedAt === null ? null : closedAt + 1);
+    if (closedAt !== null && !created) notes.push('It has no creation date, so it is left out of the days to close.');
 
     const wholeTitle = oneLine(textOf('title'), ' ');
     const title = shorten(wholeTitle);
@@ -107,16 +108,23 @@ function settledSpelling(cell, dateOrder) {
   return found ? `${found.date} ${found.time?.slice(0, 5) ?? ''}` : cell.replace(/\s+/g, ' ');
 }
 
-/**
- * Returns `identify(cells)`, a text that is the same when the row comes again in another file: whatever the mapping, the order of the
- * columns, or a spreadsheet's way of saving dates and decimals. Equal rows of one file are counted apart.
- */
-export function createRowIdentifier(rows, chosenOrder) {
-  const dateOrder = findDateOrder(rows.flatMap(({ cells }) => cells.filter((cell) => NUMBERED_DATE.test(cell)))).order ?? chosenOrder;
+function createNumberer(spell) {
   const counts = new Map();
   return (cells) => {
-    const content = JSON.stringify(cells.flatMap((cell) => (cell ? settledSpelling(cell, dateOrder) : [])).sort());
+    const content = JSON.stringify(cells.filter(Boolean).map(spell).sort());
     counts.set(content, (counts.get(content) ?? 0) + 1);
     return `${counts.get(content)} ${content}`;
   };
+}
+
+/**
+ * Returns `identify(cells)`, which gives two texts to know a row by in another file, whatever the mapping or the order of the columns.
+ * `meant` outlasts a spreadsheet's way of saving dates and decimals. `written`, which only a row with a numbered date has, outlasts another
+ * choice of the date order. Equal rows of one sheet are counted apart.
+ */
+export function createRowIdentifier(rows, chosenOrder) {
+  const dateOrder = findDateOrder(rows.flatMap(({ cells }) => cells.filter(isNumberedDate))).order ?? chosenOrder;
+  const meant = createNumberer((cell) => settledSpelling(cell, dateOrder));
+  const written = createNumberer((cell) => (isNumberedDate(cell) ? cell : settledSpelling(cell, dateOrder)));
+  return (cells) => ({ meant: meant(cells), written: cells.some(isNumberedDate) ? written(cells) : null });
 }

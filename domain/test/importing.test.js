@@ -99,10 +99,10 @@ test('a row that cannot be right is left out with its reason', () => {
   assert.equal(rows[3].values.createdAt, '2027-01-06T09:00:00.000Z');
 });
 
-test('a closing date without a creation date is noted, since it counts as 0 days', () => {
+test('a closing date without a creation date is noted, since it has no days to close', () => {
   const { rows } = plan('Title|Created|Closed', 'a||2020-02-02', 'b|2020-02-01|2020-02-02', 'c||');
   assert.deepEqual(
     rows.map(({ notes }) => notes),
-    [['It has no creation date, so the overview counts it as closed in 0 days.'], [], []]
+    [['It has no creation date, so it is left out of the days to close.'], [], []]
   );
 });

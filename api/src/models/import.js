@@ -11,7 +11,7 @@ const UNDER_WAY = raw(`state IN ('running', 'undoing')`);
 
 export const Import = defineTable('imports', {
   columns: { state: TEXT, lot: UUID, ...eachCount(INTEGER), createdBy: UUID, undoneBy: UUID, createdAt: DATE },
-  sealed: ['fileName', 'columns', 'mapping'],
+  sealed: ['fileName', 'columns', 'mapping', 'sheet', 'otherSheets'],
   defaults: eachCount(0),
 });
 
@@ -34,16 +34,17 @@ export function forgetOldImportData({ draftsBefore, leftOutBefore }) {
 /** Locks the organisation's oldest import that has work left. */
 export const lockNextImport = async () => (await Import.where(sql`${UNDER_WAY} ORDER BY "createdAt" LIMIT 1 FOR NO KEY UPDATE`))[0];
 
-/** The Set of those keys whose case is there. */
-export async function knownRowKeys(rowKeys) {
-  const rows = await query(sql`SELECT "rowKey" FROM imported_cases WHERE ${ownRows()} AND "rowKey" = ANY(${rowKeys})`);
-  return new Set(rows.map(({ rowKey }) => rowKey));
-}
+const linksBy = (key, rows) =>
+  sql`SELECT "importId", ${raw(`"${key}"`)} AS key FROM imported_cases WHERE ${ownRows()} AND ${raw(`"${key}"`)} = ANY(${rows.flatMap((row) => row[key] ?? [])}::text[])`;
 
-export const linkImportedCases = (importId, caseIds, rowKeys) =>
+/** `{ importId, key }` for each `rowKey` and `writtenKey` of `rows` whose case is there. */
+export const findKnownKeys = (rows) => query(sql`${linksBy('rowKey', rows)} UNION ALL ${linksBy('writtenKey', rows)}`);
+
+export const linkImportedCases = (importId, caseIds, rows) =>
   write(sql`
-    INSERT INTO imported_cases ("orgId", "importId", "caseId", "rowKey")
-    SELECT ${currentOrg()}, ${importId}, unnest(${caseIds}::uuid[]), unnest(${rowKeys}::text[])`);
+    INSERT INTO imported_cases ("orgId", "importId", "caseId", "rowKey", "writtenKey")
+    SELECT ${currentOrg()}, ${importId}, unnest(${caseIds}::uuid[]),
+           unnest(${rows.map(({ rowKey }) => rowKey)}::text[]), unnest(${rows.map(({ writtenKey }) => writtenKey)}::text[])`);
 
 /** `{ cases, more }`: some of those that are not yet in the trash. A colleague may delete one of them before it is locked. */
 export async function lockImportedCases(importId, most) {

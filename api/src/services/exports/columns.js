@@ -13,6 +13,7 @@ const prose = column('text', 45);
 const number = column('number', 8);
 const date = column('date', 12);
 
+const rounded = (value) => value && Math.round(value * 100) / 100;
 const yesOrNo = (value) => (value ? 'Yes' : 'No');
 
 const time = (label, field, timeZone) =>
@@ -35,7 +36,7 @@ export const caseColumns = ({ nameOf, organisation: { timeZone } }) => [
   time('Updated', 'updatedAt', timeZone),
   prose(CASE_FIELD_LABELS.description, (record) => record.description),
   time('Closed', 'closedAt', timeZone),
-  number('Days to close', (record) => record.closedAt && Math.round(daysToClose(record) * 100) / 100),
+  number('Days to close', (record) => rounded(daysToClose(record))),
   number('Findings', (record) => record.findingCount),
   ...otherTexts(CASE_FIELDS, ['title', 'locationText', 'externalRef', 'description']),
 ];

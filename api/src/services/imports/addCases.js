@@ -12,7 +12,7 @@ import { Task } from '../../models/task.js';
 import { announce } from '../common/changes.js';
 import { aboutTask, announceTask } from '../tasks/tasks.js';
 
-function caseOf({ rowKey: _rowKey, dueDate: _dueDate, ...row }, createdBy, refNumber) {
+function caseOf({ rowKey: _rowKey, writtenKey: _writtenKey, dueDate: _dueDate, ...row }, createdBy, refNumber) {
   const createdAt = row.createdAt ?? now();
   const statusBeforeArchive = isArchived(row) ? (row.closedAt ? 'closed' : 'open') : null;
   // Old work stays below the team's present work in the list.

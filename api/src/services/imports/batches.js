@@ -22,21 +22,28 @@ async function withPresentOwners(rows, orgId) {
   return rows.map((row) => (areActive[ids.indexOf(row.ownerMemberId)] ? row : { ...row, ownerMemberId: ownerId }));
 }
 
+function withKeys({ identity, writtenIdentity, ...row }) {
+  const keyOf = (purpose, text) => (text ? currentScope().keyring.hash(purpose, text).slice(0, 22) : null);
+  return { ...row, rowKey: keyOf('imported row', identity), writtenKey: keyOf('imported row as written', writtenIdentity) };
+}
+
+/** An equal row that came from another sheet of this workbook is another row. */
+async function notImportedYet(rows, { otherSheets }) {
+  const found = await imports.findKnownKeys(rows);
+  const earlier = await Import.findEach(found.map(({ importId }) => importId));
+  const known = new Set(found.filter(({ importId }) => !otherSheets?.includes(earlier.get(importId).sheet)).map(({ key }) => key));
+  return rows.filter(({ rowKey, writtenKey }) => !known.has(rowKey) && !known.has(writtenKey));
+}
+
 async function runBatch(record) {
   const { id: importId, lot, orgId } = record;
   const where = { importId, lot, kind: 'cases' };
   const [part, waiting] = await Promise.all([ImportPart.findOne({ where, order: ['position'] }), ImportPart.count({ where })]);
 
-  const { keyring } = currentScope();
-  const rows = JSON.parse(part.content).map(({ identity, ...row }) => ({ ...row, rowKey: keyring.hash('imported row', identity).slice(0, 22) }));
+  const rows = JSON.parse(part.content).map(withKeys);
   const firstRefNumber = await lockNextRefNumber();
-  const known = await imports.knownRowKeys(rows.map(({ rowKey }) => rowKey));
-  const fresh = await withPresentOwners(
-    rows.filter(({ rowKey }) => !known.has(rowKey)),
-    orgId
-  );
-  const rowKeys = fresh.map(({ rowKey }) => rowKey);
-  if (fresh.length > 0) imports.linkImportedCases(importId, addCases(record.createdBy, firstRefNumber, fresh), rowKeys);
+  const fresh = await withPresentOwners(await notImportedYet(rows, record), orgId);
+  if (fresh.length > 0) imports.linkImportedCases(importId, addCases(record.createdBy, firstRefNumber, fresh), fresh);
   ImportPart.remove(part.id);
   Import.update(record, {
     state: waiting > 1 ? 'running' : 'done',

@@ -21,7 +21,10 @@ const LISTED = 50;
 const HOUR_MS = 3600_000;
 const NEWEST_FIRST = [['createdAt', 'DESC']];
 
-const present = ({ lot, undoneBy: _undoneBy, ...record }) => ({ ...record, hasLeftOutFile: Boolean(lot) && record.leftOutCount > 0 });
+const present = ({ lot, undoneBy: _undoneBy, sheet: _sheet, otherSheets: _otherSheets, ...record }) => ({
+  ...record,
+  hasLeftOutFile: Boolean(lot) && record.leftOutCount > 0,
+});
 
 async function findImport(member, id, options) {
   authorise(member, 'importCases');
@@ -105,8 +108,9 @@ async function start(asMember, id, choices) {
 
   return asMember(async (member) => {
     const before = await lockImport(member, id);
-    const { columns, mapping, rowCount, leftOutCount } = preview;
-    const started = { state: 'running', lot, columns, mapping, rowCount, leftOutCount, createdBy: member.id };
+    const { columns, mapping, rowCount, leftOutCount, sheet, sheets } = preview;
+    const otherSheets = sheets.filter((name) => name !== sheet);
+    const started = { state: 'running', lot, sheet, otherSheets, columns, mapping, rowCount, leftOutCount, createdBy: member.id };
     if (before.state === 'draft') await enqueue('begin-import', { orgId: member.orgId });
     const after = before.state === 'draft' ? Import.update(before, started) : before;
     await ImportPart.destroy({ where: { importId: id, lot: { [Op.ne]: after.lot } } });

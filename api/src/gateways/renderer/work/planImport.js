@@ -9,6 +9,7 @@ import { writeWorkbook } from '../../spreadsheets/workbook.js';
 
 const NEEDS_ENCODING = 'This file is not saved as UTF-8. Choose the encoding in which its text reads correctly.';
 
+const digest = (text) => text && hash('sha256', text, 'base64');
 const byCreation = ({ createdAt: a }, { createdAt: b }) => (a === b ? 0 : (a ?? '~') < (b ?? '~') ? -1 : 1);
 
 /** The cases to make, oldest first so that their references follow their dates, and the workbook of the rows that are left out. */
@@ -18,9 +19,9 @@ function prepare({ columns, dateOrder, rows }, batchSize) {
   const cases = [];
   const leftOut = [];
   for (const { number, cells, values, problems } of rows) {
-    const identity = hash('sha256', identify(original(cells)), 'base64');
+    const { meant, written } = identify(original(cells));
     if (problems.length > 0) leftOut.push([number, problems.join(' '), ...original(cells)]);
-    else cases.push({ ...values, identity });
+    else cases.push({ ...values, identity: digest(meant), writtenIdentity: digest(written) });
   }
   cases.sort(byCreation);
   // As texts, which cross to the server without holding it up.
