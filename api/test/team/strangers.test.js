@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { config, loadConfig } from '../../src/config.js';
 import { inOrganisation } from '../../src/db/scope.js';
 import { ImportPart } from '../../src/models/import.js';
+import { queueInboxMails } from '../../src/services/notifications/mail.js';
 import { locatedVideo } from '../media/samples.js';
 import { caseWithChecklist } from '../support/checklists.js';
 import { uploadSheet } from '../support/imports.js';
@@ -134,6 +135,23 @@ test('an organisation sends only so much mail, whoever asks, and chooses no subj
   assert.equal((await owner.get('/invites')).length, 2);
   server.moveClock(24 * 3600_000);
   await invite(ada);
+});
+
+test('mail about unread work that is past its allowance goes out once there is room', async () => {
+  configure({ SIGN_UP: 'open' });
+  const { owner, ada, ben } = await createTeam(server, { ada: 'user', ben: 'user' });
+  server.moveClock(24 * 3600_000);
+  configure({ SIGN_UP: 'open', ORGANISATION_MAILS_PER_DAY: '2' });
+  for (const { id } of [ada, ben]) {
+    await owner.post('/cases', { title: 'Leak', ownerMemberId: id });
+    server.moveClock(11 * 60_000);
+    await queueInboxMails();
+  }
+  await server.waitForMail(ada.email, /waiting/);
+  await server.waitForMail((await invite(owner)).email);
+  assert.ok(!server.mails.some(({ to, subject }) => to === ben.email && /waiting/.test(subject)));
+  server.moveClock(24 * 3600_000);
+  assert.match((await server.waitForMail(ben.email, /waiting/)).text, /C-0002/);
 });
 
 test('deleting the organisation and the account does not renew an allowance of mail', async () => {

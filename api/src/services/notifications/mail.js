@@ -32,19 +32,19 @@ async function queueMail({ orgId, memberId }, dueUntil) {
   if ((await stillToTell(memberId, due)).length === 0) return;
   // What came since goes along, so that a morning's dispatch is one mail.
   const ids = [...due, ...(await claimUnmailed(memberId, now()))];
-  try {
-    // Half of the organisation's mail is kept for its invites.
-    await allowMail({ name: `inbox of ${orgId}`, limit: Math.ceil(config.organisationMailsPerDay / 2), refusal: memberErrors.tooManyMails });
-  } catch (error) {
-    if (error instanceof Refusal) return;
-    throw error;
-  }
+  // Half of the organisation's mail is kept for its invites.
+  await allowMail({ name: `inbox of ${orgId}`, limit: Math.ceil(config.organisationMailsPerDay / 2), refusal: memberErrors.tooManyMails });
   await enqueue(INBOX_MAIL_JOB, { orgId, memberId, ids });
 }
 
 export async function queueInboxMails() {
   const dueUntil = new Date(Date.now() - MAIL_AFTER_MINUTES * 60_000);
-  for (const waiting of await locateUnmailed(dueUntil)) await inOrganisation(waiting.orgId, () => queueMail(waiting, dueUntil));
+  for (const waiting of await locateUnmailed(dueUntil)) {
+    await inOrganisation(waiting.orgId, () => queueMail(waiting, dueUntil)).catch((error) => {
+      // Past the day's allowance the claim is rolled back, so the mail waits for a run that has room.
+      if (!(error instanceof Refusal)) throw error;
+    });
+  }
 }
 
 function pathOf({ caseId, task, noteId }) {
