@@ -105,6 +105,7 @@ export const NOTIFICATION_KINDS = {
   },
   case_status: { pref: 'caseStatusChange', title: (facts) => `${facts.actor} changed ${casesIn(facts)} to ${CASE_STATUS_LABELS[facts.status]}` },
   task_done: { pref: 'taskCompleted', title: (facts) => `${facts.actor} completed ${tasksIn(facts)}` },
+  schedule_stuck: { pref: 'caseGivenToMe', title: () => 'A schedule of yours could not create its case', body: () => 'Repeating work says why.' },
   task_due: { pref: 'dueTomorrow', title: ({ task, dueDate, today }) => `Due ${dayOf(dueDate, today)}: ${task.title}` },
 };
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { shiftDate } from '@teamcase/domain/recurrence';
 import { SCHEDULE_LIMITS } from '@teamcase/domain/schedules';
+import { config } from '../src/config.js';
 import { makeDueOccurrences } from '../src/services/schedules/occurrences.js';
 import { eventually } from './support/eventually.js';
 import { createTeam, readAll, signIn } from './support/people.js';
@@ -135,6 +136,52 @@ test('after downtime the latest missed cases are made, and a clock that ran ahea
   await signInAgain(owner);
   assert.deepEqual((await datesMade(owner, schedule)).sort(), days('2027-01-02', SCHEDULE_LIMITS.missed + 4));
   await change(owner, schedule, { state: 'ended' });
+});
+
+async function dailyRound(values) {
+  const { owner } = await teamAt('2027-01-01T12:00:00Z');
+  const { id: caseId } = await owner.post('/cases', { title: 'Daily round' });
+  const schedule = await owner.post('/schedules', { caseId, every: 1, unit: 'day', firstDate: '2027-01-02', ...values });
+  async function standingAt(moment) {
+    await runAt(moment);
+    await signInAgain(owner);
+    const { state, skippedFrom, skippedTo } = await owner.get(`/schedules/${schedule.id}`);
+    return [state, skippedFrom, skippedTo];
+  }
+  return { owner, schedule, standingAt };
+}
+
+test("a clock that ran past a schedule's last date loses no date", async () => {
+  const { owner, schedule, standingAt } = await dailyRound({ untilDate: '2027-03-05' });
+  assert.deepEqual(await standingAt('2027-06-01T12:00:00Z'), ['ended', '2027-01-02', '2027-01-04']);
+  assert.deepEqual(await standingAt('2027-01-02T12:00:00Z'), ['active', null, null]);
+  assert.deepEqual(await standingAt('2027-01-09T12:00:00Z'), ['active', null, null]);
+  assert.equal(new Set(await datesMade(owner, schedule)).size, SCHEDULE_LIMITS.missed + 3);
+  await change(owner, schedule, { state: 'ended' });
+});
+
+test('a schedule that cannot make its case says why, tells its owner once, and names every date that it skips', async (t) => {
+  const [waiting, skipping] = [await dailyRound({ unit: 'month' }), await dailyRound()];
+  const { owner, schedule } = waiting;
+  const obstacle = async () => (await owner.get('/schedules'))[0].obstacle;
+  assert.equal(await obstacle(), null);
+  config.organisationStorageMb = 0.0001;
+  t.after(() => (config.organisationStorageMb = Infinity));
+
+  await runAt('2027-03-06T12:00:00Z');
+  assert.deepEqual(await skipping.standingAt('2027-03-08T12:00:00Z'), ['active', '2027-01-02', '2027-01-06']);
+  await signInAgain(owner);
+  assert.match(await obstacle(), /MB/);
+  assert.deepEqual(
+    (await owner.get('/inbox')).map(({ type }) => type),
+    ['schedule_stuck']
+  );
+
+  config.organisationStorageMb = Infinity;
+  await change(skipping.owner, skipping.schedule, { state: 'ended' });
+  await runAt('2027-03-08T12:05:00Z');
+  assert.deepEqual([await obstacle(), await datesMade(owner, schedule)], [null, ['2027-01-02', '2027-02-02', '2027-03-02']]);
+  assert.deepEqual(await skipping.standingAt('2027-01-04T12:00:00Z'), ['ended', '2027-01-02', '2027-01-04']);
 });
 
 test("a schedule is edited, paused and ended by its owner or an admin, and a leaver's passes to their successor", async () => {

@@ -21,6 +21,7 @@ export const Schedule = z
     lastDate: date.nullable().describe('Of the last case that it made.'),
     skippedFrom: date.nullable().describe('The first of the dates that were last passed over after downtime.'),
     skippedTo: date.nullable(),
+    obstacle: z.string().nullable().describe('Why the case of `nextDate` could not be made. The server keeps trying.'),
     tasks: z.array(z.object({ title, assigneeMemberId, dueInDays: z.int().nullable() })),
     checklistName: z.string().nullable(),
     version: z.int(),

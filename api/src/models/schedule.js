@@ -26,7 +26,7 @@ export const Schedule = defineTable('schedules', {
     createdAt: DATE,
     version: INTEGER,
   },
-  sealed: ['blueprint'],
+  sealed: ['blueprint', 'obstacle'],
   defaults: { version: 1 },
 });
 

@@ -2,7 +2,7 @@
 import { findingOf } from '@teamcase/domain/checklists';
 import { NOTIFICATION_KINDS } from '@teamcase/domain/notifications';
 import { beforeCommit, currentScope } from '../../db/scope.js';
-import { deleteNotifications, insertNotification, keepTasksOfGivenCase, removeFromFolded } from '../../models/notification.js';
+import { deleteNotifications, insertNotification, keepTasksOfGivenCase, Notification, removeFromFolded } from '../../models/notification.js';
 import { announce } from '../common/changes.js';
 
 /** Tells one member's open devices to collect their notifications. */
@@ -95,3 +95,10 @@ export function notifyOfAnswer(member, { ownerMemberId }, item, before) {
 }
 
 export const notifyOfHandover = (member, leaver, receiverId) => notify(member, [receiverId], { type: 'work_handed_over', actorMemberId: leaver.id });
+
+/** A job's, so it may read. One cause stops all of a person's schedules, and one unread row stands for them all. */
+export async function notifyOfStuckSchedule({ ownerMemberId }) {
+  const type = 'schedule_stuck';
+  if (!(await Notification.findOne({ where: { memberId: ownerMemberId, type, readAt: null } })))
+    notify({ via: 'schedule' }, [ownerMemberId], { type });
+}

@@ -7,23 +7,36 @@ import { inOrganisation } from '../../db/scope.js';
 import { timeZonesInUse } from '../../models/notification.js';
 import { hasOccurrence, locateDueSchedules, Schedule } from '../../models/schedule.js';
 import { logFault } from '../../support/log.js';
+import { notifyOfStuckSchedule } from '../notifications/occasions.js';
 import { isActiveMember, lockTeam } from '../team/members.js';
 import { buildCase, organisationDay } from './copies.js';
 import { announceSchedule } from './schedules.js';
+
+const SERVER_FAULT = 'The server failed to create it. Whoever runs the server can find the cause in its log.';
+
+const dateAfter = (schedule, date) => firstDateFrom(schedule, shiftDate(date, 1));
+const isDue = ({ state, nextDate, leadDays }, today) => state === 'active' && shiftDate(nextDate, -leadDays) <= today;
 
 /** Passes over all but the latest of the dates that were missed. */
 function skipSurplus(schedule, today) {
   const end = schedule.untilDate && schedule.untilDate < today ? shiftDate(schedule.untilDate, 1) : today;
   const firstKept = countBefore(schedule, end) - SCHEDULE_LIMITS.missed;
   if (firstKept <= countBefore(schedule, schedule.nextDate)) return null;
-  return { skippedFrom: schedule.nextDate, skippedTo: nthDate(schedule, firstKept - 1), nextDate: nthDate(schedule, firstKept) };
+  // A schedule that stays stuck skips one date after another.
+  const goesOn = schedule.skippedTo && dateAfter(schedule, schedule.skippedTo) === schedule.nextDate;
+  const skippedFrom = goesOn ? schedule.skippedFrom : schedule.nextDate;
+  return { skippedFrom, skippedTo: nthDate(schedule, firstKept - 1), nextDate: nthDate(schedule, firstKept) };
 }
 
 /** Dates that were skipped and are still to come were not missed: the clock had run ahead. */
-function takeSkipBack(schedule) {
+function takeSkipBack(schedule, today) {
+  const { state, lastDate, skippedFrom } = schedule;
   const forgotten = { skippedFrom: null, skippedTo: null };
-  const nextDate = schedule.state !== 'ended' && firstDateFrom(schedule, schedule.skippedFrom);
-  return nextDate ? { ...forgotten, nextDate, lastDate: shiftDate(schedule.skippedFrom, -1) } : forgotten;
+  const ranOut = state === 'ended' && lastDate && !dateAfter(schedule, lastDate);
+  // What a person ended stays so, and still names the dates that have passed without a case.
+  if (state === 'ended' && !ranOut) return skippedFrom <= today ? { skippedTo: today } : forgotten;
+  const nextDate = firstDateFrom(schedule, skippedFrom);
+  return nextDate ? { ...forgotten, nextDate, lastDate: shiftDate(skippedFrom, -1), state: ranOut ? 'active' : state } : forgotten;
 }
 
 async function makeOccurrence(schedule) {
@@ -32,13 +45,13 @@ async function makeOccurrence(schedule) {
     const actor = { id: (await isActiveMember(createdBy)) ? createdBy : ownerMemberId, orgId, via: 'schedule' };
     await buildCase(actor, blueprint, date, { title, ownerMemberId, scheduleId: id, occurrenceDate: date });
   }
-  const nextDate = firstDateFrom(schedule, shiftDate(date, 1));
-  return { lastDate: date, nextDate, state: nextDate ? 'active' : 'ended' };
+  const nextDate = dateAfter(schedule, date);
+  return { lastDate: date, nextDate, state: nextDate ? 'active' : 'ended', obstacle: null };
 }
 
 async function nextStep(schedule, today) {
-  if (schedule.skippedTo > today) return takeSkipBack(schedule);
-  if (schedule.state !== 'active' || shiftDate(schedule.nextDate, -schedule.leadDays) > today) return null;
+  if (schedule.skippedTo > today) return takeSkipBack(schedule, today);
+  if (!isDue(schedule, today)) return null;
   return skipSurplus(schedule, today) ?? makeOccurrence(schedule);
 }
 
@@ -51,6 +64,18 @@ async function advance(id) {
   return !!changes;
 }
 
+/** It is tried again at each run, so it catches up by itself once the cause is gone. */
+async function markStuck(id, error) {
+  lockTeam();
+  const schedule = await Schedule.get(id);
+  const obstacle = error instanceof Refusal ? error.message : SERVER_FAULT;
+  if (obstacle === schedule.obstacle || !isDue(schedule, await organisationDay(schedule.orgId))) return;
+  announceSchedule(Schedule.update(schedule, { obstacle }));
+  await notifyOfStuckSchedule(schedule);
+}
+
+const logUnlessRefused = (error) => error instanceof Refusal || logFault('schedule', error);
+
 /** Makes every case whose day has come, each in a transaction of its own, and one for each schedule in turn. */
 export async function makeDueOccurrences({ signal } = {}) {
   const zones = (await timeZonesInUse()).map(({ timeZone }) => ({ timeZone, today: wallClock(timeZone).date }));
@@ -60,8 +85,9 @@ export async function makeDueOccurrences({ signal } = {}) {
     try {
       if (await inOrganisation(due.orgId, () => advance(due.id))) waiting.push(due);
     } catch (error) {
-      // An organisation that is full catches up once it has room, and one that was just deleted needs nothing.
-      if (!(error instanceof Refusal)) logFault('schedule', error);
+      logUnlessRefused(error);
+      // That is refused in turn if the organisation has just been deleted.
+      await inOrganisation(due.orgId, () => markStuck(due.id, error)).catch(logUnlessRefused);
     }
   }
 }

@@ -29,6 +29,7 @@ function presentSchedule({ blueprint: { fields, tasks, checklist }, ...schedule 
     ...schedule,
     nextDate: nextDates[0] ?? null,
     nextDates,
+    obstacle: schedule.obstacle ?? null,
     locationText: fields.locationText,
     tasks: tasks.map(({ title, assigneeMemberId, dueInDays }) => ({ title, assigneeMemberId, dueInDays })),
     checklistName: checklist?.name ?? null,
@@ -109,7 +110,7 @@ export async function updateSchedule(caller, id, { version, caseId, ...values })
   const taken = source ? await takeBlueprint(member, source) : before;
   const blueprint = withTasksMoved(taken.blueprint, before.ownerMemberId, values.ownerMemberId);
   const nextDate = await nextDateAfter(diff(before, values), { ...before, ...values });
-  const after = Schedule.update(before, { ...values, blueprint, nextDate, version: before.version + 1 });
+  const after = Schedule.update(before, { ...values, blueprint, nextDate, obstacle: null, version: before.version + 1 });
   announceSchedule(after);
   return presentSchedule(after);
 }

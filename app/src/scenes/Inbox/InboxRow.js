@@ -27,6 +27,7 @@ const ICONS = {
   case_status: mdiSwapHorizontal,
   task_done: mdiCheckCircleOutline,
   task_due: mdiAlarm,
+  schedule_stuck: mdiAlertOutline,
 };
 
 export default function InboxRow({ notification, onOpen }) {

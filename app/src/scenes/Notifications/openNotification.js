@@ -15,6 +15,7 @@ export function placeOf({ type, caseId, taskId, noteId, checklistItemId }) {
 export function openNotification(navigation, notification) {
   const place = placeOf(notification);
   if (place) navigation.navigate(...place);
+  else if (notification.type === 'schedule_stuck') navigation.navigate('Schedules');
   else if (SECTIONS[notification.type]) openSection(navigation, SECTIONS[notification.type]);
   else navigation.navigate('Inbox', { view: notification.type && 'feed' });
 }

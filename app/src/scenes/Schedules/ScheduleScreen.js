@@ -41,15 +41,18 @@ export default function ScheduleScreen({ navigation, route }) {
 }
 
 function Summary({ schedule }) {
-  const { state, nextDates, skippedFrom, skippedTo, locationText, ownerMemberId } = schedule;
+  const { state, nextDates, obstacle, skippedFrom, skippedTo, locationText, ownerMemberId } = schedule;
   const owner = useMemberName()(ownerMemberId);
   return (
     <>
       {state === 'paused' && <Notice tone="warning">Paused. The dates that pass meanwhile get no case.</Notice>}
       {state === 'ended' && <Notice tone="muted">{scheduleErrors.scheduleEnded().message}</Notice>}
+      {!!obstacle && (
+        <Notice tone="danger">{`The case for ${formatDate(nextDates[0])} is not created yet, and the server keeps trying. ${obstacle}`}</Notice>
+      )}
       {!!skippedFrom && (
         <Notice tone="warning">
-          {`The dates from ${formatDate(skippedFrom)} to ${formatDate(skippedTo)} got no case: after an outage, only the latest ${SCHEDULE_LIMITS.missed} are made up for.`}
+          {`The dates from ${formatDate(skippedFrom)} to ${formatDate(skippedTo)} got no case: only the latest ${SCHEDULE_LIMITS.missed} missed dates are made up for.`}
         </Notice>
       )}
       <Card style={{ gap: 4 }}>

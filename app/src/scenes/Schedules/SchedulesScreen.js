@@ -32,7 +32,8 @@ export default function SchedulesScreen({ navigation }) {
   );
 }
 
-function Next({ state, nextDate }) {
+function Next({ state, nextDate, obstacle }) {
+  if (obstacle) return <Badge label="Stuck" tone="danger" />;
   if (!nextDate) return <Badge label={SCHEDULE_STATE_LABELS[state]} tone={state === 'paused' ? 'warning' : 'muted'} />;
   return (
     <Stack gap={0} style={{ alignItems: 'flex-end' }}>
