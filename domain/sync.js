@@ -6,7 +6,8 @@ import { text, uuid } from './fields.js';
 import { mediaVariantSchema } from './media.js';
 
 export const TAG_LENGTH = 8;
-export const SYNC_LIMITS = { reads: 200, rows: 20_000, myOpenCases: 1000, otherCases: 300, addresses: 200 };
+export const LINES_TYPE = 'application/x-ndjson';
+export const SYNC_LIMITS = { reads: 200, copiedCases: 400, copiedParts: 20, rows: 20_000, myOpenCases: 1000, otherCases: 300, addresses: 200 };
 
 const read = z.object(
   {
@@ -20,6 +21,13 @@ const read = z.object(
 );
 export const syncSchema = z.object({
   reads: z.array(read, 'Reads must be a list.').max(SYNC_LIMITS.reads, `At most ${SYNC_LIMITS.reads} reads can be made at once.`),
+});
+
+const part = read.pick({ route: true, rows: true }).refine(({ route }) => route.startsWith('/cases/:id'), 'Each route must begin with /cases/:id.');
+export const copyCasesSchema = z.object({
+  ids: z.array(uuid('Case'), 'Ids must be a list.').max(SYNC_LIMITS.copiedCases, `At most ${SYNC_LIMITS.copiedCases} cases can be named.`),
+  reads: z.array(part, 'Reads must be a list.').max(SYNC_LIMITS.copiedParts, `At most ${SYNC_LIMITS.copiedParts} reads can be made of each case.`),
+  characters: z.int('Characters must be a whole number.').min(1, 'Characters must be at least 1.').optional(),
 });
 
 export const heldCasesQuerySchema = z.object({

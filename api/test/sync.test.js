@@ -62,6 +62,38 @@ test("each read is refused by itself, and none reaches another organisation, a p
   );
 });
 
+const PARTS = [{ route: '/cases/:id/tasks' }, { route: '/cases/:id/notes', rows: 1000 }];
+
+async function copy(person, body) {
+  const reply = await person.request('POST', '/sync/cases', { reads: PARTS, ...body });
+  return { headers: reply.headers, lines: String(reply.body).trimEnd().split('\n').map(JSON.parse) };
+}
+
+async function caseWithNotes(count) {
+  const { id } = await owner.post('/cases', { title: 'Long job' });
+  await Promise.all(Array.from({ length: count }, () => owner.post(`/cases/${id}/notes`, { body: 'Válvula\n水泵'.repeat(500) })));
+  return id;
+}
+
+test('a stream gives each case what its reads would, in short compressed lines, up to the characters asked for', async () => {
+  const ids = await Promise.all([6, 6, 6].map(caseWithNotes));
+  const { headers, lines } = await copy(ben, { ids });
+  assert.ok(headers.get('Content-Encoding'));
+  const [a, b, c] = await Promise.all(ids.map(async (id) => ({ id, answers: await sync(ben, ...PARTS.map((read) => ({ ...read, id }))) })));
+  assert.deepEqual(lines, [[a, b], [c]]);
+  assert.deepEqual((await copy(ben, { ids, characters: 1 })).lines, [[a]]);
+});
+
+test("a stream gives nothing of another organisation's case, and ends with the whole parts of a case that is too large", async () => {
+  const theirs = await (await createTeam(server)).owner.post('/cases', { title: 'Theirs' });
+  const { lines } = await copy(ben, { ids: [theirs.id, await caseWithNotes(100), await caseWithNotes(1)] });
+  assert.deepEqual(
+    lines.flat().map(({ answers }) => answers.map(({ error, value }) => error?.code ?? value)),
+    [['not_found', 'not_found'], [[]]]
+  );
+  await assert.rejects(ben.post('/sync/cases', { ids: [theirs.id], reads: [{ route: '/cases' }] }), /must begin with/);
+});
+
 test('reads are compressed, but never a reply that holds a token or a signed address', async () => {
   const { id } = await owner.post('/cases', { title: 'Roof', description: 'Leaks. '.repeat(500) });
   const encodingOf = async (...request) => (await owner.request(...request)).headers.get('Content-Encoding');
@@ -71,6 +103,7 @@ test('reads are compressed, but never a reply that holds a token or a signed add
   const reads = ['/cases/:id', '/cases/:id/media'].map((route) => ({ route, id }));
   assert.ok(await encodingOf('POST', '/sync', { reads }));
   assert.doesNotMatch(JSON.stringify(await sync(owner, ...reads)), /signature/);
+  assert.doesNotMatch(JSON.stringify(await copy(owner, { ids: [id], reads })), /signature/);
   assert.equal(await encodingOf('GET', `/cases/${id}`), null);
   assert.equal(await encodingOf('POST', '/media/download-urls', { ids: Array(20).fill(item.id), variant: 'thumbnail' }), null);
   assert.equal(await encodingOf('POST', `/cases/${id}/share-links`, { lifetime: '1h', includeMedia: true }), null);

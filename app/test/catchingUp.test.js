@@ -12,6 +12,7 @@ import { workspaceStore } from '../src/services/session/workspace';
 import { isMyOpenCase } from '../src/services/sync/caseLists';
 import { confirmedReads } from '../src/services/sync/confirmed';
 import { CASE_PARTS, READS } from '../src/services/sync/reads';
+import { link } from './support/device/network';
 import { eventually, resetDevice, savedOn, startDevice } from './support/syncedDevice';
 
 const RUNS = Number(process.env.SYNC_RUNS ?? 2);
@@ -179,11 +180,44 @@ test("saving ahead stops at its budget, and then a colleague's change in another
   expect(reads()).toEqual([]);
 });
 
+/** Cases of about 30,000 characters, so that two fill a line of a stream. The last changed comes first. */
+async function addLargeCases(owner, count) {
+  const ids = [];
+  for (let number = 0; number < count; number += 1) {
+    ids.unshift((await owner.post('/cases', { title: `Case ${number}` })).id);
+    await Promise.all(Array.from({ length: 5 }, () => owner.post(`/cases/${ids[0]}/notes`, { body: 'Válvula 水泵'.repeat(500) })));
+  }
+  return ids;
+}
+
+test('a new device gets its cases in one stream, and after a cut asks only for those that had not arrived', async () => {
+  const { owner } = await backend.createTeam();
+  const ids = await addLargeCases(owner, 6);
+  const post = jest.spyOn(http, 'post');
+  link.cutTextAfter = 80_000;
+  const device = await startDevice(owner);
+  await eventually(() => expectSameAsFresh({ me: owner, device }));
+  expect(post.mock.calls.filter(([path]) => path === '/sync/cases').map(([, body]) => body.ids)).toEqual([ids, ids.slice(2)]);
+  expect(post.mock.calls.flatMap(([, body]) => body?.reads ?? []).filter(({ id }) => id)).toEqual([]);
+});
+
+test('a full disk ends the stream, and the next round does not begin another', async () => {
+  const { owner } = await backend.createTeam();
+  await addLargeCases(owner, 3);
+  const post = jest.spyOn(http, 'post');
+  jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('The disk is full'));
+  const device = await startDevice(owner);
+  await settle(device);
+  expect(post.mock.calls.filter(([path]) => path === '/sync/cases')).toHaveLength(1);
+  expect(device.savedReads.cases().size).toBe(0);
+});
+
 test('a list too large for one reply arrives whole, a change rewrites one piece of it, and a restart does not open it', async () => {
   const { owner } = await backend.createTeam();
   const { id } = await owner.post('/cases', { title: 'Long job' });
   const notes = await Promise.all(Array.from({ length: 130 }, () => owner.post(`/cases/${id}/notes`, { body: 'x'.repeat(5000) })));
   let device = await startDevice(owner);
+  await eventually(async () => expect((await device.savedReads.peek(['notes', id])).rows).toHaveLength(130));
   const shown = device.show('notes', id);
   await eventually(() => expect(shown.getCurrentResult().data).toMatchObject({ rows: { length: 130 }, more: false }));
   await settle(device);

@@ -58,8 +58,8 @@ export function createRouter(definitions) {
   const router = express.Router();
   // Fewer parameters first, so that /cases/counts is not taken for /cases/:id.
   for (const definition of definitions.toSorted((a, b) => parameterNames(a.path).length - parameterNames(b.path).length)) {
-    const { method, path, access, body, bodyLimit, onlyReads, produces } = definition;
-    const compress = access === 'member' && onlyReads && !produces ? [compressReplies] : [];
+    const { method, path, access, body, bodyLimit, onlyReads } = definition;
+    const compress = access === 'member' && onlyReads ? [compressReplies] : [];
     const readJson = body ? [express.json({ limit: bodyLimit })] : [];
     router[method.toLowerCase()](path, identifyCaller[access], rateLimits[access], ...readJson, ...compress, respond(definition));
   }

@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import { LINES_TYPE } from '@teamcase/domain/sync';
 import { logFault } from '../support/log.js';
 import { describeRequest } from '../middleware/replyWithError.js';
 import { dispositionOf } from './fileTransfer.js';
@@ -21,6 +22,17 @@ export async function sendChunks(req, res, headers, chunks) {
   await pipeline(orReset(), res, { end: false }).catch(() => {});
   if (failure) logFault(describeRequest(req), failure.cause ?? failure);
   else res.end();
+}
+
+/** For a route whose reply is compressed. Each line leaves at once, without waiting in the compressor for more. */
+export function sendLines(req, res, lines) {
+  async function* flushed() {
+    for await (const line of lines) {
+      yield line;
+      res.flush?.();
+    }
+  }
+  return sendChunks(req, res, { 'Content-Type': `${LINES_TYPE}; charset=utf-8` }, flushed());
 }
 
 export const sendDownload = (req, res, { fileName, mimeType, chunks }) =>

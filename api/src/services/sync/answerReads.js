@@ -5,7 +5,7 @@ import { leaveAddressesOut } from '../common/signedAddresses.js';
 import { leaveOutHeld } from './pieces.js';
 
 // A reply of this size takes about two seconds on a weak link, once compressed.
-const ROOM = { characters: 500_000, records: 20_000 };
+export const newRoom = () => ({ characters: 500_000, records: 20_000 });
 
 const isReadable = ({ method, access, streams, produces }) => method === 'GET' && access === 'member' && !streams && !produces;
 
@@ -37,8 +37,7 @@ function toAnswer(error) {
  * Answers the first of `reads`, as many as there is room for, each as its own route would. Neighbours that read the same case share a
  * transaction with its revision. Between transactions the database is free for others.
  */
-export async function answerReads(routes, asMember, reads) {
-  const room = { ...ROOM };
+export async function answerReads(routes, asMember, reads, room = newRoom()) {
   const answers = [];
   const next = () => room.characters > 0 && room.records > 0 && reads[answers.length];
 

@@ -54,17 +54,13 @@ async function request(method, path, { memberId = activeMemberId() ?? null, ...o
 
 const dataOf = async (reply) => (await reply).data;
 
-/** Options are `{ signal, memberId, timeout }`; the active membership is the default. */
+/** Options are `{ signal, memberId, timeout, onLine }`; the active membership is the default. */
 export const http = {
   get: (path, query, options) => dataOf(request('GET', path, { ...options, query })),
   post: (path, body, options) => dataOf(request('POST', path, { ...options, body })),
   put: (path, body, options) => dataOf(request('PUT', path, { ...options, body })),
   patch: (path, body, options) => dataOf(request('PATCH', path, { ...options, body })),
   delete: (path, query, options) => dataOf(request('DELETE', path, { ...options, query })),
-  async page(path, query, options) {
-    const { data, nextCursor } = await request('GET', path, { ...options, query });
-    return { data, nextCursor };
-  },
   url: (path) => getServerUrl() + path,
   accessToken,
   authHeaders,

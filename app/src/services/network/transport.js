@@ -1,5 +1,6 @@
 import { connection } from './connection';
 import { exchange } from './exchange';
+import { exchangeLines } from './exchangeLines';
 import { getServerUrl } from './serverAddress';
 
 const TIMEOUT_MS = 15_000;
@@ -31,14 +32,15 @@ function toSearch(query = {}) {
   return pairs.length ? `?${new URLSearchParams(pairs.map(([name, value]) => [name, String(value)]))}` : '';
 }
 
-/** Sends one request as it is given, and resolves the API's whole reply. */
-export async function send(method, path, { query, body, headers, signal, timeout = TIMEOUT_MS } = {}) {
-  const { status, reply, timedOut } = await exchange(getServerUrl() + path + toSearch(query), {
+/** Sends one request as it is given, and resolves the API's whole reply. For `onLine`, see `exchangeLines`. */
+export async function send(method, path, { query, body, headers, signal, onLine, timeout = TIMEOUT_MS } = {}) {
+  const { status, reply, timedOut } = await (onLine ? exchangeLines : exchange)(getServerUrl() + path + toSearch(query), {
     method,
     headers: { ...headers, ...(body && { 'Content-Type': 'application/json' }) },
     body: body && JSON.stringify(body),
     signal,
     timeout,
+    onLine,
   });
   if (signal?.aborted) throw noAnswer('cancelled');
 

@@ -5,17 +5,20 @@ import { connection } from '../network/connection';
 import { isMyOpenCase } from './caseLists';
 import { forgetCases } from './forgetCases';
 import { keys } from './keys';
+import { pullCases } from './pull';
 import { readOptions } from './readOptions';
 import { CASE_PARTS, isOfCase, isSaved, READS } from './reads';
 
 // What is on screen loads first, and a busy organisation costs each device one round at this interval at most.
 const PACE = { delayMs: 1000, gapMs: 10_000 };
-const BATCH = { firstCases: 5, mostCases: Math.floor(SYNC_LIMITS.reads / CASE_PARTS.length), size: 500_000 };
+const CASES_AT_ONCE = Math.floor(SYNC_LIMITS.reads / CASE_PARTS.length);
 
 const NONE_CHOSEN = { load: async () => [] };
 
+const idsOf = (cases) => cases.map(({ id }) => id);
+
 function outside(ids, cases) {
-  const held = new Set(cases.map(({ id }) => id));
+  const held = new Set(idsOf(cases));
   return ids.filter((id) => !held.has(id));
 }
 
@@ -33,15 +36,15 @@ function withinBudget(cases, saved, budget) {
  */
 export function startKeeper({ member, queryClient, savedReads, chosen = NONE_CHOSEN, onCases = ignore, pace = PACE }) {
   const cache = queryClient.getQueryCache();
-  const tried = new Set();
+  const stopping = new AbortController();
+  const { signal } = stopping;
   let timer = null;
   let lastRoundAt = 0;
   let running = savedReads.listsOpened;
-  let isStopped = false;
   let isDiskFull = false;
 
   function fetchRead(name, argument, extraQuery) {
-    if (isStopped) throw new Error('The membership is no longer open.');
+    if (signal.aborted) throw new Error('The membership is no longer open.');
     return queryClient.fetchQuery({ ...readOptions(name, argument, extraQuery), staleTime: 0 });
   }
 
@@ -81,11 +84,25 @@ export function startKeeper({ member, queryClient, savedReads, chosen = NONE_CHO
   };
 
   async function fetchParts(parts) {
-    parts.forEach(([, caseId]) => tried.add(caseId));
     // One case that fails must not keep the rest from being saved. The next round tries it again.
     const results = await Promise.allSettled(parts.map((queryKey) => fetchRead(...queryKey)));
     if (parts.length > 0) isDiskFull = !(await savedReads.flush());
     if (results.some(({ reason }) => reason && reason.status !== 404)) schedule();
+  }
+
+  /** Saves the first of some cases that are new to the device, as they arrive. Resolves how many of them were answered. */
+  async function copyCases(ids, room) {
+    let count = 0;
+    async function save(cases) {
+      count += cases.length;
+      // One may have been deleted while it was on its way.
+      const stillHeld = cases.filter(({ id }) => heldCases().some((record) => record.id === id));
+      isDiskFull = !(await savedReads.add(stillHeld.flatMap(({ parts }) => parts)));
+      if (isDiskFull) throw new Error('The device is full.');
+    }
+    // Without room, these are cases that come before others, and take their place.
+    await pullCases(ids, { characters: room > 0 ? room : undefined, signal, onCases: save });
+    return count;
   }
 
   /** Goes through my open cases, the last changed first, and stops where the budget is spent. */
@@ -93,22 +110,25 @@ export function startKeeper({ member, queryClient, savedReads, chosen = NONE_CHO
     const { ahead: budget } = savedReads.limits;
     const always = heldCases().filter(({ id }) => chosenIds.has(id));
     const mine = heldCases().filter((record) => isMyOpenCase(member, record) && !chosenIds.has(record.id));
-    savedReads.keepCases([...always, ...mine.sort(CASE_COMPARATORS.updated)].map(({ id }) => id));
-    let saved = savedReads.cases();
-    let batchLength = BATCH.firstCases;
+    savedReads.keepCases(idsOf([...always, ...mine.sort(CASE_COMPARATORS.updated)]));
+    const copied = new Set();
+    const fetched = new Set();
     for (;;) {
+      const saved = savedReads.cases();
       const fitting = withinBudget(mine, saved, budget);
       const kept = [...always, ...fitting];
-      const due = kept
-        .map((record) => partsToFetch(record, saved.get(record.id), true))
-        .filter((parts) => parts.length > 0 && !tried.has(parts[0][1]));
-      if (due.length === 0 || isDiskFull) return kept.map(({ id }) => id);
-      await fetchParts(due.slice(0, batchLength).flat());
-      saved = savedReads.cases();
-      // Sizes are known only afterwards, so the next batch goes by the cases so far.
-      const used = fitting.reduce((sum, { id }) => sum + (saved.get(id)?.size ?? 0), 0);
-      const usualSize = used / fitting.filter(({ id }) => saved.has(id)).length || Infinity;
-      batchLength = Math.max(1, Math.min(BATCH.mostCases, Math.floor(Math.min(BATCH.size, budget - used) / usualSize)));
+      const isNew = ({ id }) => !saved.has(id) && !copied.has(id);
+      const lacking = (record) => partsToFetch(record, saved.get(record.id), true);
+      const outdated = kept.filter((record) => !isNew(record) && !fetched.has(record.id) && lacking(record).length > 0).slice(0, CASES_AT_ONCE);
+      const newIds = idsOf(kept.filter(isNew));
+      if (isDiskFull || outdated.length + newIds.length === 0) return idsOf(kept);
+      if (outdated.length > 0) {
+        outdated.forEach(({ id }) => fetched.add(id));
+        await fetchParts(outdated.flatMap(lacking));
+      } else {
+        const room = fitting.reduce((left, { id }) => left - (saved.get(id)?.size ?? 0), budget);
+        newIds.slice(0, Math.max(1, await copyCases(newIds, room))).forEach((id) => copied.add(id));
+      }
     }
   }
 
@@ -116,7 +136,6 @@ export function startKeeper({ member, queryClient, savedReads, chosen = NONE_CHO
     await savedReads.flush();
     const chosenIds = new Set(await chosen.load());
     await Promise.all([refreshLists(), refreshHeldCases(chosenIds)]);
-    tried.clear();
     const kept = await saveAhead(chosenIds);
     savedReads.keepCases(kept);
     const saved = savedReads.cases();
@@ -131,13 +150,13 @@ export function startKeeper({ member, queryClient, savedReads, chosen = NONE_CHO
       clearTimeout(timer);
       timer = null;
       lastRoundAt = Date.now();
-      return !isStopped && connection.isOnline() && keepAll().catch(schedule);
+      return !signal.aborted && connection.isOnline() && keepAll().catch(schedule);
     });
     return running;
   }
 
   function schedule() {
-    if (!isStopped) timer ??= setTimeout(round, Math.max(pace.delayMs, Math.min(pace.gapMs, lastRoundAt + pace.gapMs - Date.now())));
+    if (!signal.aborted) timer ??= setTimeout(round, Math.max(pace.delayMs, Math.min(pace.gapMs, lastRoundAt + pace.gapMs - Date.now())));
   }
 
   const stopListening = cache.subscribe(({ query, action }) => (action?.type === 'invalidate' || action?.manual) && query.meta?.read && schedule());
@@ -153,7 +172,7 @@ export function startKeeper({ member, queryClient, savedReads, chosen = NONE_CHO
   return {
     round,
     stop() {
-      isStopped = true;
+      stopping.abort();
       clearTimeout(timer);
       stopListening();
       stopFollowing();

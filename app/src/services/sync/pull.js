@@ -1,7 +1,10 @@
 import DataLoader from 'dataloader';
 import { joinLists, SYNC_LIMITS } from '@teamcase/domain/sync';
 import { http, RequestError } from '../network/http';
-import { holdingsOf } from './pieces';
+import { holdingsOf, notePiece } from './pieces';
+import { CASE_PARTS, READS } from './reads';
+
+const asSent = (row) => row;
 
 async function askAll(reads) {
   const answers = [];
@@ -17,7 +20,7 @@ const requests = new DataLoader(askAll, { cache: false, maxBatchSize: SYNC_LIMIT
  * Makes a read, fetching only what `known`, its last result, lacks. Resolves `{ data, revision }`; the revision is that of the case
  * that it is a part of. A result that is too large for one reply comes in several, and `onPart(data)` hears of each but the last.
  */
-export async function pull(read, known, { toRecord = (row) => row, onPart }) {
+export async function pull(read, known, { toRecord = asSent, onPart }) {
   const { pieces: held, adopt } = holdingsOf(known);
   for (;;) {
     const { value, revision } = await requests.load({ ...read, held: held.map(({ tag }) => tag).join('') || undefined });
@@ -31,4 +34,22 @@ export async function pull(read, known, { toRecord = (row) => row, onPart }) {
     if (isWhole) return { data, revision };
     onPart(data);
   }
+}
+
+function partsOf({ id, answers }) {
+  return answers.flatMap(({ error, value, revision }, at) => {
+    if (error) return [];
+    const { toRecord = asSent } = READS[CASE_PARTS[at]];
+    return { queryKey: [CASE_PARTS[at], id], revision, data: joinLists(value, ([tag, rows]) => notePiece(tag, rows.map(toRecord)).rows) };
+  });
+}
+
+/**
+ * Streams the first of some cases that the device holds nothing of, up to about `characters`. `onCases([{ id, parts }])` gets a few at a
+ * time, each part as `{ queryKey, data, revision }`. A large case lacks some.
+ */
+export function pullCases(ids, { characters, signal, onCases }) {
+  const reads = CASE_PARTS.map((name) => ({ route: READS[name].route, rows: READS[name].rows }));
+  const onLine = (cases) => onCases(cases.map((copied) => ({ id: copied.id, parts: partsOf(copied) })));
+  return http.post('/sync/cases', { ids: ids.slice(0, SYNC_LIMITS.copiedCases), reads, characters }, { signal, onLine });
 }

@@ -118,6 +118,15 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     return { before, ...toRows({ queryKey, data, revision: revisionOf(query), shownAt }, before) };
   }
 
+  function write(saves) {
+    saves.forEach(({ entry }) => entries.set(entry.slot, entry));
+    noteChange();
+    return shelf.setMany(saves.flatMap(({ rows }) => rows)).then(
+      () => true,
+      () => (forget(saves.map(({ entry }) => entry)), false)
+    );
+  }
+
   /** Writes what has changed, and resolves whether the device took it. */
   function flush() {
     clearTimeout(timer);
@@ -125,16 +134,17 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     if (!isOpen || changed.size === 0) return writing;
     const saves = [...changed].map(rowsOf);
     changed.clear();
-    saves.forEach(({ entry }) => entries.set(entry.slot, entry));
-    writing = shelf.setMany(saves.flatMap(({ rows }) => rows)).then(
-      () => true,
-      () => (forget(saves.map(({ entry }) => entry)), false)
-    );
+    writing = write(saves);
     const current = new Set(saves.flatMap(({ entry }) => keysOf(entry)));
     removeRows(saves.flatMap(({ before }) => (before ? keysOf(before) : [])).filter((key) => !current.has(key)));
-    noteChange();
     if (saves.some(({ before }) => !before)) makeRoom();
     return writing;
+  }
+
+  /** Saves `{ queryKey, data, revision }` of reads without opening them, except those that a screen has saved meanwhile. */
+  async function add(copies) {
+    const unsaved = copies.filter(({ queryKey }) => !entries.has(slotOf(queryKey)));
+    return isOpen && write(unsaved.map((copy) => toRows({ ...copy, shownAt: Date.now() })));
   }
 
   const stopListening = cache.subscribe(({ query, action }) => {
@@ -157,6 +167,7 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     /** See `groupByCase`. */
     cases,
     flush,
+    add,
     /** Changes whenever what is saved does. */
     version,
     peek: async (queryKey) => (await loader.load(slotOf(queryKey)))?.data,

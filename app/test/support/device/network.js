@@ -18,8 +18,9 @@ const events = {
 /**
  * The quality of the link. A test may set `beforePiece({ sent, total })`, which runs before each piece of an upload leaves, and
  * `onReply({ method, status })`. Either may wait, or throw to break the connection. `requests` lists what was asked.
+ * `cutTextAfter` breaks the next XMLHttpRequest after so many characters of its reply.
  */
-const link = { beforePiece: null, onReply: null, requests: [] };
+const link = { beforePiece: null, onReply: null, cutTextAfter: Infinity, requests: [] };
 
 async function exchange({ path }, taskId, method, url, headers, body) {
   const bytes = body ? fs.readFileSync(body.replace('ReactNativeBlobUtil-file://', '')) : Buffer.alloc(0);
