@@ -7,8 +7,13 @@ export async function* packZip(entries) {
   const zip = new ZipFile();
   const fail = (error) => zip.outputStream.destroy(error);
   let reading;
+  const written = [];
   // yazl keeps what it is given to the end. Given the streams themselves, it would keep every entry's content too.
-  const provide = (take) => take(null, reading);
+  function provide(take) {
+    // It also looks for each next entry from the start of its list, so the written ones stand aside until the directory needs them.
+    written.push(...zip.entries.splice(0, zip.entries.length - 1));
+    take(null, reading);
+  }
   async function addAll() {
     for await (const { path, read, ...options } of entries) {
       if (zip.outputStream.destroyed) return;
@@ -16,6 +21,7 @@ export async function* packZip(entries) {
       zip.addReadStreamLazy(path, options, provide);
       await finished(reading);
     }
+    zip.entries = written.concat(zip.entries);
     zip.end();
   }
   zip.on('error', fail);
