@@ -22,7 +22,14 @@ export const TEMPLATE_LIMITS = {
 };
 const limits = TEMPLATE_LIMITS;
 
-export const TEMPLATE_FIELD_LABELS = { name: 'Name', description: 'Description', folders: 'Folders', tasks: 'Tasks', sections: 'Checklist' };
+export const TEMPLATE_FIELD_LABELS = {
+  name: 'Name',
+  description: 'Description',
+  folders: 'Folders',
+  internalFolders: 'Internal folders',
+  tasks: 'Tasks',
+  sections: 'Checklist',
+};
 
 const atMost =
   (what, most, owner = 'A template') =>
@@ -92,21 +99,29 @@ export const sectionSchema = z.object(
 const everyItem = (sections) => sections.flatMap((section) => section?.items ?? []);
 const tooManySections = atMost('sections', limits.sections);
 const tooManyItems = atMost('checklist items', limits.items);
+const folderNames = (what) => boundedList(lines('Folder name', MEDIA_LIMITS.folderName, isSameFolderName), atMost(what, limits.folders));
 
 export const templateSchema = z.object({
   name: requiredText('Name', limits.name),
   description: longText('Description', limits.description),
-  folders: boundedList(lines('Folder name', MEDIA_LIMITS.folderName, isSameFolderName), atMost('folders', limits.folders)),
+  folders: folderNames('folders'),
+  internalFolders: folderNames('internal folders').optional(),
   tasks: boundedList(z.array(templateTaskSchema, 'Tasks must be a list.'), atMost('tasks', limits.tasks)),
   sections: boundedList(z.array(sectionSchema, 'Sections must be a list.'), (list) => tooManySections(list) || tooManyItems(everyItem(list))),
 });
 export const createTemplateSchema = templateSchema.partial().extend({ id: clientId, name: templateSchema.shape.name });
 export const updateTemplateSchema = templateSchema.partial().extend({ version });
 
-export const EMPTY_TEMPLATE = { name: '', description: '', folders: [], tasks: [], sections: [] };
+export const EMPTY_TEMPLATE = { name: '', description: '', folders: [], internalFolders: [], tasks: [], sections: [] };
+
+/** As `{ name, internal }`. A name that is in both lists is internal. */
+export const templateFolders = ({ folders, internalFolders = [] }) => [
+  ...folders.filter((name) => !internalFolders.some((other) => isSameFolderName(name, other))).map((name) => ({ name, internal: false })),
+  ...internalFolders.map((name) => ({ name, internal: true })),
+];
 
 export const templateCounts = (template) => ({
-  folderCount: template.folders.length,
+  folderCount: templateFolders(template).length,
   taskCount: template.tasks.length,
   itemCount: itemsOf(template).length,
 });

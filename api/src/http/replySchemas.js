@@ -279,6 +279,7 @@ const question = ChecklistItem.pick({ label: true, type: true, required: true, u
 export const Template = record('Template', {
   ...TemplateSummary.shape,
   folders: z.array(text),
+  internalFolders: z.array(text),
   tasks: z.array(z.object({ title: text, dueInDays: count.nullable(), forOwner: flag, internal: flag.optional() })),
   sections: sectionsOf(question.partial({ unit: true, min: true, max: true, options: true })),
 });

@@ -8,4 +8,4 @@ export const Template = defineTable('templates', {
   sealed: ['name', 'description'],
 });
 
-export const TemplateContent = defineTable('template_contents', { columns: {}, sealed: ['folders', 'tasks', 'sections'] });
+export const TemplateContent = defineTable('template_contents', { columns: {}, sealed: ['folders', 'internalFolders', 'tasks', 'sections'] });

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { describeActivity } from '@teamcase/domain/activity';
 import { inOrganisation } from '../../src/db/scope.js';
-import { addFoldersByName } from '../../src/services/media/folders.js';
+import { addFolders } from '../../src/services/media/folders.js';
 import { eventually } from '../support/eventually.js';
 import { readAll, send } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';
@@ -123,7 +123,13 @@ test('case editors manage folders, whose names differ by more than letter case',
   await assert.rejects(ben.delete(`/folders/${id}`), { status: 403 });
   await owner.patch(`/folders/${id}`, { name: 'Before' });
 
-  const addByName = (names) => inOrganisation(owner.member.orgId, () => addFoldersByName(caseId, names));
+  const addByName = (names) =>
+    inOrganisation(owner.member.orgId, () =>
+      addFolders(
+        caseId,
+        names.map((name) => ({ name }))
+      )
+    );
   await addByName(['Permits', 'before', 'After', 'after']);
   assert.deepEqual(
     (await ben.get(path)).map(({ name }) => name),

@@ -1,8 +1,9 @@
 import { addDays, wallClock } from '@teamcase/domain/dates';
+import { templateFolders } from '@teamcase/domain/templates';
 import { Organisation } from '../../models/organisation.js';
 import { copyChecklist } from './checklists.js';
 import { allowRows } from '../common/allowances.js';
-import { addFoldersByName } from '../media/folders.js';
+import { addFolders } from '../media/folders.js';
 import { addTasks } from '../tasks/tasks.js';
 import { chosenTemplate } from './templates.js';
 
@@ -17,7 +18,7 @@ export async function applyTemplate(member, caseRecord, templateId) {
     dueDate: dueInDays === null ? null : addDays(today, dueInDays),
     assigneeMemberId: forOwner ? caseRecord.ownerMemberId : null,
   }));
-  await addFoldersByName(caseRecord.id, template.folders);
+  await addFolders(caseRecord.id, templateFolders(template));
   await addTasks(member, caseRecord, tasks);
   if (template.itemCount > 0) copyChecklist(member, caseRecord.id, template);
 }

@@ -13,7 +13,7 @@ export const listTemplates = async () => (await Template.findAll()).sort((a, b) 
 
 export async function getTemplate(templateId) {
   const [template, content] = await Promise.all([Template.get(templateId), TemplateContent.get(templateId)]);
-  return { ...template, ...content };
+  return { ...template, ...content, internalFolders: content.internalFolders ?? [] };
 }
 
 /** The template that a request names in its `templateId` field. */
@@ -34,12 +34,12 @@ function store(templates, template, before) {
   if (templates.some(({ id, name }) => id !== template.id && fold(name) === fold(template.name))) {
     throw invalidField('name', 'Another template already has this name.');
   }
-  const { folders, tasks, sections, ...summary } = template;
+  const { folders, internalFolders, tasks, sections, ...summary } = template;
   const put = (table, values) => (before ? table.update(before, values) : table.insert(values));
   const stored = put(Template, { ...summary, ...templateCounts(template), updatedAt: now() });
-  put(TemplateContent, { id: template.id, folders, tasks, sections });
+  put(TemplateContent, { id: template.id, folders, internalFolders, tasks, sections });
   announce({ type: 'template', id: template.id });
-  return { ...stored, folders, tasks, sections };
+  return { ...stored, folders, internalFolders, tasks, sections };
 }
 
 export async function createTemplate(member, { id = randomUUID(), ...fields }) {

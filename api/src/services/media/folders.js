@@ -39,12 +39,6 @@ export async function addFolders(caseId, wanted) {
   return folders;
 }
 
-export const addFoldersByName = (caseId, names) =>
-  addFolders(
-    caseId,
-    names.map((name) => ({ name }))
-  );
-
 export async function createFolder(member, caseId, fields) {
   const [caseRecord, earlier, folders] = await Promise.all([lockCase(caseId), findRepeat(Folder, fields.id, caseId), foldersOfCase(caseId)]);
   if (earlier) return presentFolder(earlier);

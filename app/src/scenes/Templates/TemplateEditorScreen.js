@@ -52,7 +52,7 @@ function TemplateForm({ template, starter, onBack, onDone }) {
     write: template ? updateTemplate : createTemplate,
     input: template ? { subject: template.name } : { slot: starter ?? 'new', starter },
     record: template,
-    defaults: example ?? EMPTY_TEMPLATE,
+    defaults: { ...EMPTY_TEMPLATE, ...example },
     onSaved: onDone,
   });
   const field = (name) => ({ label: labels[name], ...form.field(name) });
@@ -72,6 +72,13 @@ function TemplateForm({ template, starter, onBack, onDone }) {
       <TextField {...field('name')} limit={TEMPLATE_LIMITS.name} autoFocus={!template && !example} placeholder="The kind of job" />
       <TextField {...field('description')} limit={TEMPLATE_LIMITS.description} optional multiline style={{ minHeight: 76 }} />
       <LinesField {...field('folders')} error={errorUnder(form.errors, 'folders')} optional hint="One to a line, such as Before and After." />
+      <LinesField
+        {...field('internalFolders')}
+        error={errorUnder(form.errors, 'internalFolders')}
+        optional
+        style={{ minHeight: 76 }}
+        hint="Clients do not get the files in these."
+      />
       <TasksEditor form={form} />
       <ChecklistEditor form={form} />
       {template && <Button kind="dangerText" compact icon={mdiTrashCanOutline} label="Delete template" onPress={() => setDeleting(true)} />}

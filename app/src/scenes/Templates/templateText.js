@@ -24,7 +24,7 @@ export function describeTask({ dueInDays, forOwner, internal }) {
 
 /** One field of a template in words, for the conflict prompt. */
 export function describeField(name, value) {
-  if (name === 'folders') return value.join('\n');
+  if (name === 'folders' || name === 'internalFolders') return value.join('\n');
   if (name === 'tasks') return value.map((task) => `${task.title} (${describeTask(task)})`).join('\n');
   if (name !== 'sections') return value;
   return value.flatMap(({ title, items }) => [title, ...items.map((item) => `• ${item.label} (${describeItem(item)})`)]).join('\n');

@@ -18,9 +18,12 @@ function toSections(entries) {
   return sections;
 }
 
+const NAMES = { flatten: (names) => names.map((name) => ({ name })), rebuild: (entries) => entries.map(({ name }) => name) };
+
 // The checklist is merged as one list of headings and items, so that an item can move to another section.
 const LISTS = {
-  folders: { flatten: (names) => names.map((name) => ({ name })), rebuild: (entries) => entries.map(({ name }) => name) },
+  folders: NAMES,
+  internalFolders: NAMES,
   tasks: { flatten: (tasks) => tasks.map(named('title')), rebuild: (entries) => entries.map(unnamed('title')) },
   sections: {
     flatten: (sections) => sections.flatMap(({ title, items }) => [{ heading: true, name: title }, ...items.map(named('label'))]),
