@@ -53,7 +53,7 @@ export const readAnswer = (item, typed) => (String(typed ?? '').trim() === '' ? 
 
 export const itemsOf = (checklist) => checklist?.sections.flatMap((section) => section.items) ?? [];
 
-export const isAnswered = (item) => (item.type === 'photo' ? item.photoCount > 0 : item.value !== null);
+export const isAnswered = (item) => (item.type === 'photo' ? item.photoCount > 0 || !!item.onFile : item.value !== null);
 
 /** Whether anyone has recorded anything on it. */
 export const isTouched = (item) => item.value !== null || !!item.remark || item.photoCount > 0;
@@ -79,6 +79,7 @@ const withUnit = (number, unit) => (unit ? `${number} ${unit}` : String(number))
 export function formatAnswer(item) {
   const { type, value, photoCount } = item;
   if (!isAnswered(item)) return '';
+  if (item.onFile) return 'Photo on file';
   if (type === 'photo') return photoCount === 1 ? '1 photo' : `${photoCount} photos`;
   if (type === 'number') return withUnit(value, item.unit);
   if (type === 'date') return formatPlainDate(value);

@@ -24,6 +24,18 @@ export function internalReasons({ checklist, tasks = [], folders = [] }) {
   };
 }
 
+/** An item whose photos are all hidden is `onFile`, so that it does not read as unanswered. */
+function withoutCounting(checklist, hiddenMedia) {
+  const hidden = new Map();
+  for (const { kind, checklistItemId: id } of hiddenMedia) if (kind === 'image') hidden.set(id, (hidden.get(id) ?? 0) + 1);
+  function recount(item) {
+    if (!item.photoCount || !hidden.has(item.id)) return item;
+    const photoCount = Math.max(0, item.photoCount - hidden.get(item.id));
+    return { ...item, photoCount, ...(item.type === 'photo' && photoCount === 0 && { onFile: true }) };
+  }
+  return { ...checklist, sections: checklist.sections.map((section) => ({ ...section, items: section.items.map(recount) })) };
+}
+
 /** The same parts of a case, less all that a client must not get. They need to hold every place that one of their records is in. */
 export function seenByClient({ checklist = null, tasks = [], notes = [], folders = [], media = [], signatures = [] }) {
   const whyInternal = internalReasons({ checklist, tasks, folders });
@@ -35,7 +47,7 @@ export function seenByClient({ checklist = null, tasks = [], notes = [], folders
   const signsWhatIsShown = ({ statement }) =>
     statement.checklist ? checklist?.shared && statement.checklist.id === checklist.id : statement.tasks.some(({ id }) => openTasksById.has(id));
   return {
-    checklist: checklist?.shared ? checklist : null,
+    checklist: checklist?.shared ? withoutCounting(checklist, media.filter(whyInternal)) : null,
     tasks: openTasks,
     notes: notes.filter((note) => note.shared && isOpen(note)),
     folders: folders.filter(({ id }) => usedFolderIds.has(id)),

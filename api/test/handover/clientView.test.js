@@ -211,3 +211,46 @@ test("whoever may change a record may mark it, but only the case's owner and adm
     ['Door code.jpg', 'Quotes']
   );
 });
+
+test('a Photo item counts only the photos that are not internal, and stays answered without them', async () => {
+  const { caseId, items } = await caseWithChecklist(
+    owner,
+    ['Meter', 'Key safe'].map((label) => ({ label, type: 'photo', required: true }))
+  );
+  await owner.patch(`/cases/${caseId}/checklist`, { shared: true });
+  const add = async ({ id }, internal) => prepared(owner, await upload(owner, caseId, 'a.jpg', PHOTO, { checklistItemId: id, internal }));
+  for (const item of [...items, ...items]) await add(item, true);
+  await add(items[0], false);
+  for (const includeMedia of [true, false]) {
+    const { text } = await visit((await owner.post(`/cases/${caseId}/share-links`, { lifetime: '1h', includeMedia })).url);
+    assert.match(text, /2 of 2 answered.*Meter.*1 photo.*Key safe.*Photo on file/s);
+    assert.doesNotMatch(text, /\d photos|not answered/i);
+  }
+  const { checklist } = JSON.parse((await zipOf(caseId)).get('case.json'));
+  assert.deepEqual(
+    checklist.sections[0].items.map(({ photoCount }) => photoCount),
+    [1, 0]
+  );
+});
+
+test("a template's internal folders keep their files from clients", async () => {
+  const template = await owner.post('/templates', { name: 'Quoted job', folders: ['Before', 'costs'], internalFolders: ['Costs', 'Codes'] });
+  const { id: caseId } = await owner.post('/cases', { title: 'Leak', templateId: template.id });
+  const folders = await owner.get(`/cases/${caseId}/folders`);
+  assert.deepEqual([template.folderCount, folders.length], [3, 3]);
+  for (const { id } of folders) await upload(owner, caseId, 'a.txt', Buffer.from('text'), { folderId: id });
+  assert.deepEqual(
+    [...(await zipOf(caseId)).keys()].filter((path) => path.startsWith('files/')),
+    ['files/Before/a.txt']
+  );
+});
+
+test("what was signed is in the team's ZIPs, and not in a client's", async () => {
+  const { owner: sam } = await createTeam(server);
+  const { id: caseId } = await sam.post('/cases', { title: 'Leak' });
+  for (const internal of [false, true]) await sam.post(`/cases/${caseId}/tasks`, { title: internal ? 'Bill it' : 'Drain', status: 'done', internal });
+  const { statement } = await sign(sam, caseId);
+  const read = async (path, entry) => String(unzip((await fetchSigned(sam, path)).body).get(entry));
+  assert.deepEqual(JSON.parse(await read('/organisation/zip-url', 'cases/C-0001/case.json')).signatures[0].statement, statement);
+  assert.doesNotMatch(await read(`/cases/${caseId}/zip-url?audience=client`, 'case.json'), /statement|Bill it/);
+});

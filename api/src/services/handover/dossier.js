@@ -51,7 +51,7 @@ const describeTask = (task, { nameOf, internal }) => ({
 });
 
 const describeItem = (item, { nameOf }) => ({
-  ...pick(item, ['id', 'label', 'type', 'required', 'unit', 'min', 'max', 'value', 'remark', 'photoCount', 'answeredAt', 'writtenAt']),
+  ...pick(item, ['id', 'label', 'type', 'required', 'unit', 'min', 'max', 'value', 'remark', 'photoCount', 'onFile', 'answeredAt', 'writtenAt']),
   answeredBy: nameOf(item.answeredBy),
 });
 
@@ -75,7 +75,7 @@ function describeSignature(signature, { nameOf, internal }, shownTaskIds) {
     drawing: isValid(signature) ? signature.drawing : null,
     covers: checklist ? 'checklist' : 'tasks',
     taskIds: tasks.map(({ id }) => id).filter((id) => shownTaskIds.has(id)),
-    ...(internal && pick(signature, ['voidReason'])),
+    ...(internal && pick(signature, ['voidReason', 'statement'])),
   };
 }
 
@@ -97,16 +97,17 @@ const describeFile = (item, { nameOf, internal }, { download }) => ({
 });
 
 async function readParts(caseId, { audience, includeMedia = true }) {
-  const [tasks, checklist, notes, signatures, folders, media] = await Promise.all([
+  const [tasks, checklist, notes, signatures, folders] = await Promise.all([
     tasksOfCase(caseId),
     getChecklist(caseId),
     allNotes(caseId),
     listSignatures(caseId),
     foldersOfCase(caseId),
-    includeMedia ? readyMedia(caseId) : [],
   ]);
+  // A link without media still counts a checklist's photos.
+  const media = includeMedia || checklist?.shared ? await readyMedia(caseId) : [];
   const parts = { tasks, checklist, notes, signatures, folders, media };
-  return audience === 'team' ? parts : seenByClient(parts);
+  return { ...(audience === 'team' ? parts : seenByClient(parts)), ...(!includeMedia && { folders: [], media: [] }) };
 }
 
 /**
