@@ -23,6 +23,17 @@ test('each of two tabs keeps its organisation and its form through a reload @lon
   await expect(second.getByRole('navigation')).toContainText('South Crew');
 });
 
+test('a link to a task in another of my organisations opens that task @long', async ({ open, createTeam }) => {
+  const { owner } = await createTeam();
+  const south = await owner.post('/organisations', { name: 'South Crew', displayName: 'Olivia', timeZone: 'UTC' });
+  const post = (path, body) => owner.post(path, body, { 'X-Member-Id': south.id });
+  const { id } = await post('/cases', { title: 'Southern leak' });
+  const task = await post(`/cases/${id}/tasks`, { title: 'Drain the line' });
+  const page = await open(owner, { size: 'desk', path: `/cases/${id}/tasks/${task.id}` });
+  await expect(page.getByRole('navigation')).toContainText('South Crew');
+  await expect(heading(page, 'Drain the line')).toBeVisible();
+});
+
 test("accepting an invite from the mail's link leads to the team's cases @long", async ({ open, createTeam, server }) => {
   const { owner } = await createTeam();
   await owner.post('/cases', { title: 'Pump room leak' });

@@ -12,6 +12,7 @@ const JOINING_LINK = /\/(invites|organisations\/new)\b/;
 export const signInLink = createStore(null);
 
 let waitingLink = null;
+let lastLink = '';
 let openInApp = null;
 
 async function receive(address) {
@@ -20,12 +21,22 @@ async function receive(address) {
     // The token leaves the address bar and the history at once.
     showAddress((await deviceSettings.get('addressAfterSignIn')) ?? undefined);
     signInLink.set(token);
-  } else if (openInApp) openInApp(address);
+    return;
+  }
+  lastLink = address;
+  if (openInApp) openInApp(address);
   else waitingLink = address;
 }
 
 /** A magic link opens in a new tab, which should end up where this one was going. */
 export const rememberAddress = () => deviceSettings.set('addressAfterSignIn', shownAddress());
+
+/** The path of the place in this case that a link asked for, such as a task or a note. */
+export function linkedPathIn(caseId) {
+  const path = `cases/${caseId}`;
+  const address = shownAddress() ?? lastLink;
+  return address.includes(path) ? address.slice(address.indexOf(path)) : path;
+}
 
 /** Where the navigator of the organisation that is opening should start. */
 export function openOnceSwitched(path) {
