@@ -169,6 +169,21 @@ test('what Send all cannot send stays, says why, and can be settled or moved @lo
   ]);
 });
 
+test('a draft case shows its template in Unsent @long', async ({ createTeam, open, server }) => {
+  const { owner } = await createTeam();
+  await owner.post('/templates', { name: 'Boiler service' });
+  const page = await open(owner, { path: '/case-editor' });
+  await field(page, 'Title').fill('Flat 4');
+  await button(page, /^Template/).click();
+  await page.getByRole('radio', { name: /Boiler service/ }).click();
+  await server.cut();
+  await expect(page.getByText(OFFLINE)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Keep as a draft').click();
+  await button(page, /^Unsent/).click();
+  await expect(page.getByRole('group', { name: 'New case' })).toContainText('Template: Boiler service');
+});
+
 test('a download that hangs does not hold up live updates', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const { id } = await caseWithTask(owner);

@@ -6,7 +6,6 @@ import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { copyText } from '../../platform/sharing';
 import { useOnline } from '../../queries/connection';
-import { useMemberName } from '../../queries/members';
 import { useOutbox } from '../../queries/outbox';
 import { kindOf } from '../../services/outbox/kinds';
 import { createNote } from '../../services/outbox/kinds/notes';
@@ -16,6 +15,7 @@ import { sizes } from '../../utils/theme';
 import CaseChooser from '../Media/CaseChooser';
 import EntryFields from './EntryFields';
 import UnsentMark from './UnsentMark';
+import { useEntryNames } from './useEntryNames';
 
 function whyRefused(entry, nameOf) {
   const { code, message, theirs } = entry.refusal;
@@ -30,7 +30,7 @@ function whyRefused(entry, nameOf) {
 function EntryCard({ entry, onOpen }) {
   const outbox = useOutbox();
   const online = useOnline();
-  const nameOf = useMemberName();
+  const nameOf = useEntryNames(entry);
   const toast = useToast();
   const [step, setStep] = useState(null);
   const kind = kindOf(entry);

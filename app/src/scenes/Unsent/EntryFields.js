@@ -1,11 +1,11 @@
 import { Stack } from '../../components/Layout';
 import Text from '../../components/Text';
-import { useMemberName } from '../../queries/members';
 import { fieldsOf } from '../../services/outbox/wording';
+import { useEntryNames } from './useEntryNames';
 
 /** What an entry holds, in words. It can be selected here even when its case no longer exists. */
 export default function EntryFields({ entry }) {
-  const fields = fieldsOf(entry, useMemberName());
+  const fields = fieldsOf(entry, useEntryNames(entry));
   if (fields.length === 0) return null;
   return (
     <Stack gap={2}>

@@ -154,10 +154,10 @@ export async function openOutbox(memberId, confirmed) {
       return submit({ ...entry, input, sent: undefined }, { strict });
     },
 
-    /** Puts another write in the place of one that cannot go where it was meant to. */
+    /** Puts another write in the place of one that cannot go where it was meant to. It keeps the time of writing. */
     async replace(entry, kind, input) {
       if (!entries.byId(entry.id)) return { status: 'discarded' };
-      const sending = send(kind, { ...input, id: uuid(), slot: undefined });
+      const sending = submit({ ...amended(kind, { ...input, id: uuid(), slot: undefined }), savedAt: entry.savedAt });
       discard(entry);
       return sending;
     },

@@ -5,7 +5,11 @@ const FIRST_STATUSES = ['open', 'todo'];
 
 const isBlank = (value) => !value || value.length === 0;
 
-export const valueInWords = (entry, name, value, nameOf) => kindOf(entry).inWords?.(name, value, entry.input) ?? describeValue(name, value, nameOf);
+/** `nameOf` names a member or a template by its id. */
+export function valueInWords(entry, name, value, nameOf) {
+  if (name === 'templateId') return nameOf(value) || 'Unknown';
+  return kindOf(entry).inWords?.(name, value, entry.input) ?? describeValue(name, value, nameOf);
+}
 
 /** What an entry holds, as `{ name, label, text }`. Of a new record, the fields that were left empty are not listed. */
 export function fieldsOf(entry, nameOf) {
@@ -13,7 +17,7 @@ export function fieldsOf(entry, nameOf) {
   const { values = {}, base, tasks } = entry.input;
   const isNews = (name) => !isBlank(values[name]) && !(name === 'status' && FIRST_STATUSES.includes(values[name]));
   return Object.keys(values)
-    .filter((name) => name in labels && name !== 'templateId' && (base || tasks || isNews(name)))
+    .filter((name) => name in labels && (base || tasks || isNews(name)))
     .map((name) => ({ name, label: labels[name], text: valueInWords(entry, name, values[name], nameOf) }));
 }
 

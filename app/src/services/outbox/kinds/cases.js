@@ -68,7 +68,7 @@ async function redate({ api, values: { dueDate }, sent }, record) {
 export const createCase = {
   ...form,
   name: 'createCase',
-  labels: { ...CASE_FIELD_LABELS, dueDate: TASK_FIELD_LABELS.dueDate },
+  labels: { ...CASE_FIELD_LABELS, templateId: 'Template', dueDate: TASK_FIELD_LABELS.dueDate },
   // One after the other, so that references follow the order in which the cases were written.
   lane: () => 'newCases',
   describe: () => 'New case',
