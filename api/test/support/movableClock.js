@@ -1,6 +1,6 @@
 // Loaded with `node --import` into a server under test, so that no route of the product has to move the clock.
 import { isMainThread } from 'node:worker_threads';
-import { shiftClock } from './shiftClock.js';
+import { shiftClock } from '../../src/demo/shiftClock.js';
 
 // The server's own threads and child processes may inherit the flag, and their channels are not ours.
 if (isMainThread && process.env.MOVABLE_CLOCK) {

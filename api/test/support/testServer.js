@@ -7,7 +7,7 @@ import { loadConfig } from '../../src/config.js';
 import { startServer } from '../../src/startup/server.js';
 import { createMailbox } from './mailbox.js';
 import { runSql } from './postgresServer.js';
-import { shiftClock } from './shiftClock.js';
+import { shiftClock } from '../../src/demo/shiftClock.js';
 
 /** The settings of an empty installation: in memory, or on the PostgreSQL server that TEST_DATABASE_URL names. */
 async function emptyInstallation() {
