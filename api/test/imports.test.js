@@ -99,6 +99,12 @@ test('a file that is run again with another date order adds nothing', async () =
   assert.equal(await added(['02/01/20', '2020-03-04'], 'dmy'), 2);
 });
 
+test('a row is known again with its accents decomposed, and its date as a count of days', async () => {
+  const { owner } = await newTeam();
+  await importFile(owner, 'Title,Created\nTür,2020-03-25');
+  assert.equal((await importFile(owner, 'Title,Created\nTür,43915'.normalize('NFD'))).repeatedCount, 1);
+});
+
 test('equal rows on two sheets are two cases', async () => {
   const { owner } = await newTeam();
   const rows = [['Title'], ['Oil']];

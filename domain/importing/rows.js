@@ -104,8 +104,8 @@ export function createRowReader({ columns, mapping, extraColumns, dateOrder, def
 
 function settledSpelling(cell, dateOrder) {
   if (/^-?\d+[.,]\d+$/.test(cell)) return String(Number(cell.replace(',', '.')));
-  const found = /^\w+\W+\w+\W+\d/.test(cell) && readDate(cell, dateOrder);
-  return found ? `${found.date} ${found.time?.slice(0, 5) ?? ''}` : cell.replace(/\s+/g, ' ');
+  const found = /^\w+\W+\w+\W+\d|^\d{5}$/.test(cell) && readDate(cell, dateOrder);
+  return found ? `${found.date} ${found.time?.slice(0, 5) ?? ''}` : cell.normalize().replace(/\s+/g, ' ');
 }
 
 function createNumberer(spell) {
