@@ -1,5 +1,6 @@
 // The case list's SQL. A filter is `{ statuses, memberId }` and any of the keys of FILTERS; a page is `{ sort, after?, limit }`. Cases
-// are found as row versions, which `recordCache.js` turns into records.
+// are found as row versions, which `recordCache.js` turns into records. The list's indexes hold every column that is named here, so
+// only the cases on the page are read from the table: a filter on another column must add it to them.
 import { NO_DUE_DATE } from '@teamcase/domain/cases';
 import { ROW_VERSION } from '../db/recordCache.js';
 import { query, queryColumn } from '../db/scope.js';
@@ -17,12 +18,18 @@ const INDEXED_FILTERS = {
   until: (moment, filter) => sql`${dateOf(filter)} < ${moment}`,
 };
 
+/** The ids of the cases in which a member has an open task. Those of an archived case are not pending. */
+const casesWithTaskOf = ({ memberId, statuses }) => sql`
+  SELECT "caseId" FROM tasks WHERE ${ownRows()} AND "assigneeMemberId" = ${memberId} AND pending
+  UNION ALL SELECT id FROM cases WHERE ${statuses.includes('archived')} AND ${ownRows()} AND status = 'archived' AND "openTaskCount" > 0
+                                   AND ${memberId} = ANY("openAssigneeMemberIds")`;
+
 /** What narrows the list besides its statuses. Each entry takes its value and the whole filter, and combines with search and counts. */
 const FILTERS = {
   ...INDEXED_FILTERS,
-  mine: (_, { memberId }) => sql`("ownerMemberId" = ${memberId} OR ${memberId} = ANY("openAssigneeMemberIds"))`,
   // A bit for each reference. The search was made on the same snapshot, but an empty index has no bit for every case.
   matchBits: (bits) => sql`CASE WHEN "refNumber" < ${bits.length * 8} THEN get_bit(${bits}::bytea, "refNumber") = 1 END`,
+  mine: (_, filter) => sql`("ownerMemberId" = ${filter.memberId} OR "openTaskCount" > 0 AND id IN (${casesWithTaskOf(filter)}))`,
 };
 
 const conditionsOf = (filter) => Object.entries(FILTERS).flatMap(([name, conditionOf]) => (filter[name] ? conditionOf(filter[name], filter) : []));
@@ -51,7 +58,7 @@ function orderOf({ sort = 'created', after }) {
 function stretch(filter, page, reach) {
   const { keys, orderBy, onPage } = orderOf(page);
   const range = (status) => sql`
-    (SELECT id, xmin, status, ${keys}, ${all(...conditionsOf(filter))} AS passes FROM cases
+    (SELECT id, status, ${keys}, ${all(...conditionsOf(filter))} AS passes FROM cases
      WHERE ${all(ownRows(), sql`status = ${status}`, onPage)} ${orderBy} LIMIT ${reach})`;
   return sql`(SELECT * FROM (${join(filter.statuses.map(range), ' UNION ALL ')}) ranges ${orderBy} LIMIT ${reach})`;
 }
@@ -61,20 +68,22 @@ function candidates(filter, page, { ids, refNumbers }) {
   const { keys, onPage } = orderOf(page);
   const passes = all(sql`status = ANY(${filter.statuses})`, onPage, ...conditionsOf(filter));
   const chosen = ids ? sql`id = ANY(${`{${ids}}`})` : sql`"refNumber" = ANY(${`{${refNumbers}}`})`;
-  return sql`(SELECT id, xmin, status, ${keys}, ${passes} AS passes FROM cases WHERE ${ownRows()} AND ${chosen} OFFSET 0)`;
+  return sql`(SELECT id, status, ${keys}, ${passes} AS passes FROM cases WHERE ${ownRows()} AND ${chosen} OFFSET 0)`;
 }
 
 /** At most `most` cases of each status that pass the filter, in no order, by whichever indexes the planner finds best. */
 function passing(filter, page, most = null) {
   const { keys, onPage } = orderOf(page);
   const ofStatus = (status) => sql`
-    (SELECT id, xmin, status, ${keys}, ${all(onPage)} AS passes FROM cases
+    (SELECT id, status, ${keys}, ${all(onPage)} AS passes FROM cases
      WHERE ${all(ownRows(), sql`status = ${status}`, ...conditionsOf(filter))} ${most ? sql`LIMIT ${most}` : sql`OFFSET 0`})`;
   return sql`(${join(filter.statuses.map(ofStatus), ' UNION ALL ')})`;
 }
 
 const pageOf = (cases, page) =>
-  queryColumn(sql`SELECT ${raw(ROW_VERSION)} FROM ${cases} c WHERE passes ${orderOf(page).orderBy} LIMIT ${page.limit}`);
+  queryColumn(sql`
+    SELECT (SELECT ${raw(ROW_VERSION)} FROM cases WHERE ${ownRows()} AND id = page.id)
+    FROM (SELECT id FROM ${cases} c WHERE passes ${orderOf(page).orderBy} LIMIT ${page.limit}) page`);
 
 /** Walks the sort order until the page is full, or until it has passed `reach` cases. */
 export const walkCases = (filter, page, reach = null) => pageOf(stretch(filter, page, reach), page);
@@ -97,10 +106,8 @@ export const countCases = (filter, most, among) =>
     GROUP BY status`);
 
 /** At most `most` ids of cases that a member owns or has an open task in. A case can come more than once. */
-export const casesOfMember = ({ memberId, statuses }, most) =>
+export const casesOfMember = (filter, most) =>
   queryColumn(sql`
-    SELECT "caseId" FROM tasks WHERE ${ownRows()} AND "assigneeMemberId" = ${memberId} AND pending
-    UNION ALL SELECT id FROM cases WHERE ${ownRows()} AND "ownerMemberId" = ${memberId} AND status = ANY(${statuses})
-    UNION ALL SELECT id FROM cases WHERE ${statuses.includes('archived')} AND ${ownRows()} AND status = 'archived' AND "openTaskCount" > 0
-                                     AND ${memberId} = ANY("openAssigneeMemberIds")
+    ${casesWithTaskOf(filter)}
+    UNION ALL SELECT id FROM cases WHERE ${ownRows()} AND "ownerMemberId" = ${filter.memberId} AND status = ANY(${filter.statuses})
     LIMIT ${most}`);
