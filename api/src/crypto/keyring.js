@@ -1,8 +1,9 @@
-import { createCipheriv, createDecipheriv, createHmac, createSecretKey, hash, hkdfSync, randomBytes, randomFillSync } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHmac, createSecretKey, hash, hkdfSync, randomBytes } from 'node:crypto';
 
 // A sealed value is: format version (1 byte), nonce (12), AES-256-GCM ciphertext, tag (16).
 const FORMAT_VERSION = 1;
-const HEADER_BYTES = 13;
+const NONCE_BYTES = 12;
+const HEADER_BYTES = 1 + NONCE_BYTES;
 const TAG_BYTES = 16;
 const GCM = { authTagLength: TAG_BYTES };
 
@@ -10,6 +11,16 @@ export const newSecret = () => randomBytes(32);
 
 /** 32 random bytes that are safe in an address. */
 export const newToken = () => newSecret().toString('base64url');
+
+// Asking for random bytes costs the same for one nonce as for hundreds.
+let unusedRandom = Buffer.alloc(0);
+
+function newNonce() {
+  if (unusedRandom.length === 0) unusedRandom = randomBytes(256 * NONCE_BYTES);
+  const nonce = unusedRandom.subarray(0, NONCE_BYTES);
+  unusedRandom = unusedRandom.subarray(NONCE_BYTES);
+  return nonce;
+}
 
 /** Everything that one secret can do. Each purpose gets a key of its own. */
 export function createKeyring(secret) {
@@ -19,16 +30,16 @@ export function createKeyring(secret) {
     return derived.get(purpose);
   }
   const termPrefix = keyFor('search').export().toString('hex');
+  const addressPrefix = keyFor('signed address').export().toString('base64');
 
   return {
     keyFor,
 
     /** `place` names where the value belongs. It opens nowhere else. */
     seal(plaintext, place) {
-      const header = randomFillSync(Buffer.allocUnsafe(HEADER_BYTES));
-      header[0] = FORMAT_VERSION;
-      const cipher = createCipheriv('aes-256-gcm', keyFor('sealing'), header.subarray(1), GCM).setAAD(Buffer.from(place));
-      return Buffer.concat([header, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
+      const nonce = newNonce();
+      const cipher = createCipheriv('aes-256-gcm', keyFor('sealing'), nonce, GCM).setAAD(Buffer.from(place));
+      return Buffer.concat([Uint8Array.of(FORMAT_VERSION), nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
     },
 
     open(sealed, place) {
@@ -42,6 +53,9 @@ export function createKeyring(secret) {
 
     /** A keyed hash, for looking up what must not be stored. */
     hash: (purpose, text) => createHmac('sha256', keyFor(purpose)).update(text).digest('base64url'),
+
+    /** A list signs an address for each picture, and this takes half the time of HMAC. SHA-512/256 allows no length extension. */
+    signAddress: (address) => hash('sha512-256', addressPrefix + address, 'base64url'),
 
     /**
      * The beginning of a word as a 52-bit number, for the search index. A block of cases has thousands of them, and one

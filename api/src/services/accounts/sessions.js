@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { accountErrors } from '@teamcase/domain/accounts';
 import { errors } from '@teamcase/domain/errors';
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';
 import { newToken } from '../../crypto/keyring.js';
 import { hashToken, masterKeyring } from '../../crypto/masterKey.js';
@@ -22,9 +23,20 @@ function issueTokens(session, generation) {
   return { accessToken: jwt.sign({ sub: session.userId, sid: session.id }, signingKey(), { expiresIn: ACCESS_TOKEN_SECONDS }), refreshToken };
 }
 
+// A device sends one token for 15 minutes, so its signature is checked once. Its times and its session are checked at every request.
+const genuineTokens = new LRUCache({ max: 5000 });
+
+function claimsOf(accessToken) {
+  const key = signingKey();
+  if (genuineTokens.get(accessToken)?.key !== key)
+    genuineTokens.set(accessToken, { key, claims: jwt.verify(accessToken, key, { algorithms: ['HS256'] }) });
+  return genuineTokens.get(accessToken).claims;
+}
+
 export function readAccessToken(accessToken) {
   try {
-    const { sub, sid, iat, exp } = jwt.verify(accessToken, signingKey(), { algorithms: ['HS256'] });
+    const { sub, sid, iat, exp } = claimsOf(accessToken);
+    if (exp * 1000 <= Date.now()) throw new Error('Expired');
     if (iat * 1000 > Date.now() + CLOCK_SKEW_MS) throw new Error('Issued by a clock that ran ahead');
     return { userId: sub, sessionId: sid, expiresAt: exp * 1000 };
   } catch {

@@ -7,8 +7,6 @@ import { currentScope, now } from '../../db/scope.js';
 const LIFETIME_MS = 5 * 60_000;
 const SIGNED = /^(.+[?&]grant=([\w-]+)\.([\w-]+)\.(\d+))&signature=([\w-]{43})$/;
 
-const sign = (text) => masterKeyring.hash('signed address', text);
-
 /** For the rest of this scope, addresses are null. They differ at each signing, which would make every record look changed. */
 export const leaveAddressesOut = () => (currentScope().withoutAddresses = true);
 
@@ -21,13 +19,13 @@ export function signAddress(pathAndQuery) {
   if (withoutAddresses || !member) return { url: null, expiresAt: null };
   const expires = now().getTime() + LIFETIME_MS;
   const granted = `${pathAndQuery}${pathAndQuery.includes('?') ? '&' : '?'}grant=${sessionId}.${member.id}.${expires}`;
-  return { url: `${config.publicUrl}${granted}&signature=${sign(granted)}`, expiresAt: new Date(expires) };
+  return { url: `${config.publicUrl}${granted}&signature=${masterKeyring.signAddress(granted)}`, expiresAt: new Date(expires) };
 }
 
 /** Who a signed path and query stands for. */
 export function readSignedAddress(pathAndQuery) {
   const [, granted, sessionId, memberId, expires, signature] = SIGNED.exec(pathAndQuery) ?? [];
-  const valid = granted && timingSafeEqual(Buffer.from(signature), Buffer.from(sign(granted))) && Date.now() < Number(expires);
+  const valid = granted && timingSafeEqual(Buffer.from(signature), Buffer.from(masterKeyring.signAddress(granted))) && Date.now() < Number(expires);
   if (!valid) throw accountErrors.addressExpired();
   return { sessionId, memberId };
 }
