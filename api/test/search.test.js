@@ -7,8 +7,9 @@ import { ANYWHERE, IN_NAMES } from '../../domain/test/searchExamples.js';
 import { inOrganisation, query } from '../src/db/scope.js';
 import { sql } from '../src/db/sql.js';
 import reindexCommands from '../src/commands/reindex.js';
+import { readBacklog, updateSearchOfCases } from '../src/models/searchBacklog.js';
 import { readBlock } from '../src/models/searchIndex.js';
-import { indexBacklog } from '../src/services/search/indexing.js';
+import { indexBacklog, indexNextCases } from '../src/services/search/indexing.js';
 import { photo } from './media/samples.js';
 import { answer, caseWithChecklist } from './support/checklists.js';
 import { createTeam } from './support/people.js';
@@ -115,6 +116,18 @@ test('what is in the trash is neither found, counted nor indexed, and is found a
     await owner.post(`/trash/${(await owner.get('/trash'))[0].id}/restore`);
     await isFound(q, source);
   }
+});
+
+test('cases that keep changing do not keep others out of the index', async () => {
+  const { owner } = await createTeam(server);
+  const busy = Array.from({ length: 100 }, (_, index) => index + 2);
+  await inOrganisationOf(owner, async () => {
+    updateSearchOfCases([1, ...busy]);
+    const reached = await indexNextCases();
+    updateSearchOfCases(busy);
+    await indexNextCases(reached);
+    assert.deepEqual(new Set((await readBacklog()).map(({ refNumber }) => refNumber)), new Set(busy));
+  });
 });
 
 test('a wrong tally does not change what a search finds', async () => {

@@ -46,14 +46,18 @@ export const inAccounts = (work) => enter(withoutOrganisation(requestRole), work
 export const asSystem = (work) => enter(withoutOrganisation('none'), work);
 
 /** Sees one organisation, for work that no signed-in member asked for: jobs, shared pages, joining. */
-export const inOrganisation = (orgId, work) =>
-  enter(async (transaction) => {
-    const scope = { transaction, role: requestRole, orgId };
-    applyScope(scope);
-    const { rows } = await transaction.query(sql`SELECT "wrappedKey" FROM organisations WHERE id = ${orgId}`);
-    if (rows.length === 0) throw errors.notFound();
-    return { ...scope, keyring: organisationKeyring(orgId, rows[0].wrappedKey) };
-  }, work);
+export const inOrganisation = (orgId, work, options) =>
+  enter(
+    async (transaction) => {
+      const scope = { transaction, role: requestRole, orgId };
+      applyScope(scope);
+      const { rows } = await transaction.query(sql`SELECT "wrappedKey" FROM organisations WHERE id = ${orgId}`);
+      if (rows.length === 0) throw errors.notFound();
+      return { ...scope, keyring: organisationKeyring(orgId, rows[0].wrappedKey) };
+    },
+    work,
+    options
+  );
 
 /** Lets `read` open the sealed values of rows that were fetched from several organisations at once. It cannot reach the database. */
 export const withOrganisationKey = (orgId, wrappedKey, read) => storage.run({ orgId, keyring: organisationKeyring(orgId, wrappedKey) }, read);

@@ -35,11 +35,11 @@ export const readBacklog = () =>
     SELECT ${ENTRY} FROM search_backlog WHERE ${ownRows()} AND changed = true
     UNION (SELECT ${ENTRY} FROM search_backlog WHERE ${ownRows()} AND changed = false ORDER BY "refNumber" DESC LIMIT 1)`);
 
-/** The references of the next `most` entries: changes first, then the newest cases. */
-export async function nextInBacklog(most) {
-  const rows = await query(sql`SELECT "refNumber" FROM search_backlog WHERE ${ownRows()} ORDER BY changed DESC, "refNumber" DESC LIMIT ${most}`);
-  return rows.map(({ refNumber }) => refNumber);
-}
+/** The next `most` different `{ changed, refNumber }` that follow `after`: changes first, then the newest cases. */
+export const nextInBacklog = (most, after = { changed: true, refNumber: 2 ** 31 - 1 }) =>
+  query(sql`
+    SELECT DISTINCT changed, "refNumber" FROM search_backlog WHERE ${ownRows()} AND (changed, "refNumber") < (${after.changed}, ${after.refNumber})
+    ORDER BY changed DESC, "refNumber" DESC LIMIT ${most}`);
 
 /** Removes and returns every entry of these cases. */
 export const takeFromBacklog = (refNumbers) =>

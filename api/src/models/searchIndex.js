@@ -1,6 +1,7 @@
 // The stored search index. A shard comes and goes as text, whose format is in `services/search/postings.js`.
 import { currentScope, query, write } from '../db/scope.js';
 import { currentOrg, ownRows, sql } from '../db/sql.js';
+import { createVersionCache, keyPrefix } from '../db/versionCache.js';
 
 const placeOf = ({ block, shard }) => `search_shards ${block} ${shard}`;
 
@@ -16,11 +17,10 @@ export async function readBlock(block) {
 
 /** Stores those shards that differ from `before`. A block never has fewer than it had. */
 export function writeBlock(block, before, shards) {
-  if (shards.length !== before.length) {
-    write(sql`
-      INSERT INTO search_blocks VALUES (${currentOrg()}, ${block}, ${shards.length})
-      ON CONFLICT ("orgId", block) DO UPDATE SET "shardCount" = excluded."shardCount"`);
-  }
+  // Written even if the count stays, since the version of this row stands for all its shards.
+  write(sql`
+    INSERT INTO search_blocks VALUES (${currentOrg()}, ${block}, ${shards.length})
+    ON CONFLICT ("orgId", block) DO UPDATE SET "shardCount" = excluded."shardCount"`);
   const changed = [...shards.keys()].filter((shard) => shards[shard] !== before[shard]);
   const sealed = changed.map((shard) => seal(shards[shard], { block, shard }));
   write(sql`
@@ -30,14 +30,30 @@ export function writeBlock(block, before, shards) {
 
 export const removeBlock = (block) => write(sql`DELETE FROM search_blocks WHERE ${ownRows()} AND block = ${block}`);
 
-export const listBlocks = async () => (await query(sql`SELECT block FROM search_blocks WHERE ${ownRows()}`)).map(({ block }) => block);
+export const listBlocks = () => query(sql`SELECT block, "shardCount", xmin AS version FROM search_blocks WHERE ${ownRows()}`);
 
-/** `{ block, text }` of the one shard in each of these blocks that a hash leads to. OFFSET 0 keeps it to a look-up by key for each. */
+// From a word's third letter on, every key that is typed leads to the same shards, once for the list and once for its counts.
+const opened = createVersionCache(32);
+
+/** `{ block, text }` of the one shard that a hash leads to, in each of these rows of `listBlocks`. */
 export async function readShards(blocks, hash) {
+  const prefix = keyPrefix();
+  const shards = blocks.map(({ block, shardCount, version }) => {
+    const shard = hash % shardCount;
+    const key = `${prefix}${block} ${shard} ${version}`;
+    return { block, shard, key, text: opened.get(key) };
+  });
+  const missing = new Map(shards.filter(({ text }) => text === undefined).map((place) => [place.block, place]));
+  if (missing.size === 0) return shards;
+
+  // OFFSET 0 keeps it to a look-up by key for each.
   const rows = await query(sql`
-    SELECT found.* FROM search_blocks b, LATERAL (
-      SELECT block, shard, sealed FROM search_shards
-      WHERE ${ownRows()} AND block = b.block AND shard = (${hash}::bigint % b."shardCount")::int OFFSET 0) found
-    WHERE b.${ownRows()} AND b.block = ANY(${blocks})`);
-  return rows.map((row) => ({ block: row.block, text: open(row) }));
+    SELECT asked.block, sealed FROM unnest(${[...missing.keys()]}::int[], ${[...missing.values()].map(({ shard }) => shard)}::int[]) AS asked (block, shard),
+      LATERAL (SELECT sealed FROM search_shards WHERE ${ownRows()} AND block = asked.block AND shard = asked.shard OFFSET 0) found`);
+  for (const { block, sealed } of rows) {
+    const place = missing.get(block);
+    place.text = open({ block, shard: place.shard, sealed });
+    opened.set(place.key, place.text, { size: 300 + sealed.length });
+  }
+  return shards;
 }

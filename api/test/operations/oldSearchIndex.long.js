@@ -20,9 +20,9 @@ test('the cases of 1.0.0 stay findable until they are indexed anew, and are then
   assert.equal((await teamcase(['restore', path.join(fixture, 'backup')], settings)).status, 0);
   // No jobs run, so the test decides when cases are indexed.
   t.after(await openInstallation(loadConfig(settings)));
-  const inTeam = (work) => inOrganisation(everything.cases[0].orgId, work);
-  const search = (...searches) =>
-    inTeam(() => Promise.all(searches.map(async (q) => [...(await findMatches(q))].flatMap((bits, at) => (bits ? `${at} ${sourcesIn(bits)}` : [])))));
+  const inTeam = (work, options) => inOrganisation(everything.cases[0].orgId, work, options);
+  const matchesOf = async (q) => [...(await findMatches(q))].flatMap((bits, at) => (bits ? `${at} ${sourcesIn(bits)}` : []));
+  const search = (...searches) => inTeam(() => Promise.all(searches.map(matchesOf)), { readOnly: true });
 
   const OLD_WAYS = ['valv', 'leak recep', '漏水', 'ПРОТО'];
   const found = [['1 task', '2 case'], ['1 case,note'], ['2 case'], ['2 media']];

@@ -9,7 +9,6 @@ import { readUpdates } from './sources.js';
 
 /** Few enough that other requests hardly wait for the embedded database. */
 const CASES_PER_STEP = 100;
-const ENTRIES_CONSIDERED = 2000;
 
 const takeIndexTurn = () => takeTurn(`search ${currentScope().orgId}`);
 
@@ -21,17 +20,30 @@ async function indexCases(block, refNumbers) {
   removeOldEntries(refNumbers);
 }
 
-/** Resolves to whether more is waiting. */
-export async function indexNextCases() {
+/** Takes the cases that follow the entry `after`. If more are waiting, it resolves to the last entry that it took. */
+export async function indexNextCases(after) {
   takeIndexTurn();
-  const waiting = [...new Set(await nextInBacklog(ENTRIES_CONSIDERED))];
-  if (waiting.length === 0) return false;
-  const block = blockOf(waiting[0]);
-  await indexCases(block, waiting.filter((refNumber) => blockOf(refNumber) === block).slice(0, CASES_PER_STEP));
-  return waiting.length > CASES_PER_STEP || waiting.some((refNumber) => blockOf(refNumber) !== block);
+  const waiting = await nextInBacklog(CASES_PER_STEP + 1, after);
+  if (waiting.length === 0) return undefined;
+  const block = blockOf(waiting[0].refNumber);
+  const end = waiting.findIndex(({ refNumber }, index) => index === CASES_PER_STEP || blockOf(refNumber) !== block);
+  const taken = end < 0 ? waiting : waiting.slice(0, end);
+  await indexCases(
+    block,
+    taken.map(({ refNumber }) => refNumber)
+  );
+  return end < 0 ? undefined : taken.at(-1);
 }
 
-export const indexBacklog = (options) => inTurns('indexing for search', organisationsWithBacklog, indexNextCases, options);
+/** Passes through each backlog once. What is written behind it waits for the next pass, or a few busy cases could hold up all others. */
+export function indexBacklog(options) {
+  const reached = new Map();
+  async function step() {
+    const { orgId } = currentScope();
+    return reached.set(orgId, await indexNextCases(reached.get(orgId))).get(orgId);
+  }
+  return inTurns('indexing for search', organisationsWithBacklog, step, options);
+}
 
 /** Makes one block anew from its cases, without reading what it held. */
 export async function rebuildBlock(block) {

@@ -15,7 +15,7 @@ async function openIndex(typed, sources) {
   const changes = entries.filter(({ changed }) => changed);
   const updates = await readUpdates(changes, sources);
   const readOldIndex = changes.length < entries.length ? oldIndexFor(typed) : () => [];
-  const lastBlock = entries.reduce((last, { refNumber }) => Math.max(last, blockOf(refNumber)), Math.max(0, ...stored));
+  const lastBlock = entries.reduce((last, { refNumber }) => Math.max(last, blockOf(refNumber)), Math.max(0, ...stored.map(({ block }) => block)));
 
   /** Maps each term to the sources that hold it, by reference. It is complete only for `blocks`. */
   async function holdersOf(terms, blocks) {
@@ -50,7 +50,7 @@ export async function findMatches(typed, sources = SOURCES) {
   let [blocks, matches] = [stored, undefined];
   // Long words are the rarest, and each leaves fewer blocks to read for the next.
   for (const part of searchParts(typed).sort(longestFirst)) {
-    if (matches) blocks = blocks.filter((block) => hasMatchIn(matches, block));
+    if (matches) blocks = blocks.filter(({ block }) => hasMatchIn(matches, block));
     const holders = await holdersOf([...new Set(part.flat())], blocks);
     const found = holdersOfPart(part, (term) => holders.get(term));
     matches = matches ? holdersOfBoth(matches, found) : found;

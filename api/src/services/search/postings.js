@@ -18,6 +18,7 @@ const IDENTIFIER_KEY = /^(?=.{0,6}\d).{7}/;
 const SHARD_LENGTH = 1200;
 
 const LINE = new RegExp(`\n([^\n${POSTINGS}]+)([${POSTINGS}]+)`, 'g');
+const LINE_WITHOUT_POSTINGS = new RegExp(`\n[^\n${POSTINGS}]+(?=\n|$)`, 'g');
 
 export const blockOf = (refNumber) => Math.floor(refNumber / CASES_PER_BLOCK);
 
@@ -52,23 +53,44 @@ function withShortBeginnings(words) {
   return all;
 }
 
-/** A Map from each word to its postings. A word that has lost all of them is left out, and one that has two lines gets one. */
-function readLines(text) {
-  const lines = new Map();
-  for (const [, word, postings] of text.matchAll(LINE))
-    lines.set(word, lines.has(word) ? [...new Set(lines.get(word) + postings)].join('') : postings);
-  return lines;
+const linesIn = (text) => Array.from(text.matchAll(LINE), ([, word, postings]) => [word, postings]);
+
+const isPosting = (letter) => letter >= POSTINGS[0] && letter <= POSTINGS[2];
+
+/** The shard, with those of the word's postings that it lacked. */
+function withLine(text, [word, postings]) {
+  const head = `\n${word}`;
+  let start = text.indexOf(head);
+  while (start >= 0 && !isPosting(text[start + head.length])) start = text.indexOf(head, start + 1);
+  if (start < 0) return text + head + postings;
+  const next = text.indexOf('\n', start + 1);
+  const end = next < 0 ? text.length : next;
+  const line = text.slice(start, end);
+  return text.slice(0, end) + [...postings].filter((posting) => !line.includes(posting)).join('') + text.slice(end);
 }
 
-function toShards(lines, count, hashOf) {
-  const shards = Array(count).fill('');
+/** Sorts `[word, postings]` lines into a list for each of `count` shards. */
+function linesByShard(lines, count, hashOf) {
+  const shards = Array.from({ length: count }, () => []);
   const shardByKey = new Map();
-  for (const [word, postings] of lines) {
-    const key = keyOf(word);
-    if (!shardByKey.has(key)) shardByKey.set(key, count > 1 ? hashOf(key) % count : 0);
-    shards[shardByKey.get(key)] += `\n${word}${postings}`;
+  for (const line of lines) {
+    const key = keyOf(line[0]);
+    if (!shardByKey.has(key)) shardByKey.set(key, hashOf(key) % count);
+    shards[shardByKey.get(key)].push(line);
   }
   return shards;
+}
+
+const textOf = (lines) => lines.map(([word, postings]) => `\n${word}${postings}`).join('');
+
+/** Each insertion searches the whole shard, so past this many it is quicker to take the shard apart. */
+const MOST_INSERTIONS = 50;
+
+function withLines(text, lines) {
+  if (lines.length <= MOST_INSERTIONS) return lines.reduce(withLine, text);
+  const merged = new Map(linesIn(text));
+  for (const [word, postings] of lines) merged.set(word, merged.has(word) ? [...new Set(merged.get(word) + postings)].join('') : postings);
+  return textOf([...merged]);
 }
 
 /** A block's shards after `updates`, each `{ refNumber, source, words, replaces }`. `hashOf` turns a key into a number. */
@@ -81,11 +103,11 @@ export function updatedShards(shards, updates, hashOf) {
   const replaced = updates.filter(({ replaces }) => replaces).map(postingOf);
   const outdated = new RegExp(`[${replaced.join('')}]`, 'g');
 
-  const merged = toShards(added, shards.length || 1, hashOf).map((addition, index) => {
-    const text = (shards[index] ?? '').replace(outdated, '') + addition;
-    return text === shards[index] ? text : toShards(readLines(text), 1)[0];
+  const merged = linesByShard(added, shards.length || 1, hashOf).map((lines, index) => {
+    const kept = (shards[index] ?? '').replace(outdated, '');
+    return withLines(kept === shards[index] ? kept : kept.replace(LINE_WITHOUT_POSTINGS, ''), lines);
   });
   const length = merged.reduce((sum, text) => sum + text.length, 0);
   const count = 2 ** Math.ceil(Math.log2(length / SHARD_LENGTH));
-  return count > merged.length ? toShards(readLines(merged.join('')), count, hashOf) : merged;
+  return count > merged.length ? linesByShard(linesIn(merged.join('')), count, hashOf).map(textOf) : merged;
 }
