@@ -10,7 +10,12 @@ import { currentOrg, empty, join, raw, sql } from './sql.js';
 
 const quote = (name) => `"${name}"`;
 
-const withoutUndefined = (values) => Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
+/** A copy of the record, with those of `values` that are not undefined. */
+function withValues(record, values) {
+  const changed = { ...record };
+  for (const field of Object.keys(values)) if (values[field] !== undefined) changed[field] = values[field];
+  return changed;
+}
 
 /**
  * A table whose rows come and go as plain records. Every method is limited to the scope's organisation, through `orgColumn` (null for
@@ -64,7 +69,7 @@ export function defineTable(name, { fields = {}, columns, sealed: alsoSealed = [
     return clear[column] === DataTypes.JSONB ? JSON.stringify(record[column]) : record[column];
   }
 
-  const newRecord = (values) => ({ ...blank, ...withoutUndefined(requireKnown(values)), ...(orgColumn === 'orgId' && { orgId: currentOrg() }) });
+  const newRecord = (values) => Object.assign(withValues(blank, requireKnown(values)), orgColumn === 'orgId' && { orgId: currentOrg() });
 
   const rowsWhere = (condition) => query(sql`SELECT ${columnList} FROM ${tableName} WHERE ${ownRows()} AND ${condition}`);
 
@@ -125,7 +130,7 @@ export function defineTable(name, { fields = {}, columns, sealed: alsoSealed = [
      * one of them needs a `before` that was read under a lock.
      */
     update(before, values) {
-      const after = { ...before, ...withoutUndefined(requireKnown(values)) };
+      const after = withValues(before, requireKnown(values));
       const differs = (field) => !isDeepStrictEqual(before[field], after[field]);
       if (differs('id') || differs('orgId')) throw new Error(`A record of ${name} cannot change its id or organisation`);
       const changed = names.filter((column) => (column === 'sealed' ? sealed.some(differs) : differs(column)));

@@ -7,6 +7,7 @@ import { initialValues } from '@teamcase/domain/recordFields';
 import { completionTime, isOpenTask, MAX_TASKS_PER_CASE, TASK_FIELDS, taskErrors } from '@teamcase/domain/tasks';
 import { now } from '../../db/scope.js';
 import { lockParentCases, touchCase } from '../../models/case.js';
+import { isAnythingSignedAround } from '../../models/signature.js';
 import { renumberTasks, Task, taskExtent, taskPositions } from '../../models/task.js';
 import { recordActivity, recordChanges } from '../cases/activity.js';
 import { linkableItemId } from '../checklists/answers.js';
@@ -39,8 +40,8 @@ function appendTasks(member, caseRecord, { count, lastPosition }, fieldsOfEach) 
   touchCase(caseRecord.id, { tasksChanged: true });
   return fieldsOfEach.map(({ id = randomUUID(), ...fields }, index) => {
     const placed = { id, caseId: caseRecord.id, position: lastPosition + index + 1, createdBy: member.id, createdAt: now() };
-    const values = { ...NEW_TASK, ...fields, ...placed };
-    const task = Task.insert({ ...values, ...derivedFields(values, caseRecord) });
+    const values = Object.assign({}, NEW_TASK, fields, placed);
+    const task = Task.insert(Object.assign(values, derivedFields(values, caseRecord)));
     recordActivity(member, task.caseId, 'task_created', aboutTask(task));
     recordTaskChanges(member, task, diff(NEW_TASK, { assigneeMemberId: task.assigneeMemberId }));
     announceTask(task);
@@ -70,9 +71,10 @@ export async function createTask(member, caseId, fields) {
 }
 
 /** Stores an edit to a task of a locked case, with all that follows from it. The caller has checked permission and version. */
-export async function changeTask(member, caseRecord, before, values) {
+export async function changeTask(member, caseRecord, before, values, { mayBeSigned = true } = {}) {
   const changes = diff(before, values);
-  if (changes.title || changes.status) await requireUnsignedTask(before);
+  const concernsSignatures = mayBeSigned && (changes.title || changes.status);
+  if (concernsSignatures) await requireUnsignedTask(before);
   if (changes.assigneeMemberId) await requireActiveMember('assigneeMemberId', values.assigneeMemberId);
   const wanted = { ...before, ...values };
   // A finished task keeps the name of someone who has left. Once reopened, it must not wait on them.
@@ -85,16 +87,16 @@ export async function changeTask(member, caseRecord, before, values) {
   recordTaskChanges(member, after, changes);
   announceTask(after);
   notifyOfTask(member, after, before);
-  if (changes.title || changes.status) await settleTask(after);
+  if (concernsSignatures) await settleTask(after);
   return after;
 }
 
 export async function updateTask(member, taskId, { version, ...values }) {
-  const [caseRecord, task] = await lockCaseOf(Task, taskId);
+  const [[caseRecord, task], mayBeSigned] = await Promise.all([lockCaseOf(Task, taskId), isAnythingSignedAround(taskId)]);
   authorise(member, 'editTask', caseRecord, task);
   requireVersion(task, version);
   authoriseMark(member, caseRecord, task, values);
-  return changeTask(member, caseRecord, task, values);
+  return changeTask(member, caseRecord, task, values, { mayBeSigned });
 }
 
 /** Each task is changed or refused by itself. A refusal comes before any write, so it leaves nothing behind. */
