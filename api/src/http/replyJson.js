@@ -1,32 +1,34 @@
-// Writes replies as JSON, exactly as JSON.stringify would. The text of a shared record is made once, however many lists hold it: see
-// "Speed tricks" in docs/performance.md.
+// Writes replies as JSON. The bytes of a shared record are made once, however many lists hold it: see "Speed tricks" in
+// docs/performance.md.
 import { deepFreeze } from '../support/deepFreeze.js';
 
 // Not enumerable, so a changed copy does not inherit it.
 const KEPT = Symbol('kept JSON');
 
-const keeping = (record, text) => Object.defineProperty(record, KEPT, { value: { text, lastExtras: undefined, lastShown: undefined } });
+// A small Buffer would keep alive the whole pool that it is cut from.
+const encoder = new TextEncoder();
 
 /** Makes a record safe for many requests to share. */
-export const shareRecord = (record) => deepFreeze(keeping(record));
+export const shareRecord = (record) => deepFreeze(Object.defineProperty(record, KEPT, { value: { bytes: undefined } }));
 
-const itemText = (item) => (item?.[KEPT] ? (item[KEPT].text ??= JSON.stringify(item)) : (JSON.stringify(item) ?? 'null'));
+/** The records of a page, as its reply shows them. */
+export const recordsOfPage = ({ data, extrasOf }) => (extrasOf ? data.map((record) => ({ ...record, ...extrasOf(record) })) : data);
 
-const joinObjects = (first, second) => (second === '{}' ? first : `${first.slice(0, -1)},${second.slice(1)}`);
+const isSharedList = (data) => Array.isArray(data) && data.length > 0 && data.every((item) => item?.[KEPT]);
 
-/** `{ ...record, ...extras }`. For a shared record that is shared too, and the extras are frozen with it. */
-export function withExtras(record, extras) {
-  const kept = record[KEPT];
-  if (!kept || Object.keys(extras).some((name) => Object.hasOwn(record, name))) return { ...record, ...extras };
-  const text = JSON.stringify(extras);
-  if (kept.lastExtras !== text) {
-    kept.lastExtras = text;
-    kept.lastShown = Object.freeze(keeping({ ...record, ...deepFreeze(extras) }, joinObjects(itemText(record), text)));
-  }
-  return kept.lastShown;
+/** Without the closing brace, so that extras can follow. */
+const bytesOf = (record) => (record[KEPT].bytes ??= encoder.encode(JSON.stringify(record).slice(0, -1)));
+
+function chunksOf(record, extras, after) {
+  if (Object.keys(extras).some((name) => Object.hasOwn(record, name))) return [Buffer.from(JSON.stringify({ ...record, ...extras }) + after)];
+  const added = JSON.stringify(extras).slice(1, -1);
+  return [bytesOf(record), Buffer.from(`${added && ','}${added}}${after}`)];
 }
 
-const dataText = (data) => (Array.isArray(data) ? `[${data.map(itemText).join(',')}]` : itemText(data));
-
 /** The body of a success. `rest` holds what a page adds, such as `nextCursor`. */
-export const successJson = ({ data = null, ...rest }) => joinObjects(JSON.stringify({ ok: true, ...rest }), `{"data":${dataText(data)}}`);
+export function successJson({ data = null, extrasOf, ...rest }) {
+  if (!isSharedList(data)) return Buffer.from(JSON.stringify({ ok: true, ...rest, data: recordsOfPage({ data, extrasOf }) }));
+  const chunks = [Buffer.from(`${JSON.stringify({ ok: true, ...rest }).slice(0, -1)},"data":[`)];
+  data.forEach((record, index) => chunks.push(...chunksOf(record, extrasOf?.(record) ?? {}, index < data.length - 1 ? ',' : ']}')));
+  return Buffer.concat(chunks);
+}

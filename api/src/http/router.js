@@ -25,7 +25,7 @@ function readBody(schema, { body = {}, headers }) {
   return parse(schema, body);
 }
 
-async function runHandler({ onlyReads, access, streams, handle }, request) {
+async function runHandler({ onlyReads, access, streams }, handle, request) {
   const { caller } = request;
   if (access === 'public') return handle(request);
   if (access === 'user') return enterAsUser(caller, () => handle(request));
@@ -37,8 +37,13 @@ async function runHandler({ onlyReads, access, streams, handle }, request) {
 
 function respond(definition) {
   const params = paramsSchema(definition.path);
+  // Inside the handler's scope, which a page's extras may need.
+  async function writeReply(request) {
+    const result = await definition.handle(request);
+    if (!request.res.headersSent) return successJson(definition.paged ? result : { data: result });
+  }
   return async (req, res) => {
-    const result = await runHandler(definition, {
+    const reply = await runHandler(definition, writeReply, {
       req,
       res,
       caller: req.caller,
@@ -47,7 +52,6 @@ function respond(definition) {
       body: definition.body && readBody(definition.body, req),
     });
     if (res.headersSent) return;
-    const reply = Buffer.from(successJson(definition.paged ? result : { data: result }));
     res.locals.holdsSignedAddress = !!req.headers['accept-encoding'] && reply.includes('&signature=');
     res.writeHead(definition.status, { 'Content-Type': 'application/json; charset=utf-8', 'Content-Length': reply.length }).end(reply);
   };

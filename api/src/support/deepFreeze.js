@@ -9,6 +9,9 @@ for (const name of Object.getOwnPropertyNames(Date.prototype).filter((method) =>
 /** Freezes plain data to any depth, and returns it. */
 export function deepFreeze(data) {
   if (Object.isFrozen(data)) return data;
-  for (const [name, value] of Object.entries(data)) data[name] = value instanceof Date ? new FrozenDate(value) : deepFreeze(value);
+  for (const name of Object.keys(data)) {
+    if (data[name] instanceof Date) data[name] = new FrozenDate(data[name]);
+    else if (typeof data[name] === 'object') deepFreeze(data[name]);
+  }
   return Object.freeze(data);
 }

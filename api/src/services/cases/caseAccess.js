@@ -3,7 +3,6 @@
 import { formatRefCode } from '@teamcase/domain/cases';
 import { errors } from '@teamcase/domain/errors';
 import { Case, CASE_LOCK, lockParentCase } from '../../models/case.js';
-import { withExtras } from '../../http/replyJson.js';
 import { signAddress } from '../common/signedAddresses.js';
 
 export const lockCase = (caseId) => Case.get(caseId, { lock: CASE_LOCK });
@@ -27,9 +26,10 @@ export function requireVersion(record, version, present = (value) => value) {
   if (record.version !== version) throw errors.versionConflict({ current: present(record) });
 }
 
-/** The case with what a reply shows beside its columns. `matchedIn` is for search results. */
-export function presentCase(caseRecord, matchedIn) {
-  const { refNumber, coverMediaId: mediaId } = caseRecord;
+/** What a reply shows of a case beside its columns. `matchedIn` is for search results. */
+export function extrasOfCase({ refNumber, coverMediaId: mediaId }, matchedIn) {
   const cover = mediaId ? { mediaId, thumbnailUrl: signAddress(`/files/${mediaId}/thumbnail`).url } : null;
-  return withExtras(caseRecord, { refCode: formatRefCode(refNumber), cover, matchedIn });
+  return { refCode: formatRefCode(refNumber), cover, matchedIn };
 }
+
+export const presentCase = (caseRecord) => ({ ...caseRecord, ...extrasOfCase(caseRecord) });

@@ -9,7 +9,7 @@ import { CASE_ORDERS, narrowsBeyondStatus, pickCases } from '../../models/caseFi
 import { Organisation } from '../../models/organisation.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 import { findMatches } from '../search/matching.js';
-import { presentCase } from './caseAccess.js';
+import { extrasOfCase } from './caseAccess.js';
 import { countMatches, findCases } from './caseSearch.js';
 
 const { time, date, count } = cursorParts;
@@ -60,7 +60,7 @@ export async function findCasePage(member, { sort, cursor, limit, q, ...narrowin
 export async function listCases(member, request) {
   const { data, nextCursor, matches } = await findCasePage(member, request);
   const matchedIn = ({ refNumber }) => matches && sourcesIn(matches[refNumber] || sourceBit('case'));
-  return { data: data.map((record) => presentCase(record, matchedIn(record))), nextCursor };
+  return { data, nextCursor, extrasOf: (record) => extrasOfCase(record, matchedIn(record)) };
 }
 
 /** Counts for the status filters. When very many cases pass a search or another filter, they are lower bounds, and `exact` is false. */

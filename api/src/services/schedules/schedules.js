@@ -46,7 +46,7 @@ export async function listSchedules({ cursor, limit }) {
 
 export async function listScheduleCases(id) {
   const [, cases] = await Promise.all([Schedule.get(id), casesOfSchedule(id, SCHEDULE_LIMITS.cases)]);
-  return cases.map((caseRecord) => presentCase(caseRecord));
+  return cases.map(presentCase);
 }
 
 /** A new or changed rhythm starts today at the earliest, and after the last date that has its case. */

@@ -1,5 +1,6 @@
 import { errors, invalidField, Refusal } from '@teamcase/domain/errors';
 import { PAGE_SIZE, parse } from '@teamcase/domain/fields';
+import { recordsOfPage } from '../../http/replyJson.js';
 import { revisionsOf } from '../../models/caseRevision.js';
 import { leaveAddressesOut } from '../common/signedAddresses.js';
 import { leaveOutHeld } from './pieces.js';
@@ -22,7 +23,7 @@ async function runRoute(routes, member, { route: path, id, query, rows: wanted =
   let cursor;
   do {
     const page = await run({ cursor, limit: String(Math.min(PAGE_SIZE.max, wanted - rows.length)) });
-    rows.push(...page.data);
+    rows.push(...recordsOfPage(page));
     cursor = page.nextCursor;
   } while (cursor && rows.length < wanted);
   return { rows, more: !!cursor };

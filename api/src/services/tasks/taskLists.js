@@ -2,7 +2,6 @@ import { formatRefCode, NO_DUE_DATE } from '@teamcase/domain/cases';
 import { cachedCases, Case } from '../../models/case.js';
 import { Member } from '../../models/member.js';
 import { cachedTasksOfCase, countPendingTasks, pendingTasks, Task } from '../../models/task.js';
-import { withExtras } from '../../http/replyJson.js';
 import { cursorOf, cursorParts, readCursor, toPage } from '../common/paging.js';
 
 const CURSOR = cursorOf(cursorParts.date, cursorParts.time, cursorParts.id);
@@ -40,6 +39,5 @@ export async function listOpenTasks(member, { assignee, urgent, undated, dueBefo
 export async function withTheirCases(page) {
   const cases = await cachedCases(page.data.map((task) => task.caseId));
   const summaries = new Map(cases.map((caseRecord) => [caseRecord.id, caseOfTask(caseRecord)]));
-  page.data = page.data.map((task) => withExtras(task, { case: summaries.get(task.caseId) }));
-  return page;
+  return { ...page, extrasOf: (task) => ({ case: summaries.get(task.caseId) }) };
 }
