@@ -33,6 +33,15 @@ test('a read gives what its route gives, and then only what differs', async () =
   assert.notEqual(revision, first.revision);
 });
 
+test('an id holds for the reads that follow, until the next one', async () => {
+  const [roof, cellar] = await Promise.all(['Roof', 'Cellar'].map((title) => owner.post('/cases', { title })));
+  const read = (id) => ({ route: '/cases/:id', id });
+  assert.deepEqual(
+    await sync(ben, ...[roof.id, undefined, cellar.id, undefined].map(read)),
+    await sync(ben, ...[roof.id, roof.id, cellar.id, cellar.id].map(read))
+  );
+});
+
 test('one change in a long list costs one short piece, and a reply that is full leaves the rest for the next', () => {
   const records = Array.from({ length: 2000 }, (_, at) => ({
     id: `${randomUUID().slice(0, -4)}${((at * 40_503) % 65_536).toString(16).padStart(4, '0')}`,
@@ -51,14 +60,14 @@ test("each read is refused by itself, and none reaches another organisation, a p
   const { id } = await (await createTeam(server)).owner.post('/cases', { title: 'Theirs' });
   const answers = await sync(
     ben,
-    ...['/cases/:id', '/cases/:id/notes', '/me', '/files/:id/:variant', '/sync'].map((route) => ({ route, id })),
     { route: '/cases/:id' },
+    ...['/cases/:id', '/cases/:id/notes', '/me', '/files/:id/:variant', '/sync'].map((route) => ({ route, id })),
     { route: '/cases', query: { sort: 'sideways' } },
     { route: '/cases/for-offline', query: { also: id } }
   );
   assert.deepEqual(
     answers.map(({ error, value, revision }) => revision ?? error?.code ?? value),
-    [...Array(5).fill('not_found'), 'invalid_input', 'invalid_input', []]
+    ['invalid_input', ...Array(5).fill('not_found'), 'invalid_input', []]
   );
 });
 

@@ -12,6 +12,12 @@ const isReadable = ({ method, access, streams, produces }) => method === 'GET' &
 
 const caseIdOf = ({ route, id }) => (route.startsWith('/cases/:id') ? id : undefined);
 
+/** A read without an id has that of the last one with one. */
+function withIds(reads) {
+  let lastId;
+  return reads.map((read) => ({ ...read, id: (lastId = read.id ?? lastId) }));
+}
+
 async function runRoute(routes, member, { route: path, id, query, rows: wanted = PAGE_SIZE.default }) {
   const route = routes.find((candidate) => candidate.path === path && isReadable(candidate));
   if (!route) throw errors.notFound();
@@ -35,10 +41,11 @@ function toAnswer(error) {
 }
 
 /**
- * Answers the first of `reads`, as many as there is room for, each as its own route would. Neighbours that read the same case share a
+ * Answers the first reads `asked` for, as many as there is room for, each as its own route would. Neighbours that read the same case share a
  * transaction with its revision. Between transactions the database is free for others.
  */
-export async function answerReads(routes, asMember, reads, room = newRoom()) {
+export async function answerReads(routes, asMember, asked, room = newRoom()) {
+  const reads = withIds(asked);
   const answers = [];
   const next = () => room.characters > 0 && room.records > 0 && reads[answers.length];
 

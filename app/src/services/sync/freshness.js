@@ -18,7 +18,7 @@ export function createFreshness(queryClient, member) {
   let timer = null;
 
   function isDue(query) {
-    const gap = query.meta.caseId ? CASE_PART_GAP_MS : LIST_GAP_MS;
+    const gap = READS[query.meta.read]?.gapMs ?? (query.meta.caseId ? CASE_PART_GAP_MS : LIST_GAP_MS);
     // A fetch that is under way may predate the change.
     return query.state.fetchStatus !== 'fetching' && Math.abs(Date.now() - (fetchedAt.get(query) ?? 0)) >= gap;
   }

@@ -6,10 +6,13 @@ import { CASE_PARTS, READS } from './reads';
 
 const asSent = (row) => row;
 
+// Requests are not compressed, and a case's id would be nearly half of one for all its parts.
+const withoutSameId = (read, at, reads) => (read.id === reads[at - 1]?.id ? { ...read, id: undefined } : read);
+
 async function askAll(reads) {
   const answers = [];
   // A reply that is full answers only the first reads.
-  while (answers.length < reads.length) answers.push(...(await http.post('/sync', { reads: reads.slice(answers.length) })));
+  while (answers.length < reads.length) answers.push(...(await http.post('/sync', { reads: reads.slice(answers.length).map(withoutSameId) })));
   return answers.map((answer) => (answer.error ? new RequestError(answer.error) : answer));
 }
 

@@ -4,6 +4,8 @@ import { withoutAddresses } from '../media/signedAddresses';
 
 const PAGE = PAGE_SIZE.default;
 const ALL = SYNC_LIMITS.rows;
+// The bell is always on screen, so a run of notifications would otherwise be most of a device's requests.
+const BELL = { ahead: true, gapMs: 4000 };
 
 /** A task list changes with the tasks of a case that it shows or may now show, and with what its rows say of their case. */
 function concernsTaskList({ assignee }, rows, { record, types, member }) {
@@ -23,6 +25,7 @@ const concernsInbox = (_query, rows, { record }) => rows.some(({ caseId, noteId 
  * - `ahead`: saved before it is needed. Under `/cases/:id` that makes it a part of each case that is kept for offline work.
  * - `saved: false`: never stored. Nor is a read whose query has a search, `q`.
  * - `concerns(query, rows, { record, types, member })`: whether a change within the case `record` can alter it. By default any can.
+ * - `gapMs`: the least time between two fetches while changes keep coming, if not the usual.
  * - `ofDeleted`: its rows stay when their case is deleted.
  * - `ofOtherCases`: a part of a case whose rows are other cases, and follow their changes.
  * - `toRecord`: what to keep of each record of a list.
@@ -62,8 +65,8 @@ export const READS = {
   templates: { route: '/templates', watches: ['template'], ahead: true },
   template: { route: '/templates/:id', watches: ['template'] },
   trash: { route: '/trash', rows: PAGE, watches: ['trash', 'case'], saved: false, ofDeleted: true },
-  inbox: { route: '/inbox', rows: PAGE, watches: ['notification', 'trash', 'note', 'member'], concerns: concernsInbox, ahead: true },
-  unread: { route: '/inbox/unread', watches: ['notification', 'trash'], ahead: true },
+  inbox: { route: '/inbox', rows: PAGE, watches: ['notification', 'trash', 'note', 'member'], concerns: concernsInbox, ...BELL },
+  unread: { route: '/inbox/unread', watches: ['notification', 'trash'], ...BELL },
   // A saved list is kept fresh even while nobody looks at it, and everything changes this one.
   feed: { route: '/activity', rows: 2 * PAGE, watches: ['activity'], saved: false },
   notificationPrefs: { route: '/notifications/prefs', watches: ['notificationPrefs'] },
