@@ -21,6 +21,8 @@ async function fetchThumbnail(item) {
   }
 }
 
+const askForAddresses = (items) => Promise.allSettled(items.map((item) => addressOf(item, 'thumbnail')));
+
 function openShelf(memberId) {
   const folder = `thumbnails/${memberId}`;
   // iOS loads an image file only when its name has an ending.
@@ -64,23 +66,26 @@ function openShelf(memberId) {
     return kept ?? source;
   }
 
+  const lacking = (items) => items.filter(({ id, hasThumbnail }) => hasThumbnail && !savedNames?.has(nameOf(id)));
+
   /** Resolves `{ source, kept }`, where `kept` is a promise of the saved copy. */
-  async function findOrFetch(item, isWanted) {
+  async function findOrFetch(item, isWanted, neighbours) {
     const knownMissing = item.hasThumbnail && savedNames?.has(nameOf(item.id)) === false;
     const saved = knownMissing ? null : await fileStore.find(folder, nameOf(item.id));
     if (saved || !item.hasThumbnail) return { source: saved, kept: saved };
-    // Asked for before the wait, together with its neighbours'.
+    // Asked for before the wait. Scrolling brings a few tiles at a time, so those that it will bring next share the request.
+    if (neighbours && savedNames) askForAddresses(lacking(neighbours()));
     if (!item.thumbnailUrl) await addressOf(item, 'thumbnail');
     // What has scrolled out of sight while it waited is skipped.
     const fetched = await inDownloadTurn(() => (isWanted() && !wiped ? fetchThumbnail(item) : null));
     return { source: fetched, kept: fetched && keep(item.id, fetched) };
   }
 
-  function obtain(item, isWanted) {
+  function obtain(item, isWanted, neighbours) {
     const key = `${item.id}/${item.hasThumbnail}`;
     if (!loads.has(key)) {
       const askers = [];
-      loads.set(key, { askers, done: findOrFetch(item, () => askers.some((wants) => wants())).finally(() => loads.delete(key)) });
+      loads.set(key, { askers, done: findOrFetch(item, () => askers.some((wants) => wants()), neighbours).finally(() => loads.delete(key)) });
     }
     loads.get(key).askers.push(isWanted);
     return loads.get(key).done;
@@ -89,16 +94,17 @@ function openShelf(memberId) {
   return {
     /** The picture's local address, if it has been loaded. */
     peek: (id) => uris.get(id),
-    async load(item, isWanted) {
-      const { source, kept } = await obtain(item, isWanted);
+    /** `neighbours()` gives the items that are likely to be wanted next. */
+    async load(item, isWanted, neighbours) {
+      const { source, kept } = await obtain(item, isWanted, neighbours);
       const showable = sourcesAreInMemory ? source : await kept;
       if (showable && !wiped) show(item.id, showable);
     },
     /** Fetches those that are missing one by one, so that anything on screen gets in between. */
     async saveAhead(items, isWanted) {
       if (!savedNames) await trim();
-      const missing = items.filter(({ id, hasThumbnail }) => hasThumbnail && !savedNames.has(nameOf(id)));
-      await Promise.allSettled(missing.map((item) => addressOf(item, 'thumbnail')));
+      const missing = lacking(items);
+      await askForAddresses(missing);
       for (const item of missing) {
         // One that has been deleted meanwhile must not hold up the others.
         const obtained = isWanted() && (await obtain(item, isWanted).catch((error) => (error.status === 404 ? null : Promise.reject(error))));
