@@ -1,6 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 import { releaseUri, uriOf } from '../platform/files';
 import { keptFilesOf } from '../services/media/keptFiles';
+import { neighboursOf } from '../services/media/mediaList';
 import { addressOf, newAddress } from '../services/media/signedAddresses';
 import { thumbnailsOf } from '../services/media/thumbnails';
 import { useOnline } from './connection';
@@ -13,6 +15,7 @@ const TOO_YOUNG_TO_EXPIRE_MS = 10_000;
 /** The local address of an item's thumbnail, which outlives its signed addresses. Undefined while it loads, null when there is none. */
 export function useThumbnail({ id, caseId, mimeType, hasThumbnail, thumbnailUrl, needsShrinking }) {
   const thumbnails = thumbnailsOf(useMember().id);
+  const queryClient = useQueryClient();
   const online = useOnline();
   const [lastTry, setLastTry] = useState(null);
   const uri = thumbnails.peek(id);
@@ -22,9 +25,10 @@ export function useThumbnail({ id, caseId, mimeType, hasThumbnail, thumbnailUrl,
     if (uri || needsShrinking) return undefined;
     let wanted = true;
     let timer;
+    const neighbours = () => neighboursOf(queryClient, { id, caseId });
     const load = () =>
       thumbnails
-        .load({ id, caseId, thumbnailUrl, hasThumbnail: hasThumbnail && online }, () => wanted)
+        .load({ id, caseId, thumbnailUrl, hasThumbnail: hasThumbnail && online }, () => wanted, neighbours)
         .catch((error) => wanted && error.unreachable && (timer = setTimeout(load, RETRY_MS)))
         .then(() => wanted && setLastTry({ id, found: Boolean(thumbnails.peek(id)) }));
     load();
@@ -32,7 +36,7 @@ export function useThumbnail({ id, caseId, mimeType, hasThumbnail, thumbnailUrl,
       wanted = false;
       clearTimeout(timer);
     };
-  }, [thumbnails, uri, id, caseId, hasThumbnail, thumbnailUrl, needsShrinking, online]);
+  }, [thumbnails, queryClient, uri, id, caseId, hasThumbnail, thumbnailUrl, needsShrinking, online]);
 
   // A photo that the server has no thumbnail of yet may have one that this device made.
   const missing = needsShrinking || (lastTry?.id === id ? !lastTry.found : !hasThumbnail && !mimeType.startsWith('image/'));
