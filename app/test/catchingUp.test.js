@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { STARTER_TEMPLATES } from '@teamcase/domain/starterTemplates';
 import { temporaryPath } from '../src/platform/files';
-import { storage } from '../src/platform/storage';
+import { bulkStorage } from '../src/platform/storage';
 import { keptFilesOf } from '../src/services/media/keptFiles';
 import { connection } from '../src/services/network/connection';
 import { http } from '../src/services/network/http';
@@ -12,7 +12,9 @@ import { workspaceStore } from '../src/services/session/workspace';
 import { isMyOpenCase } from '../src/services/sync/caseLists';
 import { confirmedReads } from '../src/services/sync/confirmed';
 import { CASE_PARTS, READS } from '../src/services/sync/reads';
+import { filterSavedCases, openSearchableParts } from '../src/services/sync/savedSearch';
 import { link } from './support/device/network';
+import { storedRows } from './support/storedRows';
 import { eventually, resetDevice, savedOn, startDevice } from './support/syncedDevice';
 
 const RUNS = Number(process.env.SYNC_RUNS ?? 2);
@@ -205,7 +207,7 @@ test('a full disk ends the stream, and the next round does not begin another', a
   const { owner } = await backend.createTeam();
   await addLargeCases(owner, 3);
   const post = jest.spyOn(http, 'post');
-  jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('The disk is full'));
+  jest.spyOn(bulkStorage, 'setMany').mockRejectedValue(new Error('The disk is full'));
   const device = await startDevice(owner);
   await settle(device);
   expect(post.mock.calls.filter(([path]) => path === '/sync/cases')).toHaveLength(1);
@@ -222,17 +224,37 @@ test('a list too large for one reply arrives whole, a change rewrites one piece 
   await eventually(() => expect(shown.getCurrentResult().data).toMatchObject({ rows: { length: 130 }, more: false }));
   await settle(device);
 
-  const setMany = jest.spyOn(storage, 'setMany');
+  const setMany = jest.spyOn(bulkStorage, 'setMany');
   await owner.patch(`/notes/${notes[60].id}`, { body: 'Changed', version: 1 });
   await eventually(async () => expect(JSON.stringify(await device.savedReads.peek(['notes', id]))).toContain('Changed'));
   expect(JSON.stringify(setMany.mock.calls).length).toBeLessThan(200_000);
 
   await settle(device);
   device.stop();
-  const [getMany, reads] = [jest.spyOn(storage, 'getMany'), watchReads()];
+  const [getMany, reads] = [jest.spyOn(bulkStorage, 'getMany'), watchReads()];
   device = await startDevice();
   await settle(device);
   expect(JSON.stringify([getMany.mock.calls, reads()])).not.toMatch(/notes/);
+});
+
+test('the first list shows before the saved cases are listed, and a search begun by then still finds their notes', async () => {
+  const { owner } = await backend.createTeam();
+  const [id] = await addLargeCases(owner, 1);
+  let device = await startDevice(owner);
+  device.show(...LISTS[0]);
+  await eventually(() => expectSameAsFresh({ me: owner, device }));
+  device.stop();
+  backend.cut();
+
+  const keys = await bulkStorage.getAllKeys();
+  let finishListing;
+  jest.spyOn(bulkStorage, 'getAllKeys').mockReturnValueOnce(new Promise((resolve) => (finishListing = resolve)));
+  device = await startDevice();
+  const list = device.show(...LISTS[0]);
+  const release = openSearchableParts(device.queryClient);
+  await eventually(() => expect(list.getCurrentResult().data.rows).toMatchObject([{ id }])).finally(() => finishListing(keys));
+  await eventually(() => expect(filterSavedCases(device.queryClient, device.member, { q: 'válvula' }).cases).toMatchObject([{ id }]));
+  release();
 });
 
 test('after the server is restored from a backup, a device drops what is gone and keeps its unsent work', async () => {
@@ -268,6 +290,9 @@ test('signing out wipes the cases that were kept, and their files', async () => 
   await keptFilesOf(owner.id).save('manual', source);
   const held = async () => [await keptFilesOf(owner.id).load(), await keptFilesOf(owner.id).names()];
   expect(await held()).toEqual([[id], ['manual']]);
+  const rowsOfCase = async () => Object.keys(await storedRows()).filter((key) => key.includes(id));
+  await eventually(async () => expect((await rowsOfCase()).length).toBeGreaterThan(CASE_PARTS.length));
   await signOut();
+  expect(await rowsOfCase()).toEqual([]);
   expect(await held()).toEqual([[], []]);
 });

@@ -7,6 +7,7 @@ import { http } from '../src/services/network/http';
 import { getServerUrl, saveServerUrl, serverAddressSchema } from '../src/services/network/serverAddress';
 import { session, signOut } from '../src/services/session/session';
 import { renderApp } from './support/renderApp';
+import { storedRows } from './support/storedRows';
 
 const MINUTE = 60_000;
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
@@ -50,7 +51,7 @@ test('someone names their server, signs in with a code, and leaves nothing reada
   await screen.findByText('Pump room leak');
 
   await waitFor(async () => expect(await savedReads(owner)).not.toEqual([]));
-  const stored = JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+  const stored = JSON.stringify(await storedRows());
   for (const secret of ['Pump room', owner.email, (await savedTokens()).refreshToken]) expect(stored).not.toContain(secret);
 });
 

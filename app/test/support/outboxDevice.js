@@ -1,7 +1,7 @@
-import { storage } from '../../src/platform/storage';
 import { connection } from '../../src/services/network/connection';
 import { openOutbox } from '../../src/services/outbox/outbox';
 import { signIn, signOut } from '../../src/services/session/session';
+import { removeStoredRows } from './storedRows';
 
 const realFetch = global.fetch;
 const PATIENCE_MS = 30_000;
@@ -65,5 +65,5 @@ afterEach(async () => {
   await device.setOnline(true);
   await backend.reset();
   await signOut();
-  await storage.removeMany(await storage.getAllKeys());
+  await removeStoredRows();
 });

@@ -1,8 +1,8 @@
 import { Profiler } from 'react';
 import { cleanupAsync, configure, renderAsync } from '@testing-library/react-native';
 import App from '../../src/App';
-import { storage } from '../../src/platform/storage';
 import { signIn, signOut } from '../../src/services/session/session';
+import { removeStoredRows } from './storedRows';
 
 // The app talks to a real server, on a machine that may be busy.
 configure({ asyncUtilTimeout: 15_000 });
@@ -24,7 +24,7 @@ afterEach(async () => {
   await cleanupAsync();
   await backend.reset();
   await signOut();
-  await storage.removeMany(await storage.getAllKeys());
+  await removeStoredRows();
   const textsOutsideText = [...strayTexts];
   strayTexts.clear();
   expect({ textsOutsideText }).toEqual({ textsOutsideText: [] });

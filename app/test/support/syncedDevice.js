@@ -1,11 +1,11 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { storage } from '../../src/platform/storage';
 import { signIn, signOut, startSession } from '../../src/services/session/session';
 import { followMemberships, workspaceStore } from '../../src/services/session/workspace';
 import { startKeeper } from '../../src/services/sync/keeper';
 import { createQueryClient } from '../../src/services/sync/queryClient';
 import { readOptions } from '../../src/services/sync/readOptions';
 import { openSavedReads } from '../../src/services/sync/savedReads';
+import { removeStoredRows } from './storedRows';
 
 const running = new Set();
 
@@ -25,7 +25,7 @@ export async function resetDevice() {
   running.forEach((device) => device.stop());
   await backend.reset();
   await signOut();
-  await storage.removeMany(await storage.getAllKeys());
+  await removeStoredRows();
 }
 
 /** The app's reads, live updates and saved data, without its screens. `show(name, argument)` stands for a screen, and returns its observer. */

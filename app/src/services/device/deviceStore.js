@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { seal, unseal } from '../../platform/sealing';
-import { draftStorage, storage } from '../../platform/storage';
+import { bulkStorage, draftStorage, storage } from '../../platform/storage';
 
 // Sealing takes time, so without a queue for each shelf an earlier write could land after a later one, or after a wipe.
 const queues = new Map();
@@ -45,13 +45,14 @@ function openShelf(backing, prefix, upgrades = []) {
  * JSON values of one membership, under a name such as 'drafts'. On phones values are sealed; keys are not, so they hold ids only.
  * Each name has its own format. To change one, append a `(value, key) => newValue` to its `upgrades`: the first turns format 1 into 2.
  * A `keystrokeSafe` shelf is written before the next key is pressed, but a browser gives those only a few megabytes in all.
+ * Listing a shelf lists all of its database, so a `bulky` one, with thousands of rows, lies in another.
  */
-export const deviceStore = (memberId, name, { upgrades, keystrokeSafe = name === 'drafts' } = {}) =>
-  openShelf(keystrokeSafe ? draftStorage : storage, `member/${memberId}/${name}/`, upgrades);
+export const deviceStore = (memberId, name, { upgrades, bulky, keystrokeSafe = name === 'drafts' } = {}) =>
+  openShelf((keystrokeSafe && draftStorage) || (bulky && bulkStorage) || storage, `member/${memberId}/${name}/`, upgrades);
 
 /** Empties all of a membership's stores, whatever their names. */
 export const eraseDeviceStores = (memberId) =>
-  Promise.all([draftStorage, storage].map((backing) => openShelf(backing, `member/${memberId}/`).clear()));
+  Promise.all([bulkStorage, draftStorage, storage].map((backing) => openShelf(backing, `member/${memberId}/`).clear()));
 
 /** Values that belong to the device and to no membership. */
 export const deviceSettings = openShelf(storage, 'device/');

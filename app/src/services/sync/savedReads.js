@@ -1,9 +1,8 @@
-import DataLoader from 'dataloader';
-import { ignore } from '../../utils/ignore';
 import { createStore } from '../common/createStore';
 import { deviceStore } from '../device/deviceStore';
-import { isSaved } from './reads';
-import { fromRows, groupByCase, keysOf, readIndex, slotOf, toRows } from './savedRows';
+import { isOfCase, isSaved } from './reads';
+import { groupByCase, slotOf } from './savedRows';
+import { openShelf } from './savedShelf';
 
 /** Sizes are in characters of JSON. `ahead` is for my open cases, and `seen` for the others that I have looked at. */
 export const SAVED_LIMITS = { ahead: 12_000_000, seen: 4_000_000, seenCases: 100, lists: 20, listRows: 200 };
@@ -12,8 +11,9 @@ const SAVE_DELAY_MS = 200;
 const byClient = new WeakMap();
 export const savedReadsOf = (queryClient) => byClient.get(queryClient);
 
-const shelfOf = (memberId) => deviceStore(memberId, 'reads');
-export const wipeSavedReads = (memberId) => shelfOf(memberId).clear();
+// The parts of cases lie apart from the lists, so that the first list waits for none of them.
+const storesOf = (memberId) => [deviceStore(memberId, 'reads'), deviceStore(memberId, 'cases', { bulky: true })];
+export const wipeSavedReads = (memberId) => Promise.all(storesOf(memberId).map((store) => store.clear()));
 
 const newestFirst = (a, b) => b.shownAt - a.shownAt;
 
@@ -22,13 +22,12 @@ const newestFirst = (a, b) => b.shownAt - a.shownAt;
  * screen's, since live changes edit them. `optionsOf` is `readOptions`.
  */
 export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_LIMITS) {
-  const shelf = shelfOf(memberId);
+  const [lists, parts] = storesOf(memberId).map((store) => openShelf(store, noteChange));
   const cache = queryClient.getQueryCache();
   const written = new WeakMap();
   const revisions = new WeakMap();
   const changed = new Set();
   const version = createStore(0);
-  let entries = new Map();
   let byCase = null;
   let keptCaseIds = null;
   let timer = null;
@@ -40,32 +39,9 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     version.set(version.get() + 1);
   }
 
-  // A full disk costs only offline reading.
-  const removeRows = (keys) => isOpen && keys.length > 0 && shelf.removeMany(keys).catch(ignore);
-
-  function forget(forgotten) {
-    removeRows(forgotten.filter((entry) => entries.get(entry.slot) === entry && entries.delete(entry.slot)).flatMap(keysOf));
-    if (forgotten.length > 0) noteChange();
-  }
-
-  const indexed = shelf.keys().then((keys) => {
-    const index = readIndex(keys);
-    entries = index.entries;
-    removeRows(index.stray);
-    noteChange();
-  }, ignore);
-
-  const loader = new DataLoader(
-    async (slots) => {
-      await indexed;
-      const found = slots.map((slot) => entries.get(slot));
-      const stored = new Map(await shelf.entries(found.filter(Boolean).flatMap(keysOf)).catch(() => []));
-      const copies = found.map((entry) => entry && fromRows(entry, stored));
-      forget(found.filter((entry, at) => entry && !copies[at]));
-      return copies;
-    },
-    { cache: false, maxBatchSize: 200, batchScheduleFn: (load) => setTimeout(load) }
-  );
+  const shelfOf = ([name]) => (isOfCase(name) ? parts : lists);
+  const entryOf = (queryKey) => shelfOf(queryKey).entries.get(slotOf(queryKey));
+  const load = (queryKey) => shelfOf(queryKey).load(slotOf(queryKey));
 
   function show(query, { data }) {
     if (!isOpen || query.state.data !== undefined) return;
@@ -76,25 +52,27 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
 
   async function open(query) {
     if (query.state.data !== undefined || !isSaved(query.queryKey)) return;
-    const copy = await loader.load(slotOf(query.queryKey));
+    const copy = await load(query.queryKey);
     if (copy) show(query, copy);
   }
 
-  const listsOpened = indexed.then(async () => {
+  const listsOpened = lists.index().then(async () => {
     await new Promise((resolve) => setTimeout(resolve, SAVE_DELAY_MS));
+    await parts.index();
     const opened = new Set(cache.findAll({ predicate: ({ meta, state }) => meta?.read && state.data }).map(({ queryKey }) => slotOf(queryKey)));
-    const lists = [...entries.values()].filter(({ slot, caseId }) => !caseId && !opened.has(slot));
-    const copies = await loader.loadMany(lists.map(({ slot }) => slot));
-    copies.forEach((copy, at) => copy && isOpen && show(cache.build(queryClient, optionsOf(lists[at].name, copy.argument)), copy));
+    const closed = [...lists.entries.values()].filter(({ slot }) => !opened.has(slot));
+    const copies = await Promise.all(closed.map(({ slot }) => lists.load(slot)));
+    copies.forEach((copy, at) => copy && isOpen && show(cache.build(queryClient, optionsOf(closed[at].name, copy.argument)), copy));
   });
 
-  const cases = () => (byCase ??= groupByCase(entries.values()));
+  const cases = () => (byCase ??= groupByCase(parts.entries.values()));
 
   function makeRoom() {
     const inUse = cache.findAll({ predicate: (query) => query.meta?.read && query.getObserversCount() > 0 });
     const shownSlots = new Set(inUse.map(({ queryKey }) => slotOf(queryKey)));
-    const lists = [...entries.values()].filter(({ caseId, slot, name }) => !caseId && !shownSlots.has(slot) && name !== 'heldCases');
-    const surplus = lists.sort(newestFirst).slice(limits.lists);
+    const unused = [...lists.entries.values()].filter(({ slot, name }) => !shownSlots.has(slot) && name !== 'heldCases');
+    const surplus = unused.sort(newestFirst).slice(limits.lists);
+    lists.forget(surplus);
     queryClient.removeQueries({
       predicate: ({ meta, queryKey }) => meta?.read && !meta.caseId && surplus.some(({ slot }) => slot === slotOf(queryKey)),
     });
@@ -103,28 +81,18 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     const seen = keptCaseIds ? [...cases().values()].filter(({ caseId }) => !keptCaseIds.has(caseId)).sort(newestFirst) : [];
     // One that could never fit goes alone, and takes no others with it.
     const past = seen.filter((held, at) => held.size > limits.seen || (size += held.size) > limits.seen || at >= limits.seenCases);
-    forget([...surplus, ...past.filter(({ caseId }) => !inUse.some(({ meta }) => meta.caseId === caseId)).flatMap((held) => held.entries)]);
+    parts.forget(past.filter(({ caseId }) => !inUse.some(({ meta }) => meta.caseId === caseId)).flatMap((held) => held.entries));
   }
 
   const revisionOf = (query) => (revisions.get(query)?.data === query.state.data ? revisions.get(query).revision : undefined);
 
-  function rowsOf(query) {
+  function copyOf(query) {
     const { queryKey, meta, state } = query;
-    const before = entries.get(slotOf(queryKey));
+    const before = entryOf(queryKey);
     const isLong = !meta.caseId && state.data?.rows?.length > limits.listRows;
     const data = isLong ? { rows: state.data.rows.slice(0, limits.listRows), more: true } : state.data;
     const shownAt = query.getObserversCount() > 0 || !before ? Date.now() : before.shownAt;
-    written.set(query, state.data);
-    return { before, ...toRows({ queryKey, data, revision: revisionOf(query), shownAt }, before) };
-  }
-
-  function write(saves) {
-    saves.forEach(({ entry }) => entries.set(entry.slot, entry));
-    noteChange();
-    return shelf.setMany(saves.flatMap(({ rows }) => rows)).then(
-      () => true,
-      () => (forget(saves.map(({ entry }) => entry)), false)
-    );
+    return { queryKey, data, revision: revisionOf(query), shownAt };
   }
 
   /** Writes what has changed, and resolves whether the device took it. */
@@ -132,30 +100,25 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     clearTimeout(timer);
     timer = null;
     if (!isOpen || changed.size === 0) return writing;
-    const saves = [...changed].map(rowsOf);
+    const copies = [...changed].map(copyOf);
+    const isAnyNew = copies.some(({ queryKey }) => !entryOf(queryKey));
+    changed.forEach((query) => written.set(query, query.state.data));
     changed.clear();
-    writing = write(saves);
-    const current = new Set(saves.flatMap(({ entry }) => keysOf(entry)));
-    removeRows(saves.flatMap(({ before }) => (before ? keysOf(before) : [])).filter((key) => !current.has(key)));
-    if (saves.some(({ before }) => !before)) makeRoom();
+    const saves = [lists, parts].map((shelf) => shelf.save(copies.filter(({ queryKey }) => shelfOf(queryKey) === shelf)));
+    writing = Promise.all(saves).then((taken) => taken.every(Boolean));
+    if (isAnyNew) makeRoom();
     return writing;
   }
 
-  /** Saves `{ queryKey, data, revision }` of reads without opening them, except those that a screen has saved meanwhile. */
-  async function add(copies) {
-    const unsaved = copies.filter(({ queryKey }) => !entries.has(slotOf(queryKey)));
-    return isOpen && write(unsaved.map((copy) => toRows({ ...copy, shownAt: Date.now() })));
-  }
-
   const stopListening = cache.subscribe(({ query, action }) => {
-    if (!action || !query.meta?.read || !isSaved(query.queryKey)) return;
-    const entry = () => entries.get(slotOf(query.queryKey));
+    if (!['success', 'error'].includes(action?.type) || !query.meta?.read || !isSaved(query.queryKey)) return;
+    const entry = entryOf(query.queryKey);
     if ([403, 404].includes(action.error?.status)) {
       changed.delete(query);
-      forget([entry() ?? []].flat());
+      if (entry) shelfOf(query.queryKey).forget([entry]);
     }
     if (action.type !== 'success') return;
-    if (written.get(query) === query.state.data && (action.manual || (entry() && entry().revision === revisionOf(query)))) return;
+    if (written.get(query) === query.state.data && (action.manual || (entry && entry.revision === revisionOf(query)))) return;
     changed.add(query);
     timer ??= setTimeout(flush, SAVE_DELAY_MS);
   });
@@ -167,10 +130,11 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     /** See `groupByCase`. */
     cases,
     flush,
-    add,
+    /** Saves `{ queryKey, data, revision }` of parts of cases without opening them, except those that a screen has saved meanwhile. */
+    add: (copies) => parts.save(copies.filter(({ queryKey }) => !entryOf(queryKey)).map((copy) => ({ ...copy, shownAt: Date.now() }))),
     /** Changes whenever what is saved does. */
     version,
-    peek: async (queryKey) => (await loader.load(slotOf(queryKey)))?.data,
+    peek: async (queryKey) => (await load(queryKey))?.data,
     /** Says that `data` is exactly what the server had at this revision of its case. */
     noteRevision: (query, data, revision) => revisions.set(query, { data, revision }),
     /** These never make room for others. */
@@ -180,10 +144,12 @@ export function openSavedReads(memberId, queryClient, optionsOf, limits = SAVED_
     },
     forgetCase(caseId) {
       changed.forEach((query) => query.meta.caseId === caseId && changed.delete(query));
-      forget(cases().get(caseId)?.entries ?? []);
+      parts.forget(cases().get(caseId)?.entries ?? []);
     },
     close() {
       isOpen = false;
+      lists.close();
+      parts.close();
       clearTimeout(timer);
       stopListening();
     },

@@ -15,23 +15,27 @@ export const slotOf = ([name, argument]) => `${name}/${isOfCase(name) ? argument
 
 const keyOf = ({ slot, revision, size, shownAt }) => [slot, revision ?? '', size, shownAt].join('/');
 
-export const pieceKeyOf = (slot, tag) => `${slot}/piece/${tag}`;
+const pieceKeyOf = (slot, tag) => `${slot}/piece/${tag}`;
 
 /** The `entries` that a shelf's keys describe, by slot, and the `stray` keys that belong to none. */
 export function readIndex(keys) {
   const entries = new Map();
-  const parsed = keys.map((key) => [key, ...key.split('/')]);
-  for (const [key, name, id, revision, size, shownAt] of parsed) {
-    if (!READS[name] || !shownAt) continue;
+  const others = [];
+  for (const key of keys) {
+    const [name, id, revision, size, shownAt] = key.split('/');
     const slot = `${name}/${id}`;
+    if (!READS[name] || !shownAt || entries.has(slot)) {
+      others.push(key);
+      continue;
+    }
     const caseId = isOfCase(name) ? id : undefined;
     entries.set(slot, { key, slot, name, caseId, revision: revision || undefined, size: Number(size), shownAt: Number(shownAt), tags: new Set() });
   }
   const stray = [];
-  for (const [key, name, id, kind, tag] of parsed) {
-    const entry = entries.get(`${name}/${id}`);
-    if (entry && kind === 'piece') entry.tags.add(tag);
-    else if (entry?.key !== key) stray.push(key);
+  for (const key of others) {
+    const [slot, tag] = key.split('/piece/');
+    if (tag && entries.has(slot)) entries.get(slot).tags.add(tag);
+    else stray.push(key);
   }
   return { entries, stray };
 }
@@ -41,9 +45,11 @@ export function groupByCase(entries) {
   const cases = new Map();
   for (const entry of entries) {
     const { caseId, size, shownAt } = entry;
-    if (!caseId) continue;
-    const sum = cases.get(caseId) ?? { entries: [], size: 0, shownAt: 0 };
-    cases.set(caseId, { caseId, entries: [...sum.entries, entry], size: sum.size + size, shownAt: Math.max(sum.shownAt, shownAt) });
+    if (!cases.has(caseId)) cases.set(caseId, { caseId, entries: [], size: 0, shownAt: 0 });
+    const sum = cases.get(caseId);
+    sum.entries.push(entry);
+    sum.size += size;
+    sum.shownAt = Math.max(sum.shownAt, shownAt);
   }
   return cases;
 }

@@ -13,13 +13,15 @@ import { savedReadsOf } from './savedReads';
 /** Opens the saved parts of every case that hold text, and keeps them open until the returned function is called. */
 export function openSearchableParts(queryClient) {
   const saved = savedReadsOf(queryClient);
-  const parts = [...saved.cases().values()].flatMap(({ entries }) => entries.filter(({ name }) => READS[name].search));
-  const releases = parts.map(({ name, caseId }) => {
-    const observer = new QueryObserver(queryClient, { ...readOptions(name, caseId), enabled: false });
-    saved.open(observer.getCurrentQuery());
-    return observer.subscribe(() => {});
+  const opening = saved.listsOpened.then(() => {
+    const parts = [...saved.cases().values()].flatMap(({ entries }) => entries.filter(({ name }) => READS[name].search));
+    return parts.map(({ name, caseId }) => {
+      const observer = new QueryObserver(queryClient, { ...readOptions(name, caseId), enabled: false });
+      saved.open(observer.getCurrentQuery());
+      return observer.subscribe(() => {});
+    });
   });
-  return () => releases.forEach((release) => release());
+  return () => void opening.then((releases) => releases.forEach((release) => release()));
 }
 
 // Fetched data is replaced and never changed, so its words are worked out once.
