@@ -52,7 +52,7 @@ const bundleServiceWorker = (files) =>
 async function compress(file) {
   const bytes = await readFile(file);
   const [brotli, gzip] = await Promise.all([
-    promisify(zlib.brotliCompress)(bytes, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: flags.best ? 11 : 6 } }),
+    promisify(zlib.brotliCompress)(bytes, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: flags.best ? 11 : 10 } }),
     promisify(zlib.gzip)(bytes),
   ]);
   await Promise.all([writeFile(`${file}.br`, brotli), writeFile(`${file}.gz`, gzip)]);
