@@ -131,6 +131,19 @@ test('a photo is added from its task, and shows there', async ({ open }) => {
   expect(await stored()).toMatchObject([{ fileName: 'valve.jpg', taskId: task.id }, { taskId: null }]);
 });
 
+test('scrolling a gallery asks for the addresses of many rows at once @long', async ({ open }) => {
+  await uploadPhotos(90);
+  const page = await open(ben, { path });
+  await expectPictures(tile(page, '12.jpg'));
+  let requests = 0;
+  page.on('request', (request) => (requests += request.url().endsWith('/download-urls')));
+  for (let number = 15; number <= 90; number += 3) {
+    await tile(page, `${number}.jpg`).scrollIntoViewIfNeeded();
+    await expectPictures(tile(page, `${number}.jpg`));
+  }
+  expect(requests).toBeLessThanOrEqual(3);
+});
+
 test('expired addresses renew in batches, and thumbnails then show offline @long', async ({ open, server }) => {
   await uploadPhotos(45);
   const page = await open(ben, { path });
