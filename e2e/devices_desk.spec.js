@@ -173,3 +173,21 @@ test('a covered list keeps its place and its few rows while it changes @long', a
   await expect(button(page, /Inspection 28/)).toBeInViewport();
   expect(await button(page, /Inspection/).count()).toBeLessThan(25);
 });
+
+test('the rail marks the section of a screen that was opened by its address', async ({ open, createTeam }) => {
+  const page = await open((await createTeam()).owner, { size: 'desk' });
+  for (const [path, section] of Object.entries({ 'tasks/overview': 'My Tasks', schedules: 'My Tasks', 'settings/import': 'Settings' })) {
+    await page.goto(`/app/${path}`);
+    await expect(page.getByRole('tablist', { name: 'Sections' }).getByRole('tab', { selected: true })).toHaveText(section);
+  }
+});
+
+test('the table gives a long location the room that short titles leave', async ({ open, createTeam }) => {
+  const { owner } = await teamWithCases(createTeam);
+  const locationText = 'Harbour Works, 14 Quayside Road, Leith';
+  await owner.post('/cases', { title: 'Lift check', locationText });
+  const page = await open(owner, { size: 'desk' });
+  await button(page, 'Show as a table').click();
+  await expect(button(page, 'Show as cards')).toBeVisible();
+  await expect.poll(() => page.getByText(locationText).evaluate((cell) => cell.scrollWidth - cell.clientWidth)).toBe(0);
+});

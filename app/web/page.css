@@ -31,3 +31,20 @@ body {
 [tabindex='-1'] {
   outline: none;
 }
+
+/* A middle grey shows on light and dark grounds alike, and as an image it lies over the control's own colour. */
+@media (hover: hover) {
+  [data-press-surface]:not([aria-disabled='true']):hover {
+    background-image: linear-gradient(rgb(128 128 128 / 12%) 0 100%);
+  }
+}
+
+[data-press-surface]:not([aria-disabled='true']):active {
+  background-image: linear-gradient(rgb(128 128 128 / 30%) 0 100%);
+}
+
+/* Every View is a layer of its own to paint. Where hundreds lie side by side and none overlaps, they need not be. */
+[data-flat] * {
+  position: static !important;
+  z-index: auto !important;
+}

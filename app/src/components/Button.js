@@ -1,6 +1,7 @@
 import styled from 'styled-components/native';
 import Icon from '../icons/Icon';
 import { radii } from '../utils/theme';
+import { memoControl } from './memoControl';
 import Spinner from './Spinner';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -9,12 +10,13 @@ const KINDS = {
   primary: { ground: 'primary', tone: 'onPrimary' },
   secondary: { border: 'outline', tone: 'primary' },
   danger: { ground: 'accent', tone: 'onAccent' },
+  dangerSecondary: { border: 'outline', tone: 'danger' },
   text: { tone: 'primary' },
   dangerText: { tone: 'danger' },
   band: { tone: 'onBand' },
 };
 
-export default function Button({ label, kind = 'primary', icon, loading, disabled, compact, ...props }) {
+function Button({ label, kind = 'primary', icon, loading, disabled, compact, ...props }) {
   const { ground, border, tone } = disabled && KINDS[kind].ground ? { ground: 'mutedSoft', tone: 'muted' } : KINDS[kind];
   return (
     <Frame label={label} disabled={disabled || loading} $ground={ground} $border={border} $compact={compact} $faded={disabled && !ground} {...props}>
@@ -25,6 +27,8 @@ export default function Button({ label, kind = 'primary', icon, loading, disable
     </Frame>
   );
 }
+
+export default memoControl(Button);
 
 const Frame = styled(Touchable)`
   flex-direction: row;

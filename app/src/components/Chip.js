@@ -3,11 +3,12 @@ import styled from 'styled-components/native';
 import Icon from '../icons/Icon';
 import { radii, sizes } from '../utils/theme';
 import { Inline } from './Layout';
+import { memoControl } from './memoControl';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /** A filter or a shortcut. `role` is checkbox or radio where it shows a choice. It looks smaller than it is to the thumb. */
-export default function Chip({ label, count, icon, selected, role = 'button', style, ...props }) {
+function Chip({ label, count, icon, selected, role = 'button', style, ...props }) {
   const tone = selected ? 'onPrimary' : 'text';
   const name = count === undefined ? label : `${label}, ${count}`;
   return (
@@ -27,6 +28,8 @@ export default function Chip({ label, count, icon, selected, role = 'button', st
     </Touchable>
   );
 }
+
+export default memoControl(Chip);
 
 /** One line of chips that scrolls sideways, out to the edges of its Column. A mouse cannot, so on a wide screen they wrap. */
 export function ChipStrip({ children }) {

@@ -8,6 +8,8 @@ import Scroller from './Scroller';
 import Spinner from './Spinner';
 
 const CLEAR_OF_FLOATING_BUTTON = 96;
+// As on a phone. In a browser FlashList would draw twice as far out of sight.
+export const DRAW_DISTANCE = 250;
 const byId = (item) => item.id;
 // FlashList would otherwise scroll to keep the old first row in place, hiding a new one above it.
 const stayAtOffset = { disabled: true };
@@ -36,6 +38,7 @@ export default function List({ renderItem, header, empty, footer, loadingMore, o
   return (
     <FlashList
       keyExtractor={byId}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={stayAtOffset}
       onEndReachedThreshold={1.5}

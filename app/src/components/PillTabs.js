@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { color, radii } from '../utils/theme';
+import { memoControl } from './memoControl';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -7,22 +8,29 @@ import Touchable from './Touchable';
 export default function PillTabs({ label, options, value, onChange, archived }) {
   return (
     <Track role="tablist" aria-label={label} $archived={archived}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Tab key={option.value} role="tab" label={option.label} aria-selected={selected} onPress={() => onChange(option.value)}>
-            <Thumb $selected={selected}>
-              <Text bold tone={selected ? 'onThumb' : 'onBand'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
-                {option.label}
-                {!!option.count && <Text tone={selected ? 'onThumb' : 'onBandMuted'} maxFontSizeMultiplier={1.4}>{` (${option.count})`}</Text>}
-              </Text>
-            </Thumb>
-          </Tab>
-        );
-      })}
+      {options.map((option) => (
+        <PillTab
+          key={option.value}
+          label={option.label}
+          count={option.count}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </Track>
   );
 }
+
+const PillTab = memoControl(({ label, count, selected, onPress }) => (
+  <Tab role="tab" label={label} aria-selected={selected} onPress={onPress}>
+    <Thumb $selected={selected}>
+      <Text bold tone={selected ? 'onThumb' : 'onBand'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {label}
+        {!!count && <Text tone={selected ? 'onThumb' : 'onBandMuted'} maxFontSizeMultiplier={1.4}>{` (${count})`}</Text>}
+      </Text>
+    </Thumb>
+  </Tab>
+));
 
 const Track = styled.View`
   flex-direction: row;

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, useWindowDimensions } from 'react-native';
 import { mdiClose } from '@mdi/js';
 import styled from 'styled-components/native';
@@ -14,7 +14,14 @@ import { OuterSheet, useSheetTurn } from './useSheetTurn';
  * A bottom sheet on a phone and a centred dialog on a wide screen. Escape, Android's back button and the backdrop close it, unless it
  * is `busy` with something that closing would not stop. A sheet that opens over another must be rendered inside it.
  */
-export default function Sheet({ visible = true, title, busy, onClose, onDismiss, footer, gap = 16, children }) {
+export default function Sheet({ visible = true, ...props }) {
+  // A screen holds several that are never opened. One that has been open stays, to tell when it has gone.
+  const [wasOpened, setWasOpened] = useState(visible);
+  if (visible && !wasOpened) setWasOpened(true);
+  return wasOpened && <OpenedSheet visible={visible} {...props} />;
+}
+
+function OpenedSheet({ visible, title, busy, onClose, onDismiss, footer, gap = 16, children }) {
   const centred = useWindowDimensions().width >= sizes.dialogFrom;
   const insets = useContext(WindowInsets);
   const turn = useSheetTurn(visible);

@@ -38,7 +38,7 @@ export function ToastProvider({ children }) {
     const added = { key: (lastKey += 1), message, action, unasked, visible: true };
     startTransition(() => setToasts((toasts) => withToast(toasts, added)));
   }, []);
-  const hide = () => setToasts((toasts) => withoutToast(toasts, toast.key));
+  const hide = () => startTransition(() => setToasts((toasts) => withoutToast(toasts, toast.key)));
   return (
     <ToastContext.Provider value={show}>
       <ShownContext.Provider value={!!toast?.visible}>{children}</ShownContext.Provider>

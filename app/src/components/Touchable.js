@@ -1,21 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import PressSurface from '../platform/PressSurface';
 import { sizes } from '../utils/theme';
 import { useHeavyPress } from '../utils/useHeavyPress';
 
 /** The base of every control: a role, a pressed state and room for a gloved thumb. Mark it `heavy` when it changes the whole screen. */
-export default function Touchable({ role = 'button', label, heavy, onPress, style, children, ...props }) {
+export default function Touchable({ role = 'button', label, heavy, onPress, style, ...props }) {
   const [pressed, press] = useHeavyPress(onPress);
   return (
-    <TouchableRipple
-      borderless
+    <PressSurface
       role={role}
       aria-label={label}
       onPress={heavy ? press : onPress}
       {...props}
-      style={[styles.target, style, pressed && styles.pressed]}>
-      <>{children}</>
-    </TouchableRipple>
+      style={[styles.target, style, pressed && styles.pressed]}
+    />
   );
 }
 

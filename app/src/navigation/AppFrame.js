@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { getFocusedRouteNameFromRoute, NavigationContext } from '@react-navigation/native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,12 +15,12 @@ import { unsentSheetOpen } from '../scenes/Unsent/showUnsent';
 import UnsentBadge from '../scenes/Unsent/UnsentBadge';
 import UnsentSheet from '../scenes/Unsent/UnsentSheet';
 import { color } from '../utils/theme';
+import { sectionOf } from './routes';
 import SideRail from './SideRail';
 import StatusBanner from './StatusBanner';
 import { useDesk } from './useDesk';
 import { useStatusMessage } from './useStatusMessage';
 
-const CaseList = memo(CaseListScreen);
 const badge = <UnsentBadge />;
 const hideUnsent = () => unsentSheetOpen.set(false);
 
@@ -58,7 +58,7 @@ export default function AppFrame({ state, descriptors, children }) {
           {desk && (
             <SideRail
               navigation={navigation}
-              selected={inCases ? 'Cases' : top.name === 'Inbox' ? top.name : tab}
+              selected={inCases ? 'Cases' : top.name === 'Inbox' ? top.name : (sectionOf(top.name) ?? tab)}
               onSelect={(screen) => openSection(navigation, screen)}
             />
           )}
@@ -66,7 +66,7 @@ export default function AppFrame({ state, descriptors, children }) {
             <ListPane role="region" aria-label="Case list" style={!withList && putAside}>
               <NavigationContext.Provider value={navigation}>
                 <StandingAction value={withList && badge}>
-                  <CaseList navigation={navigation} selectedCaseId={top.params?.caseId} />
+                  <CaseListScreen navigation={navigation} selectedCaseId={top.params?.caseId} />
                 </StandingAction>
               </NavigationContext.Provider>
             </ListPane>

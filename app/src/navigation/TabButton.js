@@ -1,11 +1,12 @@
 import styled from 'styled-components/native';
+import { memoControl } from '../components/memoControl';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import Icon from '../icons/Icon';
 import { radii } from '../utils/theme';
 
 /** One destination, in the bottom bar or in the side rail. */
-export default function TabButton({ tab, selected, onPress, style }) {
+function TabButton({ tab, selected, onPress, style }) {
   const tone = selected ? 'primary' : 'muted';
   return (
     <Frame heavy role="tab" label={tab.title} aria-selected={selected} onPress={onPress} style={style}>
@@ -18,6 +19,8 @@ export default function TabButton({ tab, selected, onPress, style }) {
     </Frame>
   );
 }
+
+export default memoControl(TabButton);
 
 const Frame = styled(Touchable)`
   align-items: center;

@@ -28,7 +28,7 @@ export const screens = [
   authScreens,
   caseScreens,
   taskScreens,
-  scheduleScreens,
+  scheduleScreens.map((screen) => ({ ...screen, section: 'MyTasks' })),
   overviewScreens,
   mediaScreens,
   checklistScreens,
@@ -37,6 +37,12 @@ export const screens = [
   settingsScreens,
   inboxScreens,
 ].flat();
+
+/** The tab that a screen belongs under, if any: the one that it names as its `section`, or else the one that its path starts with. */
+export function sectionOf(screenName) {
+  const { section, path } = screens.find(({ name }) => name === screenName) ?? {};
+  return section ?? tabs.find((tab) => path?.startsWith(`${tab.path}/`))?.name;
+}
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 

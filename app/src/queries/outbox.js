@@ -1,6 +1,7 @@
 import { useContext, useMemo, useSyncExternalStore } from 'react';
 import { isWork } from '../services/outbox/kinds';
 import { listWith, previewsOf, recordWith } from '../services/outbox/previews';
+import { useWhileInFront } from './screenInFront';
 import { WorkspaceContext } from './session';
 
 export const useOutbox = () => useContext(WorkspaceContext).outbox;
@@ -25,7 +26,7 @@ export function useUnsentCount(matches) {
 // Compared as text, so that a list is drawn again only when its own previews change.
 export function usePreviews(type) {
   const outbox = useOutbox();
-  const text = useSyncExternalStore(outbox.subscribe, () => JSON.stringify(previewsOf(outbox.list(), type)));
+  const text = useSyncExternalStore(useWhileInFront(outbox.subscribe), () => JSON.stringify(previewsOf(outbox.list(), type)));
   return useMemo(() => JSON.parse(text), [text]);
 }
 

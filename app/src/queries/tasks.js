@@ -2,7 +2,9 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useWithUnsent } from './outbox';
 import { usePagedRead, useRead } from './useRead';
 
-export const useCaseTasks = (caseId) => useWithUnsent('task', useRead('caseTasks', caseId), caseId);
+export const useConfirmedTasks = (caseId) => useRead('caseTasks', caseId);
+
+export const useCaseTasks = (caseId) => useWithUnsent('task', useConfirmedTasks(caseId), caseId);
 
 export const useOpenTasks = (filters) => useWithUnsent('task', usePagedRead('openTasks', filters));
 

@@ -11,6 +11,8 @@ import { useMemberName } from '../../queries/members';
 import { formatDateTime } from '../../utils/format';
 
 const LONGEST_VALUE = 160;
+// Its words line up with those of the entries.
+const underEntries = { alignSelf: 'flex-start', marginLeft: 30 };
 
 /** A long text from a little before where it starts to differ, so that a small edit to it can be seen. */
 function excerpt(text, other) {
@@ -38,6 +40,7 @@ export default function ActivityLog({ caseId }) {
             kind="text"
             compact
             label="Show older activity"
+            style={underEntries}
             loading={query.isFetchingNextPage}
             disabled={query.isPaused}
             onPress={() => query.fetchNextPage()}

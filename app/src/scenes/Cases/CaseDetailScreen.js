@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { mdiChevronDown, mdiDotsVertical } from '@mdi/js';
 import { isArchived } from '@teamcase/domain/cases';
 import Badge from '../../components/Badge';
 import Deferred from '../../components/Deferred';
 import IconButton from '../../components/IconButton';
 import { Inline } from '../../components/Layout';
+import { memoControl } from '../../components/memoControl';
 import PillTabs from '../../components/PillTabs';
 import Screen from '../../components/Screen';
 import { ErrorState, QueryState } from '../../components/States';
@@ -17,6 +18,7 @@ import { useMemberName } from '../../queries/members';
 import { formatNumber } from '../../utils/format';
 import { radii, sizes } from '../../utils/theme';
 import { useGoBack } from '../../utils/useGoBack';
+import { useQuickParams } from '../../utils/useQuickParams';
 import MediaTab from '../Media/MediaTab';
 import TasksTab from '../Tasks/TasksTab';
 import UnsentMark from '../Unsent/UnsentMark';
@@ -30,7 +32,7 @@ export default function CaseDetailScreen({ navigation, route }) {
   const query = useCase(route.params.caseId);
   const goBack = useGoBack();
   const gone = query.error?.status === 404;
-  if (query.data && !gone) return <CaseDetail caseRecord={query.data} navigation={navigation} params={route.params} onBack={goBack} />;
+  if (query.data && !gone) return <CaseDetail caseRecord={query.data} navigation={navigation} route={route} />;
   return (
     <Screen title="Case" onBack={goBack}>
       {gone ? <ErrorState error={query.error} /> : <QueryState query={query} />}
@@ -38,7 +40,10 @@ export default function CaseDetailScreen({ navigation, route }) {
   );
 }
 
-function CaseDetail({ caseRecord, navigation, params, onBack }) {
+// The query also changes as each fetch starts and ends, mostly with the same case.
+const CaseDetail = memo(function CaseDetail({ caseRecord, navigation, route }) {
+  const [params, setParams] = useQuickParams(navigation, route.params);
+  const goBack = useGoBack();
   const { refCode, title, openTaskCount } = caseRecord;
   const { commands, dialogs, openMenu } = useCaseCommands(caseRecord, navigation);
   useEffect(() => navigation.setOptions({ title: `${refCode} ${title}` }), [navigation, refCode, title]);
@@ -58,12 +63,12 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
   );
   const header = (
     <>
-      <StatusLine caseRecord={caseRecord} onChangeStatus={commands.status?.onPress} />
-      <PillTabs options={tabs} value={tab} archived={archived} onChange={(next) => navigation.setParams({ tab: next, focus: undefined })} />
+      <StatusLine caseRecord={caseRecord} onPress={commands.status?.onPress} />
+      <PillTabs options={tabs} value={tab} archived={archived} onChange={(next) => setParams({ tab: next, focus: undefined })} />
     </>
   );
   return (
-    <Screen overline={refCode} title={title} archived={archived} onBack={onBack} actions={actions} header={header}>
+    <Screen overline={refCode} title={title} archived={archived} onBack={goBack} actions={actions} header={header}>
       <Deferred>
         {tab !== 'info' && <PinnedBanner caseId={caseRecord.id} />}
         {tab === 'info' && <InfoTab caseRecord={caseRecord} commands={commands} />}
@@ -73,17 +78,17 @@ function CaseDetail({ caseRecord, navigation, params, onBack }) {
       {dialogs}
     </Screen>
   );
-}
+});
 
-function StatusLine({ caseRecord, onChangeStatus }) {
+const StatusLine = memoControl(function StatusLine({ caseRecord, onPress }) {
   const owner = useMemberName()(caseRecord.ownerMemberId);
   const status = caseStatusLook(caseRecord.status);
   return (
     <Inline wrap style={{ minHeight: sizes.touch, alignContent: 'center', rowGap: 0 }}>
-      {onChangeStatus ? (
+      {onPress ? (
         <Touchable
           label={`Status: ${status.label}`}
-          onPress={onChangeStatus}
+          onPress={onPress}
           style={{ flexDirection: 'row', alignItems: 'center', borderRadius: radii.input }}>
           <Badge {...status} />
           <Icon path={mdiChevronDown} size={20} tone="onBand" />
@@ -98,4 +103,4 @@ function StatusLine({ caseRecord, onChangeStatus }) {
       </Text>
     </Inline>
   );
-}
+});

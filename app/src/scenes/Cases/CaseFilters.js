@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { mdiAccount, mdiAccountOutline, mdiAccountSearchOutline, mdiClose, mdiFilterOutline, mdiSortVariant } from '@mdi/js';
 import { CASE_SORT_LABELS, CASE_STATUS_LABELS, statusesOf } from '@teamcase/domain/cases';
 import { holdsSearch } from '@teamcase/domain/search';
@@ -9,6 +9,7 @@ import IconButton from '../../components/IconButton';
 import { Inline, Stack } from '../../components/Layout';
 import Menu from '../../components/Menu';
 import { useMemberName, useMembers } from '../../queries/members';
+import { useStore } from '../../queries/useStore';
 import { formatNumber } from '../../utils/format';
 import { describeFilters } from './filterLabels';
 import FilterSheet from './FilterSheet';
@@ -24,7 +25,8 @@ function useNamedMembers(q) {
 }
 
 /** `view` is that of `useCaseView`, and `totals` is `{ counts, exact }`, once known. `wide` puts the statuses on one line with the rest. */
-export default function CaseFilters({ view, filters, q, totals, wide }) {
+function CaseFilters({ view, totals, wide }) {
+  const { filters, q } = useStore(view);
   const [shown, setShown] = useState(null);
   const hide = () => setShown(null);
   const set = describeFilters(filters, useMemberName());
@@ -98,3 +100,5 @@ export default function CaseFilters({ view, filters, q, totals, wide }) {
     </Stack>
   );
 }
+
+export default memo(CaseFilters);

@@ -1,5 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { mdiBriefcasePlusOutline, mdiCloudOffOutline, mdiMagnify, mdiPlus, mdiTable, mdiViewSplitVertical } from '@mdi/js';
 import Button from '../../components/Button';
 import FloatingButton from '../../components/FloatingButton';
@@ -18,24 +17,28 @@ import { useToday } from '../../utils/useToday';
 import ExportButton from '../Sharing/ExportButton';
 import CaseCard from './CaseCard';
 import CaseFilters from './CaseFilters';
-import { CaseRow, CaseTableHead } from './CaseTable';
+import { CaseRow, CaseTableHead, useColumns } from './CaseTable';
 import { describeFilters } from './filterLabels';
 import { useCaseView } from './useCaseView';
 
 const LONGEST_SEARCH = 200;
 
-export default function CaseListScreen({ navigation, selectedCaseId, table }) {
+// A chip answers the tap at once, and the rest of the screen follows.
+export default function CaseListScreen(props) {
+  return <CaseList {...props} shown={useDeferredValue(useStore(useCaseView()))} />;
+}
+
+const CaseList = memo(function CaseList({ navigation, selectedCaseId, table, shown: { filters: chosen, q, searchesCleared } }) {
   const { organisation } = useMember();
   const nameOf = useMemberName();
   const today = useToday();
   const list = useRef(null);
   const desk = useDesk();
-  const { width } = useWindowDimensions();
   const view = useCaseView();
-  const { filters: chosen, q, searchesCleared } = useStore(view);
-  // A chip answers the tap at once, and the cards follow. Overdue goes by this device's day, as on the cards.
-  const filters = useDeferredValue(useMemo(() => ({ ...chosen, q, today: chosen.overdue ? today : undefined }), [chosen, q, today]));
+  // Overdue goes by this device's day, as on the cards.
+  const filters = useMemo(() => ({ ...chosen, q, today: chosen.overdue ? today : undefined }), [chosen, q, today]);
   const { query, totals, offline } = useCaseList(filters);
+  const columns = useColumns(table ? query.data : undefined, nameOf, today);
 
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
   useEffect(
@@ -48,9 +51,9 @@ export default function CaseListScreen({ navigation, selectedCaseId, table }) {
   const renderCase = useCallback(
     ({ item }) => {
       const common = { caseRecord: item, ownerName: nameOf(item.ownerMemberId), today, onOpen: open };
-      return table ? <CaseRow {...common} width={width} /> : <CaseCard {...common} showDue={showDue} selected={item.id === selectedCaseId} />;
+      return table ? <CaseRow {...common} columns={columns} /> : <CaseCard {...common} showDue={showDue} selected={item.id === selectedCaseId} />;
     },
-    [nameOf, today, showDue, selectedCaseId, open, table, width]
+    [nameOf, today, showDue, selectedCaseId, open, table, columns]
   );
 
   const newCase = { label: 'New case', onPress: () => navigation.navigate('CaseEditor') };
@@ -63,13 +66,13 @@ export default function CaseListScreen({ navigation, selectedCaseId, table }) {
     </>
   );
   const search = <SearchField key={searchesCleared} label="Search cases" maxLength={LONGEST_SEARCH} initialText={q} onSearch={view.search} />;
-  const chips = <CaseFilters view={view} filters={chosen} q={q} totals={totals} wide={table} />;
+  const chips = <CaseFilters view={view} totals={totals} wide={table} />;
   return (
     <Screen title="Cases" subtitle={organisation.name} wide={table} actions={actions} header={search}>
       {table && (
         <Column wide style={{ paddingTop: 12, gap: 6 }}>
           {chips}
-          <CaseTableHead width={width} sort={chosen.sort} onSort={(sort) => view.change({ sort })} />
+          <CaseTableHead columns={columns} sort={chosen.sort} onSort={(sort) => view.change({ sort })} />
         </Column>
       )}
       <PagedList
@@ -82,7 +85,7 @@ export default function CaseListScreen({ navigation, selectedCaseId, table }) {
       {!table && <FloatingButton {...newCase} />}
     </Screen>
   );
-}
+});
 
 const noSavedCases = <EmptyState icon={mdiCloudOffOutline} title="No saved cases match" message="Others may appear when you have a connection." />;
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { mdiCameraOutline, mdiClipboardCheckOutline, mdiCommentTextOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { can } from '@teamcase/domain/permissions';
@@ -11,7 +11,7 @@ import { useAddMedia } from '../Media/useAddMedia';
 import NoteComposer from '../Notes/NoteComposer';
 
 /** Camera, note and checklist, for a Screen's `actions`. On a task the photo is that task's, and its conversation is already in view. */
-export default function CaseShortcuts({ caseRecord, taskId }) {
+function CaseShortcuts({ caseRecord, taskId }) {
   const { id: caseId, refCode } = caseRecord;
   const navigation = useNavigation();
   const toast = useToast();
@@ -43,3 +43,5 @@ export default function CaseShortcuts({ caseRecord, taskId }) {
     </>
   );
 }
+
+export default memo(CaseShortcuts);

@@ -1,6 +1,6 @@
 // The case list on a desk, one line a case. A mouse needs less room than a thumb, so its rows are lower than other controls.
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { mdiArrowDown, mdiArrowUp, mdiClockAlertOutline } from '@mdi/js';
 import { useTheme } from 'styled-components/native';
 import { CASE_SORT_LABELS } from '@teamcase/domain/cases';
@@ -14,6 +14,8 @@ import { FindingCount } from './CaseCard';
 import { caseStatusLook, describeTasks, isLate } from './caseStatus';
 
 const ROW_HEIGHT = 34;
+const ROUGH_WIDTHS = { letter: 8.5, badge: 90, heading: 76 };
+const CAPITALS = 1.2;
 
 const line = (text, tone, bold) => (
   <Text tone={tone} bold={bold} numberOfLines={1} style={styles.shrinking}>
@@ -35,26 +37,52 @@ const titleCell = (record) => (
   </>
 );
 
-/** `from` is the narrowest window that has room for the column. */
+const textWidth = (text, mostLetters) => Math.min(text?.length ?? 0, mostLetters) * ROUGH_WIDTHS.letter;
+const titleWidth = ({ title, urgent, findingCount }) => textWidth(title, 50) + [urgent, findingCount].filter(Boolean).length * ROUGH_WIDTHS.badge;
+
+/** `needs` is the width that a case asks for, and `elastic` columns share what is left. `from` is the narrowest window that has room for one. */
 const COLUMNS = [
-  { label: 'Case', sort: 'created', style: { width: 76 }, cell: ({ refCode }) => line(refCode, 'primary', true) },
-  { label: 'Title', style: { flex: 5 }, cell: titleCell },
-  { label: 'Location', style: { flex: 2.4 }, from: 1100, cell: ({ locationText }) => line(locationText, 'muted') },
-  { label: 'Reference', style: { flex: 1.3 }, from: 1400, cell: ({ externalRef }) => line(externalRef, 'muted') },
-  { label: 'Status', style: { width: 106 }, cell: ({ status }) => <Badge {...caseStatusLook(status)} /> },
-  { label: 'Owner', style: { flex: 1.7 }, cell: (_, { ownerName }) => line(ownerName) },
-  { label: 'Tasks', style: { width: 110 }, from: 1240, cell: (record) => line(describeTasks(record), 'muted') },
-  { label: 'Next due', sort: 'due', style: { width: 166 }, cell: dueCell },
-  { label: 'Updated', sort: 'updated', style: { width: 92 }, cell: ({ updatedAt }) => line(formatAgo(updatedAt), 'muted') },
+  { label: 'Case', sort: 'created', needs: () => 76, cell: ({ refCode }) => line(refCode, 'primary', true) },
+  { label: 'Title', elastic: true, needs: titleWidth, cell: titleCell },
+  {
+    label: 'Location',
+    elastic: true,
+    needs: ({ locationText }) => textWidth(locationText, 40),
+    from: 1100,
+    cell: ({ locationText }) => line(locationText, 'muted'),
+  },
+  {
+    label: 'Reference',
+    needs: ({ externalRef }) => textWidth(externalRef, 12) * CAPITALS,
+    from: 1400,
+    cell: ({ externalRef }) => line(externalRef, 'muted'),
+  },
+  { label: 'Status', needs: () => 106, cell: ({ status }) => <Badge {...caseStatusLook(status)} /> },
+  { label: 'Owner', needs: (_, { ownerName }) => textWidth(ownerName, 14), cell: (_, { ownerName }) => line(ownerName) },
+  { label: 'Tasks', needs: () => 110, from: 1240, cell: (record) => line(describeTasks(record), 'muted') },
+  { label: 'Next due', sort: 'due', needs: (record, { today }) => (isLate(record, today) ? 166 : 92), cell: dueCell },
+  { label: 'Updated', sort: 'updated', needs: () => 92, cell: ({ updatedAt }) => line(formatAgo(updatedAt), 'muted') },
 ];
 
-const columnsAt = (width) => COLUMNS.filter(({ from = 0 }) => width >= from);
+/** The columns that fit the window, each as wide as these cases need. */
+export function useColumns(cases = [], nameOf, today) {
+  const { width } = useWindowDimensions();
+  // As text, so that rows are drawn again only when a width changes.
+  const widths = useMemo(() => {
+    const contexts = cases.map(({ ownerMemberId }) => ({ ownerName: nameOf(ownerMemberId), today }));
+    return JSON.stringify(COLUMNS.map(({ needs }) => Math.max(ROUGH_WIDTHS.heading, ...cases.map((record, at) => needs(record, contexts[at])))));
+  }, [cases, nameOf, today]);
+  return useMemo(() => {
+    const sized = JSON.parse(widths).map((needed, at) => ({ ...COLUMNS[at], style: COLUMNS[at].elastic ? { flex: needed } : { width: needed } }));
+    return sized.filter(({ from = 0 }) => width >= from);
+  }, [widths, width]);
+}
 
-export function CaseTableHead({ width, sort: chosen, onSort }) {
+export function CaseTableHead({ columns, sort: chosen, onSort }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.row, { borderBottomColor: colors.outline }]}>
-      {columnsAt(width).map(({ label, sort, style }) => {
+      {columns.map(({ label, sort, style }) => {
         const Cell = sort ? Touchable : View;
         const control = sort && { label: `${label}: sort by ${CASE_SORT_LABELS[sort].toLowerCase()}`, onPress: () => onSort(sort) };
         return (
@@ -68,11 +96,11 @@ export function CaseTableHead({ width, sort: chosen, onSort }) {
   );
 }
 
-export const CaseRow = memo(function CaseRow({ caseRecord, width, onOpen, ...context }) {
+export const CaseRow = memo(function CaseRow({ caseRecord, columns, onOpen, ...context }) {
   const { colors } = useTheme();
   return (
     <Touchable heavy onPress={() => onOpen(caseRecord.id)} style={[styles.row, styles.low, { borderBottomColor: colors.line }]}>
-      {columnsAt(width).map(({ label, style, cell }) => (
+      {columns.map(({ label, style, cell }) => (
         <View key={label} style={[styles.cell, style]}>
           {cell(caseRecord, context)}
         </View>

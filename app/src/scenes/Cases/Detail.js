@@ -1,4 +1,5 @@
 import { Inline, Stack } from '../../components/Layout';
+import { memoControl } from '../../components/memoControl';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
@@ -6,7 +7,7 @@ import { radii } from '../../utils/theme';
 import LinkedText from './LinkedText';
 
 /** One labelled value in a card, or nothing without one. With `onPress` it is a control that ends in `endIcon`. */
-export default function Detail({ icon, label, value, tone, endIcon, onPress, style }) {
+function Detail({ icon, label, value, tone, endIcon, onPress, style }) {
   if (!value) return null;
   const Value = onPress ? Text : LinkedText;
   const line = (
@@ -28,3 +29,5 @@ export default function Detail({ icon, label, value, tone, endIcon, onPress, sty
     </Touchable>
   );
 }
+
+export default memoControl(Detail);

@@ -43,24 +43,24 @@ export default function InfoTab({ caseRecord, commands: { edit, status, restore,
           </Text>
         </Card>
         {!!caseRecord.scheduleId && <SeriesLink caseRecord={caseRecord} />}
-        <Commands commands={[edit, status, restore]} kind="secondary" />
+        <Commands commands={[edit, status, restore]} />
       </Stack>
       <ChecklistSummary caseRecord={caseRecord} />
       <NotesSection caseRecord={caseRecord} />
       <EarlierAtSite caseRecord={caseRecord} />
       <ActivityLog caseId={caseRecord.id} />
-      <Commands commands={[archive, remove]} kind="text" />
+      <Commands commands={[archive, remove]} />
     </ScrollBody>
   );
 }
 
-function Commands({ commands, kind }) {
+function Commands({ commands }) {
   const offered = commands.filter(Boolean);
   if (offered.length === 0) return null;
   return (
     <Inline wrap style={{ rowGap: 4 }}>
       {offered.map(({ danger, ...command }) => (
-        <Button key={command.label} compact kind={danger ? 'dangerText' : kind} style={{ flexGrow: 1, flexBasis: 150 }} {...command} />
+        <Button key={command.label} compact kind={danger ? 'dangerSecondary' : 'secondary'} style={{ flexGrow: 1, flexBasis: 150 }} {...command} />
       ))}
     </Inline>
   );

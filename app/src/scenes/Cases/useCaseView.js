@@ -1,8 +1,7 @@
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useDeferredValue, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMember } from '../../queries/session';
-import { useStore } from '../../queries/useStore';
 import { caseViewOf, fromAddress, toAddress } from '../../services/device/caseView';
 import { openSection } from '../../utils/openSection';
 
@@ -21,7 +20,8 @@ export function useOpenCaseList() {
 /** Keeps the filters in the tab's address, and follows an address that has some. One that has none shows the remembered filters. */
 export function useFiltersInAddress({ navigation, route }) {
   const view = useCaseView();
-  const shown = JSON.stringify(toAddress(useStore(view).filters));
+  // A new address draws all the navigators again, so it waits until the tap is answered.
+  const shown = useDeferredValue(useSyncExternalStore(view.subscribe, () => JSON.stringify(toAddress(view.get().filters))));
   const inAddress = JSON.stringify(toAddress(fromAddress(route.params ?? {})));
   const written = useRef(null);
 

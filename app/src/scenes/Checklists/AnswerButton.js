@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { memoControl } from '../../components/memoControl';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
 import { radii } from '../../utils/theme';
 
 /** One possible answer, large enough for a glove. Once `chosen` it takes the colours `ground` and `tone`. */
-export default function AnswerButton({ text, icon, chosen, ground = 'primary', tone = 'onPrimary', style, ...props }) {
+function AnswerButton({ text, icon, chosen, ground = 'primary', tone = 'onPrimary', style, ...props }) {
   const { colors } = useTheme();
   const look = chosen
     ? { backgroundColor: colors[ground], borderColor: colors[ground] }
@@ -20,6 +21,8 @@ export default function AnswerButton({ text, icon, chosen, ground = 'primary', t
     </Touchable>
   );
 }
+
+export default memoControl(AnswerButton);
 
 const styles = StyleSheet.create({
   shape: {

@@ -19,19 +19,12 @@ import MediaTile from './MediaTile';
 import MediaToolbar from './MediaToolbar';
 import PartialListNote from './PartialListNote';
 import SectionHeading from './SectionHeading';
+import { createSelection, toggled, useAllSelected, useSelecting } from './selection';
 import SelectionBar from './SelectionBar';
 import { useAddMedia } from './useAddMedia';
 import { useCaseEntries } from './useCaseEntries';
 
 const NO_FOLDERS = [];
-
-function withMembers(set, keys, included) {
-  const next = new Set(set);
-  keys.forEach((key) => (included ? next.add(key) : next.delete(key)));
-  return next;
-}
-
-const toggled = (set, key) => withMembers(set, [key], !set.has(key));
 
 export default function MediaTab({ caseRecord }) {
   const caseId = caseRecord.id;
@@ -45,9 +38,10 @@ export default function MediaTab({ caseRecord }) {
   // A chip answers the tap, and the grid follows.
   const view = useDeferredValue(chosenView);
   const [collapsed, setCollapsed] = useState(new Set());
-  const [selection, setSelection] = useState(null);
+  const [selection] = useState(createSelection);
+  const selecting = useSelecting(selection);
   // The bar answers the tap that starts or ends a selection, and the dozens of tiles follow.
-  const choosing = useDeferredValue(Boolean(selection));
+  const choosing = useDeferredValue(selecting);
   const [overlay, setOverlay] = useState({});
 
   const canAdd = can(member, 'addToCase', caseRecord);
@@ -61,35 +55,34 @@ export default function MediaTab({ caseRecord }) {
   }, [items, unsent, folders, view]);
 
   const open = useCallback((entry) => navigation.navigate('MediaViewer', { caseId, mediaId: entry.id, ...view }), [navigation, caseId, view]);
-  const select = useCallback((entry) => setSelection((chosen) => toggled(chosen ?? new Set(), entry.id)), []);
 
   // Tiles are keyed by column, so that the list can reuse a row as it scrolls.
   const renderTile = (entry, size, column) => (
-    <MediaTile
+    <SelectableTile
       key={column}
       item={entry}
       size={size}
       internal={!!whyInternal(entry)}
-      selected={choosing ? Boolean(selection?.has(entry.id)) : undefined}
+      selection={selection}
+      choosing={choosing}
       disabled={choosing && !isMovable(entry)}
-      onPress={choosing ? select : open}
-      onLongPress={isMovable(entry) ? select : undefined}
+      onPress={choosing ? selection.toggle : open}
+      onLongPress={isMovable(entry) ? selection.toggle : undefined}
     />
   );
 
   function renderHeading(section) {
     const { key, folder } = section;
-    const movableIds = selection ? section.entries.filter(isMovable).map(({ id }) => id) : [];
-    const allSelected = movableIds.every((id) => selection.has(id));
+    const movableIds = selecting ? section.entries.filter(isMovable).map(({ id }) => id) : [];
     return (
-      <SectionHeading
+      <SelectableHeading
         section={section}
         collapsed={collapsed.has(key)}
-        allSelected={allSelected}
+        selection={selection}
+        ids={movableIds}
         onToggle={view.by === 'folder' && (() => setCollapsed(toggled(collapsed, key)))}
-        onSelectAll={movableIds.length > 0 && (() => setSelection(withMembers(selection, movableIds, !allSelected)))}
-        onAdd={folder && canAdd && !selection && (() => chooseSource({ folderId: folder.id }, `Add to ${folder.name}`))}
-        onMenu={folder && canFile && !selection && (() => setOverlay({ name: 'folder', folder }))}
+        onAdd={folder && canAdd && !selecting && (() => chooseSource({ folderId: folder.id }, `Add to ${folder.name}`))}
+        onMenu={folder && canFile && !selecting && (() => setOverlay({ name: 'folder', folder }))}
       />
     );
   }
@@ -99,8 +92,8 @@ export default function MediaTab({ caseRecord }) {
       entries={[...items, ...unsent]}
       view={chosenView}
       onChange={setView}
-      onNewFolder={canFile && !selection && (() => setOverlay({ name: 'newFolder' }))}
-      onSelect={!selection && items.some(isMovable) && (() => setSelection(new Set()))}
+      onNewFolder={canFile && !selecting && (() => setOverlay({ name: 'newFolder' }))}
+      onSelect={!selecting && items.some(isMovable) && selection.start}
     />
   );
 
@@ -132,16 +125,8 @@ export default function MediaTab({ caseRecord }) {
         renderTile={renderTile}
         onRefresh={query.refetch}
       />
-      {selection && (
-        <SelectionBar
-          caseRecord={caseRecord}
-          items={items.filter(({ id }) => selection.has(id))}
-          folders={folders}
-          canCreateFolder={canFile}
-          onDone={() => setSelection(null)}
-        />
-      )}
-      {canAdd && !selection && <FloatingButton icon={mdiCameraPlusOutline} label="Add photos or files" onPress={() => chooseSource()} />}
+      {selecting && <SelectionBar caseRecord={caseRecord} selection={selection} allItems={items} folders={folders} canCreateFolder={canFile} />}
+      {canAdd && !selecting && <FloatingButton icon={mdiCameraPlusOutline} label="Add photos or files" onPress={() => chooseSource()} />}
       {canAdd && <DropZone label={`Drop to add to ${caseRecord.refCode}`} onFiles={addFiles} />}
       {sheets}
       <FolderMenu caseRecord={caseRecord} folder={overlay.folder} visible={overlay.name === 'folder'} onClose={closeOverlay} />
@@ -150,4 +135,14 @@ export default function MediaTab({ caseRecord }) {
       )}
     </View>
   );
+}
+
+function SelectableTile({ selection, choosing, ...tile }) {
+  const selected = useAllSelected(selection, [tile.item.id]);
+  return <MediaTile {...tile} selected={choosing ? selected : undefined} />;
+}
+
+function SelectableHeading({ selection, ids, ...heading }) {
+  const allSelected = useAllSelected(selection, ids);
+  return <SectionHeading {...heading} allSelected={allSelected} onSelectAll={ids.length > 0 && (() => selection.include(ids, !allSelected))} />;
 }

@@ -19,6 +19,7 @@ import Text from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useOnline } from '../../queries/connection';
 import { useOutbox } from '../../queries/outbox';
+import { useStore } from '../../queries/useStore';
 import { moveMedia } from '../../services/outbox/kinds/media';
 import { formatCount, formatNumber } from '../../utils/format';
 import { color } from '../../utils/theme';
@@ -27,7 +28,9 @@ import { useMarks } from '../Sharing/useMarks';
 import FolderSheet from './FolderSheet';
 
 /** What can be done with the chosen items. */
-export default function SelectionBar({ caseRecord, items, folders, canCreateFolder, onDone }) {
+export default function SelectionBar({ caseRecord, selection, allItems, folders, canCreateFolder }) {
+  const chosenIds = useStore(selection);
+  const items = allItems.filter(({ id }) => chosenIds.has(id));
   const caseId = caseRecord.id;
   const mediaIds = items.map(({ id }) => id);
   const online = useOnline();
@@ -40,7 +43,7 @@ export default function SelectionBar({ caseRecord, items, folders, canCreateFold
     mutationFn: (internal) => marks.files(mediaIds, internal),
     onSuccess(_result, internal) {
       toast(`${formatCount(items.length, 'item')} ${internal ? 'marked' : 'no longer marked'} internal`);
-      onDone();
+      selection.stop();
     },
     onError: (error) => toast(error.message),
   });
@@ -52,7 +55,7 @@ export default function SelectionBar({ caseRecord, items, folders, canCreateFold
       await moving.mutateAsync(folder?.id ?? null);
       const moved = formatCount(mediaIds.length, 'item');
       toast(folder ? `${moved} moved to ${folder.name}` : `${moved} no longer in a folder`);
-      onDone();
+      selection.stop();
     } catch (error) {
       toast(error.message);
     }
@@ -66,7 +69,7 @@ export default function SelectionBar({ caseRecord, items, folders, canCreateFold
 
   return (
     <Bar style={{ paddingBottom: useBottomInset() + 10 }}>
-      <IconButton heavy icon={mdiClose} label="Stop selecting" onPress={onDone} />
+      <IconButton heavy icon={mdiClose} label="Stop selecting" onPress={selection.stop} />
       <Text role="status" variant="large" bold style={{ flexGrow: 1 }}>
         {formatNumber(mediaIds.length)} selected
       </Text>

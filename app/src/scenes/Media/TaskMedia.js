@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import MediaStrip from './MediaStrip';
 
-export default function TaskMedia({ caseRecord, taskId }) {
+function TaskMedia({ caseRecord, taskId }) {
   return (
     <Section title="Photos and files">
       <MediaStrip
@@ -15,3 +16,5 @@ export default function TaskMedia({ caseRecord, taskId }) {
     </Section>
   );
 }
+
+export default memo(TaskMedia);

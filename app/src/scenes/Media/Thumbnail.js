@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import DrawingLayer from '../../components/DrawingLayer';
@@ -13,7 +14,7 @@ export default function Thumbnail({ item, size }) {
 }
 
 /** While `uri` is undefined the picture may still come, and no icon flashes. `clearBottom` keeps the icon above a label. */
-export function ThumbnailFrame({ uri, mimeType, markup, size, clearBottom = 0 }) {
+export const ThumbnailFrame = memo(function ThumbnailFrame({ uri, mimeType, markup, size, clearBottom = 0 }) {
   const { colors } = useTheme();
   const { icon, tone } = lookOf(mimeType);
   // The border outlines a white page.
@@ -25,7 +26,7 @@ export function ThumbnailFrame({ uri, mimeType, markup, size, clearBottom = 0 })
       {uri === null && <Icon path={icon} tone={tone} size={Math.min(44, Math.max(28, size * 0.32))} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderWidth: 1, borderRadius: radii.input },

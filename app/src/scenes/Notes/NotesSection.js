@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { can } from '@teamcase/domain/permissions';
 import Button from '../../components/Button';
 import Section from '../../components/Section';
@@ -13,7 +13,7 @@ const SHOWN_AT_FIRST = 5;
 const SHOWN_NEXT = 25;
 
 /** A task's notes, or without `taskId` those of the case and all its tasks, but for the one that PinnedNote shows. */
-export default function NotesSection({ caseRecord, taskId }) {
+function NotesSection({ caseRecord, taskId }) {
   const query = useCaseNotes(caseRecord.id);
   const soughtId = useSoughtNoteId();
   const [asked, setAsked] = useState(SHOWN_AT_FIRST);
@@ -35,3 +35,5 @@ export default function NotesSection({ caseRecord, taskId }) {
     </Section>
   );
 }
+
+export default memo(NotesSection);

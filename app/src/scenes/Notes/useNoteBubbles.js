@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import Reveal from '../../components/Reveal';
 import { useMemberName } from '../../queries/members';
 import { useMember } from '../../queries/session';
-import { useCaseTasks } from '../../queries/tasks';
+import { useConfirmedTasks } from '../../queries/tasks';
 import { showUnsent } from '../Unsent/showUnsent';
 import NoteBubble from './NoteBubble';
 import { useNoteCommands } from './useNoteCommands';
@@ -16,7 +16,7 @@ export function useNoteBubbles(caseRecord, taskId, notes) {
   const soughtId = useSoughtNoteId();
   const me = useMember();
   const nameOf = useMemberName();
-  const { data: tasks } = useCaseTasks(caseRecord.id);
+  const { data: tasks } = useConfirmedTasks(caseRecord.id);
   const { offers, open, dialogs } = useNoteCommands(caseRecord, taskId, notes);
 
   function menuOf(note) {

@@ -1,6 +1,7 @@
 import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import useLatestCallback from 'use-latest-callback';
 import { shiftDate } from '@teamcase/domain/recurrence';
 import Button from '../../components/Button';
 import { Inline, Stack } from '../../components/Layout';
@@ -12,6 +13,7 @@ import { sizes } from '../../utils/theme';
 import { useToday } from '../../utils/useToday';
 import { countOn } from './arrangeWeek';
 import Backlog, { BACKLOGS } from './Backlog';
+import Curtain from './Curtain';
 import { dayOfMonth, weekdayOf } from './dayText';
 import DragLayer from './DragLayer';
 import PartialWeekNote from './PartialWeekNote';
@@ -33,7 +35,7 @@ export default function DeskPlanner({ date, links, onChangeDate }) {
   const { loadOf, totals } = useLoads(today);
   const { query, days, tasks, rows, isPartial } = useWeek(date, backlog.data);
   const { actions, sheets } = usePlanning(days);
-  const shownDays = useDeferredValue(days, null);
+  const changingWeek = useDeferredValue(days, null) !== days;
   const firstShown = useRef(0);
   const [movedId, setMovedId] = useState(null);
 
@@ -45,22 +47,18 @@ export default function DeskPlanner({ date, links, onChangeDate }) {
 
   // Shift and an arrow move the focused task by a day or a person, and the focus goes with it.
   const [focusing] = useState({ taskId: null });
-  const latestNudge = useRef(null);
-  latestNudge.current = (task, event) => {
+  const nudge = useLatestCallback((task, event) => {
     if (!event.shiftKey || !NUDGES[event.key]) return;
     event.preventDefault();
     const { days: later = 0, people = 0 } = NUDGES[event.key];
     const row = rows[rows.findIndex(({ memberId }) => memberId === task.assigneeMemberId) + people];
-    if (!row) return;
+    if (!row || changingWeek) return;
     const dueDate = days.includes(task.dueDate) ? shiftDate(task.dueDate, later) : days.find((day) => day >= today) || days[0];
     focusing.taskId = task.id;
     move(task, { assigneeMemberId: row.memberId, dueDate });
     if (!days.includes(dueDate)) onChangeDate(dueDate);
-  };
-  const planning = useMemo(
-    () => ({ ...actions, dragging, focusing, nudge: (...pressed) => latestNudge.current(...pressed) }),
-    [actions, dragging, focusing]
-  );
+  });
+  const planning = useMemo(() => ({ ...actions, dragging, focusing, nudge }), [actions, dragging, focusing, nudge]);
 
   return (
     <Planning value={planning}>
@@ -69,10 +67,12 @@ export default function DeskPlanner({ date, links, onChangeDate }) {
           <Bar days={days} today={today} links={links} onChangeDate={onChangeDate} />
           {isPartial && <PartialWeekNote />}
           <DayHeadings days={days} rows={rows} today={today} />
-          <QueryState query={query}>
-            {/* A list that had measured an empty week's rows would draw far too many of a full one. */}
-            {days === shownDays && <People rows={rows} today={today} movedId={movedId} loadOf={loadOf} firstShown={firstShown} />}
-          </QueryState>
+          <Curtain closed={changingWeek}>
+            <QueryState query={query}>
+              {/* A list that had measured an empty week's rows would draw far too many of a full one. */}
+              <People key={days[0]} rows={rows} today={today} movedId={movedId} loadOf={loadOf} firstShown={firstShown} />
+            </QueryState>
+          </Curtain>
         </Stack>
         <Backlog kind={kind} totals={totals} query={backlog} tasks={tasks} today={today} onChoose={setKind} />
         <DragLayer dragging={dragging} />

@@ -1,6 +1,7 @@
 import { useCallback, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
+import { DRAW_DISTANCE } from '../../components/List';
 import PersonWeek from './PersonWeek';
 import { useMayScroll } from './useDragging';
 import { Planning } from './usePlanning';
@@ -33,6 +34,7 @@ export default function People({ rows, today, movedId, loadOf, firstShown }) {
       <FlashList
         ref={dragging.views.list}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={byId}
         renderItem={renderItem}
         scrollEnabled={mayScroll}

@@ -1,4 +1,4 @@
-import { memo, useContext } from 'react';
+import { memo, useContext, useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { mdiPlus } from '@mdi/js';
 import { useTheme } from 'styled-components/native';
@@ -16,13 +16,25 @@ import { Planning } from './usePlanning';
 
 export const NAME_WIDTH = 140;
 const CARDS_SHOWN = 3;
+const USUAL_HEIGHTS = { name: 57, card: 52, foot: 33 };
 const MOUSE_TARGET = 28;
+// See page.css.
+const flat = { flat: '' };
+
+const overflows = (cards) => cards > CARDS_SHOWN + 1;
+
+function likelyHeight(cells) {
+  const cards = Math.max(...cells.map(({ tasks, coming }) => tasks.length + coming.length));
+  return Math.max(USUAL_HEIGHTS.name, (overflows(cards) ? CARDS_SHOWN : cards) * USUAL_HEIGHTS.card + USUAL_HEIGHTS.foot);
+}
 
 /** One person's row. `movedId` is a task of theirs that must be in view, however full its day is. */
 function PersonWeek({ id, memberId, name, cells, open, overdue, today, expanded, movedId, onExpand }) {
   const { colors } = useTheme();
+  // A list draws its first rows without a break. Empty ones are quick, and the cards then follow without blocking input.
+  if (!useDeferredValue(true, false)) return <View style={{ height: likelyHeight(cells) }} />;
   return (
-    <View style={[styles.row, { borderColor: colors.line }]}>
+    <View dataSet={flat} style={[styles.row, { borderColor: colors.line }]}>
       <Name id={id} name={name} open={open} overdue={overdue} />
       {cells.map((cell, index) => (
         <Day
@@ -60,7 +72,7 @@ const Day = memo(
     const target = useDropTarget(dragging, place, true);
     const label = `${name}, ${formatDay(dueDate)}`;
     const all = [...tasks, ...coming];
-    const isFull = all.length > CARDS_SHOWN + 1;
+    const isFull = overflows(all.length);
     const shown = isFull && !expanded ? all.filter((card, at) => at < CARDS_SHOWN || card.id === movedId) : all;
     return (
       <View

@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import { Inline, Stack } from '../../components/Layout';
 import { useDesk } from '../../navigation/useDesk';
 import { useSchedules } from '../../queries/schedules';
+import { useQuickParams } from '../../utils/useQuickParams';
 import { useToday } from '../../utils/useToday';
 import Workload from '../Tasks/Workload';
 import DayList from './DayList';
@@ -29,26 +30,28 @@ function useTeamPages(navigation) {
 }
 
 /** The planner on a desk. On a phone, the workload under a strip of days. The route's `week` and `day` keep the place. */
-export default function TeamView({ navigation, params }) {
+export default function TeamView({ navigation, params: routeParams }) {
+  const [params, setParams] = useQuickParams(navigation, routeParams);
   const today = useToday();
   const pages = useTeamPages(navigation);
   const day = dateIn(params.day);
   const date = day ?? dateIn(params.week) ?? today;
   const { width } = useWindowDimensions();
-  if (!useDesk() || width < GRID_FROM) return <PhonePlanner navigation={navigation} date={date} day={day} today={today} pages={pages} />;
+  if (!useDesk() || width < GRID_FROM)
+    return <PhonePlanner navigation={navigation} date={date} day={day} today={today} pages={pages} setParams={setParams} />;
 
   const list = (label, only) => ({ label, onPress: () => navigation.navigate('TeamTasks', { assignee: 'any', only }) });
   const links = [list('All open tasks'), list('Urgent', 'urgent'), ...pages];
-  return <DeskPlanner date={date} links={links} onChangeDate={(week) => navigation.setParams({ week, day: undefined })} />;
+  return <DeskPlanner date={date} links={links} onChangeDate={(week) => setParams({ week, day: undefined })} />;
 }
 
-function PhonePlanner({ navigation, date, day, today, pages }) {
+function PhonePlanner({ navigation, date, day, today, pages, setParams }) {
   const week = useWeek(date);
   const { days, rows, isPartial } = week;
   const strip = (
     <Stack gap={2} style={{ marginTop: -10 }}>
-      <WeekSwitch days={days} today={today} onChange={(monday) => navigation.setParams({ week: monday, day: day && (monday ?? today) })} />
-      <DayStrip days={days} rows={rows} today={today} chosen={day} onChoose={(chosen) => navigation.setParams({ week: days[0], day: chosen })} />
+      <WeekSwitch days={days} today={today} onChange={(monday) => setParams({ week: monday, day: day && (monday ?? today) })} />
+      <DayStrip days={days} rows={rows} today={today} chosen={day} onChoose={(chosen) => setParams({ week: days[0], day: chosen })} />
       {isPartial && <PartialWeekNote />}
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { createContext, useMemo, useRef, useState } from 'react';
+import { createContext, useMemo, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { can } from '@teamcase/domain/permissions';
 import { useMember } from '../../queries/session';
@@ -15,8 +15,6 @@ export function usePlanning(days) {
   const member = useMember();
   const navigation = useNavigation();
   const change = useChangeTask();
-  const latestChange = useRef(change);
-  latestChange.current = change;
   const [sheet, setSheet] = useState({});
 
   const actions = useMemo(() => {
@@ -26,13 +24,13 @@ export function usePlanning(days) {
       mayMove,
       open,
       // Only what differs is sent, so a colleague's change to the other field stands.
-      move: (task, place) => latestChange.current(task, pick(place, differing(place, task)), 'Moved'),
+      move: (task, place) => change(task, pick(place, differing(place, task)), 'Moved'),
       choose: (task) => (mayMove(task) ? setSheet({ task }) : open(task)),
       add: (place) => setSheet({ place }),
       showSchedule: ({ scheduleId }) => navigation.navigate('Schedule', { scheduleId }),
       showPerson: (assignee) => navigation.navigate('TeamTasks', { assignee }),
     };
-  }, [member, navigation]);
+  }, [member, navigation, change]);
 
   const onClose = () => setSheet({});
   const sheets = (

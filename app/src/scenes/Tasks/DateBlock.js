@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { mdiCalendarBlankOutline } from '@mdi/js';
 import dayjs from 'dayjs';
 import Text from '../../components/Text';
@@ -8,7 +8,7 @@ import Icon from '../../icons/Icon';
 export default function DateBlock({ date, today, tone }) {
   if (!date) {
     return (
-      <View style={block}>
+      <View style={styles.block}>
         <Icon path={mdiCalendarBlankOutline} size={22} tone="outline" />
       </View>
     );
@@ -16,9 +16,9 @@ export default function DateBlock({ date, today, tone }) {
   const day = dayjs(date);
   const small = { variant: 'caption', tone };
   return (
-    <View style={block}>
+    <View style={styles.block}>
       <Text {...small}>{day.format('ddd')}</Text>
-      <Text variant="title" tone={tone} style={{ lineHeight: 27 }}>
+      <Text variant="title" tone={tone} style={styles.day}>
         {day.format('D')}
       </Text>
       <Text {...small}>{day.format('MMM')}</Text>
@@ -27,4 +27,4 @@ export default function DateBlock({ date, today, tone }) {
   );
 }
 
-const block = { minWidth: 40, alignItems: 'center' };
+const styles = StyleSheet.create({ block: { minWidth: 40, alignItems: 'center' }, day: { lineHeight: 27 } });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { mdiAccountOutline, mdiCalendarBlankOutline, mdiPlus } from '@mdi/js';
 import styled from 'styled-components/native';
 import { TASK_FIELD_LABELS } from '@teamcase/domain/tasks';
@@ -21,13 +21,14 @@ import DueDateDialog from './DueDateDialog';
  * Adds a task from its title. A person and a date that are chosen for it stay, in view, for the next. While nothing is typed, the round
  * button opens the whole editor.
  */
-export default function QuickEntry({ caseRecord: { id: caseId, refCode }, onOpenEditor }) {
+function QuickEntry({ caseId, refCode, navigation }) {
   const online = useOnline();
   const entry = useLine(createTask, 'title', { slot: `quick/${caseId}`, caseId, refCode });
   const [plan, setPlan] = useState({ assigneeMemberId: entry.values?.assigneeMemberId ?? null, dueDate: entry.values?.dueDate ?? null });
   const field = useRef(null);
   const typed = !!entry.text.trim();
   const submit = () => typed && entry.submit();
+  const openEditor = () => navigation.navigate('TaskEditor', { caseId });
 
   function replan(changes) {
     setPlan({ ...plan, ...changes });
@@ -52,7 +53,7 @@ export default function QuickEntry({ caseRecord: { id: caseId, refCode }, onOpen
           submitBehavior="submit"
           enterKeyHint="send"
         />
-        {typed ? <SendButton label="Add task" onPress={submit} /> : <SendButton icon={mdiPlus} label="New task" size={28} onPress={onOpenEditor} />}
+        {typed ? <SendButton label="Add task" onPress={submit} /> : <SendButton icon={mdiPlus} label="New task" size={28} onPress={openEditor} />}
       </Inline>
       {!!entry.error && (
         <Text role="alert" tone="danger">
@@ -62,6 +63,8 @@ export default function QuickEntry({ caseRecord: { id: caseId, refCode }, onOpen
     </>
   );
 }
+
+export default memo(QuickEntry);
 
 function Plan({ assigneeMemberId, dueDate, onChange }) {
   const nameOf = useMemberName();

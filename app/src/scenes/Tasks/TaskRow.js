@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { mdiClockAlertOutline, mdiMapMarkerOutline } from '@mdi/js';
 import { isOverdue } from '@teamcase/domain/dates';
 import { isOpenTask } from '@teamcase/domain/tasks';
@@ -29,7 +30,14 @@ function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSe
   const open = isOpenTask(task);
   const overdue = isOverdue(task, today);
   const adding = isNew && unsent === 'sending';
-  const badges = [
+  const person = !!assignee && (
+    <Text key="person" tone="muted" numberOfLines={1} style={styles.assignee}>
+      {assignee}
+    </Text>
+  );
+  const lastLine = [
+    // Beside the name, a badge that leaves with a tick does not pull the next row up under the thumb.
+    !task.case && person,
     unsent && unsent !== 'sending' && <UnsentMark key="unsent" state={unsent} />,
     overdue && !grouped && <Badge key="overdue" label="Overdue" icon={mdiClockAlertOutline} tone="danger" />,
     urgent && open && <UrgentBadge key="urgent" />,
@@ -38,17 +46,13 @@ function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSe
   ].filter(Boolean);
 
   return (
-    <Card selected={marked} style={frame}>
-      <Touchable heavy={!onSelect} aria-current={marked || undefined} disabled={adding} onPress={() => onPress(task)} style={body}>
+    <Card selected={marked} style={styles.frame}>
+      <Touchable heavy={!onSelect} aria-current={marked || undefined} disabled={adding} onPress={() => onPress(task)} style={styles.body}>
         <Stack grow gap={2}>
-          <Text variant="large" bold={open} tone={open ? 'text' : 'muted'} numberOfLines={3} style={!open && struck}>
+          <Text variant="large" bold={open} tone={open ? 'text' : 'muted'} numberOfLines={3} style={!open && styles.struck}>
             {title}
           </Text>
-          {!!assignee && (
-            <Text tone="muted" numberOfLines={1}>
-              {assignee}
-            </Text>
-          )}
+          {task.case && person}
           {task.case && (
             <Text tone="muted" numberOfLines={1}>
               <Text bold tone="muted">
@@ -65,15 +69,15 @@ function TaskRow({ task, assignee, today, marked, grouped, onPress, onTick, onSe
               </Text>
             </Inline>
           )}
-          {badges.length > 0 && (
-            <Inline wrap gap={6} style={{ marginTop: 4 }}>
-              {badges}
+          {lastLine.length > 0 && (
+            <Inline wrap gap={6} style={task.case && styles.underCase}>
+              {lastLine}
             </Inline>
           )}
         </Stack>
         <DateBlock date={dueDate} today={today} tone={overdue ? 'danger' : open ? 'primary' : 'muted'} />
       </Touchable>
-      <Stack style={box}>
+      <Stack style={styles.box}>
         {adding && <Spinner label="Adding" />}
         {!isNew && <Box task={task} marked={marked} onTick={onTick} onSelect={onSelect} />}
       </Stack>
@@ -93,21 +97,25 @@ function Box({ task, marked, onTick, onSelect }) {
   return <Checkbox label={`Done: ${task.title}`} checked={done} disabled={!onTick} onChange={(checked) => onTick(task, checked)} />;
 }
 
-const frame = { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 };
-// Reversed, so that a screen reader says the title before the date.
-const body = {
-  flex: 1,
-  flexDirection: 'row-reverse',
-  alignItems: 'center',
-  alignSelf: 'stretch',
-  gap: 12,
-  paddingVertical: 10,
-  paddingLeft: 10,
-  paddingRight: sizes.touch + 10,
-  minHeight: 68,
-  borderRadius: radii.card - 2,
-};
-const box = { position: 'absolute', right: 6, width: sizes.touch };
-const struck = { textDecorationLine: 'line-through' };
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
+  // Reversed, so that a screen reader says the title before the date.
+  body: {
+    flex: 1,
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: 12,
+    paddingVertical: 10,
+    paddingLeft: 10,
+    paddingRight: sizes.touch + 10,
+    minHeight: 68,
+    borderRadius: radii.card - 2,
+  },
+  box: { position: 'absolute', right: 6, width: sizes.touch },
+  struck: { textDecorationLine: 'line-through' },
+  assignee: { flexShrink: 1 },
+  underCase: { marginTop: 4 },
+});
 
 export default memo(TaskRow);

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { mdiCheckAll, mdiEyeOffOutline, mdiEyeOutline, mdiFormatListChecks, mdiSwapVertical } from '@mdi/js';
 import { v4 as uuid } from 'uuid';
 import { can } from '@teamcase/domain/permissions';
@@ -24,7 +24,7 @@ import ReorderBar from './ReorderBar';
 import TaskRow from './TaskRow';
 import { useTick } from './useTick';
 
-export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
+function TasksTab({ caseRecord, focusedTaskId, navigation }) {
   const caseId = caseRecord.id;
   const member = useMember();
   const nameOf = useMemberName();
@@ -114,13 +114,15 @@ export default function TasksTab({ caseRecord, focusedTaskId, navigation }) {
           {reordering ? (
             <ReorderBar index={markedIndex} count={tasks.length} onMove={moveMarked} onDone={toggleReordering} />
           ) : (
-            <QuickEntry caseRecord={caseRecord} onOpenEditor={() => navigation.navigate('TaskEditor', { caseId })} />
+            <QuickEntry caseId={caseId} refCode={caseRecord.refCode} navigation={navigation} />
           )}
         </Footer>
       )}
     </>
   );
 }
+
+export default memo(TasksTab);
 
 function useKeptInView(list, index) {
   useEffect(() => {
