@@ -55,10 +55,10 @@ function orderOf({ sort = 'created', after }) {
 }
 
 /** The next `reach` cases in order, merged from one index range for each status. They are read only as far as they are needed. */
-function stretch(filter, page, reach) {
+function stretch(filter, page, reach, columns = sql`id`) {
   const { keys, orderBy, onPage } = orderOf(page);
   const range = (status) => sql`
-    (SELECT id, status, ${keys}, ${all(...conditionsOf(filter))} AS passes FROM cases
+    (SELECT ${columns}, status, ${keys}, ${all(...conditionsOf(filter))} AS passes FROM cases
      WHERE ${all(ownRows(), sql`status = ${status}`, onPage)} ${orderBy} LIMIT ${reach})`;
   return sql`(SELECT * FROM (${join(filter.statuses.map(range), ' UNION ALL ')}) ranges ${orderBy} LIMIT ${reach})`;
 }
@@ -80,13 +80,16 @@ function passing(filter, page, most = null) {
   return sql`(${join(filter.statuses.map(ofStatus), ' UNION ALL ')})`;
 }
 
-const pageOf = (cases, page) =>
-  queryColumn(sql`
-    SELECT (SELECT ${raw(ROW_VERSION)} FROM cases WHERE ${ownRows()} AND id = page.id)
-    FROM (SELECT id FROM ${cases} c WHERE passes ${orderOf(page).orderBy} LIMIT ${page.limit}) page`);
+const firstOf = (columns, cases, page) => sql`SELECT ${raw(columns)} FROM ${cases} c WHERE passes ${orderOf(page).orderBy} LIMIT ${page.limit}`;
 
-/** Walks the sort order until the page is full, or until it has passed `reach` cases. */
-export const walkCases = (filter, page, reach = null) => pageOf(stretch(filter, page, reach), page);
+const pageOf = (cases, page) =>
+  queryColumn(sql`SELECT (SELECT ${raw(ROW_VERSION)} FROM cases WHERE ${ownRows()} AND id = page.id) FROM (${firstOf('id', cases, page)}) page`);
+
+/** Walks the sort order until the page is full, or until it has passed `reach` cases. If it can skip none, it reads their rows as it goes. */
+export const walkCases = (filter, page, reach = null) =>
+  narrowsBeyondStatus(filter)
+    ? pageOf(stretch(filter, page, reach), page)
+    : queryColumn(firstOf(ROW_VERSION, stretch(filter, page, reach, sql`id, xmin`), page));
 
 /** Sorts the cases `among` `{ ids }` or `{ refNumbers }`, and returns the first that pass the filter. */
 export const pickCases = (filter, page, among) => pageOf(candidates(filter, page, among), page);
