@@ -184,6 +184,25 @@ test('a schedule that cannot make its case says why, tells its owner once, and n
   assert.deepEqual(await skipping.standingAt('2027-01-04T12:00:00Z'), ['ended', '2027-01-02', '2027-01-04']);
 });
 
+test("whoever takes over a leaver's stuck schedule is told that it is stuck", async (t) => {
+  const { owner, ben, cat } = await teamAt('2027-01-01T12:00:00Z');
+  const { id: caseId } = await ben.post('/cases', { title: 'Daily round' });
+  const schedule = await ben.post('/schedules', { caseId, every: 1, unit: 'day', firstDate: '2027-01-02' });
+  config.organisationStorageMb = 0.0001;
+  t.after(() => (config.organisationStorageMb = Infinity));
+  await runAt('2027-01-02T12:00:00Z');
+
+  await Promise.all([owner, cat].map(signInAgain));
+  await owner.delete(`/members/${ben.id}?reassignTo=${cat.id}`);
+  await runAt('2027-01-02T12:05:00Z');
+  assert.deepEqual(
+    (await cat.get('/inbox')).map(({ type }) => type),
+    ['schedule_stuck', 'work_handed_over']
+  );
+  config.organisationStorageMb = Infinity;
+  await change(cat, schedule, { state: 'ended' });
+});
+
 test("a schedule is edited, paused and ended by its owner or an admin, and a leaver's passes to their successor", async () => {
   const team = await teamAt('2027-01-08T12:00:00Z');
   const { owner, ben, cat } = team;

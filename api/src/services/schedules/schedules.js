@@ -121,7 +121,8 @@ export async function handOverSchedules(leaverId, receiverId) {
   for (const before of await Schedule.findAll({ where: RUNNING })) {
     const { ownerMemberId, blueprint, version } = before;
     if (ownerMemberId !== leaverId && !blueprint.tasks.some((task) => task.assigneeMemberId === leaverId)) continue;
-    const handedOver = withTasksMoved(blueprint, leaverId, receiverId);
-    announceSchedule(Schedule.update(before, { ownerMemberId: successorOf(ownerMemberId), blueprint: handedOver, version: version + 1 }));
+    const handedOver = { ownerMemberId: successorOf(ownerMemberId), blueprint: withTasksMoved(blueprint, leaverId, receiverId) };
+    // If it is still stuck, the next run finds the obstacle anew and tells the new owner.
+    announceSchedule(Schedule.update(before, { ...handedOver, obstacle: null, version: version + 1 }));
   }
 }
