@@ -1,6 +1,6 @@
 // The case list's SQL. A filter is `{ statuses, memberId }` and any of the keys of FILTERS; a page is `{ sort, after?, limit }`. Cases
-// are found as row versions, which `recordCache.js` turns into records. The list's indexes hold every column that is named here, so
-// only the cases on the page are read from the table: a filter on another column must add it to them.
+// are found as row versions, which `recordCache.js` turns into records. The list's indexes hold the columns that it filters and sorts by,
+// so a walk need not read the rows that it passes over: a filter on another column must add it to them.
 import { NO_DUE_DATE } from '@teamcase/domain/cases';
 import { ROW_VERSION } from '../db/recordCache.js';
 import { query, queryColumn } from '../db/scope.js';
