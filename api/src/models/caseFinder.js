@@ -83,7 +83,9 @@ function passing(filter, page, most = null) {
 const firstOf = (columns, cases, page) => sql`SELECT ${raw(columns)} FROM ${cases} c WHERE passes ${orderOf(page).orderBy} LIMIT ${page.limit}`;
 
 const pageOf = (cases, page) =>
-  queryColumn(sql`SELECT (SELECT ${raw(ROW_VERSION)} FROM cases WHERE ${ownRows()} AND id = page.id) FROM (${firstOf('id', cases, page)}) page`);
+  queryColumn(sql`
+    SELECT (SELECT ${raw(ROW_VERSION)} FROM cases WHERE ${ownRows()} AND id = page.id)
+    FROM (${firstOf('*', cases, page)}) page ${orderOf(page).orderBy}`);
 
 /** Walks the sort order until the page is full, or until it has passed `reach` cases. If it can skip none, it reads their rows as it goes. */
 export const walkCases = (filter, page, reach = null) =>

@@ -55,20 +55,6 @@ function withShortBeginnings(words) {
 
 const linesIn = (text) => Array.from(text.matchAll(LINE), ([, word, postings]) => [word, postings]);
 
-const isPosting = (letter) => letter >= POSTINGS[0] && letter <= POSTINGS[2];
-
-/** The shard, with those of the word's postings that it lacked. */
-function withLine(text, [word, postings]) {
-  const head = `\n${word}`;
-  let start = text.indexOf(head);
-  while (start >= 0 && !isPosting(text[start + head.length])) start = text.indexOf(head, start + 1);
-  if (start < 0) return text + head + postings;
-  const next = text.indexOf('\n', start + 1);
-  const end = next < 0 ? text.length : next;
-  const line = text.slice(start, end);
-  return text.slice(0, end) + [...postings].filter((posting) => !line.includes(posting)).join('') + text.slice(end);
-}
-
 /** Sorts `[word, postings]` lines into a list for each of `count` shards. */
 function linesByShard(lines, count, hashOf) {
   const shards = Array.from({ length: count }, () => []);
@@ -83,14 +69,14 @@ function linesByShard(lines, count, hashOf) {
 
 const textOf = (lines) => lines.map(([word, postings]) => `\n${word}${postings}`).join('');
 
-/** Each insertion searches the whole shard, so past this many it is quicker to take the shard apart. */
-const MOST_INSERTIONS = 50;
-
 function withLines(text, lines) {
-  if (lines.length <= MOST_INSERTIONS) return lines.reduce(withLine, text);
-  const merged = new Map(linesIn(text));
-  for (const [word, postings] of lines) merged.set(word, merged.has(word) ? [...new Set(merged.get(word) + postings)].join('') : postings);
-  return textOf([...merged]);
+  if (lines.length === 0) return text;
+  const unplaced = new Map(lines);
+  function extend(line, word, postings) {
+    const added = unplaced.get(word);
+    return unplaced.delete(word) ? line + [...added].filter((posting) => !postings.includes(posting)).join('') : line;
+  }
+  return text.replace(LINE, extend) + textOf([...unplaced]);
 }
 
 /** A block's shards after `updates`, each `{ refNumber, source, words, replaces }`. `hashOf` turns a key into a number. */
