@@ -23,6 +23,12 @@ const flat = { flat: '' };
 
 const overflows = (cards) => cards > CARDS_SHOWN + 1;
 
+/** A moved card takes the last place. As one more it would push down every row below. */
+function firstOf(cards, movedId) {
+  const moved = cards.slice(CARDS_SHOWN).find(({ id }) => id === movedId);
+  return moved ? [...cards.slice(0, CARDS_SHOWN - 1), moved] : cards.slice(0, CARDS_SHOWN);
+}
+
 function likelyHeight(cells) {
   const cards = Math.max(...cells.map(({ tasks, coming }) => tasks.length + coming.length));
   return Math.max(USUAL_HEIGHTS.name, (overflows(cards) ? CARDS_SHOWN : cards) * USUAL_HEIGHTS.card + USUAL_HEIGHTS.foot);
@@ -73,7 +79,7 @@ const Day = memo(
     const label = `${name}, ${formatDay(dueDate)}`;
     const all = [...tasks, ...coming];
     const isFull = overflows(all.length);
-    const shown = isFull && !expanded ? all.filter((card, at) => at < CARDS_SHOWN || card.id === movedId) : all;
+    const shown = isFull && !expanded ? firstOf(all, movedId) : all;
     return (
       <View
         {...target}

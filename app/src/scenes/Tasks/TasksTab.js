@@ -1,8 +1,9 @@
-import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { createContext, memo, useCallback, useContext, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { mdiCheckAll, mdiEyeOffOutline, mdiEyeOutline, mdiFormatListChecks, mdiSwapVertical } from '@mdi/js';
 import { v4 as uuid } from 'uuid';
 import { can } from '@teamcase/domain/permissions';
 import { isOpenTask } from '@teamcase/domain/tasks';
+import Deferred from '../../components/Deferred';
 import Footer from '../../components/Footer';
 import IconButton from '../../components/IconButton';
 import { Inline, Stack } from '../../components/Layout';
@@ -23,6 +24,14 @@ import QuickEntry from './QuickEntry';
 import ReorderBar from './ReorderBar';
 import TaskRow from './TaskRow';
 import { useTick } from './useTick';
+
+// A row shows its tick at once. The list around it, which measures every row when it is drawn, follows.
+const LatestTasks = createContext([]);
+
+function LatestRow({ task, index, ...row }) {
+  const latest = useContext(LatestTasks)[index];
+  return <TaskRow {...row} task={latest?.id === task.id ? latest : task} />;
+}
 
 function TasksTab({ caseRecord, focusedTaskId, navigation }) {
   const caseId = caseRecord.id;
@@ -52,8 +61,9 @@ function TasksTab({ caseRecord, focusedTaskId, navigation }) {
   );
   const pick = useCallback((task) => task.isNew || setMarkedId(task.id), []);
   const renderTask = useCallback(
-    ({ item }) => (
-      <TaskRow
+    ({ item, index }) => (
+      <LatestRow
+        index={index}
         task={item}
         assignee={item.assigneeMemberId ? nameOf(item.assigneeMemberId) : 'Unassigned'}
         today={today}
@@ -100,15 +110,19 @@ function TasksTab({ caseRecord, focusedTaskId, navigation }) {
   );
   return (
     <>
-      <List
-        ref={list}
-        onLoad={() => setLaidOut(true)}
-        data={tasks}
-        renderItem={renderTask}
-        header={header}
-        empty={<QueryState query={query}>{empty}</QueryState>}
-        onRefresh={online ? query.refetch : undefined}
-      />
+      <LatestTasks value={tasks}>
+        <Deferred>
+          <List
+            ref={list}
+            onLoad={() => setLaidOut(true)}
+            data={tasks}
+            renderItem={renderTask}
+            header={header}
+            empty={<QueryState query={query}>{empty}</QueryState>}
+            onRefresh={online ? query.refetch : undefined}
+          />
+        </Deferred>
+      </LatestTasks>
       {editable && (
         <Footer>
           {reordering ? (
@@ -124,7 +138,8 @@ function TasksTab({ caseRecord, focusedTaskId, navigation }) {
 
 export default memo(TasksTab);
 
-function useKeptInView(list, index) {
+function useKeptInView(list, latestIndex) {
+  const index = useDeferredValue(latestIndex);
   useEffect(() => {
     if (index < 0) return;
     // The list has laid its rows out by the next frame.
