@@ -180,3 +180,18 @@ test('a case is repeated, shows faintly in the planner, and is paused, edited, e
   await expect(heading(page, 'Pump room leak')).toBeVisible();
   await expect(page).not.toHaveURL(new RegExp(caseId));
 });
+
+test('a task that is moved to a full day shows there, and pushes no row down @long', async ({ createTeam, open }) => {
+  const { owner, ben, caseId } = await setUp(createTeam);
+  for (const number of [1, 2, 3, 4, 5, 6]) {
+    await owner.post(`/cases/${caseId}/tasks`, { title: `Valve ${number}`, assigneeMemberId: ben.id, dueDate: number < 6 ? wednesday : tuesday });
+  }
+  const page = await open(owner, { size: 'desk', path });
+  await expect(button(page, '2 more')).toBeVisible();
+  const { height } = await cell(page, 'Ben', 'Wed').boundingBox();
+
+  await card(page, 'Valve 6').press('Shift+ArrowRight');
+  await expect(card(cell(page, 'Ben', 'Wed'), 'Valve 6')).toBeFocused();
+  await expect(button(page, '3 more')).toBeVisible();
+  expect(await cell(page, 'Ben', 'Wed').boundingBox()).toMatchObject({ height });
+});

@@ -105,6 +105,19 @@ test('a tick and its undo show before the server answers, and arrive in order', 
   await expect.poll(tasks).toMatchObject([{ status: 'in_progress', version: 3 }]);
 });
 
+test('a task that was marked done on its own screen is ticked in the list beneath before the server answers', async ({ createTeam, open }) => {
+  const { owner } = await createTeam();
+  const { path } = await caseWith(owner, { title: 'Pressure test' });
+  const page = await open(owner, { path, serviceWorkers: 'block' });
+  await button(page, /^Pressure test/).click();
+  await page.route('**/tasks/*', () => {});
+
+  await button(page, /^Done$/).click();
+  await button(page, 'Back').click();
+  await expect(tick(page, 'Pressure test')).toBeChecked();
+  await expect(page.getByText('1 of 1 done')).toBeVisible();
+});
+
 test('a tick and a title that meet a fault of the server show as unconfirmed, and arrive once it is over', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const { path, tasks } = await caseWith(owner, { title: 'Drain' });

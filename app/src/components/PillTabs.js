@@ -1,11 +1,19 @@
+import { startTransition, useOptimistic } from 'react';
 import styled from 'styled-components/native';
 import { color, radii } from '../utils/theme';
 import { memoControl } from './memoControl';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Tabs for a Screen's header: `options` are `{ value, label, count? }`. */
-export default function PillTabs({ label, options, value, onChange, archived }) {
+/** Tabs for a Screen's header: `options` are `{ value, label, count? }`. With `deferred`, the tab answers the tap and the screen follows. */
+export default function PillTabs({ label, options, value, onChange, archived, deferred }) {
+  const [marked, mark] = useOptimistic(value);
+  const markFirst = (next) =>
+    startTransition(() => {
+      mark(next);
+      onChange(next);
+    });
+  const choose = deferred ? markFirst : onChange;
   return (
     <Track role="tablist" aria-label={label} $archived={archived}>
       {options.map((option) => (
@@ -13,8 +21,8 @@ export default function PillTabs({ label, options, value, onChange, archived }) 
           key={option.value}
           label={option.label}
           count={option.count}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
+          selected={option.value === marked}
+          onPress={() => choose(option.value)}
         />
       ))}
     </Track>

@@ -1,4 +1,4 @@
-import { Platform, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { ThemeProvider as StyledThemeProvider } from 'styled-components/native';
 import Icon from '../icons/Icon';
@@ -8,8 +8,6 @@ import { ToastProvider } from './Toast';
 
 const forPaper = (base, { colors }) => ({
   ...base,
-  // A browser would run each frame of a toast's fade through React, just when the app is busy saving.
-  ...(Platform.OS === 'web' && { animation: { scale: 0 } }),
   colors: {
     ...base.colors,
     primary: colors.primary,

@@ -1,4 +1,5 @@
 import { createContext, startTransition, useCallback, useContext, useState } from 'react';
+import { Platform } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { radii, sizes } from '../utils/theme';
 import Text from './Text';
@@ -6,6 +7,8 @@ import Text from './Text';
 const ToastContext = createContext(null);
 const ShownContext = createContext(false);
 const ABOVE_TAB_BAR = 64;
+// A browser would run each frame of the fade through React, just when the app is busy saving.
+const withoutFade = Platform.select({ web: { animation: { scale: 0 } } });
 
 let lastKey = 0;
 
@@ -46,6 +49,7 @@ export function ToastProvider({ children }) {
         <Snackbar
           key={toast.key}
           role="status"
+          theme={withoutFade}
           visible={toast.visible}
           onDismiss={hide}
           duration={toast.action ? 7000 : 4000}

@@ -64,7 +64,7 @@ const CaseDetail = memo(function CaseDetail({ caseRecord, navigation, route }) {
   const header = (
     <>
       <StatusLine caseRecord={caseRecord} onPress={commands.status?.onPress} />
-      <PillTabs options={tabs} value={tab} archived={archived} onChange={(next) => setParams({ tab: next, focus: undefined })} />
+      <PillTabs deferred options={tabs} value={tab} archived={archived} onChange={(next) => setParams({ tab: next, focus: undefined })} />
     </>
   );
   return (

@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState } from 'react';
 import { mdiCheckAll, mdiClipboardTextOutline, mdiDotsVertical, mdiLockOutline } from '@mdi/js';
 import { caseErrors, isArchived } from '@teamcase/domain/cases';
 import { findingOf, isAnswered, isTouched, progressOf } from '@teamcase/domain/checklists';
@@ -82,12 +82,10 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
   const [correcting, setCorrecting] = useState(false);
   const [showingOptions, setShowingOptions] = useState(false);
   // A filter keeps the items that matched when it was chosen, so that none slips away from under a thumb.
-  const [chosen, setChosen] = useState({ name: 'all' });
-  // The tab answers the tap, and its items follow.
-  const filter = useDeferredValue(chosen);
+  const [filter, setFilter] = useState({ name: 'all' });
   const chooseFilter = (name) => {
     sheet.finishTyping();
-    setChosen({ name, ids: new Set(idsUnder(name, latestItems(), sheet.unsaved())) });
+    setFilter({ name, ids: new Set(idsUnder(name, latestItems(), sheet.unsaved())) });
   };
   useEffect(() => sheet.finishTyping, [sheet]);
 
@@ -141,7 +139,9 @@ const AnsweredChecklist = memo(function AnsweredChecklist({ caseRecord, checklis
       archived={archived}
       onBack={onBack}
       actions={actions}
-      header={<PillTabs label="Items" options={tabs} value={FILTERS[chosen.name].tab ?? chosen.name} archived={archived} onChange={chooseFilter} />}
+      header={
+        <PillTabs deferred label="Items" options={tabs} value={FILTERS[filter.name].tab ?? filter.name} archived={archived} onChange={chooseFilter} />
+      }
       footer={
         <SaveBar progress={progress} unsaved={unsaved} onSave={sheet.saveAll} onReview={signed ? showUnsent : () => chooseFilter('troubled')} />
       }>

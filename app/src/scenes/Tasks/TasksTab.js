@@ -3,7 +3,6 @@ import { mdiCheckAll, mdiEyeOffOutline, mdiEyeOutline, mdiFormatListChecks, mdiS
 import { v4 as uuid } from 'uuid';
 import { can } from '@teamcase/domain/permissions';
 import { isOpenTask } from '@teamcase/domain/tasks';
-import Deferred from '../../components/Deferred';
 import Footer from '../../components/Footer';
 import IconButton from '../../components/IconButton';
 import { Inline, Stack } from '../../components/Layout';
@@ -108,21 +107,20 @@ function TasksTab({ caseRecord, focusedTaskId, navigation }) {
   ) : (
     <EmptyState icon={mdiFormatListChecks} title="No tasks yet" message={editable ? 'Type a title below to add the first one.' : undefined} />
   );
+  const rows = useDeferredValue(
+    <List
+      ref={list}
+      onLoad={() => setLaidOut(true)}
+      data={tasks}
+      renderItem={renderTask}
+      header={header}
+      empty={<QueryState query={query}>{empty}</QueryState>}
+      onRefresh={online ? query.refetch : undefined}
+    />
+  );
   return (
     <>
-      <LatestTasks value={tasks}>
-        <Deferred>
-          <List
-            ref={list}
-            onLoad={() => setLaidOut(true)}
-            data={tasks}
-            renderItem={renderTask}
-            header={header}
-            empty={<QueryState query={query}>{empty}</QueryState>}
-            onRefresh={online ? query.refetch : undefined}
-          />
-        </Deferred>
-      </LatestTasks>
+      <LatestTasks value={tasks}>{rows}</LatestTasks>
       {editable && (
         <Footer>
           {reordering ? (
