@@ -1,9 +1,7 @@
 // The one way into the data. A scope is a transaction plus whose data it may see, and everything called inside it finds it by itself.
 // Never stream a file or send mail inside one: the embedded database has a single connection, and everyone else would wait.
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { accountErrors } from '@teamcase/domain/accounts';
 import { errors } from '@teamcase/domain/errors';
-import { memberErrors } from '@teamcase/domain/members';
 import sql, { Sql } from 'sql-template-tag';
 import { masterKeyring, organisationKeyring } from '../crypto/masterKey.js';
 import { requestRole } from './connection.js';
@@ -22,7 +20,7 @@ const applyScope = ({ transaction, role, orgId }) =>
   transaction.write(sql`SELECT set_config('role', ${role}, true), set_config('teamcase.org_id', ${orgId ?? ''}, true)`);
 
 // A scope opened inside another shares its transaction, so that the two commit together and never wait for each other's connection.
-async function enter(describe, work, options) {
+export async function enter(describe, work, options) {
   const outer = storage.getStore();
   const start = async (transaction) => storage.run(await describe(transaction), work);
   if (!outer || outer.transaction.finished) return runTransaction(start, options);
@@ -61,31 +59,6 @@ export const inOrganisation = (orgId, work, options) =>
 
 /** Lets `read` open the sealed values of rows that were fetched from several organisations at once. It cannot reach the database. */
 export const withOrganisationKey = (orgId, wrappedKey, read) => storage.run({ orgId, keyring: organisationKeyring(orgId, wrappedKey) }, read);
-
-// Checks the session, finds the membership, and drops to the request role (as SET LOCAL ROLE does) in that organisation.
-const enterMembership = (sessionId, memberId) => sql`
-  SELECT m.id, m."orgId", m."userId", m.role, o."wrappedKey",
-         set_config('role', ${requestRole}, true) AS "databaseRole", set_config('teamcase.org_id', m."orgId"::text, true)
-  FROM sessions s
-  LEFT JOIN members m ON m."userId" = s."userId" AND m.active AND m.id = coalesce(${memberId}, m.id)
-  LEFT JOIN organisations o ON o.id = m."orgId"
-  WHERE s.id = ${sessionId}`;
-
-/** Sees the organisation of the caller's membership. `work` gets the member as `{ id, orgId, userId, role }`. `options` are `runTransaction`'s. */
-export const inMembership = ({ sessionId, memberId }, work, options) =>
-  enter(
-    async (transaction) => {
-      const { rows } = await transaction.query(enterMembership(sessionId, memberId));
-      if (rows.length === 0) throw accountErrors.sessionEnded();
-      if (rows.length > 1) throw memberErrors.membershipAmbiguous();
-      const [{ id, orgId, userId, role, wrappedKey }] = rows;
-      if (!id) throw memberErrors.membershipEnded();
-      const member = { id, orgId, userId, role };
-      return { transaction, role: requestRole, orgId, keyring: organisationKeyring(orgId, wrappedKey), member, sessionId };
-    },
-    () => work(currentScope().member),
-    options
-  );
 
 function prepared(statement) {
   if (!(statement instanceof Sql)) throw new TypeError('Write the statement with the sql tag of db/sql.js');

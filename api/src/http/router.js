@@ -2,6 +2,7 @@ import { errors } from '@teamcase/domain/errors';
 import { parse, uuid } from '@teamcase/domain/fields';
 import express from 'express';
 import * as z from 'zod';
+import { inLastMembership } from '../db/memberScope.js';
 import { compressReplies } from '../middleware/compressReplies.js';
 import { identifyCaller } from '../middleware/identifyCaller.js';
 import { createRateLimits } from '../middleware/rateLimits.js';
@@ -30,7 +31,7 @@ async function runHandler({ onlyReads, access, streams }, handle, request) {
   if (access === 'public') return handle(request);
   if (access === 'user') return enterAsUser(caller, () => handle(request));
   const options = { readOnly: onlyReads };
-  if (!streams) return enterAsMember(caller, (member) => handle({ member, ...request }), options);
+  if (!streams) return inLastMembership(caller, (member) => handle({ member, ...request }), options);
   const member = await enterAsMember(caller, (found) => found, options);
   return handle({ member, asMember: (work) => enterAsMember({ ...caller, memberId: member.id }, work, options), ...request });
 }
