@@ -10,12 +10,16 @@ export const ActivityEntry = defineTable('activity_entries', {
   sealed: ['payload'],
 });
 
-/** Entries are numbered within their case, since several can share a time stamp. The case must be locked. */
-export const appendActivity = (entry) =>
+/** Logs a few entries in one locked case. They are numbered within it, since several can share a time stamp. */
+export function appendActivity(caseId, entries) {
+  const lastOrdinal = sql`(SELECT coalesce(max(ordinal), 0) FROM activity_entries WHERE ${ofCase(caseId)})`;
+  const rowOf = (entry, index) => sql`
+    (${currentOrg()}, ${caseId}, ${entry.id}, ${entry.actorMemberId}, ${entry.via}, ${entry.type}, ${now()}, ${ActivityEntry.seal(entry)},
+     (TABLE last) + ${raw(String(index + 1))})`;
   write(sql`
-    INSERT INTO activity_entries ("orgId", "caseId", id, "actorMemberId", via, type, at, sealed, ordinal)
-    VALUES (${currentOrg()}, ${entry.caseId}, ${entry.id}, ${entry.actorMemberId}, ${entry.via}, ${entry.type}, ${entry.at},
-            ${ActivityEntry.seal(entry)}, (SELECT coalesce(max(ordinal), 0) + 1 FROM activity_entries WHERE ${ofCase(entry.caseId)}))`);
+    WITH last AS ${lastOrdinal}
+    INSERT INTO activity_entries ("orgId", "caseId", id, "actorMemberId", via, type, at, sealed, ordinal) VALUES ${join(entries.map(rowOf))}`);
+}
 
 /** Logs one member's `{ id, caseId, type, payload }` entries, in locked cases, with one statement. */
 export function appendActivities(actorMemberId, entries, via) {

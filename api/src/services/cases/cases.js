@@ -8,7 +8,7 @@ import { Case, lockNextRefNumber, missingCaseIds, rereadCase, shiftTally } from 
 import { siteIdOf } from '../../models/caseFacts.js';
 import { Organisation } from '../../models/organisation.js';
 import { setTasksPending } from '../../models/task.js';
-import { recordActivity, recordChanges } from './activity.js';
+import { entriesOfEdit, recordActivities, recordActivity } from './activity.js';
 import { applyTemplate } from '../checklists/applyTemplate.js';
 import { lockCase, presentCase, requireVersion } from './caseAccess.js';
 import { announce } from '../common/changes.js';
@@ -72,7 +72,7 @@ export async function changeCase(member, before, values) {
       announce({ type: 'task', id: after.id, caseId: after.id });
     }
   }
-  recordChanges(member, after.id, changes, ACTIVITY);
+  recordActivities(member, after.id, entriesOfEdit(changes, ACTIVITY));
   notifyOfCase(member, after, before);
   announce({ type: 'case', id: after.id, caseId: after.id });
   return after;

@@ -9,7 +9,7 @@ import { now } from '../../db/scope.js';
 import { lockParentCases, touchCase } from '../../models/case.js';
 import { isAnythingSignedAround } from '../../models/signature.js';
 import { renumberTasks, Task, taskExtent, taskPositions } from '../../models/task.js';
-import { recordActivity, recordChanges } from '../cases/activity.js';
+import { entriesOfEdit, recordActivities } from '../cases/activity.js';
 import { linkableItemId } from '../checklists/answers.js';
 import { requireUnsignedTask, settleTask } from '../checklists/signatureLocks.js';
 import { findRepeat, lockCase, lockCaseOf, requireVersion } from '../cases/caseAccess.js';
@@ -30,9 +30,7 @@ const derivedFields = (task, caseRecord) => ({
 export const announceTask = ({ id, caseId }) => announce({ type: 'task', id, caseId });
 export const aboutTask = (task) => ({ taskId: task.id, subject: task.title });
 
-function recordTaskChanges(member, task, changes) {
-  recordChanges(member, task.caseId, changes, { ...ACTIVITY, payload: aboutTask(task) });
-}
+const entriesOf = (task, changes) => entriesOfEdit(changes, ACTIVITY, aboutTask(task));
 
 function appendTasks(member, caseRecord, { count, lastPosition }, fieldsOfEach) {
   if (count + fieldsOfEach.length > MAX_TASKS_PER_CASE) throw taskErrors.tooManyTasks();
@@ -42,8 +40,8 @@ function appendTasks(member, caseRecord, { count, lastPosition }, fieldsOfEach) 
     const placed = { id, caseId: caseRecord.id, position: lastPosition + index + 1, createdBy: member.id, createdAt: now() };
     const values = Object.assign({}, NEW_TASK, fields, placed);
     const task = Task.insert(Object.assign(values, derivedFields(values, caseRecord)));
-    recordActivity(member, task.caseId, 'task_created', aboutTask(task));
-    recordTaskChanges(member, task, diff(NEW_TASK, { assigneeMemberId: task.assigneeMemberId }));
+    const assignment = entriesOf(task, diff(NEW_TASK, { assigneeMemberId: task.assigneeMemberId }));
+    recordActivities(member, task.caseId, [{ type: 'task_created', payload: aboutTask(task) }, ...assignment]);
     announceTask(task);
     notifyOfTask(member, task);
     return task;
@@ -82,9 +80,9 @@ export async function changeTask(member, caseRecord, before, values, { mayBeSign
     return changeTask(member, caseRecord, before, { ...values, assigneeMemberId: null });
   }
 
-  const after = Task.update(before, { ...values, ...derivedFields(wanted, caseRecord), version: before.version + 1 });
+  const after = Task.update(before, { version: before.version + 1, ...values, ...derivedFields(wanted, caseRecord) });
   touchCase(after.caseId, { tasksChanged: SUMMARISED_FIELDS.some((field) => changes[field]) });
-  recordTaskChanges(member, after, changes);
+  recordActivities(member, after.caseId, entriesOf(after, changes));
   announceTask(after);
   notifyOfTask(member, after, before);
   if (concernsSignatures) await settleTask(after);

@@ -1,7 +1,7 @@
 import { invalidField } from '@teamcase/domain/errors';
 import { memberErrors } from '@teamcase/domain/members';
 import { currentScope, takeTurn } from '../../db/scope.js';
-import { Member } from '../../models/member.js';
+import { lockIfActive, Member } from '../../models/member.js';
 import { Organisation } from '../../models/organisation.js';
 
 export const listMembers = () => Member.findAll({ order: ['joinedAt', 'id'] });
@@ -10,7 +10,7 @@ export const listMembers = () => Member.findAll({ order: ['joinedAt', 'id'] });
 export const withOrganisation = async (member) => ({ ...member, organisation: await Organisation.get(member.orgId) });
 
 /** The lock makes a removal, which takes FOR UPDATE, wait for this transaction and then hand its work over too. */
-export const isActiveMember = async (memberId) => Boolean((await Member.find(memberId, { lock: 'KEY SHARE' }))?.active);
+export const isActiveMember = lockIfActive;
 
 export const notInTeam = (field) => invalidField(field, 'Choose someone who is in your team.');
 
