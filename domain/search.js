@@ -60,14 +60,14 @@ export function holdersOfBoth(first, second) {
   return both;
 }
 
-function holdersOfEither(first, second) {
+export function holdersOfEither(first, second) {
   const either = first.slice();
   for (let at = 0; at < either.length; at += 1) either[at] |= second[at];
   return either;
 }
 
 /** For one of `searchParts`, given the holders of each of its terms. */
-export const holdersOfPart = (part, holdersOfTerm) => part.map((terms) => terms.map(holdersOfTerm).reduce(holdersOfBoth)).reduce(holdersOfEither);
+const holdersOfPart = (part, holdersOfTerm) => part.map((terms) => terms.map(holdersOfTerm).reduce(holdersOfBoth)).reduce(holdersOfEither);
 
 /**
  * The server's search, over cases that are `{ refNumber, words }`, where `words` maps sources to results of `indexWords`. For each case

@@ -30,30 +30,25 @@ export function writeBlock(block, before, shards) {
 
 export const removeBlock = (block) => write(sql`DELETE FROM search_blocks WHERE ${ownRows()} AND block = ${block}`);
 
-export const listBlocks = () => query(sql`SELECT block, "shardCount", xmin AS version FROM search_blocks WHERE ${ownRows()}`);
+export const listBlocks = () => query(sql`SELECT block, xmin AS version FROM search_blocks WHERE ${ownRows()}`);
 
 // From a word's third letter on, every key that is typed leads to the same shards, once for the list and once for its counts.
 const opened = createVersionCache(32);
 
 /** `{ block, text }` of the one shard that a hash leads to, in each of these rows of `listBlocks`. */
 export async function readShards(blocks, hash) {
-  const prefix = keyPrefix();
-  const shards = blocks.map(({ block, shardCount, version }) => {
-    const shard = hash % shardCount;
-    const key = `${prefix}${block} ${shard} ${version}`;
-    return { block, shard, key, text: opened.get(key) };
-  });
-  const missing = new Map(shards.filter(({ text }) => text === undefined).map((place) => [place.block, place]));
-  if (missing.size === 0) return shards;
-
-  // OFFSET 0 keeps it to a look-up by key for each.
-  const rows = await query(sql`
-    SELECT asked.block, sealed FROM unnest(${[...missing.keys()]}::int[], ${[...missing.values()].map(({ shard }) => shard)}::int[]) AS asked (block, shard),
-      LATERAL (SELECT sealed FROM search_shards WHERE ${ownRows()} AND block = asked.block AND shard = asked.shard OFFSET 0) found`);
-  for (const { block, sealed } of rows) {
-    const place = missing.get(block);
-    place.text = open({ block, shard: place.shard, sealed });
-    opened.set(place.key, place.text, { size: 300 + sealed.length });
+  const key = keyPrefix() + hash;
+  const known = new Map(opened.get(key));
+  const missing = blocks.filter(({ block, version }) => known.get(block)?.version !== version);
+  if (missing.length > 0) {
+    // OFFSET 0 keeps it to a look-up by key for each.
+    const rows = await query(sql`
+      SELECT b.xmin AS version, found.* FROM search_blocks b, LATERAL (
+        SELECT block, shard, sealed FROM search_shards
+        WHERE ${ownRows()} AND block = b.block AND shard = (${hash}::bigint % b."shardCount")::int OFFSET 0) found
+      WHERE b.${ownRows()} AND b.block = ANY(${missing.map(({ block }) => block)})`);
+    for (const row of rows) known.set(row.block, { block: row.block, version: row.version, text: open(row) });
+    opened.set(key, known, { size: [...known.values()].reduce((bytes, { text }) => bytes + 100 + 2 * text.length, 300) });
   }
-  return shards;
+  return blocks.flatMap(({ block }) => known.get(block) ?? []);
 }
