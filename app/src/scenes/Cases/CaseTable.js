@@ -38,7 +38,7 @@ const titleCell = (record) => (
 );
 
 const textWidth = (text, mostLetters) => Math.min(text?.length ?? 0, mostLetters) * ROUGH_WIDTHS.letter;
-const titleWidth = ({ title, urgent, findingCount }) => textWidth(title, 50) + [urgent, findingCount].filter(Boolean).length * ROUGH_WIDTHS.badge;
+const titleWidth = ({ title, urgent, findingCount }) => textWidth(title, 32) + (urgent || findingCount ? ROUGH_WIDTHS.badge : 0);
 
 /** `needs` is the width that a case asks for, and `elastic` columns share what is left. `from` is the narrowest window that has room for one. */
 const COLUMNS = [
