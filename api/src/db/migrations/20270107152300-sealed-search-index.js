@@ -41,9 +41,6 @@ export const up = (run) =>
     $$;
     CALL rebuild_search();
 
-    -- With "orgId" first, a plan that is made while the table is small would use this for look-ups by id too.
-    CREATE INDEX cases_by_reference ON cases ("refNumber", "orgId");
-
     ALTER TABLE cases DROP "termBits";
     DROP FUNCTION term_bits, cases_with_term;
 

@@ -37,10 +37,6 @@ export const up = (run) =>
          AND ("taskId" IS NULL OR EXISTS (SELECT FROM tasks t WHERE t.id = "taskId" AND t."orgId" = notifications."orgId" OFFSET 0)))
       WITH CHECK (true);
 
-    -- The workload is still counted from its index alone.
-    DROP INDEX tasks_by_assignee;
-    CREATE INDEX tasks_by_assignee ON tasks ("orgId", "assigneeMemberId", "dueOrder", "createdAt", id) INCLUDE (urgent, trashed) WHERE pending;
-
     CREATE TABLE trash_entries (
       id uuid NOT NULL,
       "orgId" uuid NOT NULL,
