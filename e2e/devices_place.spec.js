@@ -54,6 +54,7 @@ test('Back from a section returns to the case, and an ended session leaves no tr
   await openSection(page, 'Team');
   await expect(page).toHaveURL('/app/team');
   await openSection(page, 'Settings');
+  await expect(page).toHaveURL('/app/settings');
   await page.goBack();
   await expect(heading(page, 'Team')).toBeVisible();
   await page.goBack();
