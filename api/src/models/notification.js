@@ -71,10 +71,12 @@ export function keepTasksOfGivenCase(memberId, caseId) {
 
 /** Does not wait. Takes a task out of a member's rows for several tasks, which go with their last, and out of its case's row. */
 export function removeFromFolded(memberId, { type, caseId, taskId }) {
-  const folded = sql`${ownRows()} AND "memberId" = ${memberId} AND type = ${type} AND "taskIds" IS NOT NULL AND ${taskId} = ANY("taskIds")`;
-  write(sql`
-    WITH emptied AS (DELETE FROM notifications WHERE ${folded} AND count = 1)
-    UPDATE notifications SET "taskIds" = array_remove("taskIds", ${taskId}), count = count - 1 WHERE ${folded} AND count > 1`);
+  const folded = sql`${ownRows()} AND "memberId" = ${memberId} AND type = ${type} AND "taskIds" IS NOT NULL`;
+  write(
+    sql`UPDATE notifications SET "taskIds" = array_remove("taskIds", ${taskId}), count = count - 1 WHERE ${folded} AND ${taskId} = ANY("taskIds")`
+  );
+  // A statement of its own, so that it sees what a write in another case took out meanwhile.
+  write(sql`DELETE FROM notifications WHERE ${folded} AND count = 0`);
   if (type !== 'task_assigned') return;
   const givenCase = sql`${ofCase(caseId)} AND type = 'case_assigned' AND ${taskId} = ANY("taskIds")`;
   write(sql`UPDATE notifications SET "taskIds" = array_remove("taskIds", ${taskId}) WHERE ${givenCase}`);

@@ -165,6 +165,18 @@ test('a bulk change that is undone leaves no row, and one that is partly undone 
   assert.deepEqual(await titlesOf(owner), [['Ben completed 3 tasks']]);
 });
 
+test('a row for several tasks goes when they are all taken away at the same moment', async () => {
+  const { owner, ben } = await setUp();
+  const cases = await Promise.all(['Lift', 'Roof'].map((title) => owner.post('/cases', { title })));
+  let tasks = await Promise.all(cases.map(({ id }) => owner.post(`/cases/${id}/tasks`, { title: 'Check' })));
+  for (let round = 0; round < 10; round += 1) {
+    const changes = { assigneeMemberId: ben.id };
+    const { updated } = await owner.post('/tasks/bulk', { tasks: tasks.map(({ id, version }) => ({ id, version })), changes });
+    tasks = await Promise.all(updated.map(({ id, version }) => owner.patch(`/tasks/${id}`, { assigneeMemberId: null, version })));
+    assert.deepEqual(await titlesOf(ben), [[]]);
+  }
+});
+
 test("what is read is read on all of a person's devices and for nobody else, and rows last 30 days", async () => {
   const { ben, cleo, assign } = await setUp();
   for (const person of [ben, ben, ben, cleo]) await assign(person);
