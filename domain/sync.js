@@ -6,13 +6,15 @@ import { text, uuid } from './fields.js';
 import { mediaVariantSchema } from './media.js';
 
 export const TAG_LENGTH = 8;
+/** As a read's id, it stands for that of the read before. */
+export const SAME_ID = 'same';
 export const LINES_TYPE = 'application/x-ndjson';
 export const SYNC_LIMITS = { reads: 200, copiedCases: 400, copiedParts: 20, rows: 20_000, myOpenCases: 1000, otherCases: 300, addresses: 200 };
 
 const read = z.object(
   {
     route: text('Route', 100),
-    id: uuid('Id').optional(),
+    id: z.union([uuid('Id'), z.literal(SAME_ID)], 'Id is not a valid id.').optional(),
     query: z.record(z.string(), z.string('Each value of a query must be text.'), 'Query must be an object.').optional(),
     rows: z.int('Rows must be a whole number.').min(1, 'Rows must be at least 1.').max(SYNC_LIMITS.rows, 'Too many rows were asked for.').optional(),
     held: z.string('Held must be text.').optional(),

@@ -33,12 +33,16 @@ test('a read gives what its route gives, and then only what differs', async () =
   assert.notEqual(revision, first.revision);
 });
 
-test('an id holds for the reads that follow, until the next one', async () => {
+test('a read can repeat the id before it, and one without an id never does', async () => {
   const [roof, cellar] = await Promise.all(['Roof', 'Cellar'].map((title) => owner.post('/cases', { title })));
   const read = (id) => ({ route: '/cases/:id', id });
   assert.deepEqual(
-    await sync(ben, ...[roof.id, undefined, cellar.id, undefined].map(read)),
-    await sync(ben, ...[roof.id, roof.id, cellar.id, cellar.id].map(read))
+    await sync(ben, ...[roof.id, 'same', 'same', cellar.id, 'same'].map(read)),
+    await sync(ben, ...[roof.id, roof.id, roof.id, cellar.id, cellar.id].map(read))
+  );
+  assert.deepEqual(
+    (await sync(ben, ...['same', roof.id, undefined, 'same'].map(read))).map(({ error }) => error?.code),
+    ['invalid_input', undefined, 'invalid_input', 'invalid_input']
   );
 });
 

@@ -182,6 +182,22 @@ test("saving ahead stops at its budget, and then a colleague's change in another
   expect(reads()).toEqual([]);
 });
 
+test('the form for a new template reads nothing, while the template seen before it is kept fresh', async () => {
+  const { owner } = await backend.createTeam();
+  const { id, version } = await owner.post('/templates', { name: 'Boiler' });
+  const device = await startDevice(owner);
+  const nameOnDevice = () => device.queryClient.getQueryData(['template', id])?.name;
+  device.show('template', id);
+  await eventually(() => expect(nameOnDevice()).toBe('Boiler'));
+  device.leaveScreens();
+
+  const form = device.show('template', undefined, { enabled: false });
+  await owner.patch(`/templates/${id}`, { name: 'Lift', version });
+  await eventually(() => expect(nameOnDevice()).toBe('Lift'));
+  await settle(device);
+  expect(form.getCurrentResult()).toMatchObject({ data: undefined, isFetched: false });
+});
+
 /** Cases of about 30,000 characters, so that two fill a line of a stream. The last changed comes first. */
 async function addLargeCases(owner, count) {
   const ids = [];

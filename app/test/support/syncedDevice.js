@@ -44,8 +44,8 @@ export async function startDevice(person, { limits } = {}) {
   device.queryClient.mount();
   running.add(device);
   return Object.assign(device, {
-    show(name, argument) {
-      const observer = new QueryObserver(device.queryClient, readOptions(name, argument));
+    show(name, argument, options) {
+      const observer = new QueryObserver(device.queryClient, { ...readOptions(name, argument), ...options });
       observer.subscribe(() => {});
       device.shown.push(observer);
       return observer;

@@ -1,5 +1,6 @@
 import { errors, invalidField, Refusal } from '@teamcase/domain/errors';
 import { PAGE_SIZE, parse } from '@teamcase/domain/fields';
+import { SAME_ID } from '@teamcase/domain/sync';
 import { recordsOfPage } from '../../http/replyJson.js';
 import { revisionsOf } from '../../models/caseRevision.js';
 import { leaveAddressesOut } from '../common/signedAddresses.js';
@@ -12,10 +13,9 @@ const isReadable = ({ method, access, streams, produces }) => method === 'GET' &
 
 const caseIdOf = ({ route, id }) => (route.startsWith('/cases/:id') ? id : undefined);
 
-/** A read without an id has that of the last one with one. */
 function withIds(reads) {
   let lastId;
-  return reads.map((read) => ({ ...read, id: (lastId = read.id ?? lastId) }));
+  return reads.map((read) => ({ ...read, id: (lastId = read.id === SAME_ID ? lastId : read.id) }));
 }
 
 async function runRoute(routes, member, { route: path, id, query, rows: wanted = PAGE_SIZE.default }) {

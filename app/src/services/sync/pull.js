@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { joinLists, SYNC_LIMITS } from '@teamcase/domain/sync';
+import { joinLists, SAME_ID, SYNC_LIMITS } from '@teamcase/domain/sync';
 import { http, RequestError } from '../network/http';
 import { holdingsOf, notePiece } from './pieces';
 import { CASE_PARTS, READS } from './reads';
@@ -7,12 +7,12 @@ import { CASE_PARTS, READS } from './reads';
 const asSent = (row) => row;
 
 // Requests are not compressed, and a case's id would be nearly half of one for all its parts.
-const withoutSameId = (read, at, reads) => (read.id === reads[at - 1]?.id ? { ...read, id: undefined } : read);
+const shortenId = (read, at, reads) => (read.id && read.id === reads[at - 1]?.id ? { ...read, id: SAME_ID } : read);
 
 async function askAll(reads) {
   const answers = [];
   // A reply that is full answers only the first reads.
-  while (answers.length < reads.length) answers.push(...(await http.post('/sync', { reads: reads.slice(answers.length).map(withoutSameId) })));
+  while (answers.length < reads.length) answers.push(...(await http.post('/sync', { reads: reads.slice(answers.length).map(shortenId) })));
   return answers.map((answer) => (answer.error ? new RequestError(answer.error) : answer));
 }
 

@@ -74,7 +74,10 @@ export const READS = {
 
 export const isOfCase = (name) => READS[name].route.startsWith('/cases/:id');
 
-export const isSaved = ([name, argument]) => READS[name].saved !== false && !argument?.q;
+// The form for a new record holds such a read, which it never makes.
+const lacksId = (name, argument) => READS[name].route.includes(':id') && !argument;
+
+export const isSaved = ([name, argument]) => READS[name].saved !== false && !argument?.q && !lacksId(name, argument);
 
 /** The names of the reads that make up a case on the device. */
 export const CASE_PARTS = Object.keys(READS).filter((name) => isOfCase(name) && READS[name].ahead);
