@@ -1,9 +1,10 @@
 import Chip from './Chip';
 import Field from './Field';
 import { Inline } from './Layout';
+import { memoControl } from './memoControl';
 
 /** A few options, all in view: `{ value, label, icon? }`. */
-export default function ChoiceField({ options, value, onChange, disabled, ...field }) {
+function ChoiceField({ options, value, onChange, disabled, ...field }) {
   return (
     <Field {...field}>
       <Inline wrap role="radiogroup" aria-label={field.label} style={{ rowGap: 0 }}>
@@ -23,6 +24,8 @@ export default function ChoiceField({ options, value, onChange, disabled, ...fie
     </Field>
   );
 }
+
+export default memoControl(ChoiceField, 'onChange');
 
 // Two by two on a phone and in a dialog, where a line would leave one over.
 const inColumns = { flexGrow: 1, flexBasis: 155 };

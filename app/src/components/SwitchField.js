@@ -1,11 +1,12 @@
 import styled from 'styled-components/native';
 import { radii } from '../utils/theme';
 import { Stack } from './Layout';
+import { memoControl } from './memoControl';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /** The whole line is the switch, which a platform switch alone is too small to be. */
-export default function SwitchField({ label, hint, error, value, onChange, disabled }) {
+function SwitchField({ label, hint, error, value, onChange, disabled }) {
   return (
     <Stack gap={0}>
       <Line role="switch" label={label} aria-checked={!!value} disabled={disabled} onPress={() => onChange(!value)}>
@@ -24,6 +25,8 @@ export default function SwitchField({ label, hint, error, value, onChange, disab
     </Stack>
   );
 }
+
+export default memoControl(SwitchField, 'onChange');
 
 const underLabel = { marginTop: -12, marginRight: 68, pointerEvents: 'none' };
 

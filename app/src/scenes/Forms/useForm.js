@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createRef, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { getIn, setIn, useFormik } from 'formik';
 import { v4 as uuid } from 'uuid';
 import { fieldErrors } from '@teamcase/domain/fields';
@@ -35,7 +35,7 @@ export function useForm({ write, input, defaults, record, draftId, readOnly, onS
 
   function showErrors(errors) {
     formik.setErrors(errors);
-    const field = inputs.current[Object.keys(errors)[0]];
+    const field = inputs.current[Object.keys(errors)[0]]?.current;
     field?.focus();
     // With no input to bring into view, the message goes beside the save button.
     setState({ tried: true, failure: field ? null : Object.values(errors)[0] });
@@ -123,7 +123,7 @@ export function useForm({ write, input, defaults, record, draftId, readOnly, onS
       value: getIn(values, name),
       error: formik.errors[name],
       onChange: (value) => setValue(name, value),
-      ref: (field) => void (inputs.current[name] = field),
+      ref: (inputs.current[name] ??= createRef()),
     }),
     submit,
     discard: () => outbox.discard(outbox.find(key)),
