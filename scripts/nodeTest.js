@@ -1,4 +1,4 @@
-// Runs the files of one kind under a folder: `node scripts/nodeTest.js FOLDER long [options of node --test]` runs every *.long.js.
+// Runs some kinds of file under a folder: `node scripts/nodeTest.js FOLDER slow,long [options of node --test]` runs *.slow.js and *.long.js.
 // Node 20 takes no glob, and given a folder named "test" it would run the support files too.
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
@@ -6,9 +6,9 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { QUICK_START } from '../api/test/support/quickStart.js';
 
-const [folder, kind, ...options] = process.argv.slice(2);
+const [folder, kinds, ...options] = process.argv.slice(2);
 const files = readdirSync(folder, { recursive: true })
-  .filter((file) => file.endsWith(`.${kind}.js`))
+  .filter((file) => kinds.split(',').some((kind) => file.endsWith(`.${kind}.js`)))
   .map((file) => join(folder, file));
 if (files.length === 0) throw new Error(`There are no tests in ${folder}.`);
 
