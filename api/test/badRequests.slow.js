@@ -1,4 +1,4 @@
-// For a longer search: FUZZ_RUNS=2000 FUZZ_SEED=2 node --test api/test/badRequests.test.js
+// For a longer search: FUZZ_RUNS=2000 FUZZ_SEED=2 node --test api/test/badRequests.slow.js
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
