@@ -182,6 +182,16 @@ test("saving ahead stops at its budget, and then a colleague's change in another
   expect(reads()).toEqual([]);
 });
 
+test('an app that closes as soon as it has saved a case also holds the lists that lead to it', async () => {
+  const { owner } = await backend.createTeam();
+  const { id } = await owner.post('/cases', { title: 'Boiler service' });
+  await owner.post(`/cases/${id}/tasks`, { title: 'Order a gasket', assigneeMemberId: owner.id });
+  await new Promise((resolve) => startDevice(owner, { afterRound: (device) => resolve(device.stop()) }));
+
+  const names = (await savedOn(owner.id)).map(([[name]]) => name);
+  expect(names).toEqual(expect.arrayContaining(['caseTasks', 'openTasks', 'heldCases']));
+});
+
 test('the form for a new template reads nothing, while the template seen before it is kept fresh', async () => {
   const { owner } = await backend.createTeam();
   const { id, version } = await owner.post('/templates', { name: 'Boiler' });

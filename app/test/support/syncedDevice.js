@@ -29,12 +29,13 @@ export async function resetDevice() {
 }
 
 /** The app's reads, live updates and saved data, without its screens. `show(name, argument)` stands for a screen, and returns its observer. */
-export async function startDevice(person, { limits } = {}) {
+export async function startDevice(person, { limits, afterRound } = {}) {
   if (person) await signIn({ email: person.email, code: (await backend.requestCode(person.email)).code });
   const device = { shown: [] };
   function keep(context) {
     context.savedReads.limits = { ...context.savedReads.limits, ...limits };
-    Object.assign(device, context, { keeper: startKeeper({ ...context, pace: { delayMs: 50, gapMs: 50 } }) });
+    const onCases = () => afterRound?.(device);
+    Object.assign(device, context, { keeper: startKeeper({ ...context, onCases, pace: { delayMs: 50, gapMs: 50 } }) });
     return device.keeper.stop;
   }
   const stops = [followMemberships([keep]), await startSession()];

@@ -136,6 +136,8 @@ export function startKeeper({ member, queryClient, savedReads, chosen = NONE_CHO
     await savedReads.flush();
     const chosenIds = new Set(await chosen.load());
     await Promise.all([refreshLists(), refreshHeldCases(chosenIds)]);
+    // A case must not reach the device before the lists that lead to it.
+    await savedReads.flush();
     const kept = await saveAhead(chosenIds);
     savedReads.keepCases(kept);
     const saved = savedReads.cases();
