@@ -6,7 +6,7 @@ import { placeHeldCase } from './caseLists';
 import { keys } from './keys';
 import { noteEdits } from './lists';
 import { pull } from './pull';
-import { isOfCase, isSaved, READS } from './reads';
+import { isOfCase, isSaved, READS, takesId } from './reads';
 import { savedReadsOf } from './savedReads';
 
 // What is saved can be opened again, and what is not was wanted only for a moment. Lists stay open so that they follow live changes.
@@ -32,7 +32,7 @@ async function fetchRead({ client, queryKey }, extraQuery) {
     throw noAnswer('unreachable');
   }
 
-  const read = route.includes(':id') ? { route, id: argument } : { route, query: asTexts({ ...argument, ...extraQuery }) };
+  const read = takesId(name) ? { route, id: argument } : { route, query: asTexts({ ...argument, ...extraQuery }) };
   const withEdits = noteEdits(query);
   const showsParts = rows && query.state.data === undefined;
   const onPart = (part) => showsParts && query.setData({ ...part, more: true }, { manual: true, updatedAt: 0 });

@@ -72,10 +72,12 @@ export const READS = {
   notificationPrefs: { route: '/notifications/prefs', watches: ['notificationPrefs'] },
 };
 
+export const takesId = (name) => READS[name].route.includes(':id');
+
 export const isOfCase = (name) => READS[name].route.startsWith('/cases/:id');
 
 // The form for a new record holds such a read, which it never makes.
-const lacksId = (name, argument) => READS[name].route.includes(':id') && !argument;
+const lacksId = (name, argument) => takesId(name) && !argument;
 
 export const isSaved = ([name, argument]) => READS[name].saved !== false && !argument?.q && !lacksId(name, argument);
 
