@@ -9,34 +9,30 @@ async function teamWithCases(createTeam) {
   return { owner, leak, boiler };
 }
 
-test(
-  'the list stays beside the open case, and each case has an address that reload and Back respect',
-  { tag: '@long' },
-  async ({ open, createTeam }) => {
-    const { owner, leak, boiler } = await teamWithCases(createTeam);
-    const page = await open(owner, { size: 'desk' });
-    await button(page, /Pump room leak/).click();
-    await expect(page).toHaveURL(`/app/cases/${leak.id}`);
-    await expect(page).toHaveTitle('C-0001 Pump room leak · Team Case');
-    await button(page, /Boiler service/).click();
-    await expect(heading(page, 'Boiler service')).toBeVisible();
-    await expect(button(page, /Boiler service/)).toHaveAttribute('aria-current', 'true');
-    await expectAccessible(page);
+test('the list stays beside the open case, and each case has an address that reload and Back respect @long', async ({ open, createTeam }) => {
+  const { owner, leak, boiler } = await teamWithCases(createTeam);
+  const page = await open(owner, { size: 'desk' });
+  await button(page, /Pump room leak/).click();
+  await expect(page).toHaveURL(`/app/cases/${leak.id}`);
+  await expect(page).toHaveTitle('C-0001 Pump room leak · Team Case');
+  await button(page, /Boiler service/).click();
+  await expect(heading(page, 'Boiler service')).toBeVisible();
+  await expect(button(page, /Boiler service/)).toHaveAttribute('aria-current', 'true');
+  await expectAccessible(page);
 
-    await page.goBack();
-    await expect(heading(page, 'Pump room leak')).toBeVisible();
-    await page.goForward();
-    await expect(page).toHaveURL(`/app/cases/${boiler.id}`);
-    await page.reload();
-    await expect(heading(page, 'Boiler service')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Pump room leak')).toBeVisible();
+  await page.goForward();
+  await expect(page).toHaveURL(`/app/cases/${boiler.id}`);
+  await page.reload();
+  await expect(heading(page, 'Boiler service')).toBeVisible();
 
-    await page.getByRole('searchbox').fill('pump');
-    await openSection(page, 'My Tasks');
-    await expect(page.getByRole('searchbox')).toBeHidden();
-    await page.goBack();
-    await expect(page.getByRole('searchbox')).toHaveValue('pump');
-  }
-);
+  await page.getByRole('searchbox').fill('pump');
+  await openSection(page, 'My Tasks');
+  await expect(page.getByRole('searchbox')).toBeHidden();
+  await page.goBack();
+  await expect(page.getByRole('searchbox')).toHaveValue('pump');
+});
 
 test('a pasted link leads to its case through sign-in, by code or by magic link @long', async ({ open, server, createTeam }) => {
   const { owner, leak } = await teamWithCases(createTeam);

@@ -96,7 +96,7 @@ test("a deleted case's tasks leave the saved lists that are not on screen @long"
   await expect.poll(() => storedText(page), { timeout: 25_000 }).not.toContain('Order a gasket');
 });
 
-test('a draft typed offline survives a restart, and the app points to it on reconnection', { tag: '@long' }, async ({ open, server, createTeam }) => {
+test('a draft typed offline survives a restart, and the app points to it on reconnection @long', async ({ open, server, createTeam }) => {
   const { owner } = await createTeam();
   const page = await open(owner);
   await button(page, 'New case').click();

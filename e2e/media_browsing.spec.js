@@ -121,7 +121,7 @@ test("on a phone the viewer swipes and pinches, and offers no changes to someone
   await expectAccessible(page);
 });
 
-test('a photo is added from its task, and shows there', { tag: '@long' }, async ({ open }) => {
+test('a photo is added from its task, and shows there @long', async ({ open }) => {
   const task = await owner.post(`/cases/${caseRecord.id}/tasks`, { title: 'Replace the valve' });
   await uploadPhotos(1);
   const page = await open(ben, { path: `/cases/${caseRecord.id}/tasks/${task.id}` });

@@ -236,7 +236,7 @@ test('photos of every orientation, compressed or not, and an iPhone HEIC are upr
   }
 });
 
-test('a file comes back with the same name and the same bytes', { tag: '@long' }, async ({ open }) => {
+test('a file comes back with the same name and the same bytes @long', async ({ open }) => {
   const name = 'Протокол "B2".pdf';
   const page = await open(owner, { path });
   await addFiles(page, { name, mimeType: 'application/pdf', buffer: pdf() });
@@ -251,7 +251,7 @@ test('a file comes back with the same name and the same bytes', { tag: '@long' }
   expect(await readFile(await download.path())).toEqual(pdf());
 });
 
-test('dropped and pasted files are added, and refused ones are explained', { tag: '@long' }, async ({ open }) => {
+test('dropped and pasted files are added, and refused ones are explained @long', async ({ open }) => {
   const page = await open(owner, { size: 'desk', path });
   await expect(page.getByText('or drop or paste them here')).toBeVisible();
   const send = (type, files) =>

@@ -14,7 +14,7 @@ async function choose(page, text, action) {
   await page.getByRole('dialog').getByRole('button', { name: action }).click();
 }
 
-test('notes reach a colleague at once, and are pinned, shared, edited and deleted', { tag: '@long' }, async ({ createTeam, open }) => {
+test('notes reach a colleague at once, and are pinned, shared, edited and deleted @long', async ({ createTeam, open }) => {
   const { owner, ben } = await createTeam({ ben: 'user' });
   const { id } = await owner.post('/cases', { title: 'Pump room leak' });
   const [desk, phone] = [await open(owner, { size: 'desk', path: `/cases/${id}` }), await open(ben, { path: `/cases/${id}` })];

@@ -70,7 +70,7 @@ test('a due date is the same day in Auckland and Los Angeles @long', async ({ cr
   expect(await tasks()).toMatchObject([{ dueDate: '2031-07-20' }]);
 });
 
-test('tasks are typed in one after another, and reordered by keyboard', { tag: '@long' }, async ({ createTeam, open }) => {
+test('tasks are typed in one after another, and reordered by keyboard @long', async ({ createTeam, open }) => {
   const { owner } = await createTeam();
   const { path, tasks } = await caseWith(owner);
   const titles = async () => (await tasks()).map(({ title }) => title);
@@ -135,7 +135,7 @@ test('a tick and a title that meet a fault of the server show as unconfirmed, an
   expect(await tasks()).toMatchObject([{ title: 'Drain', status: 'done' }, { title: 'Repair' }]);
 });
 
-test('a half-typed date is refused, and a task is deleted only by someone who may', { tag: '@long' }, async ({ createTeam, open }) => {
+test('a half-typed date is refused, and a task is deleted only by someone who may @long', async ({ createTeam, open }) => {
   const { owner, ben } = await createTeam({ ben: 'user' });
   const { path, tasks } = await caseWith(owner, { title: 'Drain', assigneeMemberId: ben.id });
   const assignee = await open(ben, { path, size: 'desk' });
